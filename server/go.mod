@@ -1,0 +1,3 @@
+module tramo/server
+
+go 1.26
