@@ -1,0 +1,256 @@
+import {countFilledCells, readCsvRows, type CsvRow} from './catalogCsvRows';
+
+export const MAX_CATALOG_ITEM_COUNT = 10_000;
+export const MAX_CATALOG_CODE_LENGTH = 64;
+export const MAX_CATALOG_LABEL_LENGTH = 200;
+export const MAX_CATALOG_CSV_LENGTH = 2 * 1024 * 1024;
+
+/** Equal indexes make each label its own code. */
+export interface CatalogCsvColumns {
+  codeIndex: number;
+  labelIndex: number;
+}
+
+export interface CatalogCsvItem {
+  code: string;
+  label: string;
+}
+
+export type CatalogCsvErrorReason =
+  | 'textTooLong'
+  | 'tooManyItems'
+  | 'invalidQuotes'
+  | 'emptyCode'
+  | 'emptyLabel'
+  | 'codeTooLong'
+  | 'labelTooLong'
+  | 'duplicateCode';
+
+export interface CatalogCsvError {
+  lineNumber: number;
+  reason: CatalogCsvErrorReason;
+  /** The code and label of the rejected row. */
+  text: string;
+  /** With `duplicateCode`, the line that has the code first. */
+  firstLineNumber?: number;
+}
+
+export interface CatalogCsvColumn {
+  index: number;
+  /** The header cell; empty without a header. */
+  name: string;
+  /** The first value below the header. */
+  sample: string;
+}
+
+export interface CatalogCsvResult {
+  items: CatalogCsvItem[];
+  errors: CatalogCsvError[];
+  columns: CatalogCsvColumns;
+  /** The columns that hold a value, for the choice of code and label. */
+  availableColumns: CatalogCsvColumn[];
+  hasHeader: boolean;
+  /** The title rows above the table, which are not imported. */
+  titleLineNumbers: number[];
+}
+
+const CODE_WORDS = /^(code|c[oó]d(igo)?|clave|cve|id|key|ref|sku)s?$/;
+const ROW_NUMBER_WORDS = /^(#|n[oº°]?|n[uú]m(ero|ber)?|item|partida)$/;
+const LABEL_WORDS =
+  /^(label|name|nom(bre)?|desc(ription|ripci[oó]n|ripciones)?|etiqueta|concepto|title|t[ií]tulo|text|texto|val(ue|or)?)s?$/;
+const MAX_TITLE_ROW_COUNT = 10;
+
+function splitWords(cell: string): string[] {
+  return cell
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .split(/[\s_.:*()/-]+/)
+    .filter(Boolean);
+}
+
+/** Matches "Code" and "ID_ENTIDAD", but not a value such as "ID-01". */
+function hasHeaderWord(cell: string, pattern: RegExp): boolean {
+  return !/\d/.test(cell) && splitWords(cell).some(word => pattern.test(word));
+}
+
+function isHeaderWord(cell: string): boolean {
+  const word = splitWords(cell).join(' ');
+  return CODE_WORDS.test(word) || LABEL_WORDS.test(word);
+}
+
+function isHeaderRow(row: CsvRow, nextRows: CsvRow[]): boolean {
+  const {cells} = row;
+  const hasDigit = (cell = '') => /\d/.test(cell);
+  if (countFilledCells(row) === 1) {
+    return cells.some(isHeaderWord);
+  }
+  if (cells.some(cell => /^[\d.,-]+$/.test(cell))) {
+    return false;
+  }
+  const codeIndex = cells.findIndex(cell => hasHeaderWord(cell, CODE_WORDS));
+  const hasBothNames =
+    codeIndex >= 0 &&
+    cells.some((cell, index) => index !== codeIndex && hasHeaderWord(cell, LABEL_WORDS));
+  // A word above a column of numbers is a header in any language. A short upper-case one, such as
+  // "NA", is a code.
+  const isAboveNumbers = (cell: string, index: number) =>
+    /[a-zà-ÿ]|^[^ ]{5}/.test(cell) &&
+    nextRows.length > 0 &&
+    nextRows.every(next => /^-?\d[\d.,-]*$|^$/.test(next.cells[index] ?? '')) &&
+    nextRows.some(next => hasDigit(next.cells[index]));
+  return (
+    hasBothNames ||
+    (!cells.some(hasDigit) && (cells.some(isHeaderWord) || cells.some(isAboveNumbers)))
+  );
+}
+
+/** Returns the index of the first row of the table, which is its header when it has one. */
+function findTableStart(rows: CsvRow[]): number {
+  const candidates = rows.slice(0, MAX_TITLE_ROW_COUNT + 1);
+  const isTable = rows.filter(row => countFilledCells(row) > 1).length * 2 >= rows.length;
+  const headerIndex = candidates.findIndex(
+    row => row.cells.filter(isHeaderWord).length >= (isTable ? 2 : 1),
+  );
+  if (!isTable) {
+    // Without a header, a title cannot be told from a label.
+    return headerIndex === 1 ? 1 : 0;
+  }
+  if (headerIndex >= 0) {
+    return headerIndex;
+  }
+  const firstIndex = candidates.findIndex(row => countFilledCells(row) > 1);
+  const firstRow = rows[firstIndex];
+  if (!firstRow || isHeaderRow(firstRow, rows.slice(firstIndex + 1))) {
+    return Math.max(firstIndex, 0);
+  }
+  // Without a header, a lone word or a lone second cell is an incomplete row, not a title.
+  const codeIndex = firstRow.cells.findIndex(Boolean);
+  return candidates.findIndex(
+    (row, index) =>
+      index === firstIndex ||
+      (row.cells.length > 1 && !row.cells.slice(0, codeIndex + 1).some(cell => cell.includes(' '))),
+  );
+}
+
+function listColumns(header: CsvRow | undefined, rows: CsvRow[]): CatalogCsvColumn[] {
+  const samples: string[] = [];
+  for (const row of rows) {
+    row.cells.forEach((cell, index) => {
+      samples[index] ||= cell;
+    });
+  }
+  return samples
+    .map((sample, index) => ({index, name: header?.cells[index] ?? '', sample}))
+    .filter(column => column.sample !== '' || isHeaderWord(column.name));
+}
+
+function detectColumns(columns: CatalogCsvColumn[], rows: CsvRow[]): CatalogCsvColumns {
+  const findNamed = (pattern: RegExp, codeColumn?: CatalogCsvColumn) => {
+    const named = columns.filter(
+      column => column !== codeColumn && hasHeaderWord(column.name, pattern),
+    );
+    // Beside "section code", the label is "section name" rather than "route name".
+    const codeWords = splitWords(codeColumn?.name ?? '');
+    return (
+      named.find(column => isHeaderWord(column.name)) ??
+      named.find(column => splitWords(column.name).some(word => codeWords.includes(word))) ??
+      named[0]
+    );
+  };
+  const isCodeLike = ({index}: CatalogCsvColumn) =>
+    rows.every(row => /^[^a-zà-ÿ ]*$/.test(row.cells[index] ?? ''));
+
+  const namedCode = findNamed(CODE_WORDS) ?? findNamed(ROW_NUMBER_WORDS);
+  const namedLabel = findNamed(LABEL_WORDS, namedCode);
+  const unnamed = columns.filter(column => column !== namedCode && column !== namedLabel);
+  const code = namedCode ?? unnamed.slice(0, 2).find(isCodeLike) ?? unnamed[0] ?? namedLabel;
+  const label = namedLabel ?? unnamed.find(column => column !== code) ?? code;
+  return {codeIndex: code?.index ?? 0, labelIndex: label?.index ?? 0};
+}
+
+function findProblem(row: CsvRow, {code, label}: CatalogCsvItem): CatalogCsvErrorReason | null {
+  if (row.hasInvalidQuotes) {
+    return 'invalidQuotes';
+  }
+  if (code === '') {
+    return 'emptyCode';
+  }
+  if (label === '') {
+    return 'emptyLabel';
+  }
+  if ([...code].length > MAX_CATALOG_CODE_LENGTH) {
+    return 'codeTooLong';
+  }
+  return [...label].length > MAX_CATALOG_LABEL_LENGTH ? 'labelTooLong' : null;
+}
+
+function readItem(row: CsvRow, {codeIndex, labelIndex}: CatalogCsvColumns): CatalogCsvItem {
+  const label = row.cells[labelIndex] ?? '';
+  const code =
+    codeIndex === labelIndex
+      ? [...label].slice(0, MAX_CATALOG_CODE_LENGTH).join('').trimEnd()
+      : (row.cells[codeIndex] ?? '');
+  return {code, label};
+}
+
+function readItems(
+  rows: CsvRow[],
+  columns: CatalogCsvColumns,
+): Pick<CatalogCsvResult, 'items' | 'errors'> {
+  const items: CatalogCsvItem[] = [];
+  const errors: CatalogCsvError[] = [];
+  const lineNumbersByCode = new Map<string, number>();
+  for (const row of rows) {
+    const item = readItem(row, columns);
+    const firstLineNumber = lineNumbersByCode.get(item.code);
+    const reason =
+      findProblem(row, item) ??
+      (firstLineNumber ? 'duplicateCode' : null) ??
+      (items.length === MAX_CATALOG_ITEM_COUNT ? 'tooManyItems' : null);
+    if (!reason) {
+      items.push(item);
+      lineNumbersByCode.set(item.code, row.lineNumber);
+      continue;
+    }
+    const text = [...new Set([item.code, item.label])].join(' ').trim();
+    errors.push({
+      lineNumber: row.lineNumber,
+      reason,
+      text: text.slice(0, MAX_CATALOG_LABEL_LENGTH),
+      ...(reason === 'duplicateCode' && {firstLineNumber}),
+    });
+    if (reason === 'tooManyItems') {
+      break;
+    }
+  }
+  return {items, errors};
+}
+
+/**
+ * Reads catalog items from CSV text or from cells pasted from a spreadsheet. The delimiter, title
+ * rows, `columns` and `hasHeader` are detected unless given. Every row below the header becomes an
+ * item or an error.
+ */
+export function parseCatalogCsv(
+  text: string,
+  columns?: CatalogCsvColumns,
+  hasHeader?: boolean,
+): CatalogCsvResult {
+  if (text.length > MAX_CATALOG_CSV_LENGTH) {
+    return {...parseCatalogCsv(''), errors: [{lineNumber: 1, reason: 'textTooLong', text: ''}]};
+  }
+  const rows = readCsvRows(text);
+  const tableStart = findTableStart(rows);
+  const [firstRow, ...nextRows] = rows.slice(tableStart);
+  const header = firstRow && (hasHeader ?? isHeaderRow(firstRow, nextRows)) ? firstRow : undefined;
+  const itemRows = header ? nextRows : rows.slice(tableStart);
+  const availableColumns = listColumns(header, itemRows);
+  const chosenColumns = columns ?? detectColumns(availableColumns, itemRows);
+  return {
+    ...readItems(itemRows, chosenColumns),
+    columns: chosenColumns,
+    availableColumns,
+    hasHeader: header !== undefined,
+    titleLineNumbers: rows.slice(0, tableStart).map(row => row.lineNumber),
+  };
+}

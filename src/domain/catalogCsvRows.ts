@@ -1,0 +1,78 @@
+import Papa from 'papaparse';
+
+export interface CsvRow {
+  /** The 1-based line on which the row starts. */
+  lineNumber: number;
+  cells: string[];
+  hasInvalidQuotes: boolean;
+}
+
+/** In order of preference: a tab or semicolon is rarely part of a label, while a comma often is. */
+const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_ROW_COUNT = 200;
+/** A control character that typed text does not contain, so that each line is one cell. */
+const NO_DELIMITER = '\u001d';
+
+export function countFilledCells(row: CsvRow): number {
+  return row.cells.filter(Boolean).length;
+}
+
+function splitRows(text: string, delimiter: string, maxRowCount = 0): CsvRow[] {
+  // Papa Parse recognizes an opening quote only at the very start of a cell.
+  const quotedCell = new RegExp(`(^|[${delimiter}\\n])[ \\u00a0]*((?:"[^"]*")+)`, 'g');
+  const source = text.replace(quotedCell, '$1$2');
+  const rows: CsvRow[] = [];
+  let lineNumber = 1;
+  let offset = 0;
+  Papa.parse<string[]>(source, {
+    delimiter,
+    newline: '\n',
+    preview: maxRowCount,
+    step: ({data, errors, meta}) => {
+      const cells = data.map(cell => cell.replace(/\s+/g, ' ').trim());
+      rows.push({lineNumber, cells, hasInvalidQuotes: errors.length > 0});
+      lineNumber += source.slice(offset, meta.cursor).split('\n').length - 1;
+      offset = meta.cursor;
+    },
+  });
+  return rows.filter(row => countFilledCells(row) > 0);
+}
+
+/** A delimiter splits most rows from the first one that it splits; title rows come before that. */
+function isDelimiter(text: string, delimiter: string): boolean {
+  const rows = splitRows(text.replace(/^\n+/, ''), delimiter, SAMPLE_ROW_COUNT);
+  const isSplit = (row: CsvRow) => row.cells.length > 1;
+  const splitCount = rows.filter(isSplit).length;
+  const tableRowCount = rows.length - (splitCount > 1 ? rows.findIndex(isSplit) : 0);
+  return splitCount * 2 > tableRowCount && splitCount * 3 > rows.length;
+}
+
+/** Tells a column of labels such as "Crack, deep" from rows such as "C1, Crack". */
+function hasOnlyProseCommas(text: string): boolean {
+  const sample = text.split('\n', SAMPLE_ROW_COUNT).filter(line => line.trim() !== '');
+  const isProse = (line: string) => /^[^,"]*[a-zà-ÿ][^,]*(, [a-zà-ÿ][^,]*)+$/.test(line);
+  const linesWithComma = sample.filter(line => line.includes(','));
+  return linesWithComma.length < sample.length && linesWithComma.every(isProse);
+}
+
+function detectDelimiter(text: string): string {
+  const candidates = DELIMITERS.filter(candidate => isDelimiter(text, candidate));
+  // A first line of single words is a header, whose delimiter cannot be part of a label.
+  const firstLine = text.trimStart().split('\n', 1)[0] ?? '';
+  const isHeaderDelimiter = (candidate: string) =>
+    new RegExp(`^[\\wÀ-ÿ]+([${candidate}][\\wÀ-ÿ]+)+$`).test(firstLine);
+  const delimiter = candidates.find(isHeaderDelimiter) ?? candidates[0];
+  return !delimiter || (delimiter === ',' && hasOnlyProseCommas(text)) ? NO_DELIMITER : delimiter;
+}
+
+/** Splits pasted text into rows of trimmed cells, without the blank rows. */
+export function readCsvRows(text: string): CsvRow[] {
+  // Excel's "sep=" hint and a chat's code fence become blank lines, which keeps the line numbers.
+  const source = text
+    .replace(/^\ufeff/, '')
+    .replace(/\r\n?/g, '\n')
+    .replace(/^(sep=.|```\w*)$/gim, '')
+    .normalize('NFC');
+  const delimiter = detectDelimiter(source);
+  return splitRows(source, delimiter);
+}
