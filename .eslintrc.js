@@ -78,5 +78,10 @@ module.exports = {
       files: ['dev/**', 'e2e/**', 'scripts/**', ...testFiles],
       env: {node: true, browser: true, jest: true, es2022: true},
     },
+    {
+      // Playwright reads a fixture's dependencies from its destructured first parameter.
+      files: ['e2e/**'],
+      rules: {'no-empty-pattern': 'off'},
+    },
   ],
 };

@@ -1,0 +1,32 @@
+import type {Page} from '@playwright/test';
+import type {Credentials} from '../../dev/seed/account';
+
+export async function signIn(page: Page, {email, password}: Credentials): Promise<void> {
+  await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
+  await page.getByLabel('Password', {exact: true}).fill(password);
+  await page.getByRole('button', {name: 'Sign in', exact: true}).click();
+}
+
+export async function openProject(page: Page, projectName: string): Promise<void> {
+  await page.getByRole('button', {name: projectName}).click();
+}
+
+export async function openTab(page: Page, tabName: string): Promise<void> {
+  await page.getByRole('tab', {name: tabName}).click();
+}
+
+/**
+ * Restarts the app on its stored data. An offline context cannot load the preview's own files,
+ * so those are fetched outside the browser; API requests keep the context's network state.
+ */
+export async function restartApp(page: Page): Promise<void> {
+  await page.route(`${process.env.E2E_PREVIEW_URL}/**`, async route => {
+    const response = await fetch(route.request().url());
+    await route.fulfill({
+      contentType: response.headers.get('Content-Type') ?? undefined,
+      status: response.status,
+      body: Buffer.from(await response.arrayBuffer()),
+    });
+  });
+  await page.reload();
+}
