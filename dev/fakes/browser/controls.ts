@@ -1,0 +1,25 @@
+import type {FakeActivity, FakeSettings} from '../memory/state';
+
+export interface BrowserSettings extends FakeSettings {
+  connectionType: 'wifi' | 'cellular' | 'none';
+  /** Rejects every write to storage and files. */
+  isStorageFull: boolean;
+}
+
+/** What Playwright and the browser console use to drive the fakes, as `window.fakeDevice`. */
+export interface BrowserControls {
+  /** Applies `changes` at once and keeps them across reloads. */
+  configure(changes: Partial<BrowserSettings>): void;
+  setForeground(isForeground: boolean): void;
+  readonly settings: FakeSettings;
+  readonly activity: FakeActivity;
+}
+
+/** The localStorage key of a JSON `Partial<BrowserSettings>`, which is applied at start-up. */
+export const SETTINGS_STORAGE_KEY = 'fakeDeviceSettings';
+
+declare global {
+  interface Window {
+    fakeDevice: BrowserControls;
+  }
+}
