@@ -1,0 +1,52 @@
+import {useId, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Svg, {Defs, LinearGradient, RadialGradient, Rect, Stop} from 'react-native-svg';
+import {useTheme, type GradientStop} from '../../theme';
+
+interface GradientProps {
+  stops: GradientStop[];
+  direction?: 'vertical' | 'diagonal';
+  /** Color of a soft highlight at the right edge. */
+  glowColor?: string;
+  borderRadius?: number;
+}
+
+/** Fills its parent with a gradient. Render it as the parent's first child. */
+export function Gradient({
+  stops,
+  direction = 'vertical',
+  glowColor,
+  borderRadius,
+}: GradientProps): ReactElement {
+  const id = useId();
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.container, {borderRadius}]}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={id} x1="0" y1="0" x2={direction === 'diagonal' ? '1' : '0'} y2="1">
+            {stops.map(stop => (
+              <Stop key={stop.offset} offset={stop.offset} stopColor={stop.color} />
+            ))}
+          </LinearGradient>
+          {glowColor && (
+            <RadialGradient id={`${id}glow`} cx="110" cy="38" r="55" gradientUnits="userSpaceOnUse">
+              <Stop offset={0} stopColor={glowColor} stopOpacity={0.7} />
+              <Stop offset={1} stopColor={glowColor} stopOpacity={0} />
+            </RadialGradient>
+          )}
+        </Defs>
+        <Rect width="100" height="100" fill={`url(#${id})`} />
+        {glowColor && <Rect width="100" height="100" fill={`url(#${id}glow)`} />}
+      </Svg>
+    </View>
+  );
+}
+
+export function PageBackground(): ReactElement {
+  const {colors, gradients} = useTheme();
+  return <Gradient stops={gradients.background} glowColor={colors.backgroundGlow} />;
+}
+
+const styles = StyleSheet.create({
+  container: {overflow: 'hidden', pointerEvents: 'none'},
+});

@@ -1,0 +1,84 @@
+import {useEffect, useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
+import {Keyboard, ScrollView, TextInput, type ScrollViewProps} from 'react-native';
+import {createStylesHook} from '../../theme';
+import {useListContentStyle} from './bottomInset';
+
+interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView | null>;
+  hasFloatingButton?: boolean;
+}
+
+/** Space kept below the focused input, for its inline error. */
+const INPUT_CLEARANCE = 48;
+
+/** The scrolling body of a screen or sheet. It keeps the focused input above the keyboard. */
+export function ScrollContent({
+  ref,
+  hasFloatingButton,
+  contentContainerStyle,
+  onLayout,
+  onScroll,
+  ...scrollViewProps
+}: ScrollContentProps): ReactElement {
+  const styles = useStyles();
+  const listContentStyle = useListContentStyle({hasFloatingButton});
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+  const isKeyboardShown = useRef(false);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, []);
+
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => {
+        isKeyboardShown.current = true;
+        revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+      }),
+      Keyboard.addListener('keyboardDidHide', () => {
+        isKeyboardShown.current = false;
+      }),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      // Lets a hardware keyboard scroll content that has no focusable control.
+      tabIndex={0}
+      contentContainerStyle={[listContentStyle, styles.content, contentContainerStyle]}
+      onScroll={event => {
+        scrollOffset.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
+      // Android shrinks the view after keyboardDidShow; iOS does so before.
+      onLayout={event => {
+        if (isKeyboardShown.current) {
+          revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+        }
+        onLayout?.(event);
+      }}
+      {...scrollViewProps}
+    />
+  );
+}
+
+function revealFocusedInput(scrollView: ScrollView | null, scrollOffset: number): void {
+  const viewport = scrollView?.getNativeScrollRef();
+  const input = TextInput.State.currentlyFocusedInput();
+  if (!viewport || !input || !viewport.contains(input)) {
+    return;
+  }
+  const overflow =
+    input.getBoundingClientRect().bottom +
+    INPUT_CLEARANCE -
+    viewport.getBoundingClientRect().bottom;
+  if (overflow > 0) {
+    scrollView?.scrollTo({y: scrollOffset + overflow});
+  }
+}
+
+const useStyles = createStylesHook(({spacing}) => ({
+  content: {gap: spacing.lg},
+}));

@@ -1,0 +1,132 @@
+import X from 'lucide-react-native/icons/x';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PanResponder, View} from 'react-native';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {createStylesHook} from '../../../theme';
+import {AppText} from '../AppText';
+import {HasBottomBarContext} from '../bottomInset';
+import {IconButton} from '../IconButton';
+import {ScrollContent} from '../ScrollContent';
+import {Overlay} from './Overlay';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  children: ReactNode;
+  /** Pinned below the content and above the keyboard, usually a `ButtonRow`. */
+  footer?: ReactNode;
+  /** Takes the full height and leaves scrolling to the children, for a virtualized list. */
+  fullHeight?: boolean;
+}
+
+const DISMISS_DISTANCE = 96;
+
+export function Sheet({visible, ...panelProps}: SheetProps): ReactElement {
+  return (
+    <Overlay
+      visible={visible}
+      placement="bottom"
+      label={panelProps.title}
+      onClose={panelProps.onClose}
+    >
+      <SheetPanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+function SheetPanel({
+  title,
+  subtitle,
+  onClose,
+  children,
+  footer,
+  fullHeight,
+}: Omit<SheetProps, 'visible'>): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {bottom} = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: dragOffset.get()}]}));
+  const dragResponder = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_, {dy}) => dragOffset.set(Math.max(dy, 0)),
+        onPanResponderEnd: (_, {dy}) => {
+          dragOffset.set(withTiming(0));
+          if (dy > DISMISS_DISTANCE) {
+            onClose();
+          }
+        },
+      }),
+    [dragOffset, onClose],
+  );
+
+  return (
+    <Animated.View
+      style={[styles.panel, fullHeight && styles.fill, {paddingBottom: bottom}, dragStyle]}
+    >
+      <View style={styles.header} {...dragResponder.panHandlers}>
+        <View style={styles.handle} />
+        <AppText role="heading" variant="sectionTitle" align="center" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText color="textSecondary" align="center" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.closeButton}>
+        <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
+      </View>
+      <HasBottomBarContext value>
+        {fullHeight ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollContent style={styles.scroll} contentContainerStyle={styles.scrollContent}>
+            {children}
+          </ScrollContent>
+        )}
+      </HasBottomBarContext>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook(({colors, radii, sizes, spacing, tones}) => ({
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  fill: {flex: 1},
+  header: {paddingHorizontal: sizes.mainButton, paddingBottom: spacing.md},
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginTop: spacing.sm,
+    marginBottom: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: tones.neutral.border,
+  },
+  closeButton: {position: 'absolute', top: spacing.lg, right: spacing.xs},
+  scroll: {flexGrow: 0},
+  scrollContent: {paddingBottom: spacing.lg},
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

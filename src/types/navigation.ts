@@ -1,0 +1,39 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import type {RecordStatus} from './api';
+
+export type ProjectTabKey =
+  'records' | 'templates' | 'catalogs' | 'queries' | 'deliverables' | 'members';
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  ProjectList: undefined;
+  ProjectForm: {projectId: string} | undefined;
+  ProjectHome: {projectId: string; tab?: ProjectTabKey};
+  RecordForm: {projectId: string; templateId: string} | {projectId: string; recordId: string};
+  RecordDetail: {projectId: string; recordId: string};
+  SyncQueue: {projectId: string} | undefined;
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+/** What Project home passes to each of its tabs. */
+export interface ProjectTabProps {
+  projectId: string;
+  /** The summary card and sync banner. A tab renders it first in its list, so it scrolls away. */
+  header: ReactElement;
+  onSelectTab: (tab: ProjectTabKey) => void;
+  /** The Records tab's status filter, which the summary card also sets. Empty means all. */
+  statusFilter: RecordStatus[];
+  onStatusFilterChange: (statuses: RecordStatus[]) => void;
+}
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
