@@ -1,4 +1,5 @@
-import type {FieldErrorCode, ProblemCode} from '../../types/api';
+import type {FieldErrorCode} from '../../types/api';
+import type {ErrorCode} from '../../types/entities';
 
 /** Keyed by the `code` of an API problem, a transport failure or a device failure. */
 export const errors = {
@@ -34,15 +35,21 @@ export const errors = {
   storage_full: 'The server is out of space. Your work stays on this phone.',
   unavailable: 'This is not available right now. Try again in a moment.',
   internal: 'The server had a problem. Try again in a moment.',
-  network: 'The server could not be reached. Check your connection and try again.',
-  offline: 'This needs a connection. Try again when you have signal.',
+  unexpected_response:
+    'This network is not letting Tramo reach the server. It may need you to sign in to the Wi-Fi.',
+  device_storage_full:
+    'This phone is out of space, so nothing was saved. Free up space and try again.',
+  device_storage_failed: 'This could not be saved on the phone. Try again.',
+  photo_file_missing: 'A photo is no longer on this phone, so it cannot be sent.',
+  has_dependents: 'Other unsent work needs this. Discard that work first.',
+  offline: 'The server could not be reached. This needs a connection.',
   timeout: 'This took too long. Try again.',
   storageFull: 'This phone is out of space, so nothing was saved. Free up space and try again.',
   fileNotFound: 'The file is no longer on this phone.',
   invalidImage: 'This file is not a photo that Tramo can read.',
   permissionDenied: 'Tramo needs your permission. Allow it in the phone’s settings.',
   unknown: 'Something went wrong. Try again.',
-} satisfies Record<ProblemCode, string> & Record<string, string>;
+} satisfies Record<ErrorCode, string> & Record<string, string>;
 
 export const fieldErrors = {
   required: 'Fill in this field.',

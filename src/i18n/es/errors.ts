@@ -35,8 +35,14 @@ export const errors: typeof english.errors = {
   storage_full: 'El servidor no tiene espacio. Tu trabajo sigue en este teléfono.',
   unavailable: 'No está disponible por ahora. Inténtalo en un momento.',
   internal: 'El servidor tuvo un problema. Inténtalo en un momento.',
-  network: 'No se pudo conectar con el servidor. Revisa tu conexión e inténtalo de nuevo.',
-  offline: 'Se necesita conexión. Inténtalo cuando tengas señal.',
+  unexpected_response:
+    'Esta red no deja que Tramo llegue al servidor. Quizá debas iniciar sesión en el Wi-Fi.',
+  device_storage_full:
+    'El teléfono no tiene espacio y no se guardó. Libera espacio e inténtalo de nuevo.',
+  device_storage_failed: 'No se pudo guardar en el teléfono. Inténtalo de nuevo.',
+  photo_file_missing: 'Una foto ya no está en este teléfono y no se puede enviar.',
+  has_dependents: 'Otro trabajo sin enviar depende de esto. Descártalo primero.',
+  offline: 'No se pudo contactar al servidor. Se necesita conexión.',
   timeout: 'Tardó demasiado. Inténtalo de nuevo.',
   storageFull: 'El teléfono no tiene espacio y no se guardó. Libera espacio e inténtalo de nuevo.',
   fileNotFound: 'El archivo ya no está en este teléfono.',
