@@ -1,12 +1,9 @@
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
-const {existsSync} = require('node:fs');
 const path = require('node:path');
+const {readBuildSettings} = require('./scripts/buildSettings');
 
 const defaultConfig = getDefaultConfig(__dirname);
-const envPath = path.join(__dirname, '.env');
-if (existsSync(envPath)) {
-  process.loadEnvFile(envPath);
-}
+const {apiUrl, mapsApiKey} = readBuildSettings();
 
 const WEB_ALIASES = {
   'react-native': 'react-native-web',
@@ -29,7 +26,7 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(defaultConfig, {
   // Babel inlines these build settings, so cached modules are invalid when they change.
-  cacheVersion: JSON.stringify([process.env.TRAMO_API_URL, process.env.TRAMO_MAPS_API_KEY]),
+  cacheVersion: JSON.stringify([apiUrl, mapsApiKey]),
   resolver: {
     platforms: [...defaultConfig.resolver.platforms, 'native', 'web'],
     blockList: ['.data', 'artifacts', 'server'].map(

@@ -1,5 +1,5 @@
 import {createRoot} from 'react-dom/client';
-import {version} from '../package.json';
+import {version} from '../app.json';
 import App from '../src/App';
 import type {AppConfig} from '../src/platform';
 import {createBrowserServices} from './fakes/browser/services';

@@ -18,7 +18,7 @@ export function BrowserDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   const [draft, setDraft] = useState(value);
   return (
-    <PickerSheet mode={mode} onConfirm={() => onConfirm(draft || value)} onCancel={onCancel}>
+    <PickerSheet onConfirm={() => onConfirm(draft || value)} onCancel={onCancel}>
       <input
         type={mode}
         aria-label={mode}
