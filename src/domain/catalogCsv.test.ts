@@ -2,7 +2,8 @@ import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import fc from 'fast-check';
 import Papa from 'papaparse';
-import {MAX_CATALOG_CSV_LENGTH, MAX_CATALOG_ITEM_COUNT, parseCatalogCsv} from './catalogCsv';
+import {parseCatalogCsv} from './catalogCsv';
+import {MAX_CATALOG_ITEM_COUNT, MAX_CATALOG_TEXT_BYTES} from './limits';
 
 const SEED = {seed: 1};
 const ITEMS = [
@@ -92,7 +93,7 @@ describe('parseCatalogCsv', () => {
   });
 
   it('rejects text over the length limit', () => {
-    expect(parseCatalogCsv('a'.repeat(MAX_CATALOG_CSV_LENGTH + 1))).toMatchObject({
+    expect(parseCatalogCsv('a'.repeat(MAX_CATALOG_TEXT_BYTES + 1))).toMatchObject({
       items: [],
       errors: [{reason: 'textTooLong'}],
     });

@@ -1,9 +1,11 @@
 import {countFilledCells, readCsvRows, type CsvRow} from './catalogCsvRows';
-
-export const MAX_CATALOG_ITEM_COUNT = 10_000;
-export const MAX_CATALOG_CODE_LENGTH = 64;
-export const MAX_CATALOG_LABEL_LENGTH = 200;
-export const MAX_CATALOG_CSV_LENGTH = 2 * 1024 * 1024;
+import {
+  MAX_CATALOG_CODE_LENGTH,
+  MAX_CATALOG_ITEM_COUNT,
+  MAX_CATALOG_TEXT_BYTES,
+  MAX_LABEL_LENGTH,
+} from './limits';
+import {countCodePoints} from './text';
 
 /** Equal indexes make each label its own code. */
 export interface CatalogCsvColumns {
@@ -178,10 +180,10 @@ function findProblem(row: CsvRow, {code, label}: CatalogCsvItem): CatalogCsvErro
   if (label === '') {
     return 'emptyLabel';
   }
-  if ([...code].length > MAX_CATALOG_CODE_LENGTH) {
+  if (countCodePoints(code) > MAX_CATALOG_CODE_LENGTH) {
     return 'codeTooLong';
   }
-  return [...label].length > MAX_CATALOG_LABEL_LENGTH ? 'labelTooLong' : null;
+  return countCodePoints(label) > MAX_LABEL_LENGTH ? 'labelTooLong' : null;
 }
 
 function readItem(row: CsvRow, {codeIndex, labelIndex}: CatalogCsvColumns): CatalogCsvItem {
@@ -216,7 +218,7 @@ function readItems(
     errors.push({
       lineNumber: row.lineNumber,
       reason,
-      text: text.slice(0, MAX_CATALOG_LABEL_LENGTH),
+      text: text.slice(0, MAX_LABEL_LENGTH),
       ...(reason === 'duplicateCode' && {firstLineNumber}),
     });
     if (reason === 'tooManyItems') {
@@ -236,7 +238,7 @@ export function parseCatalogCsv(
   columns?: CatalogCsvColumns,
   hasHeader?: boolean,
 ): CatalogCsvResult {
-  if (text.length > MAX_CATALOG_CSV_LENGTH) {
+  if (new TextEncoder().encode(text).length > MAX_CATALOG_TEXT_BYTES) {
     return {...parseCatalogCsv(''), errors: [{lineNumber: 1, reason: 'textTooLong', text: ''}]};
   }
   const rows = readCsvRows(text);
