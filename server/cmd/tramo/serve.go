@@ -1,0 +1,95 @@
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"net"
+	"net/http"
+	"os"
+	"time"
+
+	"golang.org/x/sync/errgroup"
+
+	"tramo/server/internal/app"
+	"tramo/server/internal/clock"
+	"tramo/server/internal/config"
+	"tramo/server/internal/mail"
+)
+
+const shutdownTimeout = 20 * time.Second
+
+// components selects what a process runs.
+type components struct {
+	hasAPI    bool
+	hasWorker bool
+}
+
+// runServer runs until ctx ends, then lets the running requests and jobs finish.
+func runServer(ctx context.Context, environment map[string]string, selected components) error {
+	cfg, err := config.Load(environment)
+	if err != nil {
+		return err
+	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
+	slog.SetDefault(logger)
+	sender, err := mail.NewSMTPSender(cfg.SMTPURL, cfg.MailFrom)
+	if err != nil {
+		return err
+	}
+	application, err := app.Open(ctx, cfg, clock.System{}, sender, logger)
+	if err != nil {
+		return err
+	}
+
+	group, ctx := errgroup.WithContext(ctx)
+	if selected.hasAPI {
+		group.Go(func() error { return serveHTTP(ctx, "api", cfg.ListenAddress, application.Handler, logger) })
+	}
+	if cfg.MetricsAddress != "" {
+		group.Go(func() error {
+			return serveHTTP(ctx, "metrics", cfg.MetricsAddress, application.Metrics.Handler(), logger)
+		})
+	}
+	if selected.hasWorker {
+		group.Go(func() error {
+			logger.Info("worker started")
+			application.Worker.Run(ctx)
+			return nil
+		})
+	}
+	return errors.Join(group.Wait(), application.Close())
+}
+
+func serveHTTP(ctx context.Context, name, address string, handler http.Handler, logger *slog.Logger) error {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
+	if err != nil {
+		return fmt.Errorf("open the %s listener: %w", name, err)
+	}
+	logger.Info("listening", "listener", name, "address", listener.Addr().String())
+	server := &http.Server{
+		Handler:           handler,
+		MaxHeaderBytes:    32 << 10,
+		ReadHeaderTimeout: 20 * time.Second,
+		// Long enough for a photo, or a PDF volume, on a rural connection.
+		ReadTimeout:  10 * time.Minute,
+		WriteTimeout: 2 * time.Hour,
+		IdleTimeout:  2 * time.Minute,
+	}
+	serveResult := make(chan error, 1)
+	go func() { serveResult <- server.Serve(listener) }()
+	select {
+	case err := <-serveResult:
+		return err
+	case <-ctx.Done():
+	}
+
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
+	defer cancel()
+	if err := server.Shutdown(ctx); err != nil {
+		logger.Warn("closing the requests that outlasted the shutdown timeout", "listener", name)
+		return server.Close()
+	}
+	return nil
+}

@@ -1,0 +1,18 @@
+package httpapi
+
+import "context"
+
+func (h *handler) ListProjects(ctx context.Context, _ ListProjectsRequestObject) (ListProjectsResponseObject, error) {
+	projects, err := h.service.ListProjects(ctx, getActor(ctx))
+	return ListProjects200JSONResponse(projects), err
+}
+
+func (h *handler) SaveProject(ctx context.Context, request SaveProjectRequestObject) (SaveProjectResponseObject, error) {
+	access, err := h.service.SaveProject(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body)
+	return SaveProject200JSONResponse(access), err
+}
+
+func (h *handler) SaveReportSettings(ctx context.Context, request SaveReportSettingsRequestObject) (SaveReportSettingsResponseObject, error) {
+	project, err := h.service.SaveReportSettings(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body)
+	return SaveReportSettings200JSONResponse(project), err
+}

@@ -1,0 +1,67 @@
+// Package mail renders mails in English and Spanish, and delivers them by SMTP.
+package mail
+
+import (
+	_ "embed"
+	"errors"
+	"fmt"
+	htmltemplate "html/template"
+	"io"
+	"net/url"
+	"strings"
+	texttemplate "text/template"
+
+	"tramo/server/internal/model"
+)
+
+var (
+	//go:embed layout.html.tmpl
+	htmlSource string
+	//go:embed layout.txt.tmpl
+	textSource string
+
+	htmlLayout = htmltemplate.Must(htmltemplate.New("html").Funcs(htmltemplate.FuncMap{"trustURL": trustURL}).Parse(htmlSource))
+	textLayout = texttemplate.Must(texttemplate.New("text").Parse(textSource))
+)
+
+// Message is a rendered mail.
+type Message struct {
+	To      string
+	Subject string
+	Text    string
+	HTML    string
+}
+
+// Render returns the mail as text and HTML in its language.
+func Render(mail model.Mail) (Message, error) {
+	t := translator(mail.Language)
+	var body content
+	switch mail.Kind {
+	case model.MailKindSignIn:
+		body = composeSignIn(t, mail.Parameters)
+	case model.MailKindInvitation:
+		body = composeInvitation(t, mail.Recipient, mail.Parameters)
+	case model.MailKindDeletionNotice:
+		body = composeDeletionNotice(t, mail.Parameters)
+	default:
+		return Message{}, fmt.Errorf("unknown mail kind %q", mail.Kind)
+	}
+	body.Language = mail.Language
+
+	var text, html strings.Builder
+	err := errors.Join(textLayout.Execute(&text, body), htmlLayout.Execute(&html, body))
+	return Message{To: mail.Recipient, Subject: body.Subject, Text: text.String(), HTML: html.String()}, err
+}
+
+// WriteSignInPage writes the page that the link in a sign-in mail opens. Mail clients do not link
+// to custom schemes, so this page passes the token on to the app.
+func WriteSignInPage(w io.Writer, language model.Language, token string) error {
+	page := composeSignInPage(translator(language), "tramo://sign-in?token="+url.QueryEscape(token))
+	page.Language = language
+	return htmlLayout.Execute(w, page)
+}
+
+// trustURL admits the tramo scheme, which html/template would filter.
+func trustURL(actionURL string) htmltemplate.URL {
+	return htmltemplate.URL(actionURL) //nolint:gosec // The server builds the scheme and host of every action URL.
+}

@@ -1,0 +1,143 @@
+package service
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"tramo/server/internal/model"
+	"tramo/server/internal/store"
+)
+
+// ListProjects accepts the actor's pending invitations and returns their projects.
+func (s *Service) ListProjects(ctx context.Context, actor model.Actor) (model.ProjectList, error) {
+	if err := s.acceptPendingInvitations(ctx, actor); err != nil {
+		return model.ProjectList{}, err
+	}
+	epoch, err := s.store.GetEpoch(ctx)
+	if err != nil {
+		return model.ProjectList{}, err
+	}
+	projects, err := s.store.ListProjectAccess(ctx, actor.UserID)
+	return model.ProjectList{Projects: projects, Epoch: epoch.Epoch}, err
+}
+
+// SaveProject edits a project, or creates it with the actor as its administrator.
+func (s *Service) SaveProject(
+	ctx context.Context, actor model.Actor, operationID, projectID model.ID, input model.ProjectInput,
+) (model.ProjectAccess, error) {
+	input, err := normalizeProjectInput(input)
+	if err != nil {
+		return model.ProjectAccess{}, err
+	}
+	return applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (model.ProjectAccess, error) {
+		if _, err := tx.GetProject(ctx, projectID); errors.Is(err, store.ErrNotFound) {
+			return s.createProject(ctx, tx, actor, projectID, input)
+		} else if err != nil {
+			return model.ProjectAccess{}, err
+		}
+		access, err := lockProjectAs(ctx, tx, actor, projectID, model.RoleAdmin)
+		if err != nil {
+			return access, err
+		}
+		applyProjectInput(&access.Project, input)
+		return access, tx.UpdateProject(ctx, access.Project)
+	})
+}
+
+// SaveReportSettings sets the layout of the project's deliverables.
+func (s *Service) SaveReportSettings(
+	ctx context.Context, actor model.Actor, operationID, projectID model.ID, settings model.ReportSettings,
+) (model.Project, error) {
+	settings.ContractorName = normalizeName(settings.ContractorName)
+	settings.ClientName = normalizeName(settings.ClientName)
+	for index, signOff := range settings.SignOffs {
+		settings.SignOffs[index].Name = normalizeName(signOff.Name)
+		settings.SignOffs[index].Title = normalizeName(signOff.Title)
+	}
+	return applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (model.Project, error) {
+		access, err := lockProjectAs(ctx, tx, actor, projectID, model.RoleAdmin)
+		if err != nil {
+			return model.Project{}, err
+		}
+		access.Project.ReportSettings = settings
+		return access.Project, tx.UpdateProject(ctx, access.Project)
+	})
+}
+
+func (s *Service) createProject(
+	ctx context.Context, tx *store.Tx, actor model.Actor, projectID model.ID, input model.ProjectInput,
+) (model.ProjectAccess, error) {
+	isDeleted, err := tx.IsProjectDeleted(ctx, projectID)
+	if err != nil {
+		return model.ProjectAccess{}, err
+	}
+	if isDeleted {
+		return model.ProjectAccess{}, model.NewError(model.ProblemCodeNotFound, "project %s was deleted", projectID)
+	}
+	if _, err := lockActiveUser(ctx, tx, actor); err != nil {
+		return model.ProjectAccess{}, err
+	}
+
+	project := model.Project{
+		ID:        projectID,
+		OwnerID:   actor.UserID,
+		CreatedAt: s.now(),
+		ReportSettings: model.ReportSettings{
+			Language:  actor.Language,
+			PaperSize: model.ReportSettingsPaperSizeLetter,
+			SignOffs:  []model.SignOff{},
+		},
+	}
+	if input.Language != nil {
+		project.ReportSettings.Language = *input.Language
+	}
+	applyProjectInput(&project, input)
+	if err := tx.InsertProject(ctx, project); err != nil {
+		return model.ProjectAccess{}, err
+	}
+	membership := model.Membership{
+		ID:           model.NewID(),
+		ProjectID:    projectID,
+		UserID:       &actor.UserID,
+		InvitedEmail: actor.Email,
+		Role:         model.RoleAdmin,
+		Status:       model.MembershipStatusActive,
+	}
+	return model.ProjectAccess{Project: project, MembershipID: membership.ID, Role: membership.Role}, tx.SaveMembership(ctx, membership)
+}
+
+func applyProjectInput(project *model.Project, input model.ProjectInput) {
+	project.Name = input.Name
+	project.ContractNumber = input.ContractNumber
+	project.RoadName = input.RoadName
+	project.KmStart = input.KmStart
+	project.KmEnd = input.KmEnd
+	project.TimeZone = input.TimeZone
+}
+
+func normalizeProjectInput(input model.ProjectInput) (model.ProjectInput, error) {
+	var fieldErrors []model.FieldError
+	if input.Name = normalizeName(input.Name); input.Name == "" {
+		fieldErrors = append(fieldErrors, model.FieldError{Field: "name", Code: model.FieldErrorCodeRequired})
+	}
+	if input.ContractNumber = normalizeName(input.ContractNumber); input.ContractNumber == "" {
+		fieldErrors = append(fieldErrors, model.FieldError{Field: "contractNumber", Code: model.FieldErrorCodeRequired})
+	}
+	if input.RoadName != nil {
+		if input.RoadName = new(normalizeName(*input.RoadName)); *input.RoadName == "" {
+			input.RoadName = nil
+		}
+	}
+	if input.KmStart != nil && input.KmEnd != nil && *input.KmEnd < *input.KmStart {
+		fieldErrors = append(fieldErrors, model.FieldError{Field: "kmEnd", Code: model.FieldErrorCodeBelowMinimum, Limit: input.KmStart})
+	}
+	// LoadLocation also accepts "Local", the zone of the server.
+	if _, err := time.LoadLocation(input.TimeZone); err != nil || input.TimeZone == "Local" {
+		fieldErrors = append(fieldErrors, model.FieldError{Field: "timeZone", Code: model.FieldErrorCodeInvalid})
+	}
+	if len(fieldErrors) > 0 {
+		return input, model.NewValidationError(fieldErrors...)
+	}
+	return input, nil
+}

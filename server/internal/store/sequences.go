@@ -1,0 +1,110 @@
+package store
+
+import (
+	"context"
+	"slices"
+	"time"
+
+	"github.com/jmoiron/sqlx"
+
+	"tramo/server/internal/model"
+)
+
+const tombstoneBatchSize = 1000
+
+// FeedPosition is the end of a project's change feed.
+type FeedPosition struct {
+	Sequence int64
+	Epoch    string
+}
+
+// NextSequence reserves one position in the project's change feed. See ReserveSequences.
+func (tx *Tx) NextSequence(ctx context.Context, projectID model.ID) (int64, error) {
+	return tx.ReserveSequences(ctx, projectID, 1)
+}
+
+// ReserveSequences reserves count consecutive positions in the project's change feed and returns
+// the first. The counter stays locked until the commit, which makes sequence order equal to commit
+// order and serializes the project's writers: lock the entities first and call this last.
+func (tx *Tx) ReserveSequences(ctx context.Context, projectID model.ID, count int) (int64, error) {
+	result, err := tx.db.ExecContext(ctx,
+		`UPDATE project_sequences SET sequence = LAST_INSERT_ID(sequence + ?) WHERE project_id = ?`, count, projectID)
+	if err != nil {
+		return 0, err
+	}
+	last, err := result.LastInsertId()
+	if err != nil {
+		return 0, err
+	}
+	if last == 0 {
+		return 0, ErrNotFound
+	}
+	tx.markProjectChanged(projectID)
+	return last - int64(count) + 1, nil
+}
+
+// GetFeedPosition returns the last committed sequence of the project.
+func (q *Queries) GetFeedPosition(ctx context.Context, projectID model.ID) (FeedPosition, error) {
+	var position FeedPosition
+	err := q.get(ctx, &position,
+		`SELECT s.sequence, e.epoch FROM project_sequences s CROSS JOIN database_epoch e WHERE s.project_id = ?`, projectID)
+	return position, err
+}
+
+// Epoch identifies the history of the database. Sequences are comparable within one epoch only.
+type Epoch struct {
+	Epoch      string
+	RestoredAt *time.Time
+}
+
+// GetEpoch returns the current epoch.
+func (q *Queries) GetEpoch(ctx context.Context) (Epoch, error) {
+	var epoch Epoch
+	err := q.get(ctx, &epoch, `SELECT epoch, restored_at FROM database_epoch`)
+	return epoch, err
+}
+
+// ResetEpoch invalidates every feed cursor, after the database was restored from a backup.
+func (q *Queries) ResetEpoch(ctx context.Context, now time.Time) error {
+	_, err := q.exec(ctx, `UPDATE database_epoch SET epoch = ?, restored_at = ?`, model.NewID(), now)
+	return err
+}
+
+type tombstoneRow struct {
+	ProjectID model.ID
+	Sequence  int64
+	Entity    model.TombstoneEntity
+	EntityID  model.ID
+	OwnerID   *model.ID
+}
+
+// InsertTombstones publishes the deletion of entities in the change feed. Of the agents, only
+// ownerID receives them.
+func (tx *Tx) InsertTombstones(
+	ctx context.Context, projectID model.ID, entity model.TombstoneEntity, ownerID *model.ID, entityIDs ...model.ID,
+) error {
+	for batch := range slices.Chunk(entityIDs, tombstoneBatchSize) {
+		firstSequence, err := tx.ReserveSequences(ctx, projectID, len(batch))
+		if err != nil {
+			return err
+		}
+		rows := make([]tombstoneRow, len(batch))
+		for index, entityID := range batch {
+			rows[index] = tombstoneRow{projectID, firstSequence + int64(index), entity, entityID, ownerID}
+		}
+		_, err = sqlx.NamedExecContext(ctx, tx.db, `
+			INSERT INTO tombstones (project_id, sequence, entity, entity_id, owner_id)
+			VALUES (:project_id, :sequence, :entity, :entity_id, :owner_id)`, rows)
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// HasTombstone reports whether the entity was deleted.
+func (q *Queries) HasTombstone(ctx context.Context, entity model.TombstoneEntity, entityID model.ID) (bool, error) {
+	var exists bool
+	err := q.get(ctx, &exists, `SELECT EXISTS (SELECT 1 FROM tombstones WHERE entity_id = ? AND entity = ?)`, entityID, entity)
+	return exists, err
+}

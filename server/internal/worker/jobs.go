@@ -1,0 +1,26 @@
+package worker
+
+import (
+	"context"
+	"time"
+
+	"tramo/server/internal/queue"
+	"tramo/server/internal/service"
+)
+
+// job is a kind of background work. Its state is a MySQL row, which also schedules its retries.
+type job struct {
+	kind        queue.Kind
+	concurrency int
+	timeout     time.Duration
+	// run can be called more than once for an id, also concurrently.
+	run func(ctx context.Context, id string) error
+	// listDue returns the rows that are waiting or stalled.
+	listDue func(ctx context.Context) ([]string, error)
+}
+
+func listJobs(s *service.Service) []job {
+	return []job{
+		{kind: queue.KindMail, concurrency: 4, timeout: service.MailTimeout, run: s.SendMail, listDue: s.ListDueMailIDs},
+	}
+}

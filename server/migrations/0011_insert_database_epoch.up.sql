@@ -1,0 +1,1 @@
+INSERT INTO database_epoch (id, epoch) VALUES (1, UUID());
