@@ -1,0 +1,127 @@
+import '../../../dev/jest/nativeModules';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {createRef, type ReactElement} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {Platform, Text} from 'react-native';
+import GoogleMap from 'react-native-maps';
+import SignatureCanvas from 'react-native-signature-canvas';
+import {fakeConfig} from '../../../dev/fakes/memory/services';
+import {createI18n} from '../../i18n';
+import {PlatformProvider, type MapViewHandle, type MapViewProps, type SignaturePadHandle} from '..';
+import {createNativeServices} from '.';
+
+const services = createNativeServices();
+const nativeView = {animateToRegion: jest.fn(), readSignature: jest.fn()};
+
+function renderWithProviders(element: ReactElement, hasMapsKey = true) {
+  render(
+    <PlatformProvider services={services} config={{...fakeConfig, hasMapsKey}}>
+      <I18nextProvider i18n={createI18n('en')}>{element}</I18nextProvider>
+    </PlatformProvider>,
+    {createNodeMock: () => nativeView},
+  );
+}
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
+
+describe('DateTimePicker', () => {
+  const onConfirm = jest.fn();
+
+  test('on iOS, Done confirms the wall-clock date of the wheels', () => {
+    renderWithProviders(
+      <services.DateTimePicker
+        mode="date"
+        value="2026-02-10"
+        onConfirm={onConfirm}
+        onCancel={jest.fn()}
+      />,
+    );
+
+    fireEvent(screen.UNSAFE_getByType(DateTimePicker), 'valueChange', {}, new Date(2026, 2, 1, 23));
+    fireEvent.press(screen.getByRole('button', {name: 'Done'}));
+
+    expect(onConfirm).toHaveBeenLastCalledWith('2026-03-01');
+  });
+
+  test('on Android, accepting the dialog unchanged confirms the initial time', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    renderWithProviders(
+      <services.DateTimePicker
+        mode="time"
+        value="06:05"
+        onConfirm={onConfirm}
+        onCancel={jest.fn()}
+      />,
+    );
+
+    const [{value, onValueChange}] = jest.mocked(DateTimePickerAndroid.open).mock.lastCall!;
+    onValueChange?.({nativeEvent: {timestamp: value.getTime(), utcOffset: 0}}, value);
+
+    expect(onConfirm).toHaveBeenLastCalledWith('06:05');
+  });
+});
+
+describe('SignaturePad', () => {
+  const ref = createRef<SignaturePadHandle>();
+
+  beforeEach(() =>
+    renderWithProviders(<services.SignaturePad ref={ref} accessibilityLabel="Signature" />),
+  );
+
+  test('returns null before the first stroke', async () => {
+    expect(await ref.current?.readPngBase64()).toBeNull();
+  });
+
+  test("returns the base64 content of the library's data URL", async () => {
+    const canvas = screen.UNSAFE_getByType(SignatureCanvas);
+    fireEvent(canvas, 'end');
+
+    const result = ref.current?.readPngBase64();
+    fireEvent(canvas, 'onOK', 'data:image/png;base64,AAAA');
+
+    expect(await result).toBe('AAAA');
+  });
+});
+
+describe('MapView', () => {
+  const props: MapViewProps = {
+    accessibilityLabel: 'Map',
+    initialRegion: {lat: 19, lng: -99, latDelta: 1, lngDelta: 1},
+    unavailableContent: <Text>No map</Text>,
+  };
+
+  test('without a Maps key, no native map is mounted', () => {
+    renderWithProviders(<services.MapView {...props} />, false);
+
+    expect(screen.UNSAFE_queryByType(GoogleMap)).toBeNull();
+    expect(screen.getByText('No map')).toBeOnTheScreen();
+  });
+
+  test('a move requested before the map is ready runs when it is', () => {
+    const ref = createRef<MapViewHandle>();
+    renderWithProviders(<services.MapView {...props} ref={ref} />);
+
+    ref.current?.moveToRegion({lat: 20, lng: -100, latDelta: 2, lngDelta: 3});
+    expect(nativeView.animateToRegion).not.toHaveBeenCalled();
+    fireEvent(screen.UNSAFE_getByType(GoogleMap), 'mapReady');
+
+    expect(nativeView.animateToRegion).toHaveBeenCalledWith(
+      {latitude: 20, longitude: -100, latitudeDelta: 2, longitudeDelta: 3},
+      expect.any(Number),
+    );
+  });
+
+  test('a press on a marker is not reported as a press on the map', () => {
+    const onPress = jest.fn();
+    renderWithProviders(<services.MapView {...props} onPress={onPress} />);
+    const map = screen.UNSAFE_getByType(GoogleMap);
+
+    fireEvent.press(map, {
+      nativeEvent: {action: 'marker-press', coordinate: {latitude: 1, longitude: 1}},
+    });
+    fireEvent.press(map, {nativeEvent: {coordinate: {latitude: 2, longitude: 3}}});
+
+    expect(onPress.mock.calls).toEqual([[{lat: 2, lng: 3}]]);
+  });
+});
