@@ -2664,6 +2664,7 @@ components:
           description: Choice among the routes of the preview.
         isReversed:
           type: boolean
+          description: 'Ignored when posts calibrate the line, since they set its direction.'
     AlignmentError:
       type: object
       required: [code]
@@ -2678,10 +2679,13 @@ components:
               too_many_vertices,
               gap,
               branch,
+              overlap,
               invalid_coordinates,
               invalid_posts,
               posts_off_line,
+              posts_inconsistent,
               calibration_required,
+              range_mismatch,
               route_required,
             ]
         lineNumber:
