@@ -1,0 +1,180 @@
+package pdf
+
+import (
+	"math"
+
+	"tramo/server/internal/model"
+	"tramo/server/internal/report"
+)
+
+const (
+	gridGap = 10.0
+	// maxFieldColumnCount keeps photos wide enough to read when each field has a column.
+	maxFieldColumnCount = 4
+	// To avoid a page break, frames shrink to a height of these ratios of their width. They shrink
+	// further to keep one record on its page than to fit in below another record.
+	minOwnPageRatio    = 0.4
+	minSharedPageRatio = 0.62
+)
+
+// columnCountsByPhotosPerPage lists the grids that are tried. Landscape photos suit fewer columns.
+var columnCountsByPhotosPerPage = map[int][]int{1: {1}, 2: {1, 2}, 3: {1, 2}, 4: {2}, 5: {2, 3}, 6: {2, 3}}
+
+// photoGrid holds the photos that remain to be drawn.
+type photoGrid struct {
+	photosPerPage int
+	// Either photos fills rows from left to right, or fieldColumns holds one column per field.
+	photos       []gridPhoto
+	fieldColumns [][]gridPhoto
+	// trailerHeight is kept free below the last row, for signatures.
+	trailerHeight float64
+}
+
+// newPhotoGrid gives each photo field a column, in field order, where photosPerPage allows.
+func newPhotoGrid(record report.Record, photosPerPage int, namesRecord bool) photoGrid {
+	grid := photoGrid{photosPerPage: photosPerPage}
+	groups := record.GroupPhotos(model.FieldTypePhoto)
+	hasFieldColumns := len(groups) > 1 && len(groups) <= min(photosPerPage, maxFieldColumnCount)
+	for _, group := range groups {
+		photos := make([]gridPhoto, len(group.Photos))
+		for index := range group.Photos {
+			photos[index] = gridPhoto{record: record, group: group, index: index, namesRecord: namesRecord}
+		}
+		if hasFieldColumns {
+			grid.fieldColumns = append(grid.fieldColumns, photos)
+		} else {
+			grid.photos = append(grid.photos, photos...)
+		}
+	}
+	return grid
+}
+
+func (g *photoGrid) count() int {
+	count := len(g.photos)
+	for _, column := range g.fieldColumns {
+		count += len(column)
+	}
+	return count
+}
+
+// peekRows returns the leading rows that hold at most maxPhotoCount photos. A nil cell is empty.
+func (g *photoGrid) peekRows(columnCount, maxPhotoCount int) [][]*gridPhoto {
+	var rows [][]*gridPhoto
+	for photoCount := 0; ; {
+		row := make([]*gridPhoto, columnCount)
+		countBefore := photoCount
+		for column := range row {
+			switch {
+			case g.fieldColumns != nil && len(rows) < len(g.fieldColumns[column]):
+				row[column] = &g.fieldColumns[column][len(rows)]
+				photoCount++
+			case photoCount < min(len(g.photos), maxPhotoCount):
+				row[column] = &g.photos[photoCount]
+				photoCount++
+			}
+		}
+		if photoCount == countBefore || photoCount > maxPhotoCount {
+			return rows
+		}
+		rows = append(rows, row)
+	}
+}
+
+func (g *photoGrid) remove(drawn arrangement) {
+	g.photos = g.photos[min(drawn.photoCount, len(g.photos)):]
+	for index, column := range g.fieldColumns {
+		g.fieldColumns[index] = column[min(len(drawn.rows), len(column)):]
+	}
+}
+
+// arrangement is one way to fill the rest of a page.
+type arrangement struct {
+	rows       []gridRow
+	photoCount int
+	photoArea  float64
+}
+
+// drawPhotoGrid fills page after page, never with more than photosPerPage photos.
+func (l *layout) drawPhotoGrid(grid photoGrid) {
+	for grid.count() > 0 {
+		best := l.selectArrangement(&grid)
+		if best.photoCount == 0 {
+			l.startPage()
+			continue
+		}
+		for _, row := range best.rows {
+			l.drawGridRow(row)
+		}
+		l.photoCount += best.photoCount
+		grid.remove(best)
+	}
+}
+
+// selectArrangement prefers the most photos on this page, then the largest ones.
+func (l *layout) selectArrangement(grid *photoGrid) arrangement {
+	columnCounts := columnCountsByPhotosPerPage[grid.photosPerPage]
+	if grid.fieldColumns != nil {
+		columnCounts = []int{len(grid.fieldColumns)}
+	}
+	var best arrangement
+	for _, columnCount := range columnCounts {
+		candidate := l.arrange(grid, columnCount)
+		if candidate.photoCount > best.photoCount || (candidate.photoCount == best.photoCount && candidate.photoArea > best.photoArea) {
+			best = candidate
+		}
+	}
+	return best
+}
+
+// arrange fits as many rows as it can below the cursor, shrinking them where that helps.
+func (l *layout) arrange(grid *photoGrid, columnCount int) arrangement {
+	rowsPerPage := math.Ceil(float64(grid.photosPerPage) / float64(columnCount))
+	hasSideCaption := columnCount == 1 && grid.photosPerPage > 1
+	var rows []gridRow
+	for _, photos := range grid.peekRows(columnCount, grid.photosPerPage-l.photoCount) {
+		rows = append(rows, l.newGridRow(photos, hasSideCaption, (l.bottom-l.top)/rowsPerPage))
+	}
+
+	for ; len(rows) > 0; rows = rows[:len(rows)-1] {
+		result := arrangement{rows: rows}
+		for _, row := range rows {
+			result.photoCount += len(row.cells)
+		}
+		availableHeight := l.remainingHeight()
+		if result.photoCount == grid.count() {
+			availableHeight -= grid.trailerHeight
+		}
+		minRatio := minOwnPageRatio
+		if l.photoCount > 0 {
+			minRatio = minSharedPageRatio
+		}
+		// No page has more room for a row than an empty one, so that row is always accepted.
+		if shrinkRows(rows, availableHeight, rows[0].frameWidth*minRatio) || (l.isPageEmpty && len(rows) == 1) {
+			for _, row := range rows {
+				result.photoArea += row.measurePhotoArea()
+			}
+			return result
+		}
+	}
+	return arrangement{}
+}
+
+// shrinkRows lowers the tallest frames, down to minFrameHeight, and reports whether rows then fit.
+func shrinkRows(rows []gridRow, availableHeight, minFrameHeight float64) bool {
+	const step = 2.0
+	maxFrameHeight := minFrameHeight
+	for _, row := range rows {
+		maxFrameHeight = max(maxFrameHeight, row.preferredFrameHeight)
+	}
+	for ; maxFrameHeight >= minFrameHeight; maxFrameHeight -= step {
+		totalHeight := -gridGap
+		for index := range rows {
+			rows[index].frameHeight = min(rows[index].preferredFrameHeight, maxFrameHeight)
+			totalHeight += rows[index].height() + gridGap
+		}
+		if totalHeight <= availableHeight {
+			return true
+		}
+	}
+	return false
+}
