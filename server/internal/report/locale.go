@@ -82,11 +82,11 @@ type Messages struct {
 	UnknownTime, UnknownPosition, ClockError                  string
 
 	// Summary.
-	Title, Summary, Contract, Contractor, Client, Road, Period, Filters                                      string
-	Records, Template, Approved, Unapproved, Page, Volume, Volumes, Contents                                 string
-	Quantities, Quantity, Unit, Breakdown, Value, Total, TotalApproved, TotalUnapproved, StripChart, SignOff string
-	PageFormat, VolumeFormat, Generated, TimeZoneFormat                                                      string
-	RecordCount, PhotoCount, MissingPhotosNote, NoKmNote                                                     Plural
+	Title, Summary, Contract, Contractor, Client, Road, Period, Filters                             string
+	Records, Template, Approved, Unapproved, Page, Volume, Volumes, Contents                        string
+	Quantities, Quantity, Unit, Breakdown, Value, Total, TotalApproved, TotalUnapproved, StripChart string
+	PageFormat, VolumeFormat, Generated, TimeZoneFormat                                             string
+	RecordCount, PhotoCount, MissingPhotosNote, NoKmNote                                            Plural
 
 	// Filters.
 	ByApprovalDate, AllButDrafts, Search, OnlyExcluded, FromFormat, UntilFormat string

@@ -55,6 +55,8 @@ func (l *layout) newGridRow(photos []*gridPhoto, hasSideCaption bool, maxHeight 
 	if hasSideCaption {
 		captionWidth = sideCaptionWidth
 		row.frameWidth -= sideCaptionWidth + gridGap
+	} else if len(photos) == 1 {
+		captionWidth = l.width / 2
 	}
 
 	tallestPhoto := row.frameWidth * minFrameRatio
@@ -137,6 +139,11 @@ func (r gridRow) measurePhotoArea() float64 {
 func (l *layout) drawGridRow(row gridRow) {
 	for _, cell := range row.cells {
 		frame := box{cell.x, l.y, row.frameWidth, row.frameHeight}
+		if row.frameWidth == l.width {
+			// A full-page photo has no neighbor to line up with, so its caption starts at its edge.
+			frame = frame.center(row.getPhotoSize(cell))
+			frame.y = l.y
+		}
 		l.fill(frame, colorSurface, 0)
 		l.drawPhoto(cell.photo, frame, row.getPhotoSize(cell))
 		if row.hasSideCaption {

@@ -23,7 +23,7 @@ type layout struct {
 }
 
 func (r *renderer) newLayout(top float64) *layout {
-	return &layout{renderer: r, top: top, bottom: r.paper.height - marginBottom, width: r.contentWidth()}
+	return &layout{renderer: r, top: top, width: r.contentWidth()}
 }
 
 func (l *layout) remainingHeight() float64 { return l.bottom - l.y }
@@ -31,7 +31,7 @@ func (l *layout) remainingHeight() float64 { return l.bottom - l.y }
 func (l *layout) startPage() {
 	l.page = &page{}
 	l.pages = append(l.pages, l.page)
-	l.y = l.top
+	l.y, l.bottom = l.top, l.paper.height-marginBottom
 	if repeat := l.repeatHeading; repeat != nil {
 		// A heading never breaks the page that it opens.
 		l.repeatHeading = nil

@@ -14,6 +14,7 @@ import (
 func (l *layout) drawSummary(volumeIndex int, firstPages map[model.ID]int) {
 	l.startPage()
 	l.add(bookmarkElement{title: l.locale.Summary, y: l.y})
+	l.drawSignOffs()
 	l.drawTitle(volumeIndex)
 	l.drawFacts()
 	if volumeIndex == 0 {
@@ -24,7 +25,6 @@ func (l *layout) drawSummary(volumeIndex int, firstPages map[model.ID]int) {
 		l.drawQuantities()
 	}
 	l.drawVolumes(volumeIndex)
-	l.drawSignOffs()
 }
 
 func (l *layout) drawTitle(volumeIndex int) {
@@ -121,7 +121,7 @@ func (l *layout) drawSummaryHeading(title, note string, contentHeight float64) {
 	l.y += gapSmall
 }
 
-// drawSignOffs puts the lines at the foot of the last summary page.
+// drawSignOffs puts the lines at the foot of the first page, and keeps other content above them.
 func (l *layout) drawSignOffs() {
 	var lines []signature
 	for _, signOff := range l.document.Project.ReportSettings.SignOffs {
@@ -132,12 +132,8 @@ func (l *layout) drawSignOffs() {
 	if len(lines) == 0 {
 		return
 	}
-	l.repeatHeading = nil
-	height := measureSignatureRow(lines)
-	if height+gapMedium > l.remainingHeight() {
-		l.drawSummaryHeading(l.locale.SignOff, "", height)
-	} else {
-		l.y = l.bottom - height - gapSmall
-	}
+	top := l.bottom - measureSignatureRow(lines) - gapSmall
+	l.y = top
 	l.drawSignatures(lines, alignCenter)
+	l.y, l.bottom = l.top, top
 }
