@@ -12,7 +12,7 @@ function createFileSystemMock(rootDirectory) {
   const operations = {
     exists: filePath => nodeFs.existsSync(filePath),
     stat: filePath => nodeFs.statSync(filePath),
-    mkdir: directory => void nodeFs.mkdirSync(directory, {recursive: true}),
+    mkdir: directory => nodeFs.mkdirSync(directory, {recursive: true}),
     unlink: filePath => nodeFs.rmSync(filePath, {recursive: true}),
     copyFile: (from, to) => nodeFs.copyFileSync(from, to, nodeFs.constants.COPYFILE_EXCL),
     moveFile(from, to) {

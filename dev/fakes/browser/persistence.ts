@@ -8,7 +8,7 @@ export async function openPersistence<Value>(databaseName: string): Promise<Pers
   const database = await openDB<{[STORE_NAME]: {key: string; value: [string, Value]}}>(
     databaseName,
     1,
-    {upgrade: newDatabase => void newDatabase.createObjectStore(STORE_NAME)},
+    {upgrade: newDatabase => newDatabase.createObjectStore(STORE_NAME)},
   );
   return {
     initialEntries: await database.getAll(STORE_NAME),

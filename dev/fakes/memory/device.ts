@@ -76,9 +76,15 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
     permissions: createFakePermissions(settings, activity),
     locale: {getLanguageTag: () => settings.languageTag, getTimeZone: () => settings.timeZone},
     sharing: {
-      shareFiles: async sharedFiles => void activity.sharedFiles.push(...sharedFiles),
-      shareText: async text => void activity.sharedTexts.push(text),
-      openUrl: async url => void activity.openedUrls.push(url),
+      async shareFiles(sharedFiles) {
+        activity.sharedFiles.push(...sharedFiles);
+      },
+      async shareText(text) {
+        activity.sharedTexts.push(text);
+      },
+      async openUrl(url) {
+        activity.openedUrls.push(url);
+      },
     },
     clipboard: {
       getText: async () => settings.clipboardText,

@@ -34,7 +34,9 @@ function AndroidPicker({mode, value, onConfirm, onCancel}: DateTimePickerProps):
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelPicker(),
     });
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
   }, [mode, value]);
 
   return null;

@@ -15,7 +15,9 @@ export function createStorage(): KeyValueStorage {
     removeItem: key => database.removeItem(key).catch(throwPlatformError),
     getMany: async keys => Object.assign({}, ...(await runInBatches(keys, database.getMany))),
     setMany: entries => database.setMany(entries).catch(throwPlatformError),
-    removeMany: async keys => void (await runInBatches(keys, database.removeMany)),
+    async removeMany(keys) {
+      await runInBatches(keys, database.removeMany);
+    },
     getAllKeys: () => database.getAllKeys().catch(throwPlatformError),
   };
 }

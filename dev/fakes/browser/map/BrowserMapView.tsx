@@ -38,6 +38,7 @@ const SURFACE_STYLE: CSSProperties = {
   touchAction: 'none',
   userSelect: 'none',
 };
+const STATIC_SURFACE_STYLE: CSSProperties = {...SURFACE_STYLE, pointerEvents: 'none'};
 
 /** Projects real positions over invented terrain. Drag to pan; scroll or double-click to zoom. */
 export function BrowserMapView(props: MapViewProps): ReactElement {
@@ -145,7 +146,7 @@ function MapSurface({
       role="group"
       aria-label={props.accessibilityLabel}
       data-testid="map"
-      style={{...SURFACE_STYLE, pointerEvents: isInteractive ? 'auto' : 'none'}}
+      style={isInteractive ? SURFACE_STYLE : STATIC_SURFACE_STYLE}
       onPointerDown={startDrag}
       onPointerMove={continueDrag}
       onPointerUp={endDrag}
