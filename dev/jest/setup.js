@@ -6,3 +6,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// React Native defines WebSocket and Node 20 does not. This one never connects, so the app polls.
+global.WebSocket = class {
+  close() {}
+};

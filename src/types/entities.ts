@@ -25,6 +25,7 @@ export type ErrorCode =
   | 'photo_file_missing'
   /** Other pending work requires the entity that was to be discarded. */
   | 'has_dependents'
+  | 'project_not_synced'
   | 'unknown';
 
 export interface SyncError {

@@ -42,6 +42,7 @@ export const errors = {
   device_storage_failed: 'This could not be saved on the phone. Try again.',
   photo_file_missing: 'A photo is no longer on this phone, so it cannot be sent.',
   has_dependents: 'Other unsent work needs this. Discard that work first.',
+  project_not_synced: 'This project has not been sent yet. Sync it first.',
   offline: 'The server could not be reached. This needs a connection.',
   timeout: 'This took too long. Try again.',
   storageFull: 'This phone is out of space, so nothing was saved. Free up space and try again.',

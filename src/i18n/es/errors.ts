@@ -42,6 +42,7 @@ export const errors: typeof english.errors = {
   device_storage_failed: 'No se pudo guardar en el teléfono. Inténtalo de nuevo.',
   photo_file_missing: 'Una foto ya no está en este teléfono y no se puede enviar.',
   has_dependents: 'Otro trabajo sin enviar depende de esto. Descártalo primero.',
+  project_not_synced: 'Este proyecto aún no se ha enviado. Sincronízalo primero.',
   offline: 'No se pudo contactar al servidor. Se necesita conexión.',
   timeout: 'Tardó demasiado. Inténtalo de nuevo.',
   storageFull: 'El teléfono no tiene espacio y no se guardó. Libera espacio e inténtalo de nuevo.',

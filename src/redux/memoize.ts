@@ -1,0 +1,37 @@
+import {shallowEqual} from 'react-redux';
+import type {RootState} from './rootReducer';
+
+interface CacheEntry<Result> {
+  dependencies: unknown[];
+  result: Result;
+}
+
+/**
+ * Memoizes `select` per key, such as a project id, until one of its dependencies changes. Unlike
+ * `createSelector`, it then keeps the previous result of that key when the new one is equal, so
+ * that a list keeps its reference when a row of another project changes.
+ */
+export function createKeyedSelector<Key extends string | void, Result>(
+  selectDependencies: (state: RootState, key: Key) => unknown[],
+  select: (state: RootState, key: Key) => Result,
+  isEqual: (previous: Result, next: Result) => boolean = shallowEqual,
+): (state: RootState, key: Key) => Result {
+  // Keyed by the auth state, so that no result outlives its sign-in or is shared between stores.
+  const caches = new WeakMap<object, Map<Key, CacheEntry<Result>>>();
+  return (state, key) => {
+    let cache = caches.get(state.auth);
+    if (!cache) {
+      cache = new Map();
+      caches.set(state.auth, cache);
+    }
+    const dependencies = selectDependencies(state, key);
+    const cached = cache.get(key);
+    if (cached && dependencies.every((value, index) => value === cached.dependencies[index])) {
+      return cached.result;
+    }
+    const selected = select(state, key);
+    const result = cached && isEqual(cached.result, selected) ? cached.result : selected;
+    cache.set(key, {dependencies, result});
+    return result;
+  };
+}

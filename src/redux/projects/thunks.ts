@@ -1,0 +1,61 @@
+import type {AlignmentFile} from '../../api/fileApi';
+import type {LogoParty} from '../../api/onlineApi';
+import type {UserApi} from '../../api/userApi';
+import type {FilePath} from '../../platform/services';
+import type {AlignmentPreview, Project, ProjectInput, ReportSettings} from '../../types/api';
+import {removeProject, storeProject} from '../entities/projectRows';
+import {queueWrite} from '../queue/operations';
+import {createOnlineThunk} from '../queue/thunks';
+import {selectLanguage} from '../settings/selectors';
+import type {AsyncThunk} from '../thunk';
+
+export function saveProject(id: string, project: ProjectInput): AsyncThunk {
+  return (dispatch, getState) => {
+    const input = {language: selectLanguage(getState()), ...project};
+    return dispatch(queueWrite({type: 'saveProject', projectId: id, entityId: id, input}));
+  };
+}
+
+export function saveReportSettings(projectId: string, input: ReportSettings): AsyncThunk {
+  return queueWrite({type: 'saveReportSettings', projectId, entityId: projectId, input});
+}
+
+/** Also discards the user's pending work in the project. */
+export function deleteProject(id: string): AsyncThunk {
+  return createOnlineThunk(id, async ({api, commit}) => {
+    await api.deleteProject(id);
+    await commit(transaction => removeProject(transaction, id));
+  });
+}
+
+function updateProject(projectId: string, request: (api: UserApi) => Promise<Project>): AsyncThunk {
+  return createOnlineThunk(projectId, async ({api, commit, sync}) => {
+    const project = await request(api);
+    await commit(transaction => storeProject(transaction, project));
+    // Downloads a changed alignment.
+    void sync.syncNow();
+  });
+}
+
+export function uploadLogo(projectId: string, party: LogoParty, path: FilePath): AsyncThunk {
+  return updateProject(projectId, api => api.uploadLogo(projectId, party, path));
+}
+
+export function deleteLogo(projectId: string, party: LogoParty): AsyncThunk {
+  return updateProject(projectId, api => api.deleteLogo(projectId, party));
+}
+
+export function previewAlignment(
+  projectId: string,
+  file: AlignmentFile,
+): AsyncThunk<AlignmentPreview> {
+  return createOnlineThunk(projectId, ({api}) => api.previewAlignment(projectId, file));
+}
+
+export function saveAlignment(projectId: string, file: AlignmentFile): AsyncThunk {
+  return updateProject(projectId, api => api.saveAlignment(projectId, file));
+}
+
+export function deleteAlignment(projectId: string): AsyncThunk {
+  return updateProject(projectId, api => api.deleteAlignment(projectId));
+}

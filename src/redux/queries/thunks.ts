@@ -1,0 +1,33 @@
+import type {QueryRequest, QueryResult, SavedQueryInput} from '../../types/api';
+import {queueWrite} from '../queue/operations';
+import {createOnlineThunk} from '../queue/thunks';
+import {storeFetchedRecord} from '../records/serverCopies';
+import {createSessionThunk, requireEntity, type AsyncThunk} from '../thunk';
+import {selectSavedQuery} from './selectors';
+
+export function saveQuery(id: string, {projectId, name, filters}: SavedQueryInput): AsyncThunk {
+  return queueWrite({
+    type: 'saveQuery',
+    projectId,
+    entityId: id,
+    input: {projectId, name, filters},
+  });
+}
+
+export function deleteSavedQuery(id: string): AsyncThunk {
+  return createSessionThunk(({dispatch, getState}) => {
+    const {projectId} = requireEntity(selectSavedQuery(getState(), id), id);
+    return dispatch(queueWrite({type: 'deleteQuery', projectId, entityId: id}));
+  });
+}
+
+/** Runs on the server. The records of the result become readable through `selectRecord`. */
+export function runQuery(request: QueryRequest): AsyncThunk<QueryResult> {
+  return createOnlineThunk(request.projectId, async ({api, commit}) => {
+    const result = await api.runQuery(request);
+    await commit(transaction => {
+      result.records.forEach(record => storeFetchedRecord(transaction, record));
+    });
+    return result;
+  });
+}

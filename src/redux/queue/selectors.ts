@@ -1,0 +1,100 @@
+import isDeepEqual from 'fast-deep-equal';
+import type {SyncItem, SyncItemState, SyncSummary} from '../../types/entities';
+import {createKeyedSelector} from '../memoize';
+import type {RootState} from '../rootReducer';
+import {isDefined} from './overlay';
+import {PULL_RETRY_KEY} from './slice';
+import {buildSyncItem} from './syncItems';
+
+/** Items that need a decision come first. */
+const STATE_RANKS: Record<SyncItemState, number> = {
+  conflict: 0,
+  rejected: 1,
+  retrying: 2,
+  waiting: 2,
+  blocked: 3,
+};
+
+export const selectIsOnline = (state: RootState): boolean => state.queue.network.isConnected;
+
+/** True while "Sync on Wi-Fi only" holds the queue on a metered connection. */
+export function selectIsQueueHeld({queue, settings}: RootState): boolean {
+  const {isConnected, isUnmeteredWifi} = queue.network;
+  return settings.values.isWifiOnly && isConnected && !isUnmeteredWifi && !queue.isCellularAllowed;
+}
+
+/** From 0 to 1 while photos of the record are uploading. */
+export const selectUploadProgress = (state: RootState, recordId: string): number | undefined =>
+  state.queue.uploadProgress[recordId];
+
+const selectSyncItem = createKeyedSelector(
+  ({entities, queue}, id: string) => [
+    // Whether an operation is blocked depends on other entities; an upload depends on none.
+    id in entities.operations ? entities.operations : undefined,
+    entities.records[id],
+    entities.forms[id],
+    entities.localPhotos[id],
+    entities.templates,
+    queue.retries,
+  ],
+  buildSyncItem,
+  isDeepEqual,
+);
+
+const selectAllSyncItems = createKeyedSelector<void, SyncItem[]>(
+  ({entities, queue}) => [entities, queue.retries],
+  state => {
+    const {operations, localPhotos, forms} = state.entities;
+    const ids = new Set([operations, localPhotos, forms].flatMap(Object.keys));
+    return [...ids]
+      .map(id => selectSyncItem(state, id))
+      .filter(isDefined)
+      .sort((left, right) => STATE_RANKS[left.state] - STATE_RANKS[right.state]);
+  },
+);
+
+/** The pending work of one project, or of all projects. */
+export const selectSyncItems = createKeyedSelector(
+  state => [selectAllSyncItems(state)],
+  (state, projectId: string | void): SyncItem[] =>
+    selectAllSyncItems(state).filter(item => !projectId || item.projectId === projectId),
+);
+
+export const selectSyncSummary = createKeyedSelector(
+  (state, projectId: string | void) => [
+    selectSyncItems(state, projectId),
+    state.entities.forms,
+    state.queue,
+    selectIsQueueHeld(state),
+  ],
+  (state, projectId): SyncSummary => {
+    const {queue, entities} = state;
+    const items = selectSyncItems(state, projectId);
+    const countItems = (isCounted: (item: SyncItem) => boolean) => items.filter(isCounted).length;
+    const hasSendableItems = items.some(
+      item => item.state === 'waiting' || item.state === 'retrying',
+    );
+    const isWaitingForWifi = hasSendableItems && selectIsQueueHeld(state);
+    const isOnline = selectIsOnline(state);
+    return {
+      pendingItemCount: items.length,
+      pendingRecordCount: countItems(item => item.kind === 'record'),
+      pendingPhotoCount: items.reduce((total, item) => total + item.pendingPhotoCount, 0),
+      localRecordCount: Object.values(entities.forms).filter(
+        ({form}) => !projectId || form.projectId === projectId,
+      ).length,
+      conflictCount: countItems(item => item.state === 'conflict'),
+      rejectedCount: countItems(item => item.state === 'rejected'),
+      errorCode:
+        items.find(item => item.error)?.error?.code ?? queue.retries[PULL_RETRY_KEY]?.errorCode,
+      lastSyncAt: queue.lastSyncAt ?? undefined,
+      isOnline,
+      // A routine poll with nothing to send is not reported, so that the banner does not flicker.
+      isSyncing:
+        queue.isRunning &&
+        isOnline &&
+        (queue.lastSyncAt === null || (hasSendableItems && !isWaitingForWifi)),
+      isWaitingForWifi,
+    };
+  },
+);

@@ -1,0 +1,135 @@
+import {AppError} from '../../api/errors';
+import type {Transaction} from '../../storage/transaction';
+import type {SyncError} from '../../types/entities';
+import {listMissingPhotoIds} from '../photos/pendingPhotos';
+import {removeServerCopy} from '../records/serverCopies';
+import type {RootState} from '../rootReducer';
+import {createSessionThunk, type ActiveSession, type AsyncThunk} from '../thunk';
+import {listBlockingIds} from './dependencies';
+import {isRejectedDecision, putQueue} from './operations';
+import {selectIsOnline} from './selectors';
+import {queueActions} from './slice';
+import {listRetryKeys} from './syncItems';
+
+/** Resolves after one push and pull. Failures show in the sync summary. */
+export function syncNow(): AsyncThunk {
+  return async (_dispatch, _getState, {session}) => session?.sync.syncNow();
+}
+
+/** Sends the current queue although "Sync on Wi-Fi only" is set. */
+export function syncOverCellular(): AsyncThunk {
+  return dispatch => {
+    dispatch(queueActions.cellularAllowedChanged(true));
+    return dispatch(syncNow());
+  };
+}
+
+/** A thunk for a request about a project, which first sends a project that is still queued. */
+export function createOnlineThunk<Result>(
+  projectId: string,
+  run: (session: ActiveSession) => Promise<Result>,
+): AsyncThunk<Result> {
+  return createSessionThunk(async session => {
+    const isQueued = () => {
+      const {projects, operations} = session.getState().entities;
+      return !projects[projectId] && projectId in operations;
+    };
+    if (isQueued()) {
+      await session.sync.syncNow();
+    }
+    if (isQueued() && selectIsOnline(session.getState())) {
+      throw new AppError('project_not_synced', `Project ${projectId} has not reached the server`);
+    }
+    return run(session);
+  });
+}
+
+/** Clears the rejections of an entity that `isCleared` accepts, so that its work is sent again. */
+export function clearRejections(
+  transaction: Transaction,
+  id: string,
+  isCleared: (error: SyncError) => boolean,
+): void {
+  const queue = transaction.get('operations', id) ?? [];
+  if (queue.some(({error}) => error && isCleared(error))) {
+    const clearedQueue = queue.map(operation =>
+      operation.error && isCleared(operation.error) ? {...operation, error: undefined} : operation,
+    );
+    putQueue(transaction, id, clearedQueue);
+  }
+  const photos = transaction.get('localPhotos', id);
+  const errors = Object.entries(photos?.errors ?? {});
+  if (photos && errors.some(([, error]) => isCleared(error))) {
+    const keptErrors = errors.filter(([, error]) => !isCleared(error));
+    transaction.put('localPhotos', id, {...photos, errors: Object.fromEntries(keptErrors)});
+  }
+}
+
+export function retrySyncItem(id: string): AsyncThunk {
+  return createSessionThunk(async ({commit, dispatch, getState, sync}) => {
+    await commit(transaction => clearRejections(transaction, id, () => true));
+    dispatch(queueActions.retriesRemoved(listRetryKeys(getState(), id)));
+    sync.requestPush();
+  });
+}
+
+function hasDependents(state: RootState, id: string): boolean {
+  const {operations, forms, projects, templateVersions} = state.entities;
+  const isBlocked = Object.values(operations)
+    .flat()
+    .some(
+      operation =>
+        operation.type !== 'changeRole' &&
+        operation.type !== 'removeMember' &&
+        listBlockingIds(state, operation).includes(id),
+    );
+  const versionIds = (operations[id] ?? []).flatMap(operation =>
+    operation.type === 'publishTemplate' && !templateVersions[operation.versionId]
+      ? [operation.versionId]
+      : [],
+  );
+  return (
+    isBlocked ||
+    Object.values(forms).some(
+      ({form}) =>
+        versionIds.includes(form.templateVersionId) || (form.projectId === id && !projects[id]),
+    )
+  );
+}
+
+/** Drops the pending work of an entity. A rejected decision is dropped alone, without content. */
+export function discardSyncItem(id: string): AsyncThunk {
+  return createSessionThunk(({commit, getState}) =>
+    commit(transaction => {
+      const queue = transaction.get('operations', id) ?? [];
+      const rejected = queue.find(operation => operation.error);
+      if (rejected && isRejectedDecision(rejected)) {
+        putQueue(
+          transaction,
+          id,
+          queue.filter(operation => operation !== rejected),
+        );
+        return;
+      }
+      if (hasDependents(getState(), id)) {
+        throw new AppError('has_dependents', `Other pending work requires entity ${id}`);
+      }
+      transaction.remove('operations', id);
+      transaction.remove('forms', id);
+      const photos = transaction.get('localPhotos', id);
+      if (!transaction.get('records', id)) {
+        removeServerCopy(transaction, id);
+      } else if (photos && queue.length === 0) {
+        // The item stood for its uploads. With a queue, the photos of the server copy still upload.
+        const missingIds = listMissingPhotoIds(transaction.tables, id);
+        const keptPaths = Object.entries(photos.paths).filter(
+          ([photoId]) => !missingIds.includes(photoId),
+        );
+        transaction.put('localPhotos', id, {
+          projectId: photos.projectId,
+          paths: Object.fromEntries(keptPaths),
+        });
+      }
+    }),
+  );
+}

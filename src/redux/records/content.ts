@@ -1,0 +1,80 @@
+import isDeepEqual from 'fast-deep-equal';
+import type {Operation, OperationOf} from '../../storage/operations';
+import type {PhotoInput, RecordInput, RecordStatus, ServerRecord} from '../../types/api';
+import type {FormPhoto, RecordForm, SyncError} from '../../types/entities';
+import {listActiveOperations} from '../queue/operations';
+
+export type RecordContent = Omit<RecordInput, 'status' | 'updatedAt'>;
+
+export function isEditableStatus(status: RecordStatus): boolean {
+  return status === 'draft' || status === 'returned';
+}
+
+export function isConflictError(error: SyncError | undefined): boolean {
+  return (
+    error?.code === 'conflict' ||
+    error?.code === 'record_locked' ||
+    error?.code === 'invalid_transition'
+  );
+}
+
+export function listSaves(queue: Operation[] | undefined): OperationOf<'saveRecord'>[] {
+  return queue?.filter(operation => operation.type === 'saveRecord') ?? [];
+}
+
+/** The base for a new write: that of the queued writes, whose responses advance it, if any. */
+export function getBaseUpdatedAt(
+  queue: Operation[] | undefined,
+  serverUpdatedAt: string | undefined,
+): string | undefined {
+  const queued = listActiveOperations(queue).find(
+    ({type}) => type === 'saveRecord' || type === 'reviewRecord',
+  );
+  return queued ? queued.baseUpdatedAt : serverUpdatedAt;
+}
+
+function toPhotoInput({
+  id,
+  fieldKey,
+  sha256,
+  width,
+  height,
+  takenAt,
+  lat,
+  lng,
+  caption,
+}: PhotoInput): PhotoInput {
+  return {id, fieldKey, sha256, width, height, takenAt, lat, lng, caption};
+}
+
+/** The properties that the author writes, and no others. */
+export function toContent(source: RecordContent): RecordContent {
+  const {projectId, templateVersionId, createdAt, values, km, kmEnd, linearReference} = source;
+  const photos = source.photos.map(toPhotoInput);
+  return {projectId, templateVersionId, createdAt, values, km, kmEnd, linearReference, photos};
+}
+
+export function toForm(record: RecordContent & {id: string; photos: FormPhoto[]}): RecordForm {
+  const photos = record.photos.map((photo: FormPhoto) => ({
+    ...toPhotoInput(photo),
+    localUri: photo.localUri,
+    remoteKey: photo.remoteKey,
+  }));
+  return {...toContent(record), recordId: record.id, photos, rawText: {}};
+}
+
+/** Ignores key order and undefined properties, as storage and the API do. */
+export function isEqualAsJson(left: object, right: object): boolean {
+  return isDeepEqual(JSON.parse(JSON.stringify(left)), JSON.parse(JSON.stringify(right)));
+}
+
+/** True when writing `input` would not change `record`. */
+export function hasSameContent(record: ServerRecord, input: RecordContent): boolean {
+  const toComparable = ({values, km, kmEnd, photos}: RecordContent) => ({
+    values,
+    km,
+    kmEnd,
+    photos: photos.map(({id, fieldKey, caption}) => ({id, fieldKey, caption})),
+  });
+  return isEqualAsJson(toComparable(record), toComparable(input));
+}

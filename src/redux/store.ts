@@ -1,0 +1,18 @@
+import {configureStore, type Store} from '@reduxjs/toolkit';
+import {createRootReducer, type RootState} from './rootReducer';
+import type {AppDispatch, ThunkContext} from './thunk';
+
+export type AppStore = Store<RootState> & {dispatch: AppDispatch};
+
+export function createAppStore(context: ThunkContext): AppStore {
+  return configureStore({
+    reducer: createRootReducer(context.device.storage),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: context},
+        // Both checks walk every stored record on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}

@@ -1,0 +1,75 @@
+import {toAppError} from '../api/errors';
+import {selectSyncSummary} from '../redux/queue/selectors';
+import type {UserSession} from '../redux/thunk';
+import type {Operation} from '../storage/operations';
+import type {ChangePage} from '../types/api';
+import {trimRecordWindow} from './recordWindow';
+import {storeChangePage} from './storeChangePage';
+
+async function fetchPage(
+  {api, getState}: UserSession,
+  projectId: string,
+): Promise<{page: ChangePage; isSnapshotStart: boolean}> {
+  const {pendingRecordCount, pendingPhotoCount} = selectSyncSummary(getState(), projectId);
+  const pendingCount = pendingRecordCount + pendingPhotoCount;
+  const since = getState().entities.feeds[projectId]?.cursor;
+  if (since !== undefined) {
+    try {
+      return {
+        page: await api.listChanges(projectId, {since, pendingCount}),
+        isSnapshotStart: false,
+      };
+    } catch (error) {
+      if (toAppError(error).code !== 'cursor_expired') {
+        throw error;
+      }
+    }
+  }
+  return {page: await api.listChanges(projectId, {pendingCount}), isSnapshotStart: true};
+}
+
+async function pullAlignment(
+  {api, commit, getState}: UserSession,
+  projectId: string,
+): Promise<void> {
+  const {projects, alignments} = getState().entities;
+  const alignmentId = projects[projectId]?.project.alignmentId;
+  if (alignmentId !== alignments[projectId]?.id) {
+    const alignment = alignmentId ? await api.getAlignment(projectId) : undefined;
+    await commit(transaction =>
+      alignment
+        ? transaction.put('alignments', projectId, alignment)
+        : transaction.remove('alignments', projectId),
+    );
+  }
+}
+
+/** Reads the change feed of a project to its end. */
+export async function pullChanges(
+  session: UserSession,
+  projectId: string,
+  unansweredOperations: Operation[],
+): Promise<void> {
+  let hasRecords = false;
+  let hasMore = true;
+  while (hasMore) {
+    const {page, isSnapshotStart} = await fetchPage(session, projectId);
+    await session.commit(transaction => {
+      // The user may have deleted the project while the page was in transit.
+      if (transaction.get('projects', projectId)) {
+        storeChangePage(
+          transaction,
+          session,
+          {projectId, isSnapshotStart, unansweredOperations},
+          page,
+        );
+      }
+    });
+    hasRecords ||= page.records.length > 0;
+    hasMore = page.hasMore && projectId in session.getState().entities.projects;
+  }
+  if (hasRecords) {
+    await session.commit(transaction => trimRecordWindow(transaction, projectId, session.userId));
+  }
+  await pullAlignment(session, projectId);
+}

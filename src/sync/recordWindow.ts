@@ -1,0 +1,32 @@
+import {canEditRecord, canReviewRecord} from '../domain/permissions';
+import {listProjectRows} from '../redux/entities/projectRows';
+import {hasPendingWork} from '../redux/photos/pendingPhotos';
+import {sortNewestFirst} from '../redux/queue/overlay';
+import {removeServerCopy} from '../redux/records/serverCopies';
+import type {Transaction} from '../storage/transaction';
+
+export const RECORD_WINDOW_SIZE = 5000;
+
+/** Removes the records beyond the newest 5,000, except those that await the user or the queue. */
+export function trimRecordWindow(
+  transaction: Transaction,
+  projectId: string,
+  userId: string,
+): void {
+  const {tables} = transaction;
+  const records = listProjectRows(tables.records, projectId);
+  const role = tables.projects[projectId]?.role;
+  const feed = tables.feeds[projectId];
+  if (records.length <= RECORD_WINDOW_SIZE || !role || !feed) {
+    return;
+  }
+  for (const record of sortNewestFirst(records).slice(RECORD_WINDOW_SIZE)) {
+    const awaitsUser = canEditRecord(userId, record) || canReviewRecord(role, record);
+    if (!awaitsUser && !hasPendingWork(tables, record.id)) {
+      removeServerCopy(transaction, record.id);
+      // A screen may be showing the record.
+      transaction.put('fetchedRecords', record.id, record);
+      transaction.put('feeds', projectId, {...feed, hasOlderRecords: true});
+    }
+  }
+}

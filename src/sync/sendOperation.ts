@@ -1,0 +1,118 @@
+import {toAppError} from '../api/errors';
+import {mergeCatalogItems} from '../redux/catalogs/catalogItems';
+import {storeMembership, storeProject} from '../redux/entities/projectRows';
+import {isAccessError} from '../redux/queue/operations';
+import {removeServerCopy} from '../redux/records/serverCopies';
+import type {UserSession} from '../redux/thunk';
+import type {Operation, OperationOf} from '../storage/operations';
+import type {Rows, TableName} from '../storage/tables';
+import type {Transaction} from '../storage/transaction';
+import type {Membership} from '../types/api';
+import {ignoreNotFound, sendRecordOperation, type StoreOutcome} from './sendRecordOperation';
+
+async function sendRemoval(
+  {api, getState}: UserSession,
+  operation: OperationOf<'removeMember'>,
+): Promise<Membership | undefined> {
+  try {
+    return await api.removeMember(operation);
+  } catch (error) {
+    // A user who has left has no access, not even to the outcome of leaving.
+    const isLeaving =
+      getState().entities.projects[operation.projectId]?.membershipId === operation.entityId;
+    return isLeaving && isAccessError(toAppError(error)) ? undefined : ignoreNotFound(error);
+  }
+}
+
+/**
+ * Sends one operation. When a pull has delivered its entity since an earlier attempt, the response
+ * may be a replay that is older than the stored copy. It then only adds what the device lacks; if
+ * it was no replay, the next pull delivers the change.
+ */
+export async function sendOperation(
+  session: UserSession,
+  operation: Operation,
+): Promise<StoreOutcome> {
+  const {api, getState} = session;
+  const {entityId, projectId} = operation;
+  const feed = getState().entities.feeds[projectId];
+  const mayBeStale = feed?.overtakenOperationIds?.includes(operation.id) === true;
+
+  function putRow<Name extends TableName>(transaction: Transaction, table: Name, row: Rows[Name]) {
+    if (!mayBeStale || !transaction.get(table, entityId)) {
+      transaction.put(table, entityId, row);
+    }
+  }
+  const storeUnlessStale = (store: StoreOutcome): StoreOutcome =>
+    mayBeStale ? () => undefined : store;
+
+  switch (operation.type) {
+    case 'saveProject': {
+      const access = await api.saveProject(operation, operation.input);
+      return transaction => putRow(transaction, 'projects', access);
+    }
+    case 'saveReportSettings': {
+      const project = await api.saveReportSettings(operation, operation.input);
+      return storeUnlessStale(transaction => storeProject(transaction, project));
+    }
+    case 'changeRole': {
+      const membership = await api.changeRole(operation, operation.input);
+      return storeUnlessStale(transaction => storeMembership(transaction, membership));
+    }
+    case 'removeMember': {
+      const membership = await sendRemoval(session, operation);
+      return storeUnlessStale(transaction =>
+        membership?.userId
+          ? storeMembership(transaction, membership)
+          : transaction.remove('memberships', entityId),
+      );
+    }
+    case 'saveCatalog': {
+      const {catalog, items} = await api.saveCatalog(operation, operation.input);
+      return transaction => {
+        const storedItems = transaction.get('catalogItems', entityId) ?? [];
+        const [older, newer] = mayBeStale ? [items, storedItems] : [storedItems, items];
+        putRow(transaction, 'catalogs', catalog);
+        transaction.put('catalogItems', entityId, mergeCatalogItems(entityId, older, newer));
+      };
+    }
+    case 'saveTemplate': {
+      const template = await api.saveTemplate(operation, operation.input);
+      return transaction => putRow(transaction, 'templates', template);
+    }
+    case 'publishTemplate': {
+      const target = {id: operation.id, entityId: operation.versionId};
+      const {template, templateVersion, supersededVersion} = await api.publishTemplateVersion(
+        target,
+        operation.input,
+      );
+      return transaction => {
+        putRow(transaction, 'templates', template);
+        transaction.put('templateVersions', templateVersion.id, templateVersion);
+        if (supersededVersion !== undefined) {
+          const {version} = templateVersion;
+          transaction.put('publishNotices', entityId, {
+            templateId: entityId,
+            projectId,
+            version,
+            supersededVersion,
+          });
+        }
+      };
+    }
+    case 'saveRecord':
+    case 'reviewRecord':
+    case 'setExclusion':
+      return sendRecordOperation(api, operation, mayBeStale);
+    case 'deleteRecord':
+      await api.deleteRecord(operation).catch(ignoreNotFound);
+      return transaction => removeServerCopy(transaction, entityId);
+    case 'saveQuery': {
+      const query = await api.saveQuery(operation, operation.input);
+      return storeUnlessStale(transaction => transaction.put('savedQueries', entityId, query));
+    }
+    case 'deleteQuery':
+      await api.deleteSavedQuery(operation).catch(ignoreNotFound);
+      return transaction => transaction.remove('savedQueries', entityId);
+  }
+}

@@ -1,0 +1,71 @@
+import {toAppError} from '../api/errors';
+import type {UserApi} from '../api/userApi';
+import {hasSameContent, isEditableStatus} from '../redux/records/content';
+import {removeServerCopy, storeRecord} from '../redux/records/serverCopies';
+import type {OperationOf} from '../storage/operations';
+import type {Transaction} from '../storage/transaction';
+import type {ServerRecord} from '../types/api';
+import {rebaseRecord} from './rebaseRecord';
+
+type RecordOperation = OperationOf<'saveRecord' | 'reviewRecord' | 'setExclusion'>;
+
+/** Stores the outcome of an operation, in the transaction that removes it from the queue. */
+export type StoreOutcome = (transaction: Transaction) => void;
+
+export function ignoreNotFound(error: unknown): undefined {
+  if (toAppError(error).code !== 'not_found') {
+    throw error;
+  }
+  return undefined;
+}
+
+async function sendSave(api: UserApi, operation: OperationOf<'saveRecord'>): Promise<ServerRecord> {
+  const {input, baseUpdatedAt} = operation;
+  try {
+    return (await api.saveRecord(operation, {...input, updatedAt: baseUpdatedAt})).record;
+  } catch (error) {
+    // A server copy that already is what the user saved leaves nothing to choose between.
+    const record = toAppError(error).problem?.record;
+    const hasStatus = record && (input.status === 'draft' || !isEditableStatus(record.status));
+    if (hasStatus && hasSameContent(record, input)) {
+      return record;
+    }
+    throw error;
+  }
+}
+
+function send(api: UserApi, operation: RecordOperation): Promise<ServerRecord> {
+  switch (operation.type) {
+    case 'saveRecord':
+      return sendSave(api, operation);
+    case 'reviewRecord':
+      // Without a base, the reviewed content never reached the server, which must reject the review.
+      return api.reviewRecord(operation, {
+        ...operation.input,
+        updatedAt: operation.baseUpdatedAt ?? new Date(0).toISOString(),
+      });
+    case 'setExclusion':
+      return api.setRecordExclusion(operation, operation.input);
+  }
+}
+
+export async function sendRecordOperation(
+  api: UserApi,
+  operation: RecordOperation,
+  mayBeStale: boolean,
+): Promise<StoreOutcome> {
+  const {entityId} = operation;
+  const record = await send(api, operation);
+  // A replay returns the original outcome, even when the record has been deleted since.
+  const currentCopy = mayBeStale ? await api.getRecord(entityId).catch(ignoreNotFound) : record;
+  return transaction => {
+    if (currentCopy) {
+      storeRecord(transaction, currentCopy);
+    } else {
+      removeServerCopy(transaction, entityId);
+    }
+    if (operation.type !== 'setExclusion') {
+      rebaseRecord(transaction, entityId, operation.baseUpdatedAt, record.updatedAt);
+    }
+  };
+}

@@ -1,0 +1,66 @@
+import {listEditedIds, listProjectRows, removeProjectRows} from '../redux/entities/projectRows';
+import {hasPendingWork} from '../redux/photos/pendingPhotos';
+import {isAccessError} from '../redux/queue/operations';
+import {clearRejections} from '../redux/queue/thunks';
+import {removeServerCopy} from '../redux/records/serverCopies';
+import type {UserSession} from '../redux/thunk';
+import type {Snapshot} from '../storage/tables';
+import type {Transaction} from '../storage/transaction';
+import {resendRecord} from './resendRecord';
+
+/** Template versions and catalog items are absent: queued records may still refer to them. */
+const REPLACED_TABLES = [
+  'memberships',
+  'catalogs',
+  'templates',
+  'savedQueries',
+  'deliverableJobs',
+] as const;
+
+/** Called with the first page of a snapshot, before the page is stored. */
+export function beginSnapshot(
+  transaction: Transaction,
+  projectId: string,
+  epoch: string,
+): Snapshot {
+  const {tables} = transaction;
+  // A new membership or role always starts a snapshot, and may allow what was forbidden.
+  for (const id of [
+    ...listEditedIds(tables, projectId),
+    ...Object.keys(tables.localPhotos).filter(
+      key => tables.localPhotos[key]?.projectId === projectId,
+    ),
+  ]) {
+    clearRejections(transaction, id, isAccessError);
+  }
+  removeProjectRows(transaction, 'fetchedRecords', projectId);
+  const feed = tables.feeds[projectId];
+  return {
+    unconfirmedIds: [...REPLACED_TABLES, 'records' as const].flatMap(table =>
+      listProjectRows<{id: string; projectId: string}>(tables[table], projectId).map(row => row.id),
+    ),
+    isRestore: (feed?.epoch ?? epoch) !== epoch || feed?.snapshot?.isRestore === true,
+  };
+}
+
+/** Called after the last page is stored. Removes what the snapshot did not list. */
+export function finishSnapshot(
+  transaction: Transaction,
+  {device, userId}: UserSession,
+  {unconfirmedIds, isRestore}: Snapshot,
+  hasOlderRecords: boolean,
+): void {
+  for (const id of unconfirmedIds) {
+    REPLACED_TABLES.forEach(table => transaction.remove(table, id));
+    const record = transaction.get('records', id);
+    const isOwn = record?.authorId === userId;
+    if (isOwn && isRestore) {
+      resendRecord(transaction, record, undefined, device.clock.now());
+    }
+    // A record may be absent only because it is older than the snapshot's window.
+    const isKept = isOwn && hasOlderRecords && !isRestore && hasPendingWork(transaction.tables, id);
+    if (record && !isKept) {
+      removeServerCopy(transaction, id);
+    }
+  }
+}

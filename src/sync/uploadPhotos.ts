@@ -1,0 +1,166 @@
+import pLimit from 'p-limit';
+import {isRejection, toAppError} from '../api/errors';
+import type {PhotoFile, ProgressListener} from '../api/fileApi';
+import {listMissingPhotoIds} from '../redux/photos/pendingPhotos';
+import {listActiveOperations} from '../redux/queue/operations';
+import {queueActions} from '../redux/queue/slice';
+import type {UserSession} from '../redux/thunk';
+import type {Transaction} from '../storage/transaction';
+import type {ErrorCode} from '../types/entities';
+import {
+  canSend,
+  isDue,
+  MAX_CONSECUTIVE_FAILURES,
+  runAttempt,
+  sortByFailureCount,
+} from './retrySchedule';
+
+const UPLOAD_CONCURRENCY = 3;
+/** Progress is reported in this many steps per record, to limit renders. */
+const PROGRESS_STEP_COUNT = 20;
+
+export interface Upload extends PhotoFile {
+  projectId: string;
+}
+
+function listRecordUploads(session: UserSession, recordId: string): Upload[] {
+  const tables = session.getState().entities;
+  const row = tables.localPhotos[recordId];
+  if (
+    !row ||
+    listActiveOperations(tables.operations[recordId]).some(({type}) => type === 'deleteRecord')
+  ) {
+    return [];
+  }
+  return listMissingPhotoIds(tables, recordId).flatMap(photoId => {
+    const path = row.paths[photoId];
+    const isReady = path && !row.errors?.[photoId] && isDue(session, photoId);
+    return isReady ? {projectId: row.projectId, recordId, photoId, path} : [];
+  });
+}
+
+/** Uploads are derived from the server copies, so none can start before its record has synced. */
+export function listReadyUploads(session: UserSession): Upload[] {
+  const uploads = Object.keys(session.getState().entities.localPhotos).flatMap(recordId =>
+    listRecordUploads(session, recordId),
+  );
+  return sortByFailureCount(session, uploads, upload => upload.photoId);
+}
+
+function storeRemoteKey(
+  transaction: Transaction,
+  {recordId, photoId}: Upload,
+  remoteKey: string,
+): void {
+  const record = transaction.get('records', recordId);
+  if (record) {
+    const photos = record.photos.map(photo =>
+      photo.id === photoId ? {...photo, remoteKey} : photo,
+    );
+    transaction.put('records', recordId, {...record, photos});
+  }
+}
+
+function storeRejection(
+  transaction: Transaction,
+  {recordId, photoId}: Upload,
+  code: ErrorCode,
+): void {
+  const row = transaction.get('localPhotos', recordId);
+  if (row) {
+    transaction.put('localPhotos', recordId, {...row, errors: {...row.errors, [photoId]: {code}}});
+  }
+}
+
+async function uploadPhoto(
+  {api, commit}: UserSession,
+  upload: Upload,
+  onProgress: ProgressListener,
+): Promise<void> {
+  try {
+    const {remoteKey} = await api.uploadPhoto(upload, onProgress);
+    await commit(transaction => storeRemoteKey(transaction, upload, remoteKey));
+  } catch (caught) {
+    const error = toAppError(caught);
+    if (!isRejection(error) && error.code !== 'photo_file_missing') {
+      throw error;
+    }
+    await commit(transaction => storeRejection(transaction, upload, error.code));
+  }
+}
+
+/** Publishes the share of each record's photos that the server has, counting those in flight. */
+function createProgressReporter({dispatch, getState, signal}: UserSession) {
+  const fractionsByUpload = new Map<Upload, number>();
+
+  function publish(recordId: string): void {
+    if (signal.aborted) {
+      return;
+    }
+    const {entities, queue} = getState();
+    const activeEntries = [...fractionsByUpload].filter(([upload]) => upload.recordId === recordId);
+    if (activeEntries.length === 0) {
+      dispatch(queueActions.uploadEnded(recordId));
+      return;
+    }
+    const photos = entities.records[recordId]?.photos ?? [];
+    const sentCount = activeEntries.reduce(
+      (total, [, fraction]) => total + fraction,
+      photos.filter(photo => photo.remoteKey).length,
+    );
+    const fraction =
+      Math.floor(Math.min(sentCount / Math.max(photos.length, 1), 1) * PROGRESS_STEP_COUNT) /
+      PROGRESS_STEP_COUNT;
+    if (fraction !== queue.uploadProgress[recordId]) {
+      dispatch(queueActions.uploadProgressed({recordId, fraction}));
+    }
+  }
+
+  return {
+    start(upload: Upload): ProgressListener {
+      fractionsByUpload.set(upload, 0);
+      publish(upload.recordId);
+      return fraction => {
+        // axios throttles progress events, so one can arrive after the response.
+        if (fractionsByUpload.has(upload)) {
+          fractionsByUpload.set(upload, fraction);
+          publish(upload.recordId);
+        }
+      };
+    },
+    finish(upload: Upload): void {
+      fractionsByUpload.delete(upload);
+      publish(upload.recordId);
+    },
+  };
+}
+
+/** Uploads the photos that are ready, a few at a time. Resolves to the projects that answered. */
+export async function uploadPhotos(session: UserSession): Promise<Set<string>> {
+  const projectIds = new Set<string>();
+  const progress = createProgressReporter(session);
+  const limit = pLimit(UPLOAD_CONCURRENCY);
+  let failureCount = 0;
+
+  async function runUpload(upload: Upload): Promise<void> {
+    if (!canSend(session) || failureCount >= MAX_CONSECUTIVE_FAILURES) {
+      return;
+    }
+    if (
+      !listRecordUploads(session, upload.recordId).some(({photoId}) => photoId === upload.photoId)
+    ) {
+      return;
+    }
+    const onProgress = progress.start(upload);
+    if (await runAttempt(session, upload.photoId, () => uploadPhoto(session, upload, onProgress))) {
+      projectIds.add(upload.projectId);
+      failureCount = 0;
+    } else {
+      failureCount++;
+    }
+    progress.finish(upload);
+  }
+
+  await Promise.all(listReadyUploads(session).map(upload => limit(() => runUpload(upload))));
+  return projectIds;
+}
