@@ -1,7 +1,6 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // The Intl.PluralRules polyfill uses static class blocks, which the preset does not transform.
-  plugins: ['@babel/plugin-transform-class-static-block', 'react-native-worklets/plugin'],
+  plugins: ['react-native-worklets/plugin'],
   overrides: [
     {
       // The allowlist keeps the server's secrets in .env out of the bundle.

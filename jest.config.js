@@ -3,7 +3,6 @@ const transformedPackages = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
   '@react-navigation',
-  '@formatjs',
   '@reduxjs',
   '@shopify/flash-list',
   'exifreader',
