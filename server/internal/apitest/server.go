@@ -99,6 +99,7 @@ func NewServer(t testing.TB, options ...Option) *Server {
 func (s *Server) StartInstance(options ...Option) *Server {
 	s.t.Helper()
 	instance := *s
+	instance.hasWorker = true
 	instance.start(options)
 	return &instance
 }

@@ -1,0 +1,235 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"strings"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"tramo/server/internal/apitest"
+	"tramo/server/internal/model"
+)
+
+// sendConcurrently calls send count times at once and returns the responses.
+func sendConcurrently(count int, send func(index int) apitest.Response) []apitest.Response {
+	responses := make([]apitest.Response, count)
+	var group sync.WaitGroup
+	for index := range responses {
+		group.Go(func() { responses[index] = send(index) })
+	}
+	group.Wait()
+	return responses
+}
+
+func countSuccesses(responses []apitest.Response) int {
+	successCount := 0
+	for _, response := range responses {
+		if response.StatusCode < http.StatusMultipleChoices {
+			successCount++
+		}
+	}
+	return successCount
+}
+
+func sendLogin(server *apitest.Server, email, password string) apitest.Response {
+	return server.Anonymous().Post("/auth/login", model.LoginRequest{Email: email, Password: password})
+}
+
+func sendCode(server *apitest.Server, email, code string) apitest.Response {
+	return server.Anonymous().Post("/auth/link", model.LinkRequest{Email: &email, Code: &code})
+}
+
+func sendLinkToken(server *apitest.Server, token string) apitest.Response {
+	return server.Anonymous().Post("/auth/link", model.LinkRequest{Token: &token})
+}
+
+func newRegisterRequest(email, code string) model.RegisterRequest {
+	return model.RegisterRequest{Email: &email, Code: &code, DisplayName: "Ana Ruiz", Password: apitest.Password, Language: model.LanguageEs}
+}
+
+func TestRegisterSignsInWithTheMailedCode(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request := newRegisterRequest("ana@example.com", server.RequestCode("ana@example.com").Code)
+
+	session := apitest.Decode[model.Session](server.Anonymous().Post("/auth/register", request))
+
+	profile := apitest.Decode[model.User](server.NewClient(session).Get("/me"))
+	require.Equal(t, session.User, profile)
+	require.Equal(t, "ana@example.com", profile.Email)
+}
+
+func TestRegisterRejectsTheCodeOfAnotherEmail(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.RequestCode("ana@example.com")
+	request := newRegisterRequest("ana@example.com", server.RequestCode("luis@example.com").Code)
+
+	server.Anonymous().Post("/auth/register", request).RequireProblem(model.ProblemCodeInvalidCode)
+}
+
+func TestRegisterKeepsTheCodeValidWhenTheAccountExists(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.Register("Ana Ruiz").User.Email
+	code := server.RequestCode(email).Code
+
+	server.Anonymous().Post("/auth/register", newRegisterRequest(email, code)).RequireProblem(model.ProblemCodeAccountExists)
+
+	sendCode(server, email, code).RequireSuccess()
+}
+
+func TestRegisterRejectsAPasswordOutsideTheLimits(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request := newRegisterRequest("ana@example.com", server.RequestCode("ana@example.com").Code)
+
+	for password, expectedCode := range map[string]model.FieldErrorCode{
+		"ñññññññ":               model.FieldErrorCodeTooShort,
+		strings.Repeat("ñ", 37): model.FieldErrorCodeTooLong,
+	} {
+		request.Password = password
+		server.Anonymous().Post("/auth/register", request).RequireFieldError("password", expectedCode)
+	}
+}
+
+func TestLinkWithoutAnAccountStaysValidForRegister(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	code := server.RequestCode("ana@example.com").Code
+
+	sendCode(server, "ana@example.com", code).RequireProblem(model.ProblemCodeAccountRequired)
+
+	server.Anonymous().Post("/auth/register", newRegisterRequest("ana@example.com", code)).RequireSuccess()
+}
+
+func TestRequestCodeRejectsAMalformedEmail(t *testing.T) {
+	t.Parallel()
+	client := apitest.NewServer(t).Anonymous()
+
+	for _, email := range []string{"ana", "ana@example", "Ana <ana@example.com>", "a@example.com,b@example.com", "a@example.com\r\nBcc: b@example.com"} {
+		client.Post("/auth/code", model.CodeRequest{Email: email, Language: model.LanguageEn}).RequireFieldError("email", model.FieldErrorCodeInvalid)
+	}
+}
+
+func TestLoginIgnoresTheCaseAndSurroundingSpacesOfTheEmail(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	server.RegisterEmail("ana@example.com", "Ana Ruiz")
+
+	sendLogin(server, "  Ana@Example.COM ", apitest.Password).RequireSuccess()
+}
+
+func TestLoginDoesNotRevealWhetherTheAccountExists(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.Register("Ana Ruiz").User.Email
+
+	wrongPassword := sendLogin(server, email, "wrong password").RequireProblem(model.ProblemCodeInvalidCredentials)
+	unknownEmail := sendLogin(server, apitest.NewEmail(), "wrong password").RequireProblem(model.ProblemCodeInvalidCredentials)
+
+	require.Equal(t, wrongPassword, unknownEmail)
+}
+
+func TestLoginRejectsALongerPasswordWithTheSameFirst72Bytes(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	user := server.Register("Ana Ruiz")
+	password := strings.Repeat("x", 72)
+	user.Put("/me/password", model.PasswordInput{CurrentPassword: apitest.Password, NewPassword: password}).RequireSuccess()
+
+	sendLogin(server, user.User.Email, password+"y").RequireProblem(model.ProblemCodeInvalidCredentials)
+}
+
+func TestLinkWorksOnceUnderConcurrentUse(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	token := server.RequestCode(server.Register("Ana Ruiz").User.Email).Token
+
+	responses := sendConcurrently(6, func(int) apitest.Response { return sendLinkToken(server, token) })
+
+	require.Equal(t, 1, countSuccesses(responses))
+}
+
+func TestLinkAndCodeExpire(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.Register("Ana Ruiz").User.Email
+	secrets := server.RequestCode(email)
+
+	server.Clock.Advance(16 * time.Minute)
+
+	sendLinkToken(server, secrets.Token).RequireProblem(model.ProblemCodeInvalidCode)
+	sendCode(server, email, secrets.Code).RequireProblem(model.ProblemCodeInvalidCode)
+}
+
+func TestCodeMayBeTypedWithASpace(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.Register("Ana Ruiz").User.Email
+	code := server.RequestCode(email).Code
+
+	sendCode(server, email, code[:3]+" "+code[3:]).RequireSuccess()
+}
+
+func TestCodeOfAnEarlierMailStaysValid(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.Register("Ana Ruiz").User.Email
+	earlierCode := server.RequestCode(email).Code
+	server.RequestCode(email)
+
+	sendCode(server, email, earlierCode).RequireSuccess()
+}
+
+func TestFiveWrongGuessesDisableTheCodeButNotTheLink(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.Register("Ana Ruiz").User.Email
+	secrets := server.RequestCode(email)
+
+	sendConcurrently(5, func(int) apitest.Response { return sendCode(server, email, "wrong") })
+
+	sendCode(server, email, secrets.Code).RequireProblem(model.ProblemCodeInvalidCode)
+	sendLinkToken(server, secrets.Token).RequireSuccess()
+}
+
+func TestLinkResetsThePasswordAndRevokesOtherSessions(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	oldDevice := server.Register("Ana Ruiz")
+	request := model.LinkRequest{Token: new(server.RequestCode(oldDevice.User.Email).Token), NewPassword: new("a new password")}
+
+	server.Anonymous().Post("/auth/link", request).RequireSuccess()
+
+	oldDevice.Get("/me").RequireProblem(model.ProblemCodeUnauthorized)
+	sendLogin(server, oldDevice.User.Email, "a new password").RequireSuccess()
+}
+
+func TestOpeningTheLinkPageConsumesNothing(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	token := server.RequestCode(server.Register("Ana Ruiz").User.Email).Token
+
+	page := server.Anonymous().Get("/auth/open?token=" + token).RequireSuccess()
+
+	require.Contains(t, string(page.Body), `href="tramo://sign-in?token=`+token+`"`)
+	sendLinkToken(server, token).RequireSuccess()
+}
+
+func TestLinkPageFollowsAcceptLanguage(t *testing.T) {
+	t.Parallel()
+	page := apitest.NewServer(t).Anonymous().Get("/auth/open?token=abc", apitest.WithHeader("Accept-Language", "es-MX,en;q=0.5"))
+
+	require.Contains(t, string(page.Body), "Abrir Tramo")
+}
+
+func TestLinkPageEscapesTheToken(t *testing.T) {
+	t.Parallel()
+	page := apitest.NewServer(t).Anonymous().Get("/auth/open?token=%22%3E%3Cscript%3E").RequireSuccess()
+
+	require.NotContains(t, string(page.Body), "<script>")
+}
