@@ -35,8 +35,13 @@ func readEventsUntil(t *testing.T, socket *websocket.Conn, projectID model.ID) [
 // projects: the second is changed after the flush that carried the first.
 func readAllEvents(t *testing.T, client *apitest.Client, socket *websocket.Conn) []model.ID {
 	t.Helper()
-	projectIDs := readEventsUntil(t, socket, client.CreateProject().ID)
-	return append(projectIDs, readEventsUntil(t, socket, client.CreateProject().ID)...)
+	var projectIDs []model.ID
+	for range 2 {
+		markerID := model.NewID()
+		client.Put("/projects/"+markerID, apitest.NewProjectInput()).RequireSuccess()
+		projectIDs = append(projectIDs, readEventsUntil(t, socket, markerID)...)
+	}
+	return projectIDs
 }
 
 func TestSocketReportsAChangeToAMember(t *testing.T) {

@@ -118,12 +118,12 @@ func composeDeletionNotice(t translator, parameters model.MailParameters) conten
 			{t.format("Project", "Proyecto"), impact.ProjectName},
 			{t.format("Records", "Registros"), strconv.Itoa(impact.RecordCount)},
 			{t.format("Photos", "Fotos"), strconv.Itoa(impact.PhotoCount)},
-			{t.format("Deliverables that include them", "Entregables que los incluyen"), strconv.Itoa(impact.DeliverableCount)},
-			{t.format("Deletion date", "Fecha de eliminación"), date},
+			{t.format("Deliverables", "Entregables"), strconv.Itoa(impact.DeliverableCount)},
+			{t.format("Date", "Fecha"), date},
 		},
 		Instructions: t.format(
-			"Before that date, download any deliverables that your contract requires. Their links will stop working.",
-			"Antes de esa fecha, descarga los entregables que requiera tu contrato. Sus enlaces dejarán de funcionar."),
+			"Before that date, download the deliverables that your contract requires. Those that include these records will be withdrawn, with their links.",
+			"Antes de esa fecha, descarga los entregables que requiera tu contrato. Los que incluyan estos registros se retirarán, junto con sus enlaces."),
 		Footer: t.format(
 			"You are receiving this message because you are an administrator of the project.",
 			"Recibes este mensaje porque administras el proyecto."),
