@@ -3,7 +3,7 @@ import type {Credentials} from '../../dev/seed/account';
 
 export async function signIn(page: Page, {email, password}: Credentials): Promise<void> {
   await page.getByRole('textbox', {name: 'E-mail'}).fill(email);
-  await page.getByLabel('Password', {exact: true}).fill(password);
+  await page.getByRole('textbox', {name: 'Password', exact: true}).fill(password);
   await page.getByRole('button', {name: 'Sign in', exact: true}).click();
 }
 

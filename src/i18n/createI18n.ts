@@ -14,6 +14,11 @@ declare module 'i18next' {
 /** Each language under its own name, as language pickers show it. */
 export const LANGUAGE_NAMES: Record<Language, string> = {en: 'English', es: 'Español'};
 
+export const LANGUAGE_OPTIONS = (['en', 'es'] as const).map(value => ({
+  value,
+  label: LANGUAGE_NAMES[value],
+}));
+
 const resources: Record<Language, {translation: typeof en}> = {
   en: {translation: {...en}},
   es: {translation: {...es}},

@@ -5,15 +5,22 @@ import type {RecordStatus} from './api';
 export type ProjectTabKey =
   'records' | 'templates' | 'catalogs' | 'queries' | 'deliverables' | 'members';
 
+/** What an e-mailed code or link was requested for. */
+export type CodePurpose = 'register' | 'signIn' | 'resetPassword';
+
 export type RootStackParamList = {
   SignIn: undefined;
+  RequestCode: {purpose: CodePurpose; email: string};
+  EnterCode: {purpose: CodePurpose; email: string};
+  SignInLink: {purpose: CodePurpose; token: string};
   ProjectList: undefined;
   ProjectForm: {projectId: string} | undefined;
-  ProjectHome: {projectId: string; tab?: ProjectTabKey};
+  ProjectHome: {projectId: string; tab?: ProjectTabKey; isTransferringRole?: boolean};
   RecordForm: {projectId: string; templateId: string} | {projectId: string; recordId: string};
   RecordDetail: {projectId: string; recordId: string};
   SyncQueue: {projectId: string} | undefined;
   Settings: undefined;
+  DataDeletion: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,5 +1,4 @@
 export const auth = {
-  appName: 'Tramo',
   title: 'Welcome to Tramo',
   tagline: 'Field reports for road contracts, with or without signal.',
   language: 'Language',
@@ -18,6 +17,7 @@ export const auth = {
   newUser: 'New to Tramo?',
   createAccount: 'Create account',
   offline: 'You are offline. Signing in needs a connection; after that, Tramo works without one.',
+  accountClosed: 'This account is closed and its data is being deleted.',
   signOutReason: {
     sessionExpired: 'Your session has ended. Sign in again: unsent work is still on this phone.',
     accountDeleted: 'Your deletion request was received. Your data will be removed within 30 days.',

@@ -27,10 +27,8 @@ export const settings = {
     clearDescription: 'Unsent photos are kept.',
     cleared: 'Downloaded files cleared',
   },
-  about: 'About',
-  version: 'App version',
+  version: 'Tramo version {{version}}',
   privacy: {
-    row: 'Location and photos',
     title: 'Your location and photos',
     collected:
       'Tramo collects the photos you add and your location at that moment. It does not track you in the background.',
@@ -53,6 +51,7 @@ export const settings = {
     summary:
       'Your account closes and you leave every project at once. On {{date}}, your records, their photos and the deliverables that contain them are deleted.',
     notice: 'The administrators of each project are told by e-mail.',
+    pending: 'Not sent yet: {{items}}. This will be lost.',
     impact: 'What will be deleted',
     noProjects: 'You have no records in any project. Only your account will be deleted.',
     records: 'Records',

@@ -1,7 +1,6 @@
 import type {auth as english} from '../en/auth';
 
 export const auth: typeof english = {
-  appName: 'Tramo',
   title: 'Bienvenido a Tramo',
   tagline: 'Reportes de campo para contratos carreteros, con o sin señal.',
   language: 'Idioma',
@@ -21,6 +20,7 @@ export const auth: typeof english = {
   createAccount: 'Crear cuenta',
   offline:
     'No tienes conexión. La necesitas para iniciar sesión; después, Tramo funciona sin ella.',
+  accountClosed: 'Esta cuenta está cerrada y sus datos se están eliminando.',
   signOutReason: {
     sessionExpired: 'Tu sesión terminó. Iníciala de nuevo: lo no enviado sigue en este teléfono.',
     accountDeleted: 'Recibimos tu solicitud. Tus datos se eliminarán en un máximo de 30 días.',

@@ -2,7 +2,6 @@ import type {projects as english} from '../en/projects';
 
 export const projects: typeof english = {
   title: 'Proyectos',
-  greeting: 'Hola, {{name}}',
   search: 'Buscar proyectos',
   create: 'Nuevo proyecto',
   emptyTitle: 'No hay proyectos: crea uno',
@@ -23,12 +22,10 @@ export const projects: typeof english = {
     editTitle: 'Editar proyecto',
     contractSection: 'Contrato',
     name: 'Nombre del proyecto',
-    namePlaceholder: 'Conservación carretera 15',
     contractNumber: 'Número de contrato',
     roadSection: 'Tramo carretero',
     roadCaption: 'Los registros fuera de este rango muestran un aviso.',
     roadName: 'Carretera',
-    roadPlaceholder: 'Toluca – Morelia',
     kmStart: 'Del km',
     kmEnd: 'Al km',
     kmInvalid: 'Escríbelo como 12+345 o 12.345.',

@@ -29,10 +29,8 @@ export const settings: typeof english = {
     clearDescription: 'Las fotos sin enviar se conservan.',
     cleared: 'Se borraron los archivos descargados',
   },
-  about: 'Acerca de',
-  version: 'Versión de la app',
+  version: 'Tramo versión {{version}}',
   privacy: {
-    row: 'Ubicación y fotos',
     title: 'Tu ubicación y tus fotos',
     collected:
       'Tramo recopila las fotos que agregas y tu ubicación en ese momento. No te rastrea en segundo plano.',
@@ -55,6 +53,7 @@ export const settings: typeof english = {
     summary:
       'Tu cuenta se cierra y sales de todos los proyectos de inmediato. El {{date}} se eliminan tus registros, sus fotos y los entregables que los contienen.',
     notice: 'Se avisa por correo a los administradores de cada proyecto.',
+    pending: 'Falta enviar: {{items}}. Se perderá.',
     impact: 'Qué se eliminará',
     noProjects: 'No tienes registros en ningún proyecto. Solo se eliminará tu cuenta.',
     records: 'Registros',

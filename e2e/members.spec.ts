@@ -1,0 +1,109 @@
+import type {Page} from '@playwright/test';
+import {listMail} from '../dev/backend/mailInbox';
+import {getData} from '../dev/seed/account';
+import {
+  chooseMemberAction,
+  chooseProjectAction,
+  createAccount,
+  fillInput,
+  getSyncBanner,
+  pressButton,
+  waitUntilSynced,
+} from './support/account';
+import {createUniqueLogins, expect, test} from './support/fixtures';
+import {openTab} from './support/navigation';
+
+async function inviteMember(page: Page, email: string, role: string): Promise<void> {
+  await openTab(page, 'Members');
+  await pressButton(page, 'Invite member');
+  await fillInput(page, 'E-mail', email);
+  await page.getByRole('radio', {name: role}).click();
+  await pressButton(page, 'Send invitation');
+}
+
+test('an invitee who registers joins with the invited role', async ({
+  backend,
+  team,
+  openDevice,
+  openProjectAs,
+}) => {
+  const invitee = createUniqueLogins().supervisor;
+  const adminPage = await openProjectAs(team.admin);
+  await inviteMember(adminPage, invitee.email, 'Supervisor');
+  await expect(adminPage.getByRole('button', {name: invitee.email})).toBeVisible();
+
+  const page = await openDevice();
+  await createAccount(page, backend.inboxUrl, invitee);
+  await expect(page.getByRole('button', {name: team.project.name})).toContainText('Supervisor');
+});
+
+test('inviting a current member is rejected beside the address', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await inviteMember(page, team.agent.email, 'Agent');
+  await expect(page.getByRole('alert')).toContainText('already a member');
+});
+
+test('an invitation can be resent, then cancelled', async ({backend, team, openProjectAs}) => {
+  const {email} = createUniqueLogins().agent;
+  const page = await openProjectAs(team.admin);
+  await inviteMember(page, email, 'Agent');
+  await chooseMemberAction(page, email, 'Resend invitation');
+  await expect.poll(() => listMail(backend.inboxUrl, email)).toHaveLength(2);
+
+  await chooseMemberAction(page, email, 'Cancel invitation');
+  await expect(page.getByRole('heading', {name: 'Invited'})).toBeHidden();
+});
+
+test('inviting says that it needs a connection', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Members');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Invite member');
+  await expect(page.getByText('Invitations need a connection.')).toBeVisible();
+});
+
+test('a promoted agent gains the supervisor tabs', async ({team, openProjectAs}) => {
+  const agentPage = await openProjectAs(team.agent);
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Members');
+  await chooseMemberAction(page, team.agent.displayName, 'Change role');
+  await page.getByRole('radio', {name: 'Supervisor'}).click();
+  await expect(agentPage.getByRole('tab', {name: 'Queries'})).toBeVisible();
+});
+
+test('a removed member loses the project', async ({team, openProjectAs}) => {
+  const agentPage = await openProjectAs(team.agent);
+  await waitUntilSynced(agentPage);
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Members');
+  await chooseMemberAction(page, team.agent.displayName, 'Remove member');
+  await expect(page.getByRole('dialog')).toContainText(/Synced (just now|\d+ min ago)/);
+  await pressButton(page, 'Remove');
+  await expect(agentPage.getByText('This project is no longer available')).toBeVisible();
+});
+
+test('the last administrator cannot be demoted', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Members');
+  await chooseMemberAction(page, team.admin.displayName, 'Change role');
+  await page.getByRole('radio', {name: 'Agent'}).click();
+  await expect(page.getByRole('dialog', {name: 'You are the only administrator'})).toBeVisible();
+});
+
+test('an agent leaves the project', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.agent);
+  await chooseProjectAction(page, 'Leave project');
+  await pressButton(page, 'Leave');
+  await expect(page.getByText('No projects — create one')).toBeVisible();
+  await expect
+    .poll(async () => (await getData(team.agent.api.GET('/projects'))).projects)
+    .toEqual([]);
+});
+
+test('a supervisor sees when each agent last synced', async ({team, openProjectAs}) => {
+  await waitUntilSynced(await openProjectAs(team.agent));
+  const page = await openProjectAs(team.supervisor);
+  await getSyncBanner(page).click();
+  await expect(page.getByText(/^Synced (just now|\d+ min ago)/)).toHaveCount(1);
+  await expect(page.getByText('Has not synced yet')).toHaveCount(2);
+});

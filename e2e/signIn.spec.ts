@@ -1,0 +1,101 @@
+import {registerAccount} from '../dev/seed/account';
+import {fillInput, launchWithSignInLink, pressButton, requestCode} from './support/account';
+import {expect, test} from './support/fixtures';
+import {restartApp, signIn} from './support/navigation';
+
+const projectListHeading = {name: 'Projects', exact: true};
+const linkButton = 'E-mail me a sign-in link';
+
+test('a wrong password is reported inline', async ({backend, logins, openDevice}) => {
+  await registerAccount(backend, logins.agent);
+  const page = await openDevice();
+  await signIn(page, {...logins.agent, password: 'not-the-password'});
+  await expect(page.getByRole('alert')).toHaveText('The e-mail or password is not correct.');
+});
+
+test('the e-mail address ignores case and spaces', async ({backend, logins, openDevice}) => {
+  await registerAccount(backend, logins.agent);
+  const page = await openDevice();
+  await signIn(page, {...logins.agent, email: ` ${logins.agent.email.toUpperCase()} `});
+  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+});
+
+test('a cached session opens offline', async ({team, openDevice}) => {
+  const page = await openDevice();
+  await signIn(page, team.agent);
+  const projectCard = page.getByRole('button', {name: team.project.name});
+  await projectCard.waitFor();
+  await page.context().setOffline(true);
+  await restartApp(page);
+  await expect(projectCard).toBeVisible();
+  await expect(page.getByText('Offline', {exact: true})).toBeVisible();
+});
+
+test('the e-mailed code signs in after a mistyped one', async ({backend, logins, openDevice}) => {
+  const {email} = await registerAccount(backend, logins.agent);
+  const page = await openDevice();
+  const {code} = await requestCode(page, backend.inboxUrl, linkButton, email);
+
+  await fillInput(page, 'Code', code === '000000' ? '000001' : '000000');
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('alert')).toContainText('This code is wrong or has expired');
+
+  await fillInput(page, 'Code', code);
+  await pressButton(page, 'Sign in');
+  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+});
+
+test('a sign-in link works once, from a cold start', async ({backend, logins, openDevice}) => {
+  const {email} = await registerAccount(backend, logins.agent);
+  const page = await openDevice();
+  const {token} = await requestCode(page, backend.inboxUrl, linkButton, email);
+  await launchWithSignInLink(page, token);
+  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+
+  const secondDevice = await openDevice();
+  await launchWithSignInLink(secondDevice, token);
+  await expect(secondDevice.getByRole('alert')).toContainText('expired or was already used');
+});
+
+test('a link without an account leads to registration', async ({backend, logins, openDevice}) => {
+  const {email, displayName, password} = logins.agent;
+  const page = await openDevice();
+  const {token} = await requestCode(page, backend.inboxUrl, linkButton, email);
+  await launchWithSignInLink(page, token);
+  await fillInput(page, 'Full name', displayName);
+  await fillInput(page, 'Password', password);
+  await pressButton(page, 'Create account');
+  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+});
+
+test('registering an existing address turns into a sign-in', async ({
+  backend,
+  logins,
+  openDevice,
+}) => {
+  const {email} = await registerAccount(backend, logins.agent);
+  const page = await openDevice();
+  const {code} = await requestCode(page, backend.inboxUrl, 'Create account', email);
+  await fillInput(page, 'Code', code);
+  await fillInput(page, 'Full name', 'Another Name');
+  await fillInput(page, 'Password', 'another-password');
+  await pressButton(page, 'Create account');
+  await expect(page.getByRole('alert')).toContainText('already has an account');
+  await pressButton(page, 'Sign in');
+  await expect(page.getByText(logins.agent.displayName)).toBeVisible();
+});
+
+test('a forgotten password is replaced with a code', async ({backend, logins, openDevice}) => {
+  const account = await registerAccount(backend, logins.agent);
+  const page = await openDevice();
+  const {code} = await requestCode(page, backend.inboxUrl, 'Forgot password?', account.email);
+  await fillInput(page, 'Code', code);
+  await fillInput(page, 'New password', 'a-new-password');
+  await pressButton(page, 'Save and sign in');
+  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+
+  const {response} = await account.api.POST('/auth/login', {
+    body: {email: account.email, password: 'a-new-password'},
+  });
+  expect(response.status).toBe(200);
+});

@@ -1,0 +1,72 @@
+import type {Locator, Page} from '@playwright/test';
+import {receiveSignInCode} from '../../dev/backend/mailInbox';
+import type {Credentials} from '../../dev/seed/account';
+
+export async function pressButton(scope: Page | Locator, name: string): Promise<void> {
+  await scope.getByRole('button', {name, exact: true}).click();
+}
+
+export async function fillInput(scope: Page | Locator, name: string, text: string): Promise<void> {
+  await scope.getByRole('textbox', {name, exact: true}).fill(text);
+}
+
+/** Starts a code flow with the Sign-in button `entryLabel`, and returns what the e-mail holds. */
+export async function requestCode(
+  page: Page,
+  inboxUrl: string,
+  entryLabel: string,
+  email: string,
+): Promise<{code: string; token: string}> {
+  await pressButton(page, entryLabel);
+  await page.getByRole('button', {name: 'Send code'}).waitFor();
+  await fillInput(page, 'E-mail', email);
+  const {code, message} = await receiveSignInCode(inboxUrl, email, () =>
+    pressButton(page, 'Send code'),
+  );
+  await page.getByRole('heading', {name: 'Check your e-mail'}).waitFor();
+  return {code, token: message.text.match(/token=([\w-]+)/)![1]!};
+}
+
+export async function createAccount(
+  page: Page,
+  inboxUrl: string,
+  {email, displayName, password}: Credentials,
+): Promise<void> {
+  const {code} = await requestCode(page, inboxUrl, 'Create account', email);
+  await fillInput(page, 'Code', code);
+  await fillInput(page, 'Full name', displayName);
+  await fillInput(page, 'Password', password);
+  await pressButton(page, 'Create account');
+}
+
+/** Starts the app with a sign-in link as its initial URL. */
+export async function launchWithSignInLink(page: Page, token: string): Promise<void> {
+  await page.goto(`${page.url().split('#')[0]}#/sign-in?token=${token}`);
+  await page.reload();
+}
+
+export async function createProject(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'New project');
+  await fillInput(page, 'Project name', name);
+  await fillInput(page, 'Contract number', 'CM-15-0042');
+  await pressButton(page, 'Create project');
+}
+
+export async function chooseProjectAction(page: Page, label: string): Promise<void> {
+  await pressButton(page, 'Project menu');
+  await pressButton(page.getByRole('dialog'), label);
+}
+
+export async function chooseMemberAction(page: Page, name: string, label: string): Promise<void> {
+  await page.getByRole('button', {name}).click();
+  await pressButton(page.getByRole('dialog'), label);
+}
+
+export function getSyncBanner(page: Page): Locator {
+  return page.getByRole('button', {name: /^Sync status/});
+}
+
+/** Waits until the open project has nothing pending. */
+export async function waitUntilSynced(page: Page): Promise<void> {
+  await getSyncBanner(page).getByText('Everything is up to date').waitFor({timeout: 60_000});
+}

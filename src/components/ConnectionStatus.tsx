@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {selectIsOnline, useAppSelector} from '../redux';
+import {createStylesHook} from '../theme';
+import {AppText, Row} from './ui';
+
+/** A dot and "Online" or "Offline", optionally followed by `detail`. */
+export function ConnectionStatus({detail}: {detail?: string}): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const status = t(isOnline ? 'projects.online' : 'projects.offline');
+  return (
+    <Row>
+      <View style={[styles.dot, isOnline && styles.onlineDot]} />
+      <AppText variant="bodyStrong" color="textSecondary" numberOfLines={1} style={styles.text}>
+        {detail ? `${status} · ${detail}` : status}
+      </AppText>
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({radii, tones}) => ({
+  dot: {width: 8, height: 8, borderRadius: radii.pill, backgroundColor: tones.neutral.solid},
+  onlineDot: {backgroundColor: tones.success.solid},
+  text: {flexShrink: 1},
+}));

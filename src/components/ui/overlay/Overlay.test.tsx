@@ -1,0 +1,85 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {useState, type ReactElement} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {BackHandler, Platform} from 'react-native';
+import {AppText, Button, Dialog, OverlayHost, Sheet, TextField} from '..';
+import {createI18n} from '../../../i18n';
+import {createOptionFilter} from './filterOptions';
+
+function SheetWithDialog(): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(true);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [code, setCode] = useState('');
+  const closeDialog = () => setIsDialogOpen(false);
+  return (
+    <>
+      <AppText>Screen content</AppText>
+      <Sheet visible={isSheetOpen} title="Sheet title" onClose={() => setIsSheetOpen(false)}>
+        <TextField label="Code" value={code} onChangeText={text => setCode(text.toUpperCase())} />
+        <Button label="Open dialog" onPress={() => setIsDialogOpen(true)} />
+        <Dialog
+          visible={isDialogOpen}
+          title="Dialog title"
+          confirmLabel="Confirm"
+          onConfirm={closeDialog}
+          onCancel={closeDialog}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function renderScreen({isFocused = true} = {}): void {
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <OverlayHost isFocused={isFocused}>
+        <SheetWithDialog />
+      </OverlayHost>
+    </I18nextProvider>,
+  );
+}
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.replaceProperty(Platform, 'OS', 'android');
+  addBackListener.mockClear();
+});
+
+test('an open sheet hides the screen from assistive technology', () => {
+  renderScreen();
+  expect(screen.queryByText('Screen content')).toBeNull();
+});
+
+test('a closed sheet unmounts after its transition', () => {
+  renderScreen();
+  fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText('Sheet title', {includeHiddenElements: true})).toBeNull();
+});
+
+test('Android back closes only the topmost overlay', () => {
+  renderScreen();
+  fireEvent.press(screen.getByRole('button', {name: 'Open dialog'}));
+  act(() => void (addBackListener.mock.lastCall![1] as () => boolean)());
+  expect(screen.queryByText('Dialog title')).toBeNull();
+  expect(screen.getByText('Sheet title')).toBeOnTheScreen();
+});
+
+test('a sheet on a covered screen leaves Android back to the screen above', () => {
+  renderScreen({isFocused: false});
+  expect(addBackListener).not.toHaveBeenCalled();
+});
+
+test('an input in a sheet shows the value that its owner derives from the typed text', () => {
+  renderScreen();
+  fireEvent.changeText(screen.getByLabelText('Code'), 'ab');
+  expect(screen.getByLabelText('Code')).toHaveDisplayValue('AB');
+});
+
+test('option search ignores case, accents and word order', () => {
+  const sign = {value: 'S1', label: 'Señal dañada', description: 'SR-9'};
+  const filterOptions = createOptionFilter([{value: 'B1', label: 'Bache'}, sign]);
+  expect(filterOptions('sr-9 DANADA senal')).toEqual([sign]);
+});

@@ -1,0 +1,54 @@
+import {useIsFocused} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {ConfirmProvider, OverlayHost} from '../components/ui';
+import {EnterCodeScreen} from '../screens/auth/EnterCodeScreen';
+import {RequestCodeScreen} from '../screens/auth/RequestCodeScreen';
+import {SignInLinkScreen} from '../screens/auth/SignInLinkScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {ProjectHomeScreen} from '../screens/projectHome/ProjectHomeScreen';
+import {ProjectFormScreen} from '../screens/projects/ProjectFormScreen';
+import {ProjectListScreen} from '../screens/projects/ProjectListScreen';
+import {DataDeletionScreen} from '../screens/settings/DataDeletionScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {SyncQueueScreen} from '../screens/sync/SyncQueueScreen';
+import type {RootStackParamList} from '../types/navigation';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={renderScreenLayout}>
+      {isSignedIn ? (
+        <>
+          <Stack.Screen name="ProjectList" component={ProjectListScreen} />
+          <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+          <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
+          <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
+        </>
+      ) : (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="RequestCode" component={RequestCodeScreen} />
+          <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
+          <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}
+
+function renderScreenLayout({children}: {children: ReactElement}): ReactElement {
+  return <ScreenLayout>{children}</ScreenLayout>;
+}
+
+/** Each screen hosts its own sheets and dialogs, so they stay with it when another is pushed. */
+function ScreenLayout({children}: {children: ReactElement}): ReactElement {
+  return (
+    <OverlayHost isFocused={useIsFocused()}>
+      <ConfirmProvider>{children}</ConfirmProvider>
+    </OverlayHost>
+  );
+}

@@ -1,0 +1,161 @@
+import {useFocusEffect} from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import UserCog from 'lucide-react-native/icons/user-cog';
+import {useCallback, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatPendingWork} from '../../components/sync/describeSync';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Footer,
+  IconTile,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  SkeletonList,
+  TopBar,
+  useConfirm,
+  useErrorToast,
+} from '../../components/ui';
+import {translateError, useFormatters} from '../../i18n';
+import {
+  fetchDeletionPreview,
+  requestDeletion,
+  selectSyncSummary,
+  toAppError,
+  useAppDispatch,
+  useAppSelector,
+} from '../../redux';
+import type {DeletionPreview} from '../../types/api';
+import type {ScreenProps} from '../../types/navigation';
+import {DeletionImpactCard} from './components/DeletionImpactCard';
+
+export function DataDeletionScreen({navigation}: ScreenProps<'DataDeletion'>): ReactElement {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  const dispatch = useAppDispatch();
+  const confirm = useConfirm();
+  const showError = useErrorToast();
+  const pendingWork = useAppSelector(state => formatPendingWork(t, selectSyncSummary(state)));
+  const [{preview, error}, setResult] = useState<{preview?: DeletionPreview; error?: unknown}>({});
+  const [isRequesting, setIsRequesting] = useState(false);
+
+  const loadPreview = useCallback(() => {
+    setResult({});
+    dispatch(fetchDeletionPreview()).then(
+      value => setResult({preview: value}),
+      cause => setResult({error: cause}),
+    );
+  }, [dispatch]);
+  // Runs again on return from Members, where the role may have been transferred.
+  useFocusEffect(loadPreview);
+
+  const openMembers = (projectId: string) =>
+    navigation.navigate('ProjectHome', {projectId, tab: 'members', isTransferringRole: true});
+
+  async function promptRoleTransfer(projectId: string): Promise<void> {
+    const name = preview?.projects.find(impact => impact.projectId === projectId)?.projectName;
+    const isAccepted = await confirm({
+      icon: UserCog,
+      title: t('settings.deletion.rejectedTitle'),
+      message: name
+        ? t('settings.deletion.rejectedMessage', {name})
+        : t('errors.sole_administrator'),
+      confirmLabel: t('settings.deletion.goToMembers'),
+    });
+    if (isAccepted) {
+      openMembers(projectId);
+    }
+  }
+
+  async function submitRequest(): Promise<void> {
+    const isConfirmed = await confirm({
+      icon: Trash2,
+      title: t('settings.deletion.confirmTitle'),
+      message: t('settings.deletion.confirmMessage'),
+      confirmLabel: t('settings.deletion.confirm'),
+      destructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    setIsRequesting(true);
+    try {
+      await dispatch(requestDeletion());
+    } catch (cause) {
+      setIsRequesting(false);
+      const [projectId] = toAppError(cause).problem?.projectIds ?? [];
+      if (projectId) {
+        await promptRoleTransfer(projectId);
+      } else {
+        showError(cause);
+      }
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        preview && (
+          <Footer>
+            <Button
+              size="large"
+              variant="destructive"
+              label={t('settings.deletion.action')}
+              loading={isRequesting}
+              onPress={submitRequest}
+            />
+          </Footer>
+        )
+      }
+    >
+      <TopBar title={t('settings.deletion.title')} onBack={navigation.goBack} />
+      <ScrollContent>
+        {!preview && !error && <SkeletonList rowCount={2} />}
+        {error !== undefined && (
+          <EmptyState
+            icon={CloudOff}
+            tone="warning"
+            title={t('settings.deletion.loadFailed')}
+            message={translateError(t, error)}
+            action={{label: t('common.retry'), onPress: loadPreview}}
+          />
+        )}
+        {preview && (
+          <>
+            <Card>
+              <IconTile icon={Trash2} tone="danger" size={48} />
+              <AppText variant="bodyLarge">
+                {t('settings.deletion.summary', {date: formatDate(preview.deletesAt)})}
+              </AppText>
+              <AppText color="textSecondary">{t('settings.deletion.notice')}</AppText>
+            </Card>
+            {pendingWork !== '' && (
+              <Banner
+                tone="warning"
+                message={t('settings.deletion.pending', {items: pendingWork})}
+              />
+            )}
+            <SectionHeader
+              title={t('settings.deletion.impact')}
+              caption={
+                preview.projects.length === 0 ? t('settings.deletion.noProjects') : undefined
+              }
+            />
+            {preview.projects.map(impact => (
+              <DeletionImpactCard
+                key={impact.projectId}
+                impact={impact}
+                onOpenMembers={() => openMembers(impact.projectId)}
+              />
+            ))}
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import Share from 'lucide-react-native/icons/share';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, useErrorToast} from '../../../components/ui';
+import {exportPendingWork, useAppDispatch} from '../../../redux';
+
+export function ExportButton({projectId}: {projectId: string}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function exportWork(): Promise<void> {
+    setIsExporting(true);
+    await dispatch(exportPendingWork(projectId)).catch(showError);
+    setIsExporting(false);
+  }
+
+  return (
+    <Button
+      variant="tinted"
+      icon={Share}
+      label={t('sync.export')}
+      loading={isExporting}
+      onPress={exportWork}
+    />
+  );
+}
