@@ -9,6 +9,7 @@ import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ProjectHomeScreen} from '../screens/projectHome/ProjectHomeScreen';
 import {ProjectFormScreen} from '../screens/projects/ProjectFormScreen';
 import {ProjectListScreen} from '../screens/projects/ProjectListScreen';
+import {RecordFormScreen} from '../screens/recordForm/RecordFormScreen';
 import {DataDeletionScreen} from '../screens/settings/DataDeletionScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SyncQueueScreen} from '../screens/sync/SyncQueueScreen';
@@ -24,6 +25,7 @@ export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement
           <Stack.Screen name="ProjectList" component={ProjectListScreen} />
           <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
           <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
+          <Stack.Screen name="RecordForm" component={RecordFormScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />

@@ -1,0 +1,85 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {movePhoto, removePhoto, updatePhoto} from '../../domain/form/formPhotos';
+import {MAX_LABEL_LENGTH} from '../../domain/limits';
+import type {FormPhoto} from '../../types/entities';
+import {AppText, Button, IconButton, Row, TextField, useConfirm} from '../ui';
+import type {FormStore} from './formStore';
+
+interface PhotoEditorProps {
+  /** A prop, because an overlay renders outside the form's context. */
+  store: FormStore;
+  photo: FormPhoto;
+  isFirst: boolean;
+  isLast: boolean;
+  onRemoved: () => void;
+}
+
+/** The caption, order and removal of the photo in the viewer. */
+export function PhotoEditor({
+  store,
+  photo,
+  isFirst,
+  isLast,
+  onRemoved,
+}: PhotoEditorProps): ReactElement {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+
+  async function confirmRemoval() {
+    const isConfirmed = await confirm({
+      destructive: true,
+      icon: Trash2,
+      title: t('form.photo.removeTitle'),
+      message: t('form.photo.removeMessage'),
+      confirmLabel: t('common.remove'),
+    });
+    if (isConfirmed) {
+      onRemoved();
+      store.update(state => removePhoto(state, photo));
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('form.photo.caption')}
+        placeholder={t('form.photo.captionPlaceholder')}
+        maxLength={MAX_LABEL_LENGTH}
+        returnKeyType="done"
+        value={photo.caption ?? ''}
+        onChangeText={text =>
+          store.update(state => updatePhoto(state, photo, {caption: text || undefined}))
+        }
+      />
+      <Row wrap justify="space-between">
+        <Button
+          variant="dangerTinted"
+          icon={Trash2}
+          label={t('common.remove')}
+          onPress={confirmRemoval}
+        />
+        {!(isFirst && isLast) && (
+          <Row>
+            <AppText variant="label">{t('form.photo.order')}</AppText>
+            <IconButton
+              icon={ArrowLeft}
+              label={t('form.photo.moveEarlier')}
+              disabled={isFirst}
+              onPress={() => store.update(state => movePhoto(state, photo, -1))}
+            />
+            <IconButton
+              icon={ArrowRight}
+              label={t('form.photo.moveLater')}
+              disabled={isLast}
+              onPress={() => store.update(state => movePhoto(state, photo, 1))}
+            />
+          </Row>
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, View} from 'react-native';
+import {createStylesHook, useTheme} from '../../theme';
+import type {FormPhoto} from '../../types/entities';
+import {AppText, Touchable} from '../ui';
+import {PhotoImage} from './PhotoImage';
+import {PhotoWatermark} from './PhotoWatermark';
+
+interface PhotoGridProps {
+  photos: readonly FormPhoto[];
+  onPressPhoto: (index: number) => void;
+  timeZone?: string;
+  /** Adds a placeholder for each photo that is still being compressed. */
+  processingCount?: number;
+}
+
+/** Thumbnails in two columns, which leaves each one wide enough for its watermark. */
+export function PhotoGrid({
+  photos,
+  onPressPhoto,
+  timeZone,
+  processingCount = 0,
+}: PhotoGridProps): ReactElement {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {t} = useTranslation();
+  return (
+    <View style={styles.grid}>
+      {photos.map((photo, index) => {
+        const label = t('photos.position', {number: index + 1, total: photos.length});
+        return (
+          <Touchable
+            key={photo.id}
+            aria-label={photo.caption ? `${label}: ${photo.caption}` : label}
+            onPress={() => onPressPhoto(index)}
+            style={styles.cell}
+          >
+            <View style={styles.tile}>
+              <PhotoImage photo={photo} style={styles.image} />
+              <PhotoWatermark photo={photo} timeZone={timeZone} size="small" />
+            </View>
+            {Boolean(photo.caption) && <AppText numberOfLines={2}>{photo.caption}</AppText>}
+          </Touchable>
+        );
+      })}
+      {Array.from({length: processingCount}, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <View style={styles.tile}>
+            <ActivityIndicator aria-label={t('photos.processing')} color={colors.accent} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({colors, radii, spacing}) => ({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
+  cell: {width: '50%', gap: spacing.xs, padding: spacing.xs},
+  tile: {
+    aspectRatio: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.input,
+    backgroundColor: colors.skeleton,
+  },
+  image: {flex: 1},
+}));
