@@ -29,6 +29,8 @@ linters:
     rules:
       - path: (_test\.go|internal/apitest/)
         linters: [gosec]
+      - path: internal/mail/ # Holds Spanish text.
+        linters: [misspell]
 formatters:
   enable:
     - gofmt

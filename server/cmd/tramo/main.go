@@ -25,7 +25,7 @@ const usage = `usage: tramo <command>
   migrate            Apply the pending schema migrations
   reset-epoch        Make devices sync again, after the database was restored
 
-Settings come from the environment; see docs/operation.md.`
+Settings come from the environment; see docs/operation.md`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
