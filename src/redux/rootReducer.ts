@@ -29,7 +29,6 @@ function persistKeys<State extends object>(
     whitelist,
     // The default timeout would replace slowly loading state with the initial state.
     timeout: 0,
-    writeFailHandler: () => undefined,
   };
   return persistReducer(config, reducer) as Reducer<State>;
 }

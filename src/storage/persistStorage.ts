@@ -13,7 +13,8 @@ export function createPersistStorage(storage: KeyValueStorage): PersistStorage {
     },
     async setItem(key, value) {
       if (hasRead) {
-        await storage.setItem(key, value);
+        // Every write holds the whole state, so the next one makes up for a failure.
+        await storage.setItem(key, value).catch(() => undefined);
       }
     },
     removeItem: key => storage.removeItem(key),

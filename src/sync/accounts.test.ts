@@ -1,0 +1,157 @@
+import {createUser, newRecord, project, withNote} from '../../dev/testing/fixtures';
+import {createProblem, onRoute, showCaptivePortal, timeOut} from '../../dev/testing/http';
+import {signInAs, startApp} from '../../dev/testing/startApp';
+import {
+  fetchRecord,
+  selectAuthStatus,
+  selectProject,
+  selectProjects,
+  selectRecords,
+  selectSignOutReason,
+  selectSyncSummary,
+  signOut,
+  syncNow,
+} from '../redux';
+
+async function startWithPendingRecords(recordCount: number) {
+  const {app, api} = await startApp({isOnline: false});
+  for (let index = 0; index < recordCount; index++) {
+    await app.saveForm(newRecord, {
+      ...withNote(`Note ${index}`),
+      photos: [await app.capturePhoto()],
+    });
+  }
+  const listSyncStates = () => selectRecords(app.state, project.id).map(record => record.syncState);
+  return {app, api, listSyncStates};
+}
+
+test('a stored sign-in opens without a network', async () => {
+  const {app} = await startApp({isOnline: false});
+  await app.restart();
+  expect(selectProjects(app.state)).toMatchObject([{name: project.name, role: 'agent'}]);
+});
+
+describe('pending records that the server does not take', () => {
+  test('stay with the reason when the agent is removed', async () => {
+    const {app, api, listSyncStates} = await startWithPendingRecords(3);
+    api.roles.clear();
+    await app.setOnline(true);
+    await app.restart();
+    expect(listSyncStates()).toEqual(['pending', 'pending', 'pending']);
+    expect(selectSyncSummary(app.state)).toMatchObject({rejectedCount: 3, errorCode: 'forbidden'});
+    expect(selectProject(app.state, project.id)?.isRemoved).toBe(true);
+  });
+
+  test.each([
+    {errorCode: 'not_found', respond: async () => createProblem(404, 'not_found')},
+    {errorCode: 'unexpected_response', respond: showCaptivePortal},
+    {errorCode: 'unexpected_response', respond: async () => ({status: 200, data: '{"ok":true}'})},
+    {errorCode: 'unexpected_response', respond: async () => ({status: 401, data: 'Log in'})},
+  ])('stay with the reason $errorCode (case %#)', async ({errorCode, respond}) => {
+    const {app, listSyncStates} = await startWithPendingRecords(3);
+    app.intercept = respond;
+    await app.setOnline(true);
+    expect(listSyncStates()).toEqual(['pending', 'pending', 'pending']);
+    expect(selectSyncSummary(app.state).errorCode).toBe(errorCode);
+  });
+
+  test('are sent when the agent is invited again', async () => {
+    const {app, api, listSyncStates} = await startWithPendingRecords(2);
+    api.roles.clear();
+    await app.setOnline(true);
+    api.roles.set(createUser('ana').id, 'agent');
+    await app.advance(30_000);
+    expect(listSyncStates()).toEqual(['synced', 'synced']);
+  });
+});
+
+test('a removed member without pending work keeps nothing of the project', async () => {
+  const {app, api} = await startWithPendingRecords(1);
+  await app.setOnline(true);
+  api.roles.clear();
+  await app.dispatch(syncNow());
+  const rowKeys = [...app.device.storage.entries.keys()].filter(key => key.includes('/users/'));
+  expect(rowKeys).toEqual(['tramo/users/ana-id/schemaVersion']);
+});
+
+describe('two users on one device', () => {
+  async function switchUser() {
+    const {app, api} = await startWithPendingRecords(2);
+    await app.dispatch(signOut());
+    await app.setOnline(true);
+    api.roles.set(createUser('beto').id, 'supervisor');
+    await signInAs(app, 'beto');
+    return {app, api};
+  }
+
+  test("the second neither sees nor sends the first one's pending records", async () => {
+    const {app, api} = await switchUser();
+    expect(selectRecords(app.state, project.id)).toEqual([]);
+    expect(api.records.size).toBe(0);
+  });
+
+  test('the records upload as their author when the first returns', async () => {
+    const {app, api} = await switchUser();
+    await app.dispatch(signOut());
+    await signInAs(app, 'ana');
+    expect([...api.records.values()].map(record => record.authorId)).toEqual(['ana-id', 'ana-id']);
+  });
+
+  test('a response that arrives after the sign-out is not stored for the second', async () => {
+    const {app} = await startWithPendingRecords(1);
+    app.intercept = onRoute(/^PUT/, async (_request, forward) => {
+      await app.dispatch(signOut());
+      await signInAs(app, 'beto');
+      return forward();
+    });
+    await app.setOnline(true);
+    await app.waitUntil(state => state.auth.user?.id === 'beto-id');
+    await app.advance(1_000);
+    expect(app.state.entities.records).toEqual({});
+  });
+});
+
+describe('tokens', () => {
+  test('concurrent 401s share one refresh', async () => {
+    const {app, api} = await startApp();
+    api.putRecord({id: 'a'});
+    api.accessTokenGeneration++;
+    await Promise.all([1, 2, 3].map(() => app.dispatch(fetchRecord('a'))));
+    expect(app.countRequests(/refresh/)).toBe(1);
+  });
+
+  test('a rejected refresh token signs out, and pending records are sent after sign-in', async () => {
+    const {app, api} = await startWithPendingRecords(5);
+    api.accessTokenGeneration++;
+    api.refreshTokenGeneration++;
+    await app.setOnline(true);
+    expect(selectSignOutReason(app.state)).toBe('sessionExpired');
+    await signInAs(app, 'ana');
+    expect(api.records.size).toBe(5);
+  });
+
+  test('a refresh that times out signs nobody out', async () => {
+    const {app, api} = await startWithPendingRecords(1);
+    api.accessTokenGeneration++;
+    app.intercept = onRoute(/refresh/, timeOut);
+    await app.setOnline(true);
+    expect(selectAuthStatus(app.state)).toBe('signedIn');
+    expect(selectSyncSummary(app.state).errorCode).toBe('timeout');
+  });
+
+  test('a refresh token that could not be stored is never used', async () => {
+    const {app, api} = await startApp();
+    const sentTokens: string[] = [];
+    app.intercept = onRoute(/refresh/, async (request, forward) => {
+      sentTokens.push(JSON.parse(request.data).refreshToken);
+      const session = JSON.parse(String((await forward()).data));
+      return {status: 200, data: {...session, refreshToken: 'unstored'}};
+    });
+    app.device.storage.failWrite = () => true;
+    for (let index = 0; index < 2; index++) {
+      api.accessTokenGeneration++;
+      await app.dispatch(syncNow());
+    }
+    expect(sentTokens).toEqual(['ana:0', 'ana:0']);
+  });
+});
