@@ -1,0 +1,8 @@
+package httpapi
+
+import "context"
+
+func (h *handler) SaveCatalog(ctx context.Context, request SaveCatalogRequestObject) (SaveCatalogResponseObject, error) {
+	result, err := h.service.SaveCatalog(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body)
+	return SaveCatalog200JSONResponse(result), err
+}

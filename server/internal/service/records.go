@@ -1,0 +1,184 @@
+package service
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"tramo/server/internal/model"
+	"tramo/server/internal/rules"
+	"tramo/server/internal/store"
+)
+
+// maxClockSkew is how far a device's clock may be ahead before its times are flagged.
+const maxClockSkew = 5 * time.Minute
+
+// GetRecord returns a record that the actor may see.
+func (s *Service) GetRecord(ctx context.Context, actor model.Actor, recordID model.ID) (model.Record, error) {
+	record, err := s.store.GetRecord(ctx, recordID)
+	if err != nil {
+		return record, err
+	}
+	membership, err := requireRole(ctx, s.store.Queries, actor, record.ProjectID, model.RoleAgent)
+	if err == nil && !rules.CanViewRecord(membership.Role, actor.UserID, record.AuthorID) {
+		err = model.NewError(model.ProblemCodeForbidden, "an agent can read only their own records")
+	}
+	return record, err
+}
+
+// SaveRecord creates or edits a record of the actor, and submits it when input.Status says so.
+func (s *Service) SaveRecord(
+	ctx context.Context, actor model.Actor, operationID, recordID model.ID, input model.RecordInput,
+) (model.RecordResult, error) {
+	return applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (model.RecordResult, error) {
+		now := s.now()
+		record, err := lockOrCreateRecord(ctx, tx, actor, recordID, input, now)
+		if err != nil {
+			return model.RecordResult{}, err
+		}
+		status, isAllowed := rules.GetStatusAfterSave(record.Status, model.RecordStatus(input.Status))
+		if !isAllowed {
+			return model.RecordResult{}, newRecordConflict(model.ProblemCodeRecordLocked, record, "the record is %s", record.Status)
+		}
+		fields, err := applyRecordContent(ctx, tx, &record, input)
+		if err != nil {
+			return model.RecordResult{}, err
+		}
+		if err := writeSaveEvents(ctx, tx, record, status, fields, now); err != nil {
+			return model.RecordResult{}, err
+		}
+
+		record.AuthorName, record.Status = actor.DisplayName, status
+		if status == model.RecordStatusSubmitted {
+			record.SubmittedAt = &now
+			record.ReviewedAt, record.ReviewerName, record.ReturnComment = nil, nil, nil
+		}
+		advanceUpdatedAt(&record, now)
+		if err := tx.SaveRecordChoices(ctx, record); err != nil {
+			return model.RecordResult{}, err
+		}
+		err = saveRecordWithFacts(ctx, tx, &record)
+		return model.RecordResult{Record: record, MissingPhotoIds: listMissingPhotoIDs(record)}, err
+	})
+}
+
+// lockOrCreateRecord returns the stored copy that input was edited from, or a record without content.
+func lockOrCreateRecord(
+	ctx context.Context, tx *store.Tx, actor model.Actor, recordID model.ID, input model.RecordInput, now time.Time,
+) (model.Record, error) {
+	if _, err := requireRole(ctx, tx.Queries, actor, input.ProjectID, model.RoleAgent); err != nil {
+		return model.Record{}, err
+	}
+	record, err := tx.LockRecord(ctx, recordID)
+	switch {
+	case errors.Is(err, store.ErrNotFound):
+		return newRecord(actor, recordID, input, now), requireNotDeleted(ctx, tx, model.TombstoneEntityRecord, recordID)
+	case err != nil:
+		return record, err
+	case record.ProjectID != input.ProjectID || record.AuthorID != actor.UserID:
+		return record, model.NewError(model.ProblemCodeForbidden, "the record belongs to another project or author")
+	case record.TemplateVersionID != input.TemplateVersionID:
+		return record, model.NewFieldError("templateVersionId", model.FieldErrorCodeInvalid)
+	default:
+		return record, requireUnchanged(record, getValue(input.UpdatedAt))
+	}
+}
+
+func newRecord(actor model.Actor, recordID model.ID, input model.RecordInput, now time.Time) model.Record {
+	record := model.Record{
+		ID:                recordID,
+		ProjectID:         input.ProjectID,
+		TemplateVersionID: input.TemplateVersionID,
+		AuthorID:          actor.UserID,
+		CreatedAt:         input.CreatedAt.UTC().Truncate(time.Millisecond),
+		ReceivedAt:        now,
+	}
+	if record.CreatedAt.After(now.Add(maxClockSkew)) || record.CreatedAt.Before(now.AddDate(-1, 0, 0)) {
+		record.CreatedAt, record.HasClockError = now, new(true)
+	}
+	return record
+}
+
+// DeleteRecord deletes a draft of the actor, with its photos. Deleting it again succeeds.
+func (s *Service) DeleteRecord(ctx context.Context, actor model.Actor, operationID, recordID model.ID) error {
+	_, err := applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (none struct{}, err error) {
+		record, err := tx.LockRecord(ctx, recordID)
+		if err != nil {
+			return none, ignoreIfDeleted(ctx, tx, err, model.TombstoneEntityRecord, recordID)
+		}
+		if err := requireAuthor(ctx, tx.Queries, actor, record); err != nil {
+			return none, err
+		}
+		if record.Status != model.RecordStatusDraft {
+			return none, newRecordConflict(model.ProblemCodeRecordLocked, record, "the record is %s, expected draft", record.Status)
+		}
+		if err := s.deleteRecords(ctx, tx, []model.Record{record}); err != nil {
+			return none, err
+		}
+		return none, tx.InsertTombstones(ctx, record.ProjectID, model.TombstoneEntityRecord, &record.AuthorID, recordID)
+	})
+	return err
+}
+
+// deleteRecords deletes locked records, and their files after the commit. The periodic clean-up
+// removes a file that is left behind.
+func (s *Service) deleteRecords(ctx context.Context, tx *store.Tx, records []model.Record) error {
+	photos, err := tx.DeleteRecords(ctx, records)
+	tx.AfterCommit(func() {
+		for _, photo := range photos {
+			if err := s.removePhotoFiles(photo); err != nil {
+				s.logger.Warn("removing the files of a photo failed", "photoId", photo.ID, "error", err)
+			}
+		}
+	})
+	return err
+}
+
+func requireAuthor(ctx context.Context, queries *store.Queries, actor model.Actor, record model.Record) error {
+	if record.AuthorID != actor.UserID {
+		return model.NewError(model.ProblemCodeForbidden, "the user is not the author of the record")
+	}
+	_, err := requireRole(ctx, queries, actor, record.ProjectID, model.RoleAgent)
+	return err
+}
+
+// requireUnchanged rejects a write that started from another copy than the stored record.
+func requireUnchanged(record model.Record, updatedAt time.Time) error {
+	if !record.UpdatedAt.Equal(updatedAt) {
+		return newRecordConflict(model.ProblemCodeConflict, record, "updatedAt differs from that of the stored record")
+	}
+	return nil
+}
+
+func newRecordConflict(code model.ProblemCode, record model.Record, format string, args ...any) error {
+	rejection := model.NewError(code, format, args...)
+	rejection.Record = &record
+	return rejection
+}
+
+// advanceUpdatedAt gives each copy its own updatedAt, also within one millisecond or across servers
+// whose clocks differ.
+func advanceUpdatedAt(record *model.Record, now time.Time) {
+	if now.After(record.UpdatedAt) {
+		record.UpdatedAt = now
+	} else {
+		record.UpdatedAt = record.UpdatedAt.Add(time.Millisecond)
+	}
+}
+
+func saveRecordWithFacts(ctx context.Context, tx *store.Tx, record *model.Record) error {
+	if err := tx.SaveRecordFacts(ctx, *record); err != nil {
+		return err
+	}
+	return tx.SaveRecord(ctx, record)
+}
+
+func listMissingPhotoIDs(record model.Record) []model.ID {
+	photoIDs := []model.ID{}
+	for _, photo := range record.Photos {
+		if photo.RemoteKey == nil {
+			photoIDs = append(photoIDs, photo.ID)
+		}
+	}
+	return photoIDs
+}

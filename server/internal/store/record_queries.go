@@ -1,0 +1,190 @@
+package store
+
+import (
+	"context"
+	"time"
+
+	"tramo/server/internal/model"
+)
+
+// RecordQuery selects the records of a project that satisfy every filter. An empty filter matches all.
+type RecordQuery struct {
+	ProjectID  model.ID
+	IsExcluded bool
+	// VisibleAuthorID restricts an agent to their own records, whatever AuthorIDs holds.
+	VisibleAuthorID *model.ID
+	AuthorIDs       []model.ID
+	TemplateIDs     []model.ID
+	Statuses        []model.RecordStatus
+	Created         TimeRange
+	// Approved, when set, also requires that the record is approved.
+	Approved      *TimeRange
+	KmFrom        *float64
+	KmTo          *float64
+	CatalogValues []model.CatalogFilter
+	SearchWords   []string
+}
+
+// TimeRange is Start <= t < End. A zero bound is open.
+type TimeRange struct {
+	Start time.Time
+	End   time.Time
+}
+
+// RecordPosition holds the sort keys of a record.
+type RecordPosition struct {
+	RecordKey
+	Km *float64 `json:"km,omitempty"`
+}
+
+// The years in which MySQL supports a DATETIME.
+const (
+	minYear = 1000
+	maxYear = 9999
+)
+
+func (r TimeRange) addTo(where *conditions, column string) {
+	if r.Start.Year() >= minYear {
+		where.add(column+` >= ?`, r.Start)
+	}
+	if !r.End.IsZero() && r.End.Year() <= maxYear {
+		where.add(column+` < ?`, r.End)
+	}
+}
+
+func (query RecordQuery) buildConditions() conditions {
+	var where conditions
+	where.add(`f.project_id = ? AND f.is_excluded = ?`, query.ProjectID, query.IsExcluded)
+	if query.VisibleAuthorID != nil {
+		where.add(`f.author_id = ?`, *query.VisibleAuthorID)
+	}
+	addIn(&where, "f.author_id", query.AuthorIDs)
+	addIn(&where, "f.template_id", query.TemplateIDs)
+	addIn(&where, "f.status", query.Statuses)
+	query.Created.addTo(&where, "f.created_at")
+	if query.Approved != nil {
+		where.add(`f.approved_at IS NOT NULL`)
+		query.Approved.addTo(&where, "f.approved_at")
+	}
+	if query.KmFrom != nil {
+		where.add(`f.km IS NOT NULL AND f.km_end >= ?`, *query.KmFrom)
+	}
+	if query.KmTo != nil {
+		where.add(`f.km <= ?`, *query.KmTo)
+	}
+	for _, filter := range query.CatalogValues {
+		if len(filter.Codes) == 0 {
+			continue
+		}
+		var choice conditions
+		choice.add(`c.project_id = ? AND c.field_key = ?`, query.ProjectID, filter.FieldKey)
+		addIn(&choice, "c.code", filter.Codes)
+		where.add(`(f.created_at, f.record_id) IN (SELECT c.created_at, c.record_id FROM record_choices c WHERE `+choice.String()+`)`,
+			choice.args...)
+	}
+	if len(query.SearchWords) > 0 {
+		var text conditions
+		for _, word := range query.SearchWords {
+			text.add(`LOCATE(?, r.search_text) > 0`, []byte(word))
+		}
+		where.add(`f.record_id IN (SELECT r.id FROM records r WHERE `+text.String()+`)`, text.args...)
+	}
+	return where
+}
+
+// CountRecords counts the matches of query.
+func (q *Queries) CountRecords(ctx context.Context, query RecordQuery) (int, error) {
+	where := query.buildConditions()
+	var recordCount int
+	err := q.get(ctx, &recordCount, `SELECT COUNT(*) FROM record_facts f WHERE `+where.String(), where.args...)
+	return recordCount, err
+}
+
+// ListRecordIDs returns the first matches of query, newest first.
+func (q *Queries) ListRecordIDs(ctx context.Context, query RecordQuery, limit int) ([]model.ID, error) {
+	positions, err := q.ListRecordPositions(ctx, query, model.QuerySortNewest, nil, limit)
+	return GetRecordIDs(positions), err
+}
+
+// GetRecordIDs returns the record id of each position.
+func GetRecordIDs(positions []RecordPosition) []model.ID {
+	recordIDs := make([]model.ID, len(positions))
+	for index, position := range positions {
+		recordIDs[index] = position.RecordID
+	}
+	return recordIDs
+}
+
+// ListRecordPositions returns the first matches of query that follow after, which can be nil, in sort.
+func (q *Queries) ListRecordPositions(
+	ctx context.Context, query RecordQuery, sort model.QuerySort, after *RecordPosition, limit int,
+) ([]RecordPosition, error) {
+	direction, operator := "DESC", "<"
+	if sort == model.QuerySortOldest || sort == model.QuerySortKmAscending {
+		direction, operator = "ASC", ">"
+	}
+	var positions []RecordPosition
+	appendPositions := func(where conditions, columns, orderPrefix string) error {
+		var rows []RecordPosition
+		err := q.list(ctx, &rows,
+			`SELECT `+columns+` FROM record_facts f WHERE `+where.String()+` ORDER BY `+orderPrefix+`f.record_id `+direction+` LIMIT ?`,
+			append(where.args, limit-len(positions))...)
+		positions = append(positions, rows...)
+		return err
+	}
+
+	if sort == model.QuerySortNewest || sort == model.QuerySortOldest {
+		where := query.buildConditions()
+		if after != nil {
+			where.addKeyset("f.created_at", operator, after.CreatedAt, after.RecordID)
+		}
+		err := appendPositions(where, "f.record_id, f.created_at", "f.created_at "+direction+", ")
+		return positions, err
+	}
+
+	// Records without a km sort last in both directions, which one index scan cannot give.
+	isPastLastKm := after != nil && after.Km == nil
+	if !isPastLastKm {
+		where := query.buildConditions()
+		where.add(`f.km IS NOT NULL`)
+		if after != nil {
+			where.addKeyset("f.km", operator, *after.Km, after.RecordID)
+		}
+		if err := appendPositions(where, "f.record_id, f.km", "f.km "+direction+", "); err != nil || len(positions) == limit {
+			return positions, err
+		}
+	}
+	where := query.buildConditions()
+	where.add(`f.km IS NULL`)
+	if isPastLastKm {
+		where.add(`f.record_id `+operator+` ?`, after.RecordID)
+	}
+	err := appendPositions(where, "f.record_id", "")
+	return positions, err
+}
+
+// ScanRecordFacts calls visit for each match of query, in no order. The record is reused between calls
+// and holds only TemplateVersionID, Status, Km, CreatedAt and the numbers and choices of Values.
+func (q *Queries) ScanRecordFacts(ctx context.Context, query RecordQuery, visit func(*model.Record)) error {
+	where := query.buildConditions()
+	rows, err := q.db.QueryContext(ctx, `
+		SELECT f.template_version_id, f.status, f.km, f.created_at, f.aggregated_values
+		FROM record_facts f WHERE `+where.String(), where.args...)
+	if err != nil {
+		return err
+	}
+	defer rows.Close()
+
+	record := model.Record{Values: model.FieldValues{}}
+	var encodedValues string
+	for rows.Next() {
+		if err := rows.Scan(&record.TemplateVersionID, &record.Status, &record.Km, &record.CreatedAt, &encodedValues); err != nil {
+			return err
+		}
+		if err := decodeAggregatedValues(encodedValues, record.Values); err != nil {
+			return err
+		}
+		visit(&record)
+	}
+	return rows.Err()
+}
