@@ -26,8 +26,8 @@ const (
 	definitionStage feedStage = iota
 	// newestRecordStage reads the newest records up to the sequence at which definitionStage ended.
 	newestRecordStage
-	// pendingRecordStage reads the older records that await the user.
-	pendingRecordStage
+	// awaitingRecordStage reads the older records that await the user.
+	awaitingRecordStage
 	// changeStage reads everything in commit order, indefinitely.
 	changeStage
 )
@@ -87,7 +87,7 @@ func parseFeedCursor(since *string, membership store.Membership, position store.
 	}
 	cursor, isValid := decodeCursor[feedCursor](*since)
 	switch {
-	case !isValid || (cursor.Snapshot == nil && cursor.Stage != changeStage):
+	case !isValid || cursor.Stage < definitionStage || (cursor.Snapshot == nil && cursor.Stage != changeStage):
 		return cursor, model.NewError(model.ProblemCodeCursorExpired, "since is not a cursor of the change feed")
 	case cursor.Epoch != position.Epoch || cursor.Sequence > position.Sequence:
 		return cursor, model.NewError(model.ProblemCodeCursorExpired, "the database was restored")

@@ -44,7 +44,7 @@ func newFeedReader(queries *store.Queries, membership store.Membership, lastSequ
 func (r *feedReader) readPage(ctx context.Context) error {
 	for {
 		read := r.readChanges
-		if r.cursor.Stage == newestRecordStage || r.cursor.Stage == pendingRecordStage {
+		if r.cursor.Stage == newestRecordStage || r.cursor.Stage == awaitingRecordStage {
 			read = r.readSnapshotRecords
 		}
 		if err := read(ctx); err != nil || r.page.HasMore {
@@ -110,24 +110,24 @@ func (r *feedReader) readChanges(ctx context.Context) error {
 func (r *feedReader) readSnapshotRecords(ctx context.Context) error {
 	progress := r.cursor.Snapshot
 	query := store.SnapshotQuery{
-		ProjectID:     r.membership.ProjectID,
-		UserID:        *r.membership.UserID,
-		CanSupervise:  r.canSupervise(),
-		UpToSequence:  r.cursor.Sequence,
-		Before:        progress.LastRecord,
-		IsPendingOnly: r.cursor.Stage == pendingRecordStage,
+		ProjectID:      r.membership.ProjectID,
+		UserID:         *r.membership.UserID,
+		CanSupervise:   r.canSupervise(),
+		UpToSequence:   r.cursor.Sequence,
+		Before:         progress.LastRecord,
+		AwaitsUserOnly: r.cursor.Stage == awaitingRecordStage,
 	}
 	limit := feedPageSize
 	isNewestComplete := progress.RecordCount >= snapshotRecordCount
 	switch {
-	case query.IsPendingOnly && !isNewestComplete:
+	case query.AwaitsUserOnly && !isNewestComplete:
 		// The previous stage reached the oldest record.
 		return nil
-	case !query.IsPendingOnly && isNewestComplete:
+	case !query.AwaitsUserOnly && isNewestComplete:
 		var err error
 		progress.HasOlderRecords, err = r.queries.HasOmittedRecords(ctx, query)
 		return err
-	case !query.IsPendingOnly:
+	case !query.AwaitsUserOnly:
 		limit = min(limit, snapshotRecordCount-max(progress.RecordCount, 0))
 	}
 

@@ -34,3 +34,19 @@ func requireName(field, text string) (string, error) {
 	}
 	return name, nil
 }
+
+// rejectFieldErrors returns nil when fieldErrors is empty.
+func rejectFieldErrors(fieldErrors []model.FieldError) error {
+	if len(fieldErrors) == 0 {
+		return nil
+	}
+	return model.NewValidationError(fieldErrors...)
+}
+
+// getValue returns the zero value for an omitted property.
+func getValue[T any](optional *T) (value T) {
+	if optional != nil {
+		value = *optional
+	}
+	return value
+}

@@ -79,12 +79,12 @@ type RecordKey struct {
 
 // SnapshotQuery selects the records of a snapshot, newest first.
 type SnapshotQuery struct {
-	ProjectID     model.ID
-	UserID        model.ID
-	CanSupervise  bool
-	UpToSequence  int64
-	Before        *RecordKey
-	IsPendingOnly bool
+	ProjectID      model.ID
+	UserID         model.ID
+	CanSupervise   bool
+	UpToSequence   int64
+	Before         *RecordKey
+	AwaitsUserOnly bool
 }
 
 func (s SnapshotQuery) buildConditions() conditions {
@@ -103,13 +103,13 @@ func (s SnapshotQuery) buildConditions() conditions {
 const awaitsUser = `((f.author_id = ? AND f.status IN ('draft', 'returned')) OR (? AND f.status = 'submitted'))`
 
 // ListSnapshotRecords returns the first records of snapshot and the key of the last one returned. With
-// IsPendingOnly, it returns only the records that await an action of the user.
+// AwaitsUserOnly, it returns only the records that await an action of the user.
 func (q *Queries) ListSnapshotRecords(
 	ctx context.Context, snapshot SnapshotQuery, limit int,
 ) (page DocumentPage, lastKey RecordKey, err error) {
 	where := snapshot.buildConditions()
 	where.add(`r.sequence <= ?`, snapshot.UpToSequence)
-	if snapshot.IsPendingOnly {
+	if snapshot.AwaitsUserOnly {
 		where.add(awaitsUser, snapshot.UserID, snapshot.CanSupervise)
 	}
 	// The hints keep MySQL from sorting the documents.
@@ -121,7 +121,7 @@ func (q *Queries) ListSnapshotRecords(
 	return page, lastKey, err
 }
 
-// HasOmittedRecords reports whether IsPendingOnly leaves any record out of snapshot.
+// HasOmittedRecords reports whether AwaitsUserOnly leaves any record out of snapshot.
 func (q *Queries) HasOmittedRecords(ctx context.Context, snapshot SnapshotQuery) (bool, error) {
 	where := snapshot.buildConditions()
 	where.add(`NOT `+awaitsUser, snapshot.UserID, snapshot.CanSupervise)

@@ -2,6 +2,7 @@ package worker
 
 import (
 	"context"
+	"runtime"
 	"time"
 
 	"tramo/server/internal/queue"
@@ -22,5 +23,7 @@ type job struct {
 func listJobs(s *service.Service) []job {
 	return []job{
 		{kind: queue.KindMail, concurrency: 4, timeout: service.MailTimeout, run: s.SendMail, listDue: s.ListDueMailIDs},
+		// Decoding is CPU-bound, and half of the cores stay free for requests.
+		{kind: queue.KindRendition, concurrency: max(1, runtime.GOMAXPROCS(0)/2), timeout: time.Minute, run: s.CreateRenditions, listDue: s.ListDueRenditionIDs},
 	}
 }

@@ -1,0 +1,256 @@
+package httpapi_test
+
+import (
+	"bytes"
+	"image"
+	"image/color"
+	"image/png"
+	"os"
+	"path/filepath"
+	"strings"
+	"sync"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tramo/server/internal/apitest"
+	"tramo/server/internal/imaging"
+	"tramo/server/internal/imaging/imagingtest"
+	"tramo/server/internal/model"
+)
+
+// createRecordWithPhoto submits a record that lists file, and returns the response to its upload.
+func (f *recordFixture) createRecordWithPhoto(file []byte) (model.Record, apitest.Response) {
+	record := f.agent.CreateRecord(f.newInputWithPhoto(file))
+	return record, f.agent.UploadPhoto(record.ID, record.Photos[0].ID, file)
+}
+
+func getFilePath(upload apitest.Response) string {
+	return "/files/" + apitest.Decode[model.PhotoUploadResult](upload).RemoteKey
+}
+
+// listStoredFiles includes temporary files.
+func (f *recordFixture) listStoredFiles(t *testing.T) []string {
+	t.Helper()
+	var names []string
+	require.NoError(t, filepath.WalkDir(f.server.Config.FilesDirectory, func(name string, entry os.DirEntry, err error) error {
+		if err == nil && !entry.IsDir() {
+			names = append(names, name)
+		}
+		return err
+	}))
+	return names
+}
+
+func TestUploadedPhotoIsServedUnchanged(t *testing.T) {
+	f := newRecordFixture(t)
+	_, upload := f.createRecordWithPhoto(f.jpeg)
+
+	response := f.supervisor.Get(getFilePath(upload)).RequireSuccess()
+
+	assert.Equal(t, "image/jpeg", response.Header.Get("Content-Type"))
+	assert.Equal(t, f.jpeg, response.Body)
+}
+
+func TestSignatureIsServedAsPNG(t *testing.T) {
+	f := newRecordFixture(t)
+	var signature bytes.Buffer
+	require.NoError(t, png.Encode(&signature, imagingtest.NewImage(60, 20, color.White)))
+	input := f.newInput()
+	input.Photos = []model.PhotoInput{apitest.NewPhotoInput("signature", signature.Bytes())}
+	record := f.agent.CreateRecord(input)
+
+	upload := f.agent.UploadPhoto(record.ID, input.Photos[0].ID, signature.Bytes())
+
+	assert.Equal(t, "image/png", f.agent.Get(getFilePath(upload)).Header.Get("Content-Type"))
+}
+
+func TestSaveReportsOnlyPhotosThatAreMissing(t *testing.T) {
+	f := newRecordFixture(t)
+	input := f.newDraftInput()
+	input.Photos = []model.PhotoInput{apitest.NewPhotoInput("photos", f.jpeg), apitest.NewPhotoInput("photos", f.jpeg)}
+	draft := f.agent.CreateRecord(input)
+	f.agent.UploadPhoto(draft.ID, input.Photos[0].ID, f.jpeg).RequireSuccess()
+
+	result := apitest.Decode[model.RecordResult](f.edit(draft, input))
+
+	assert.Equal(t, []model.ID{input.Photos[1].ID}, result.MissingPhotoIds)
+}
+
+func TestPhotoArrivalAdvancesFeedButNotUpdatedAt(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.agent.CreateRecord(f.newInputWithPhoto(f.jpeg))
+	cursor := f.supervisor.Pull(f.projectID, "").Cursor
+
+	f.agent.UploadPhoto(record.ID, record.Photos[0].ID, f.jpeg).RequireSuccess()
+
+	changed := f.supervisor.Pull(f.projectID, cursor).Records
+	require.Len(t, changed, 1)
+	assert.NotNil(t, changed[0].Photos[0].RemoteKey)
+	assert.Equal(t, record.UpdatedAt, changed[0].UpdatedAt)
+}
+
+func TestConcurrentUploadsAllReachTheRecord(t *testing.T) {
+	f := newRecordFixture(t)
+	input := f.newInput()
+	for range 7 {
+		input.Photos = append(input.Photos, apitest.NewPhotoInput("photos", f.jpeg))
+	}
+	record := f.agent.CreateRecord(input)
+
+	var uploads sync.WaitGroup
+	for _, photo := range input.Photos {
+		uploads.Go(func() { f.agent.UploadPhoto(record.ID, photo.ID, f.jpeg) })
+	}
+	uploads.Wait()
+
+	for _, photo := range f.agent.GetRecord(record.ID).Photos {
+		assert.NotNil(t, photo.RemoteKey)
+	}
+}
+
+func TestRepeatedUploadStoresOnePhoto(t *testing.T) {
+	f := newRecordFixture(t)
+	record, first := f.createRecordWithPhoto(f.jpeg)
+	expected := f.agent.GetRecord(record.ID)
+
+	second := f.agent.UploadPhoto(record.ID, record.Photos[0].ID, f.jpeg)
+
+	assert.Equal(t, getFilePath(first), getFilePath(second))
+	assert.Equal(t, expected, f.agent.GetRecord(record.ID))
+	assert.Len(t, f.listStoredFiles(t), 1)
+}
+
+func TestLatePhotoIsAcceptedAfterApproval(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.supervisor.Approve(f.agent.CreateRecord(f.newInputWithPhoto(f.jpeg)))
+
+	f.agent.UploadPhoto(record.ID, record.Photos[0].ID, f.jpeg).RequireSuccess()
+
+	assert.NotNil(t, f.supervisor.GetRecord(record.ID).Photos[0].RemoteKey)
+}
+
+func TestCaptureTimeAfterUploadIsFlagged(t *testing.T) {
+	f := newRecordFixture(t)
+	input := f.newInputWithPhoto(f.jpeg)
+	input.Photos[0].TakenAt = new(f.server.Clock.Now().AddDate(9, 0, 0))
+	record := f.agent.CreateRecord(input)
+
+	f.agent.UploadPhoto(record.ID, record.Photos[0].ID, f.jpeg).RequireSuccess()
+
+	assert.Equal(t, new(true), f.agent.GetRecord(record.ID).Photos[0].HasClockError)
+}
+
+func TestUploadWithWrongHashStoresNothing(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.agent.CreateRecord(f.newInputWithPhoto(f.jpeg))
+
+	f.agent.UploadPhoto(record.ID, record.Photos[0].ID, f.jpeg[:len(f.jpeg)-1]).RequireProblem(model.ProblemCodeHashMismatch)
+
+	assert.Empty(t, f.listStoredFiles(t))
+}
+
+func TestUploadOfUnlistedPhotoIsRejected(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.agent.CreateRecord(f.newInput())
+
+	f.agent.UploadPhoto(record.ID, model.NewID(), f.jpeg).RequireProblem(model.ProblemCodeNotFound)
+}
+
+func TestUploadThatIsNoImageIsRejected(t *testing.T) {
+	f := newRecordFixture(t)
+	for _, file := range [][]byte{{}, []byte("<html>Sign in to the Wi-Fi</html>"), f.jpeg[:20]} {
+		_, upload := f.createRecordWithPhoto(file)
+
+		upload.RequireProblem(model.ProblemCodeInvalidImage)
+	}
+}
+
+func TestUploadOverSizeLimitIsRejected(t *testing.T) {
+	f := newRecordFixture(t)
+	file := make([]byte, imaging.MaxFileBytes+1)
+	copy(file, f.jpeg)
+
+	_, upload := f.createRecordWithPhoto(file)
+
+	assert.Equal(t, new(imaging.MaxFileBytes), upload.RequireProblem(model.ProblemCodePayloadTooLarge).Limit)
+	assert.Empty(t, f.listStoredFiles(t))
+}
+
+func TestUploadOverPixelLimitIsRejected(t *testing.T) {
+	f := newRecordFixture(t)
+	// The frame header states 640 x 480 pixels; this makes it 10,000 x 10,000.
+	file := bytes.Replace(f.jpeg, []byte{0x01, 0xe0, 0x02, 0x80}, []byte{0x27, 0x10, 0x27, 0x10}, 1)
+
+	_, upload := f.createRecordWithPhoto(file)
+
+	assert.Equal(t, new(imaging.MaxPixelCount), upload.RequireProblem(model.ProblemCodeLimitExceeded).Limit)
+}
+
+func TestPhotoIDCannotStandForAnotherFile(t *testing.T) {
+	f := newRecordFixture(t)
+	input := f.newInputWithPhoto(f.jpeg)
+	returned := f.supervisor.Return(f.agent.CreateRecord(input), "Again")
+	input.Photos[0].Sha256 = strings.Repeat("0", 64)
+
+	f.edit(returned, input).RequireFieldError("values.photos", model.FieldErrorCodeDuplicate)
+}
+
+func TestPhotoRemovedFromRecordIsKept(t *testing.T) {
+	f := newRecordFixture(t)
+	record, upload := f.createRecordWithPhoto(f.jpeg)
+
+	f.edit(f.supervisor.Return(record, "Wrong photo"), f.newInput()).RequireSuccess()
+
+	assert.Equal(t, f.jpeg, f.supervisor.Get(getFilePath(upload)).Body)
+}
+
+func TestDeletingDraftRemovesItsFiles(t *testing.T) {
+	f := newRecordFixture(t)
+	input := f.newInputWithPhoto(f.jpeg)
+	input.Status = model.RecordInputStatusDraft
+	draft := f.agent.CreateRecord(input)
+	f.agent.UploadPhoto(draft.ID, input.Photos[0].ID, f.jpeg).RequireSuccess()
+	f.server.RunDueJobs()
+
+	f.agent.Delete("/records/" + draft.ID).RequireSuccess()
+
+	assert.Empty(t, f.listStoredFiles(t))
+}
+
+func TestJobCreatesRenditions(t *testing.T) {
+	f := newRecordFixture(t)
+	f.createRecordWithPhoto(f.jpeg)
+
+	f.server.RunDueJobs()
+
+	assert.Len(t, f.listStoredFiles(t), 3)
+}
+
+func TestMissingThumbnailIsCreatedUprightOnRequest(t *testing.T) {
+	f := newRecordFixture(t)
+	const rotatedClockwise = 6
+	_, upload := f.createRecordWithPhoto(imagingtest.AddOrientation(f.jpeg, rotatedClockwise))
+
+	response := f.agent.Get(getFilePath(upload) + "?rendition=thumbnail").RequireSuccess()
+
+	assert.Equal(t, image.Pt(240, 320), imagingtest.Decode(t, response.Body).Bounds().Size())
+}
+
+func TestRenditionJobOfTruncatedPhotoIsNotRepeated(t *testing.T) {
+	f := newRecordFixture(t)
+	_, upload := f.createRecordWithPhoto(f.jpeg[:len(f.jpeg)/2])
+	upload.RequireSuccess()
+
+	require.ErrorIs(t, f.server.App.Worker.RunDueJobs(t.Context()), imaging.ErrInvalidImage)
+
+	require.NoError(t, f.server.App.Worker.RunDueJobs(t.Context()))
+}
+
+func TestUnknownFileKeyIsNotFound(t *testing.T) {
+	f := newRecordFixture(t)
+	for _, key := range []string{"other", "photo-" + model.NewID(), "photo-ñ", "photo-..%2F..%2Ftmp"} {
+		f.agent.Get("/files/" + key).RequireProblem(model.ProblemCodeNotFound)
+	}
+}
