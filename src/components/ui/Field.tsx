@@ -84,5 +84,6 @@ export const useInputBoxStyles = createStylesHook(({colors, radii, sizes, spacin
   },
   focused: {borderColor: colors.accent, boxShadow: `0px 0px 0px 3px ${colors.accentBorder}`},
   invalid: {borderColor: tones.danger.foreground, backgroundColor: tones.danger.background},
+  focusedInvalid: {boxShadow: `0px 0px 0px 3px ${tones.danger.border}`},
   readOnly: {borderColor: colors.divider},
 }));

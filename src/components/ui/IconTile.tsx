@@ -9,11 +9,20 @@ interface IconTileProps {
   size?: number;
 }
 
+/** Tiles this large sit directly on the page, where the tint alone has no visible edge. */
+const MIN_OUTLINED_SIZE = 64;
+
 export function IconTile({icon, tone = 'info', size = 44}: IconTileProps): ReactElement {
-  const backgroundColor = useTheme().tones[tone].background;
+  const {background: backgroundColor, border: borderColor} = useTheme().tones[tone];
+  const shape = {width: size, height: size, borderRadius: size * 0.3};
   return (
     <View
-      style={[styles.tile, {width: size, height: size, borderRadius: size * 0.3, backgroundColor}]}
+      style={[
+        styles.tile,
+        size >= MIN_OUTLINED_SIZE && styles.outlined,
+        shape,
+        {backgroundColor, borderColor},
+      ]}
     >
       <Icon icon={icon} tone={tone} size={Math.round(size / 2)} />
     </View>
@@ -22,4 +31,5 @@ export function IconTile({icon, tone = 'info', size = 44}: IconTileProps): React
 
 const styles = StyleSheet.create({
   tile: {alignItems: 'center', justifyContent: 'center'},
+  outlined: {borderWidth: 1},
 });

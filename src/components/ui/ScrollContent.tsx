@@ -1,7 +1,8 @@
 import {useEffect, useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
-import {Keyboard, ScrollView, TextInput, type ScrollViewProps} from 'react-native';
+import {ScrollView, TextInput, type ScrollViewProps} from 'react-native';
 import {createStylesHook} from '../../theme';
 import {useListContentStyle} from './bottomInset';
+import {useIsKeyboardShown} from './useIsKeyboardShown';
 
 interface ScrollContentProps extends ScrollViewProps {
   ref?: Ref<ScrollView | null>;
@@ -24,21 +25,14 @@ export function ScrollContent({
   const listContentStyle = useListContentStyle({hasFloatingButton});
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
-  const isKeyboardShown = useRef(false);
+  const isKeyboardShown = useIsKeyboardShown();
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, []);
 
   useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => {
-        isKeyboardShown.current = true;
-        revealFocusedInput(scrollViewRef.current, scrollOffset.current);
-      }),
-      Keyboard.addListener('keyboardDidHide', () => {
-        isKeyboardShown.current = false;
-      }),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
+    if (isKeyboardShown) {
+      revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+    }
+  }, [isKeyboardShown]);
 
   return (
     <ScrollView
@@ -54,7 +48,7 @@ export function ScrollContent({
       }}
       // Android shrinks the view after keyboardDidShow; iOS does so before.
       onLayout={event => {
-        if (isKeyboardShown.current) {
+        if (isKeyboardShown) {
           revealFocusedInput(scrollViewRef.current, scrollOffset.current);
         }
         onLayout?.(event);

@@ -5,6 +5,7 @@ import {createStylesHook} from '../../theme';
 import {AppText} from './AppText';
 import {Icon, type IconComponent} from './Icon';
 import {Touchable} from './Touchable';
+import {useIsKeyboardShown} from './useIsKeyboardShown';
 
 interface TabBarProps<Key extends string> {
   tabs: readonly {key: Key; label: string; icon: IconComponent}[];
@@ -26,12 +27,16 @@ export function TabBar<Key extends string>({
   const {width, fontScale} = useWindowDimensions();
   const hasRoomForLabels =
     width / tabs.length >= MIN_LABELED_TAB_WIDTH * Math.min(fontScale, MAX_LABEL_SCALE);
+  if (useIsKeyboardShown()) {
+    // A search needs the space more than the tabs do.
+    return <View style={{height: bottom}} />;
+  }
   return (
     <View style={[styles.bar, {paddingBottom: bottom}]}>
       <View role="tablist" style={styles.tabs}>
         {tabs.map(({key, label, icon}) => {
           const isSelected = key === selectedKey;
-          const color = isSelected ? 'accent' : 'textSecondary';
+          const color = isSelected ? 'accent' : 'text';
           return (
             <Touchable
               key={key}
@@ -46,7 +51,7 @@ export function TabBar<Key extends string>({
               </View>
               {(hasRoomForLabels || isSelected) && (
                 <AppText
-                  variant="captionStrong"
+                  variant={isSelected ? 'captionStrong' : 'caption'}
                   color={color}
                   numberOfLines={1}
                   maxFontSizeMultiplier={MAX_LABEL_SCALE}
@@ -74,7 +79,7 @@ const useStyles = createStylesHook(({colors, radii, shadows, sizes, spacing}) =>
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
     flexDirection: 'row',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
   },
   tab: {
     flexGrow: 1,
@@ -93,5 +98,6 @@ const useStyles = createStylesHook(({colors, radii, shadows, sizes, spacing}) =>
     borderRadius: radii.button,
     overflow: 'hidden',
   },
+  label: {letterSpacing: -0.2},
   selectedIndicator: {backgroundColor: colors.accentTint},
 }));

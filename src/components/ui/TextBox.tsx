@@ -52,6 +52,7 @@ export function TextBox({
         boxStyle,
         isFocused && boxStyles.focused,
         invalid && boxStyles.invalid,
+        invalid && isFocused && boxStyles.focusedInvalid,
         inputProps.readOnly && boxStyles.readOnly,
       ]}
     >

@@ -17,7 +17,7 @@ export const settings = {
     low: {label: 'Low', description: '1,280 px. Sends faster on a weak signal.'},
   },
   wifiOnly: 'Sync on Wi-Fi only',
-  wifiOnlyDescription: 'Holds your work until you are on Wi-Fi.',
+  wifiOnlyDescription: 'Saves mobile data.',
   storage: {
     title: 'Storage',
     pending: 'Unsent photos',

@@ -36,7 +36,7 @@ export const errors: typeof english.errors = {
   unavailable: 'No está disponible por ahora. Inténtalo en un momento.',
   internal: 'El servidor tuvo un problema. Inténtalo en un momento.',
   unexpected_response:
-    'Esta red no deja que Tramo llegue al servidor. Quizá debas iniciar sesión en el Wi-Fi.',
+    'Esta red no deja que Tramo llegue al servidor. Quizá debas iniciar sesión en el wifi.',
   device_storage_full:
     'El teléfono no tiene espacio y no se guardó. Libera espacio e inténtalo de nuevo.',
   device_storage_failed: 'No se pudo guardar en el teléfono. Inténtalo de nuevo.',

@@ -18,8 +18,8 @@ export const settings: typeof english = {
     high: {label: 'Alta', description: '1,920 px. Ideal para reportes impresos.'},
     low: {label: 'Baja', description: '1,280 px. Se envía más rápido con poca señal.'},
   },
-  wifiOnly: 'Sincronizar solo con Wi-Fi',
-  wifiOnlyDescription: 'Retiene tu trabajo hasta que tengas Wi-Fi.',
+  wifiOnly: 'Sincronizar solo con wifi',
+  wifiOnlyDescription: 'Ahorra datos móviles.',
   storage: {
     title: 'Almacenamiento',
     pending: 'Fotos sin enviar',

@@ -1,6 +1,7 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {EmailField} from '../../components/EmailField';
 import {
   AppText,
@@ -27,12 +28,16 @@ import {createStylesHook} from '../../theme';
 import type {CodePurpose, ScreenProps} from '../../types/navigation';
 import {LanguageButton} from './components/LanguageButton';
 
+/** On shorter windows the mark would push the Sign in button off the screen. */
+const MIN_HEIGHT_FOR_MARK = 640;
+
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const signOutReason = useAppSelector(selectSignOutReason);
+  const hasRoomForMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
 
   const form = useValidatedForm({
     defaultValues: {email: '', password: ''},
@@ -58,7 +63,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
         <LanguageButton />
         <Stack gap="lg" justify="center" style={styles.body}>
           <Stack gap="sm" align="center" style={styles.heading}>
-            <BrandMark />
+            {hasRoomForMark && <BrandMark />}
             <AppText role="heading" variant="pageTitle" align="center" style={styles.title}>
               {t('auth.title')}
             </AppText>

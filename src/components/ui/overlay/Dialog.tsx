@@ -93,5 +93,5 @@ const useStyles = createStylesHook(({colors, radii, shadows, spacing}) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.raised,
   },
-  content: {gap: spacing.lg, padding: spacing.xl},
+  content: {gap: spacing.lg + spacing.xxs, padding: spacing.xl},
 }));

@@ -62,7 +62,10 @@ test('a closed sheet unmounts after its transition', () => {
 test('Android back closes only the topmost overlay', () => {
   renderScreen();
   fireEvent.press(screen.getByRole('button', {name: 'Open dialog'}));
-  act(() => void (addBackListener.mock.lastCall![1] as () => boolean)());
+  const pressBack = addBackListener.mock.lastCall![1] as () => void;
+  act(() => {
+    pressBack();
+  });
   expect(screen.queryByText('Dialog title')).toBeNull();
   expect(screen.getByText('Sheet title')).toBeOnTheScreen();
 });
