@@ -20,6 +20,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver.js',
   testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}', '<rootDir>/index.test.js'],
   setupFiles: ['<rootDir>/dev/jest/setup.js'],
+  // The first render of a screen loads its modules, which takes seconds on a cold cache.
+  testTimeout: 60_000,
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/(\\.data|artifacts)/'],

@@ -1,15 +1,17 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import Images from 'lucide-react-native/icons/images';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getInputName} from '../../domain/form/formErrors';
-import {getRemainingPhotoCount} from '../../domain/form/formPhotos';
+import {getRemainingPhotoCount, removePhoto} from '../../domain/form/formPhotos';
 import {getPhotoCountRange} from '../../domain/recordValidation';
 import type {Field} from '../../types/api';
+import type {FormPhoto} from '../../types/entities';
 import {PhotoGrid} from '../photos/PhotoGrid';
 import {PhotoViewer} from '../photos/PhotoViewer';
-import {AppText, Badge, Banner, Button, ButtonRow} from '../ui';
+import {AppText, Badge, Banner, Button, ButtonRow, useConfirm} from '../ui';
 import {PermissionBanner, useCaptureAccess} from './CaptureAccess';
 import {CaptureZone} from './CaptureZone';
 import {FieldCard} from './FieldCard';
@@ -21,6 +23,7 @@ import {useProjectTimeZone} from './useProjectTimeZone';
 
 export function PhotoControl({field}: {field: Field}): ReactElement {
   const {t} = useTranslation();
+  const confirm = useConfirm();
   const {store} = useFormEnvironment();
   const {isDenied} = useCaptureAccess();
   const timeZone = useProjectTimeZone();
@@ -35,6 +38,20 @@ export function PhotoControl({field}: {field: Field}): ReactElement {
   );
   const error = useInputError(getInputName(field.key), 'photo');
   const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+
+  async function confirmRemoval(photo: FormPhoto) {
+    const isConfirmed = await confirm({
+      destructive: true,
+      icon: Trash2,
+      title: t('form.photo.removeTitle'),
+      message: t('form.photo.removeMessage'),
+      confirmLabel: t('common.remove'),
+    });
+    if (isConfirmed) {
+      setViewedIndex(null);
+      store.update(state => removePhoto(state, photo));
+    }
+  }
 
   const photos = recordPhotos.filter(photo => photo.fieldKey === field.key);
   const {min, max} = getPhotoCountRange(field);
@@ -129,7 +146,7 @@ export function PhotoControl({field}: {field: Field}): ReactElement {
               photo={photo}
               isFirst={index === 0}
               isLast={index === photos.length - 1}
-              onRemoved={() => setViewedIndex(null)}
+              onRemove={() => confirmRemoval(photo)}
             />
           )}
         />

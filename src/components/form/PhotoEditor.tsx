@@ -3,10 +3,10 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {movePhoto, removePhoto, updatePhoto} from '../../domain/form/formPhotos';
+import {movePhoto, updatePhoto} from '../../domain/form/formPhotos';
 import {MAX_LABEL_LENGTH} from '../../domain/limits';
 import type {FormPhoto} from '../../types/entities';
-import {AppText, Button, IconButton, Row, TextField, useConfirm} from '../ui';
+import {AppText, Button, IconButton, Row, TextField} from '../ui';
 import type {FormStore} from './formStore';
 
 interface PhotoEditorProps {
@@ -15,7 +15,7 @@ interface PhotoEditorProps {
   photo: FormPhoto;
   isFirst: boolean;
   isLast: boolean;
-  onRemoved: () => void;
+  onRemove: () => void;
 }
 
 /** The caption, order and removal of the photo in the viewer. */
@@ -24,25 +24,9 @@ export function PhotoEditor({
   photo,
   isFirst,
   isLast,
-  onRemoved,
+  onRemove,
 }: PhotoEditorProps): ReactElement {
   const {t} = useTranslation();
-  const confirm = useConfirm();
-
-  async function confirmRemoval() {
-    const isConfirmed = await confirm({
-      destructive: true,
-      icon: Trash2,
-      title: t('form.photo.removeTitle'),
-      message: t('form.photo.removeMessage'),
-      confirmLabel: t('common.remove'),
-    });
-    if (isConfirmed) {
-      onRemoved();
-      store.update(state => removePhoto(state, photo));
-    }
-  }
-
   return (
     <>
       <TextField
@@ -60,7 +44,7 @@ export function PhotoEditor({
           variant="dangerTinted"
           icon={Trash2}
           label={t('common.remove')}
-          onPress={confirmRemoval}
+          onPress={onRemove}
         />
         {!(isFirst && isLast) && (
           <Row>

@@ -1,0 +1,82 @@
+import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {I18nextProvider} from 'react-i18next';
+import {Provider} from 'react-redux';
+import {ToastProvider} from '../../src/components/ui';
+import {createI18n} from '../../src/i18n';
+import {RootNavigator} from '../../src/navigation/RootNavigator';
+import {PlatformProvider} from '../../src/platform';
+import {publishTemplate, selectRecords} from '../../src/redux';
+import type {ProjectRecord} from '../../src/types/entities';
+import type {RootStackParamList} from '../../src/types/navigation';
+import {FakeDateTimePicker, FakeMapView, FakeSignaturePad} from '../fakes/memory/components';
+import {fakeConfig} from '../fakes/memory/services';
+import type {FieldDefinition} from '../seed/projects';
+import {project, template} from './fixtures';
+import type {TestApp} from './TestApp';
+
+const AUTOSAVE_WAIT_MS = 1000;
+
+/** Gives the fixture template a new version. The app must be offline. */
+export async function publishFields(app: TestApp, definitions: FieldDefinition[]): Promise<void> {
+  const fields = definitions.map((field, order) => ({required: false, ...field, order}));
+  await app.dispatch(publishTemplate({templateId: template.id, fields}));
+}
+
+/** Renders the app's navigator with the form on top: of `recordId`, else of a new record. */
+export async function renderRecordForm(app: TestApp, recordId?: string): Promise<void> {
+  const navigation = createNavigationContainerRef<RootStackParamList>();
+  const services = {
+    ...app.device,
+    DateTimePicker: FakeDateTimePicker,
+    MapView: FakeMapView,
+    SignaturePad: FakeSignaturePad,
+  };
+  render(
+    <PlatformProvider services={services} config={fakeConfig}>
+      <Provider store={app.store}>
+        <I18nextProvider i18n={createI18n('en')}>
+          <ToastProvider>
+            <NavigationContainer ref={navigation}>
+              <RootNavigator isSignedIn />
+            </NavigationContainer>
+          </ToastProvider>
+        </I18nextProvider>
+      </Provider>
+    </PlatformProvider>,
+  );
+  const target = recordId ? {recordId} : {templateId: template.id};
+  await runAction(app, () => navigation.navigate('RecordForm', {projectId: project.id, ...target}));
+}
+
+/** Runs `action` and everything that follows it without a timer. */
+export async function runAction(app: TestApp, action: () => void): Promise<void> {
+  await act(async () => {
+    action();
+  });
+  await act(() => app.advance(0));
+}
+
+export function pressControl(app: TestApp, name: string | RegExp, role = 'button'): Promise<void> {
+  const control = screen.getByRole(role, {name});
+  return runAction(app, () => fireEvent.press(control));
+}
+
+export function typeText(label: string, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export function waitForAutosave(app: TestApp): Promise<void> {
+  return act(() => app.advance(AUTOSAVE_WAIT_MS));
+}
+
+/** Ends the process with no chance to save, and starts it again without a screen. */
+export async function killAndRestart(app: TestApp): Promise<void> {
+  act(() => app.kill());
+  screen.unmount();
+  await app.restart();
+}
+
+export function listRecords(app: TestApp): readonly ProjectRecord[] {
+  return selectRecords(app.state, project.id);
+}
