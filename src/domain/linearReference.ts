@@ -24,6 +24,9 @@ interface Vector {
   y: number;
 }
 
+/** Where a vertex lies relative to the search box around a position. */
+type Region = 'inside' | 'south' | 'north' | 'west' | 'east';
+
 interface Projection {
   start: AlignmentVertex;
   end: AlignmentVertex;
@@ -89,18 +92,28 @@ function findNearestProjection(
 
   let nearest: Projection | undefined;
   let nearestSquaredMeters = MAX_OFFSET_METERS ** 2;
-  for (let endIndex = 1; endIndex < vertices.length; endIndex++) {
+  let previousRegion: Region = 'inside';
+  for (let endIndex = 0, count = vertices.length; endIndex < count; endIndex++) {
+    // Hermes interprets this loop, so a segment with both ends on one side of the search box is
+    // rejected by comparisons alone, without a function call.
+    const end = vertices[endIndex] as AlignmentVertex;
+    const {lat, lng} = end;
+    let region: Region = 'inside';
+    if (lat < south) {
+      region = 'south';
+    } else if (lat > north) {
+      region = 'north';
+    } else if (lng < west) {
+      region = 'west';
+    } else if (lng > east) {
+      region = 'east';
+    }
+    if (region === previousRegion && region !== 'inside') {
+      continue;
+    }
+    previousRegion = region;
     const start = vertices[endIndex - 1];
-    const end = vertices[endIndex];
-    // Hermes interprets this loop, so distant segments are rejected by comparisons alone.
-    if (
-      !start ||
-      !end ||
-      (start.lat < south && end.lat < south) ||
-      (start.lat > north && end.lat > north) ||
-      (start.lng < west && end.lng < west) ||
-      (start.lng > east && end.lng > east)
-    ) {
+    if (!start) {
       continue;
     }
     const origin = subtract(start, position, scale);

@@ -117,12 +117,13 @@ function getSearchText(record: QueryRecord): string {
 }
 
 function buildSearchText(record: QueryRecord): string {
-  const lines = [record.title, record.recordNumber ?? '', record.authorName];
-  for (const {text, choices} of Object.values(record.values)) {
+  let searchText = `${record.title}\n${record.authorName}\n${record.recordNumber ?? ''}`;
+  Object.values(record.values).forEach(({text, choices}) => {
     if (text) {
-      lines.push(text);
+      searchText += `\n${text}`;
+    } else if (choices) {
+      searchText += `\n${choices.map(choice => choice.label).join('\n')}`;
     }
-    choices?.forEach(choice => lines.push(choice.label));
-  }
-  return normalizeSearchText(lines.join('\n'));
+  });
+  return normalizeSearchText(searchText);
 }

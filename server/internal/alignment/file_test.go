@@ -109,6 +109,7 @@ func TestReadsPastedPosts(t *testing.T) {
 		"with decimal commas":       "\ufeffKm;Latitud;Longitud\r\n12,0;19,43;\u221299,13\r\n13,0;19,43;\u221299,12\r\n",
 		"from a spreadsheet":        "\tPosts, route 15\t\t\n\t\t\t\n\t12+000\t19.43\t-99.13\n\t\t\t\n\t13+000\t19.43\t-99.12\n\tSource: survey",
 		"separated by spaces":       "12  19.43 -99.13\r13  19.43 -99.12",
+		"with exponents":            "12,1.943E+01,-9.913e1\n13,19.43,-99.12",
 		"with hemispheres":          "12;19.43° N;99.13° O\n13;N 19.43;W 99.12",
 		"with reordered columns":    "Postes km lat lon\nid,\"Longitud (°)\",LAT,Kilómetro\n7,-99.13,19.43,12\n8,-99.12,19.43,13",
 		"with a distance column":    "distancia,latitud,longitud,postereferencia\n0,19.43,-99.13,12\n978.1,19.43,-99.12,13",

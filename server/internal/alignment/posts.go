@@ -16,7 +16,7 @@ import (
 var delimiters = []rune{'\t', ';', '|', ',', ' '}
 
 var (
-	degreesPattern  = regexp.MustCompile(`^([NSEWO]?)\s*([-+]?\d+(?:\.\d+)?)\s*°?\s*([NSEWO]?)$`)
+	degreesPattern  = regexp.MustCompile(`^([NSEWO]?)\s*([-+]?\d+(?:\.\d+)?(?:E[-+]?\d+)?)\s*°?\s*([NSEWO]?)$`)
 	degreesReplacer = strings.NewReplacer(",", ".", "\u2212", "-", "\u2013", "-", "º", "°")
 )
 

@@ -4,12 +4,12 @@ import "tramo/server/internal/model"
 
 // CanManageProject covers templates, catalogs, members, the alignment and the project's settings.
 func CanManageProject(role model.Role) bool {
-	return role == model.RoleAdmin
+	return role.Includes(model.RoleAdmin)
 }
 
 // CanSupervise covers reviews, queries, deliverables and other members' records.
 func CanSupervise(role model.Role) bool {
-	return role == model.RoleAdmin || role == model.RoleSupervisor
+	return role.Includes(model.RoleSupervisor)
 }
 
 // CanViewRecord limits an agent to their own records.
