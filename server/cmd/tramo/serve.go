@@ -8,6 +8,7 @@ import (
 	"net"
 	"net/http"
 	"os"
+	"runtime/debug"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -19,6 +20,10 @@ import (
 )
 
 const shutdownTimeout = 20 * time.Second
+
+// workerMemoryLimit makes the garbage collector keep a worker under 400 MiB while a PDF volume is
+// in memory. GOMEMLIMIT overrides it.
+const workerMemoryLimit = 320 << 20
 
 // components selects what a process runs.
 type components struct {
@@ -53,6 +58,9 @@ func runServer(ctx context.Context, environment map[string]string, selected comp
 		})
 	}
 	if selected.hasWorker {
+		if environment["GOMEMLIMIT"] == "" {
+			debug.SetMemoryLimit(workerMemoryLimit)
+		}
 		group.Go(func() error {
 			logger.Info("worker started")
 			application.Worker.Run(ctx)

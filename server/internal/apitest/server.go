@@ -50,6 +50,11 @@ func WithoutWorker() Option {
 	return func(s *Server) { s.hasWorker = false }
 }
 
+// WithWorker gives a further instance a worker, when the first has none.
+func WithWorker() Option {
+	return func(s *Server) { s.hasWorker = true }
+}
+
 // WithConfig changes the settings.
 func WithConfig(change func(*config.Config)) Option {
 	return func(s *Server) { change(&s.Config) }

@@ -6,6 +6,7 @@ import (
 	"io/fs"
 	"path"
 	"slices"
+	"strings"
 	"time"
 
 	"tramo/server/internal/model"
@@ -61,6 +62,20 @@ func (s *Store) RemoveByOwner(projectID model.ID, kind Kind, cutoff time.Time, f
 			err = errors.Join(err, s.removeOlderThan(directory, entriesByOwner[ownerID], cutoff))
 		}
 		return err
+	})
+}
+
+// RemoveByPrefix deletes the files, in the directory of prefix, whose names start with it.
+func (s *Store) RemoveByPrefix(prefix string) error {
+	directory := path.Dir(prefix)
+	return s.visitDirectory(directory, func(entries []fs.DirEntry) error {
+		var names []string
+		for _, entry := range entries {
+			if name := path.Join(directory, entry.Name()); strings.HasPrefix(name, prefix) {
+				names = append(names, name)
+			}
+		}
+		return s.Remove(names...)
 	})
 }
 

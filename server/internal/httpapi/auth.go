@@ -40,11 +40,15 @@ func (h *handler) Logout(ctx context.Context, request LogoutRequestObject) (Logo
 
 func (h *handler) GetSignInPage(ctx context.Context, request GetSignInPageRequestObject) (GetSignInPageResponseObject, error) {
 	return respondWith(ctx, func(w http.ResponseWriter, r *http.Request) {
-		w.Header().Set("Content-Type", "text/html; charset=utf-8")
-		w.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'")
+		setPageHeaders(w)
 		// A write error means that the client has gone.
 		_ = mail.WriteSignInPage(w, matchLanguage(r), request.Params.Token)
 	}), nil
+}
+
+func setPageHeaders(w http.ResponseWriter) {
+	w.Header().Set("Content-Type", "text/html; charset=utf-8")
+	w.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; frame-ancestors 'none'")
 }
 
 var languageMatcher = language.NewMatcher([]language.Tag{language.English, language.Spanish})

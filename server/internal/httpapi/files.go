@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"mime"
 	"net/http"
 	"time"
 
@@ -21,6 +22,10 @@ func respondWithFile(ctx context.Context, file service.File) rawResponse {
 	return respondWith(ctx, func(w http.ResponseWriter, r *http.Request) {
 		defer file.Content.Close()
 		w.Header().Set("Content-Type", file.ContentType)
+		if file.Name != "" {
+			// A browser shows a PDF or photo, and saves the other types under this name.
+			w.Header().Set("Content-Disposition", mime.FormatMediaType("inline", map[string]string{"filename": file.Name}))
+		}
 		http.ServeContent(w, r, "", time.Time{}, file.Content)
 	})
 }

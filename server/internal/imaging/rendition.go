@@ -15,7 +15,9 @@ const (
 	ThumbnailSide = 320
 	// PrintSide gives 150 dpi up to 16 cm, which covers every grid but the full-page photo.
 	PrintSide = 960
-	logoSide  = 600
+	// FullPageSide gives 150 dpi up to 24 cm.
+	FullPageSide = 1440
+	logoSide     = 600
 )
 
 const jpegQuality = 80

@@ -17,10 +17,11 @@ type Kind string
 
 // The kinds of job.
 const (
-	KindMail        Kind = "mail"
-	KindRendition   Kind = "rendition"
-	KindDeliverable Kind = "deliverable"
-	KindDeletion    Kind = "deletion"
+	KindMail             Kind = "mail"
+	KindRendition        Kind = "rendition"
+	KindDeliverable      Kind = "deliverable"
+	KindLargeDeliverable Kind = "large-deliverable"
+	KindDeletion         Kind = "deletion"
 )
 
 const (

@@ -94,7 +94,7 @@ func (r *feedReader) readChanges(ctx context.Context) error {
 		}
 	}
 	for _, read := range []func(context.Context, store.ChangeRange) error{
-		r.readProject, r.readMemberships, r.readCatalogs, r.readTemplates, r.readSavedQueries, r.readTombstones,
+		r.readProject, r.readMemberships, r.readCatalogs, r.readTemplates, r.readSavedQueries, r.readDeliverables, r.readTombstones,
 	} {
 		if err := read(ctx, changes); err != nil {
 			return err
@@ -193,6 +193,15 @@ func (r *feedReader) readSavedQueries(ctx context.Context, changes store.ChangeR
 	}
 	queries, err := r.queries.ListChangedSavedQueries(ctx, changes)
 	r.page.SavedQueries = append(r.page.SavedQueries, queries...)
+	return err
+}
+
+func (r *feedReader) readDeliverables(ctx context.Context, changes store.ChangeRange) error {
+	if !r.canSupervise() {
+		return nil
+	}
+	jobs, err := r.queries.ListChangedDeliverables(ctx, changes)
+	r.page.DeliverableJobs = append(r.page.DeliverableJobs, jobs...)
 	return err
 }
 

@@ -15,6 +15,8 @@ import (
 type File struct {
 	Content     io.ReadSeekCloser
 	ContentType string
+	// Name is what a browser saves the file as. It is optional.
+	Name string
 }
 
 // OpenFile opens the file of key, if the actor may see its owner. The rendition applies to photos.
@@ -22,6 +24,10 @@ func (s *Service) OpenFile(ctx context.Context, actor model.Actor, key string, r
 	switch {
 	case strings.HasPrefix(key, photoKeyPrefix):
 		return s.openPhotoFile(ctx, actor, strings.TrimPrefix(key, photoKeyPrefix), rendition)
+	case strings.HasPrefix(key, deliverableKeyPrefix):
+		return s.openDeliverableFile(ctx, actor, key)
+	case strings.HasPrefix(key, logoKeyPrefix):
+		return s.openLogo(ctx, actor, key)
 	default:
 		return File{}, store.ErrNotFound
 	}

@@ -145,5 +145,6 @@ func (s *Service) removePhotoFiles(photo store.Photo) error {
 		getPhotoFileName(photo, originalRendition),
 		getPhotoFileName(photo, thumbnailRendition),
 		getPhotoFileName(photo, printRendition),
+		getPhotoFileName(photo, fullPageRendition),
 	)
 }

@@ -18,6 +18,8 @@ const (
 	originalRendition  rendition = ""
 	thumbnailRendition rendition = ".thumbnail.jpg"
 	printRendition     rendition = ".print.jpg"
+	// fullPageRendition is created only when a PDF prints one photo per page.
+	fullPageRendition rendition = ".full-page.jpg"
 )
 
 const dueRenditionLimit = 500
@@ -47,7 +49,11 @@ func (s *Service) openPhoto(ctx context.Context, projectID, photoID model.ID, re
 	if rendition == originalRendition || !errors.Is(err, fs.ErrNotExist) {
 		return file, err
 	}
-	if err := s.writeRenditions(ctx, photo); err != nil {
+	write := s.writeRenditions
+	if rendition == fullPageRendition {
+		write = s.writeFullPageRendition
+	}
+	if err := write(ctx, photo); err != nil {
 		return nil, err
 	}
 	return s.files.Open(name)
@@ -83,4 +89,17 @@ func (s *Service) writeRenditionFiles(ctx context.Context, photo store.Photo) er
 		s.files.WriteFile(getPhotoFileName(photo, thumbnailRendition), renditions.Thumbnail),
 		s.files.WriteFile(getPhotoFileName(photo, printRendition), renditions.Print),
 	)
+}
+
+func (s *Service) writeFullPageRendition(ctx context.Context, photo store.Photo) error {
+	original, err := s.files.Open(getPhotoFileName(photo, originalRendition))
+	if err != nil {
+		return err
+	}
+	defer original.Close()
+	content, err := imaging.Resize(ctx, original, imaging.FullPageSide)
+	if err != nil {
+		return err
+	}
+	return s.files.WriteFile(getPhotoFileName(photo, fullPageRendition), content)
 }

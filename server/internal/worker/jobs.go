@@ -25,5 +25,7 @@ func listJobs(s *service.Service) []job {
 		{kind: queue.KindMail, concurrency: 4, timeout: service.MailTimeout, run: s.SendMail, listDue: s.ListDueMailIDs},
 		// Decoding is CPU-bound, and half of the cores stay free for requests.
 		{kind: queue.KindRendition, concurrency: max(1, runtime.GOMAXPROCS(0)/2), timeout: time.Minute, run: s.CreateRenditions, listDue: s.ListDueRenditionIDs},
+		{kind: queue.KindDeliverable, concurrency: 2, timeout: service.DeliverableTimeout, run: s.GenerateDeliverable, listDue: s.ListDueDeliverableIDs},
+		{kind: queue.KindLargeDeliverable, concurrency: 1, timeout: service.DeliverableTimeout, run: s.GenerateDeliverable, listDue: s.ListDueLargeDeliverableIDs},
 	}
 }

@@ -1,0 +1,153 @@
+package httpapi_test
+
+import (
+	"os"
+	"path/filepath"
+	"sync"
+	"syscall"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tramo/server/internal/apitest"
+	"tramo/server/internal/config"
+	"tramo/server/internal/model"
+	"tramo/server/internal/report/reporttest"
+)
+
+func (f *recordFixture) waitForStatus(deliverableID model.ID, status model.DeliverableStatus) {
+	f.server.WaitUntil(func() bool { return f.getDeliverable(deliverableID).Status == status })
+}
+
+// simulateKilledWorker leaves what a worker leaves when it dies: a lease and a volume.
+func (f *recordFixture) simulateKilledWorker(t *testing.T, deliverableID model.ID, attemptCount int) {
+	t.Helper()
+	attemptID := model.NewID()
+	f.server.DB.MustExec(`UPDATE deliverables SET status = 'running', attempt_id = ?, attempt_count = ?, due_at = ? WHERE id = ?`,
+		attemptID, attemptCount, f.server.Clock.Now().Add(20*time.Second), deliverableID)
+	path := f.getProjectFilePath("deliverables/" + deliverableID + "-" + attemptID + "-1.pdf")
+	require.NoError(t, os.MkdirAll(filepath.Dir(path), 0o750))
+	require.NoError(t, os.WriteFile(path, []byte("%PDF"), 0o600))
+}
+
+// blockPrintRendition replaces a rendition with a named pipe, which blocks its reader until the
+// result is called.
+func (f *recordFixture) blockPrintRendition(t *testing.T, photoID model.ID) (unblock func()) {
+	t.Helper()
+	path := f.getProjectFilePath("photos/" + photoID + ".print.jpg")
+	require.NoError(t, os.Remove(path))
+	require.NoError(t, syscall.Mkfifo(path, 0o600))
+	pipe, err := os.OpenFile(path, os.O_RDWR, 0)
+	require.NoError(t, err)
+	return func() { assert.NoError(t, pipe.Close()) }
+}
+
+func TestJobOfAKilledWorkerEndsInOneCorrectFileAfterItsLease(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(2, 2)
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+	f.simulateKilledWorker(t, job.ID, 1)
+
+	f.server.RunDueJobs()
+	require.Equal(t, model.DeliverableStatusRunning, f.getDeliverable(job.ID).Status)
+	f.server.Clock.Advance(time.Minute)
+	f.server.RunDueJobs()
+
+	assert.Equal(t, []int{0, 2}, reporttest.ParsePDF(t, f.download(f.getDeliverable(job.ID))).CountImagesByPage())
+	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
+}
+
+func TestJobThatKeepsKillingItsWorkerFails(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(0, 0)
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+	f.simulateKilledWorker(t, job.ID, 5)
+
+	f.server.Clock.Advance(time.Minute)
+	f.server.RunDueJobs()
+
+	assert.Equal(t, model.DeliverableStatusFailed, f.getDeliverable(job.ID).Status)
+	assert.Empty(t, f.listProjectFiles(t, "deliverables"))
+}
+
+func TestJobFinishesOnAWorkerWhoseRedisHasNoTaskForIt(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(1, 1)
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+
+	f.server.StartInstance(apitest.WithWorker(), apitest.WithConfig(func(cfg *config.Config) { cfg.RedisNamespace += "_empty" }))
+
+	f.waitForStatus(job.ID, model.DeliverableStatusDone)
+	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
+}
+
+func TestConcurrentWorkersWriteOneFile(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(1, 1)
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+
+	var workers sync.WaitGroup
+	for range 4 {
+		workers.Go(func() { assert.NoError(t, f.server.App.Worker.RunDueJobs(t.Context())) })
+	}
+	workers.Wait()
+
+	assert.Equal(t, model.DeliverableStatusDone, f.getDeliverable(job.ID).Status)
+	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
+}
+
+func TestSmallJobFinishesWhileLargePDFsAreStuck(t *testing.T) {
+	f := newRecordFixture(t)
+	f.allowPhotoCount(200)
+	record := f.submitWithPhotos(200, 1)
+	f.server.RunDueJobs()
+	defer f.blockPrintRendition(t, record.Photos[0].ID)()
+	f.server.StartInstance(apitest.WithWorker())
+	largeJob := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+	f.waitForStatus(largeJob.ID, model.DeliverableStatusRunning)
+	for range 3 {
+		f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+	}
+
+	smallJob := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatKml))
+
+	f.waitForStatus(smallJob.ID, model.DeliverableStatusDone)
+	assert.Equal(t, model.DeliverableStatusRunning, f.getDeliverable(largeJob.ID).Status)
+}
+
+func TestFailedJobSucceedsOnRetry(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(1, 1)
+	// A file in place of the directory makes every write fail.
+	obstacle := f.getProjectFilePath("deliverables")
+	require.NoError(t, os.WriteFile(obstacle, nil, 0o600))
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+	require.Error(t, f.server.App.Worker.RunDueJobs(t.Context()))
+	require.Equal(t, new(model.ProblemCodeInternal), f.getDeliverable(job.ID).Error)
+	require.NoError(t, os.Remove(obstacle))
+
+	f.supervisor.Post("/deliverables/"+job.ID+"/retry", nil).RequireSuccess()
+	f.server.RunDueJobs()
+
+	retried := f.getDeliverable(job.ID)
+	assert.Equal(t, model.DeliverableStatusDone, retried.Status)
+	assert.Nil(t, retried.Error)
+}
+
+func TestRecordDeletedBeforeRenderingIsCountedInTheJobNote(t *testing.T) {
+	f := newRecordFixture(t)
+	f.agent.CreateRecord(f.newDraftInput())
+	draft := f.agent.CreateRecord(f.newDraftInput())
+	input := f.newDeliverableInput(model.DeliverableFormatXlsx)
+	input.QueryFilters.Statuses = &[]model.RecordStatus{model.RecordStatusDraft}
+	f.queueDeliverable(input)
+
+	f.agent.Delete("/records/" + draft.ID).RequireSuccess()
+	f.server.RunDueJobs()
+
+	job := f.getDeliverable(input.ID)
+	assert.Equal(t, 1, job.RecordCount)
+	assert.Equal(t, []model.DeliverableNote{{Code: model.DeliverableNoteCodeRecordsDeleted, Count: 1}}, job.Notes)
+}

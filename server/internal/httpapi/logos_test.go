@@ -1,0 +1,58 @@
+package httpapi_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"tramo/server/internal/apitest"
+	"tramo/server/internal/model"
+	"tramo/server/internal/report/reporttest"
+)
+
+func (f *recordFixture) uploadLogo(client *apitest.Client, party string, file []byte) apitest.Response {
+	return client.Upload(http.MethodPut, "/projects/"+f.projectID+"/logos/"+party, file, nil)
+}
+
+func TestUploadedLogosAreInThePDFHeader(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(0, 0)
+
+	f.uploadLogo(f.admin, "contractor", f.jpeg).RequireSuccess()
+	f.uploadLogo(f.admin, "client", f.jpeg).RequireSuccess()
+
+	assert.Equal(t, []int{2, 2}, reporttest.ParsePDF(t, f.download(f.generate(model.DeliverableFormatPdf))).CountImagesByPage())
+}
+
+func TestLogoIsServedToMembersOnly(t *testing.T) {
+	f := newRecordFixture(t)
+
+	path := "/files/" + *apitest.Decode[model.Project](f.uploadLogo(f.admin, "client", f.jpeg)).ClientLogoKey
+
+	assert.Equal(t, "image/png", f.agent.Get(path).RequireSuccess().Header.Get("Content-Type"))
+	f.server.Register("Eva Sol").Get(path).RequireProblem(model.ProblemCodeForbidden)
+}
+
+func TestReplacedAndDeletedLogosLeaveNoFile(t *testing.T) {
+	f := newRecordFixture(t)
+	f.uploadLogo(f.admin, "client", f.jpeg).RequireSuccess()
+	f.uploadLogo(f.admin, "client", f.jpeg).RequireSuccess()
+
+	project := apitest.Decode[model.Project](f.admin.Delete("/projects/" + f.projectID + "/logos/client"))
+
+	assert.Nil(t, project.ClientLogoKey)
+	assert.Empty(t, f.listProjectFiles(t, "logos"))
+}
+
+func TestLogoThatIsNotAnImageIsRejected(t *testing.T) {
+	f := newRecordFixture(t)
+
+	f.uploadLogo(f.admin, "client", []byte("<svg/>")).RequireProblem(model.ProblemCodeInvalidImage)
+}
+
+func TestSupervisorCannotSetALogo(t *testing.T) {
+	f := newRecordFixture(t)
+
+	f.uploadLogo(f.supervisor, "client", f.jpeg).RequireProblem(model.ProblemCodeForbidden)
+}

@@ -1,0 +1,160 @@
+package service
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"slices"
+
+	"tramo/server/internal/model"
+	"tramo/server/internal/report"
+	"tramo/server/internal/report/kml"
+	"tramo/server/internal/report/pdf"
+	"tramo/server/internal/report/xlsx"
+	"tramo/server/internal/store"
+)
+
+const deliverableKeyPrefix = "deliverable-"
+
+var contentTypesByFormat = map[model.DeliverableFormat]string{
+	model.DeliverableFormatPdf:  pdf.ContentType,
+	model.DeliverableFormatXlsx: xlsx.ContentType,
+	model.DeliverableFormatKml:  kml.ContentType,
+}
+
+// renderResult is what an attempt publishes.
+type renderResult struct {
+	files   []model.DeliverableFile
+	notes   []model.DeliverableNote
+	records []store.DeliverableRecord
+}
+
+func (s *Service) renderDeliverable(ctx context.Context, job store.Deliverable, onProgress func(float64)) (renderResult, error) {
+	document, err := s.loadJobDocument(ctx, job)
+	if err != nil {
+		return renderResult{}, err
+	}
+	var result renderResult
+	saveVolume := func(number, volumeCount int, write func(io.Writer) error) error {
+		file, err := s.saveVolume(job, number, write)
+		file.Name = buildVolumeName(job, document.Locale, number, volumeCount)
+		result.files = append(result.files, file)
+		return err
+	}
+
+	counts := report.Count(document.Sections...)
+	skippedCount := 0
+	switch job.Format {
+	case model.DeliverableFormatPdf:
+		counts.MissingPhotos, err = s.renderPDF(ctx, document, pdf.Options{SaveVolume: saveVolume, OnProgress: onProgress})
+	case model.DeliverableFormatXlsx:
+		err = saveVolume(1, 1, func(output io.Writer) error { return xlsx.Render(ctx, output, document) })
+	case model.DeliverableFormatKml:
+		skippedCount = counts.WithoutCoordinates
+		err = saveVolume(1, 1, func(output io.Writer) error { return kml.Render(output, document) })
+	}
+
+	result.notes = slices.DeleteFunc([]model.DeliverableNote{
+		{Code: model.DeliverableNoteCodeRecordsWithoutCoordinates, Count: skippedCount},
+		{Code: model.DeliverableNoteCodeMissingPhotos, Count: counts.MissingPhotos},
+		{Code: model.DeliverableNoteCodeRecordsDeleted, Count: job.RecordCount - counts.Records},
+	}, func(note model.DeliverableNote) bool { return note.Count == 0 })
+	result.records = listDeliverableRecords(job, document)
+	return result, err
+}
+
+func (s *Service) loadJobDocument(ctx context.Context, job store.Deliverable) (*report.Document, error) {
+	project, err := s.store.GetProject(ctx, job.ProjectID)
+	if err != nil {
+		return nil, err
+	}
+	recordIDs, err := s.store.GetDeliverableRecordIDs(ctx, job.ID)
+	if err != nil {
+		return nil, err
+	}
+	document, err := s.loadDocument(ctx, project.Project, job.QueryFilters, recordIDs)
+	if err != nil {
+		return nil, err
+	}
+	if len(document.Records) == 0 {
+		return nil, model.NewError(model.ProblemCodeNoRecords, "every record of deliverable %s was deleted", job.ID)
+	}
+	photoURLPrefix := s.buildShareURL(job.ID) + "/photos/"
+	document.BuildPhotoURL = func(photoID model.ID) string { return photoURLPrefix + photoID }
+	return document, nil
+}
+
+// renderPDF completes options with the images of the project, and returns the number of placeholders.
+func (s *Service) renderPDF(ctx context.Context, document *report.Document, options pdf.Options) (int, error) {
+	project := document.Project
+	var err error
+	if options.ContractorLogo, err = s.readLogo(project.ContractorLogoKey); err != nil {
+		return 0, err
+	}
+	if options.ClientLogo, err = s.readLogo(project.ClientLogoKey); err != nil {
+		return 0, err
+	}
+	options.MaxVolumeBytes = pdf.MaxVolumeBytes
+	options.OpenPhoto = func(ctx context.Context, photoID model.ID, isFullPage bool) (io.ReadSeekCloser, error) {
+		if isFullPage {
+			return s.openPhoto(ctx, project.ID, photoID, fullPageRendition)
+		}
+		return s.openPhoto(ctx, project.ID, photoID, printRendition)
+	}
+	result, err := pdf.Render(ctx, document, options)
+	return result.MissingPhotoCount, err
+}
+
+func (s *Service) saveVolume(job store.Deliverable, number int, write func(io.Writer) error) (model.DeliverableFile, error) {
+	saved := model.DeliverableFile{Key: fmt.Sprintf("%s%s-%d", deliverableKeyPrefix, job.ID, number)}
+	file, err := s.files.CreateTemporary()
+	if err != nil {
+		return saved, err
+	}
+	defer file.Discard()
+	if err := write(file); err != nil {
+		return saved, err
+	}
+	if saved.SizeBytes, err = file.Seek(0, io.SeekCurrent); err != nil {
+		return saved, err
+	}
+	return saved, file.Commit(getVolumeFileName(job, number))
+}
+
+func getVolumeFileName(job store.Deliverable, number int) string {
+	return getDeliverableFileName(job, fmt.Sprintf("%s%d.%s", getAttemptPrefix(job), number, job.Format))
+}
+
+// buildVolumeName pads the number, so that a file manager lists the volumes in order.
+func buildVolumeName(job store.Deliverable, locale *report.Locale, number, volumeCount int) string {
+	if volumeCount == 1 {
+		return fmt.Sprintf("%s.%s", job.Name, job.Format)
+	}
+	return fmt.Sprintf("%s_%s-%02d.%s", job.Name, locale.Volume, number, job.Format)
+}
+
+// listDeliverableRecords lists the photos that the files link to.
+func listDeliverableRecords(job store.Deliverable, document *report.Document) []store.DeliverableRecord {
+	var records []store.DeliverableRecord
+	for _, section := range document.Sections {
+		for _, record := range section.Records {
+			entry := store.DeliverableRecord{
+				DeliverableID: job.ID,
+				RecordID:      record.ID,
+				AuthorID:      record.AuthorID,
+				Label:         report.Join(document.Locale.FormatRecordNumber(record.Record), report.FormatKilometers(record.Record)),
+			}
+			isSkipped := job.Format == model.DeliverableFormatKml && !record.HasCoordinates()
+			for _, photo := range record.Photos {
+				if photo.RemoteKey != nil && !isSkipped {
+					entry.Photos.V = append(entry.Photos.V, store.DeliverablePhoto{
+						ID: photo.ID, TakenAt: photo.TakenAt, Lat: photo.Lat, Lng: photo.Lng, HasClockError: photo.HasClockError,
+						IsSignature: section.GetField(photo.FieldKey).Type == model.FieldTypeSignature,
+					})
+				}
+			}
+			records = append(records, entry)
+		}
+	}
+	return records
+}
