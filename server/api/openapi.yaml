@@ -700,6 +700,12 @@ paths:
       parameters:
         - $ref: '#/components/parameters/EntityId'
         - $ref: '#/components/parameters/OperationId'
+        - name: updatedAt
+          in: query
+          description: updatedAt of the copy that the user saw. A mismatch is a 409 with the server copy.
+          schema:
+            type: string
+            format: date-time
       responses:
         '204':
           description: Success.

@@ -61,7 +61,7 @@ export interface SyncApi {
     input: TemplateVersionInput,
   ): Promise<PublishResult>;
   saveRecord(target: OperationTarget, input: RecordInput): Promise<RecordResult>;
-  deleteRecord(target: OperationTarget): Promise<void>;
+  deleteRecord(target: OperationTarget, updatedAt: string | undefined): Promise<void>;
   reviewRecord(target: OperationTarget, input: ReviewInput): Promise<ServerRecord>;
   setRecordExclusion(target: OperationTarget, input: ExclusionInput): Promise<ServerRecord>;
   saveQuery(target: OperationTarget, input: SavedQueryInput): Promise<SavedQuery>;
@@ -109,8 +109,11 @@ export function createSyncApi({requestJson, requestEmpty}: HttpClient): SyncApi 
       ),
     saveRecord: (target, input) =>
       requestJson(toWrite('PUT', `/records/${target.entityId}`, target, input), 'record'),
-    deleteRecord: target =>
-      requestEmpty(toWrite('DELETE', `/records/${target.entityId}`, target), 204),
+    deleteRecord: (target, updatedAt) =>
+      requestEmpty(
+        {...toWrite('DELETE', `/records/${target.entityId}`, target), params: {updatedAt}},
+        204,
+      ),
     reviewRecord: (target, input) =>
       requestJson(toWrite('POST', `/records/${target.entityId}/review`, target, input), 'id'),
     setRecordExclusion: (target, input) =>

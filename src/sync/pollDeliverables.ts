@@ -1,7 +1,6 @@
-import {toAppError} from '../api/errors';
 import {putChanged} from '../redux/entities/projectRows';
-import {isAccessError} from '../redux/queue/operations';
 import type {UserSession} from '../redux/thunk';
+import {ignoreAccessError} from './ignoreErrors';
 
 export function listActiveJobIds({getState}: UserSession): string[] {
   return Object.values(getState().entities.deliverableJobs)
@@ -12,11 +11,7 @@ export function listActiveJobIds({getState}: UserSession): string[] {
 /** Reads the status and progress of every unfinished job. */
 export async function pollDeliverables(session: UserSession): Promise<void> {
   for (const id of listActiveJobIds(session)) {
-    const job = await session.api.getDeliverable(id).catch(error => {
-      if (!isAccessError(toAppError(error))) {
-        throw error;
-      }
-    });
+    const job = await session.api.getDeliverable(id).catch(ignoreAccessError);
     await session.commit(transaction => {
       // The feed may have finished or removed the job while the response was in transit.
       if (!listActiveJobIds(session).includes(id)) {

@@ -4,7 +4,6 @@ import {isAccessError, listActiveOperations} from '../redux/queue/operations';
 import {PULL_RETRY_KEY, queueActions} from '../redux/queue/slice';
 import type {UserSession} from '../redux/thunk';
 import type {Operation} from '../storage/operations';
-import type {Tables} from '../storage/tables';
 import {pullChanges} from './pullChanges';
 import {pullProjects} from './pullProjects';
 import {canRead, isDue, runAttempt} from './retrySchedule';
@@ -14,8 +13,7 @@ export interface Puller {
   markProjectStale(projectId: string): void;
   markProjectListStale(): void;
   markAllStale(): void;
-  /** `queuesBeforePush` holds every operation that may have been sent so far. */
-  pull(queuesBeforePush: Tables['operations']): Promise<void>;
+  pull(): Promise<void>;
 }
 
 /** The server writes mail in the language of the profile. */
@@ -30,26 +28,18 @@ async function pushLanguage({api, authorizer, dispatch, getState}: UserSession):
   }
 }
 
-export function createPuller(session: UserSession): Puller {
+export function createPuller(
+  session: UserSession,
+  mayBeSent: (operation: Operation) => boolean,
+): Puller {
   const staleProjectIds = new Set<string>();
   let isListStale = true;
   let areAllStale = true;
 
-  function listUnansweredOperations(
-    projectId: string,
-    queuesBeforePush: Tables['operations'],
-  ): Operation[] {
-    // An operation that was queued during the push may have been sent in it, and has then failed.
-    const {entities, queue} = session.getState();
-    return Object.values(entities.operations)
-      .flatMap(operations => listActiveOperations(operations)[0] ?? [])
-      .filter(
-        ({id, entityId, projectId: operationProjectId, error}) =>
-          operationProjectId === projectId &&
-          (error ||
-            id in queue.retries ||
-            queuesBeforePush[entityId]?.some(queued => queued.id === id)),
-      );
+  function listUnansweredOperations(projectId: string): Operation[] {
+    return Object.values(session.getState().entities.operations)
+      .flatMap(queue => listActiveOperations(queue)[0] ?? [])
+      .filter(operation => operation.projectId === projectId && mayBeSent(operation));
   }
 
   async function pullList(): Promise<void> {
@@ -68,17 +58,14 @@ export function createPuller(session: UserSession): Puller {
     areAllStale = false;
   }
 
-  async function pullProject(
-    projectId: string,
-    queuesBeforePush: Tables['operations'],
-  ): Promise<void> {
+  async function pullProject(projectId: string): Promise<void> {
     staleProjectIds.delete(projectId);
     const stored = session.getState().entities.projects[projectId];
     if (!stored || stored.isRemoved) {
       return;
     }
     try {
-      await pullChanges(session, projectId, listUnansweredOperations(projectId, queuesBeforePush));
+      await pullChanges(session, projectId, listUnansweredOperations(projectId));
     } catch (error) {
       staleProjectIds.add(projectId);
       // Only the project list decides that the membership has ended.
@@ -89,14 +76,14 @@ export function createPuller(session: UserSession): Puller {
     }
   }
 
-  async function pullStale(queuesBeforePush: Tables['operations']): Promise<void> {
+  async function pullStale(): Promise<void> {
     if (isListStale) {
       await pullList();
     }
     // One failing project does not hold back the others.
     const errors: unknown[] = [];
     for (const projectId of [...staleProjectIds]) {
-      await pullProject(projectId, queuesBeforePush).catch(error => errors.push(error));
+      await pullProject(projectId).catch(error => errors.push(error));
     }
     if (errors.length > 0) {
       throw errors[0];
@@ -120,11 +107,11 @@ export function createPuller(session: UserSession): Puller {
       isListStale = true;
       areAllStale = true;
     },
-    async pull(queuesBeforePush) {
+    async pull() {
       const hasFailed = PULL_RETRY_KEY in session.getState().queue.retries;
       const isStale = isListStale || staleProjectIds.size > 0 || hasFailed;
       if (isStale && canRead(session) && isDue(session, PULL_RETRY_KEY)) {
-        await runAttempt(session, PULL_RETRY_KEY, () => pullStale(queuesBeforePush));
+        await runAttempt(session, PULL_RETRY_KEY, () => pullStale());
       }
     },
   };

@@ -85,7 +85,10 @@ async function pushOperation(session: UserSession, operation: Operation): Promis
 }
 
 /** Sends operations one at a time until none is ready. Resolves to the projects that answered. */
-export async function pushOperations(session: UserSession): Promise<Set<string>> {
+export async function pushOperations(
+  session: UserSession,
+  onSend: (operation: Operation) => void,
+): Promise<Set<string>> {
   const projectIds = new Set<string>();
   let failureCount = 0;
   let hasProgress = true;
@@ -100,6 +103,7 @@ export async function pushOperations(session: UserSession): Promise<Set<string>>
       if (!operation) {
         continue;
       }
+      onSend(operation);
       if (await runAttempt(session, operation.id, () => pushOperation(session, operation))) {
         projectIds.add(operation.projectId);
         failureCount = 0;

@@ -1,28 +1,12 @@
-import {toAppError} from '../api/errors';
 import {mergeCatalogItems} from '../redux/catalogs/catalogItems';
 import {storeMembership, storeProject} from '../redux/entities/projectRows';
-import {isAccessError} from '../redux/queue/operations';
 import {removeServerCopy} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
-import type {Operation, OperationOf} from '../storage/operations';
+import type {Operation} from '../storage/operations';
 import type {Rows, TableName} from '../storage/tables';
 import type {Transaction} from '../storage/transaction';
-import type {Membership} from '../types/api';
-import {ignoreNotFound, sendRecordOperation, type StoreOutcome} from './sendRecordOperation';
-
-async function sendRemoval(
-  {api, getState}: UserSession,
-  operation: OperationOf<'removeMember'>,
-): Promise<Membership | undefined> {
-  try {
-    return await api.removeMember(operation);
-  } catch (error) {
-    // A user who has left has no access, not even to the outcome of leaving.
-    const isLeaving =
-      getState().entities.projects[operation.projectId]?.membershipId === operation.entityId;
-    return isLeaving && isAccessError(toAppError(error)) ? undefined : ignoreNotFound(error);
-  }
-}
+import {ignoreNotFound} from './ignoreErrors';
+import {sendRecordOperation, type StoreOutcome} from './sendRecordOperation';
 
 /**
  * Sends one operation. When a pull has delivered its entity since an earlier attempt, the response
@@ -60,7 +44,7 @@ export async function sendOperation(
       return storeUnlessStale(transaction => storeMembership(transaction, membership));
     }
     case 'removeMember': {
-      const membership = await sendRemoval(session, operation);
+      const membership = await api.removeMember(operation).catch(ignoreNotFound);
       return storeUnlessStale(transaction =>
         membership?.userId
           ? storeMembership(transaction, membership)
@@ -105,7 +89,7 @@ export async function sendOperation(
     case 'setExclusion':
       return sendRecordOperation(api, operation, mayBeStale);
     case 'deleteRecord':
-      await api.deleteRecord(operation).catch(ignoreNotFound);
+      await api.deleteRecord(operation, operation.baseUpdatedAt).catch(ignoreNotFound);
       return transaction => removeServerCopy(transaction, entityId);
     case 'saveQuery': {
       const query = await api.saveQuery(operation, operation.input);

@@ -5,19 +5,13 @@ import {removeServerCopy, storeRecord} from '../redux/records/serverCopies';
 import type {OperationOf} from '../storage/operations';
 import type {Transaction} from '../storage/transaction';
 import type {ServerRecord} from '../types/api';
+import {ignoreAccessError} from './ignoreErrors';
 import {rebaseRecord} from './rebaseRecord';
 
 type RecordOperation = OperationOf<'saveRecord' | 'reviewRecord' | 'setExclusion'>;
 
 /** Stores the outcome of an operation, in the transaction that removes it from the queue. */
 export type StoreOutcome = (transaction: Transaction) => void;
-
-export function ignoreNotFound(error: unknown): undefined {
-  if (toAppError(error).code !== 'not_found') {
-    throw error;
-  }
-  return undefined;
-}
 
 async function sendSave(api: UserApi, operation: OperationOf<'saveRecord'>): Promise<ServerRecord> {
   const {input, baseUpdatedAt} = operation;
@@ -56,8 +50,8 @@ export async function sendRecordOperation(
 ): Promise<StoreOutcome> {
   const {entityId} = operation;
   const record = await send(api, operation);
-  // A replay returns the original outcome, even when the record has been deleted since.
-  const currentCopy = mayBeStale ? await api.getRecord(entityId).catch(ignoreNotFound) : record;
+  // A replay returns the original outcome, even when the record has been deleted or hidden since.
+  const currentCopy = mayBeStale ? await api.getRecord(entityId).catch(ignoreAccessError) : record;
   return transaction => {
     if (currentCopy) {
       storeRecord(transaction, currentCopy);

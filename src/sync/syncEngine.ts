@@ -30,7 +30,13 @@ export interface SyncEngineOptions {
  */
 export function startSyncEngine(session: UserSession, options: SyncEngineOptions): SyncEngine {
   const {device, dispatch, getState, signal} = session;
-  const puller = createPuller(session);
+  // An earlier process may have sent any operation that is already queued.
+  const sentIds = new Set(
+    Object.values(getState().entities.operations)
+      .flat()
+      .map(({id}) => id),
+  );
+  const puller = createPuller(session, ({id}) => sentIds.has(id));
   const keepAwake = createActivityTracker(isActive => device.keepAwake.setEnabled(isActive));
   const trackRun = createActivityTracker(isRunning => {
     if (!signal.aborted) {
@@ -55,12 +61,12 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
   });
 
   const runSync = createSerialTask(async () => {
-    const queuesBeforePush = getState().entities.operations;
     if (canSend(session) && listReadyOperations(session).length > 0) {
-      (await keepAwake(() => pushOperations(session))).forEach(puller.markProjectStale);
+      const projectIds = await keepAwake(() => pushOperations(session, ({id}) => sentIds.add(id)));
+      projectIds.forEach(puller.markProjectStale);
     }
     void trackRun(runUploads);
-    await puller.pull(queuesBeforePush);
+    await puller.pull();
     scheduleRetry();
   });
 
@@ -174,6 +180,7 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
     scheduleRetry();
   });
   updateListening();
+  void requestSync();
 
   return {syncNow, requestPush: requestSync};
 }

@@ -13,7 +13,7 @@ func (h *handler) SaveRecord(ctx context.Context, request SaveRecordRequestObjec
 }
 
 func (h *handler) DeleteRecord(ctx context.Context, request DeleteRecordRequestObject) (DeleteRecordResponseObject, error) {
-	return DeleteRecord204Response{}, h.service.DeleteRecord(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID)
+	return DeleteRecord204Response{}, h.service.DeleteRecord(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, request.Params.UpdatedAt)
 }
 
 func (h *handler) ReviewRecord(ctx context.Context, request ReviewRecordRequestObject) (ReviewRecordResponseObject, error) {

@@ -239,6 +239,14 @@ func TestDeletedDraftIsNotCreatedAgain(t *testing.T) {
 	f.edit(draft, f.newInput()).RequireProblem(model.ProblemCodeNotFound)
 }
 
+func TestDraftEditedOnAnotherDeviceIsNotDeleted(t *testing.T) {
+	f := newRecordFixture(t)
+	draft := f.agent.CreateRecord(f.newDraftInput())
+	f.edit(draft, f.newDraftInput()).RequireSuccess()
+
+	f.agent.Delete("/records/" + draft.ID + "?updatedAt=" + draft.UpdatedAt.Format(time.RFC3339Nano)).RequireProblem(model.ProblemCodeConflict)
+}
+
 func TestSecondDeviceCanDeleteDeletedDraft(t *testing.T) {
 	f := newRecordFixture(t)
 	draft := f.agent.CreateRecord(f.newDraftInput())

@@ -99,8 +99,9 @@ func newRecord(actor model.Actor, recordID model.ID, input model.RecordInput, no
 	return record
 }
 
-// DeleteRecord deletes a draft of the actor, with its photos. Deleting it again succeeds.
-func (s *Service) DeleteRecord(ctx context.Context, actor model.Actor, operationID, recordID model.ID) error {
+// DeleteRecord deletes a draft of the actor, with its photos, unless it has changed since the copy
+// with updatedAt. Deleting it again succeeds.
+func (s *Service) DeleteRecord(ctx context.Context, actor model.Actor, operationID, recordID model.ID, updatedAt *time.Time) error {
 	_, err := applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (none struct{}, err error) {
 		record, err := tx.LockRecord(ctx, recordID)
 		if err != nil {
@@ -111,6 +112,11 @@ func (s *Service) DeleteRecord(ctx context.Context, actor model.Actor, operation
 		}
 		if record.Status != model.RecordStatusDraft {
 			return none, newRecordConflict(model.ProblemCodeRecordLocked, record, "the record is %s, expected draft", record.Status)
+		}
+		if updatedAt != nil {
+			if err := requireUnchanged(record, *updatedAt); err != nil {
+				return none, err
+			}
 		}
 		if err := s.deleteRecords(ctx, tx, []model.Record{record}); err != nil {
 			return none, err

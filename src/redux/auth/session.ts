@@ -93,13 +93,12 @@ export function openSession(tokens: Session): AsyncThunk {
     };
 
     context.session?.abort();
+    dispatch(signedIn({user: tokens.user, tables}));
     context.session = {
       ...session,
       sync: context.startSync(session),
       abort: () => controller.abort(),
     };
-    dispatch(signedIn({user: tokens.user, tables}));
     void removeFiles(device.files, orphanedPaths);
-    context.session.sync.requestPush();
   };
 }

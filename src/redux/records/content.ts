@@ -71,7 +71,13 @@ export function isEqualAsJson(left: object, right: object): boolean {
 /** True when writing `input` would not change `record`. */
 export function hasSameContent(record: ServerRecord, input: RecordContent): boolean {
   const toComparable = ({values, km, kmEnd, photos}: RecordContent) => ({
-    values,
+    // The server replaces the label of a choice with that of the catalog.
+    values: Object.fromEntries(
+      Object.entries(values).map(([key, value]) => [
+        key,
+        value.choices?.map(({code}) => code) ?? value,
+      ]),
+    ),
     km,
     kmEnd,
     photos: photos.map(({id, fieldKey, caption}) => ({id, fieldKey, caption})),

@@ -139,9 +139,11 @@ export function deleteRecord(recordId: string): AsyncThunk {
       }
       const queue = transaction.get('operations', recordId);
       if (record && (getServerCopy(transaction.tables, recordId) || queue)) {
+        // An edit from another device, which the user has not seen, makes the server keep the draft.
+        const {baseUpdatedAt} = readForm(getState(), recordId);
         enqueue(
           transaction,
-          {type: 'deleteRecord', projectId: record.projectId, entityId: recordId},
+          {type: 'deleteRecord', projectId: record.projectId, entityId: recordId, baseUpdatedAt},
           device.clock.now(),
         );
       } else if (!queue) {

@@ -1,0 +1,147 @@
+import {
+  canDeleteRecord,
+  canEditRecord,
+  canReviewRecord,
+  canSupervise,
+} from '../../src/domain/permissions';
+import {
+  autosaveRecordForm,
+  deleteRecord,
+  openRecordForm,
+  resolveConflict,
+  reviewRecord,
+  saveRecord,
+  selectCatalog,
+  selectConflict,
+  selectProject,
+  selectRecords,
+  selectTemplate,
+  setRecordExclusion,
+} from '../../src/redux';
+import type {Role} from '../../src/types/api';
+import type {ProjectRecord, RecordForm} from '../../src/types/entities';
+import {createJpeg} from './cluster';
+import {getNote} from './ledger';
+import type {Action, Actor, World} from './world';
+
+/** Picks among the newest matches, so that devices often work on the same record. */
+function pickRecord(
+  {projectId, random}: World,
+  {app, account}: Actor,
+  isMatch: (record: ProjectRecord, userId: string, role: Role) => boolean,
+): ProjectRecord | undefined {
+  const role = selectProject(app.state, projectId)?.role ?? 'agent';
+  const records = selectRecords(app.state, projectId).filter(record =>
+    isMatch(record, account.user.id, role),
+  );
+  return random.pickItem(records.slice(0, 3));
+}
+
+export const openNewRecord: Action = async ({projectId, templateId}, actor) => {
+  const templateVersionId = selectTemplate(actor.app.state, templateId)?.currentVersionId;
+  if (templateVersionId) {
+    actor.openForm = await actor.app.dispatch(openRecordForm({projectId, templateVersionId}));
+  }
+  return templateVersionId !== undefined;
+};
+
+export const openStoredRecord: Action = async (world, actor) => {
+  const record = pickRecord(world, actor, (candidate, userId) => canEditRecord(userId, candidate));
+  if (record) {
+    actor.openForm = await actor.app.dispatch(openRecordForm({recordId: record.id}));
+  }
+  return record !== undefined;
+};
+
+async function editForm(
+  {catalogId, ledger, random}: World,
+  {app}: Actor,
+  form: RecordForm,
+): Promise<RecordForm> {
+  const item = random.pickItem(selectCatalog(app.state, catalogId)?.items.slice(-2) ?? []);
+  const photos = form.photos.filter(() => random.nextNumber(0, 1) > 0.2).slice(0, 5);
+  for (let count = random.pickItem([0, 1, 2]); count > 0; count--) {
+    photos.push(await app.capturePhoto(await createJpeg()));
+  }
+  const values = {
+    note: {text: ledger.createToken()},
+    ...(item && {severity: {choices: [{code: item.code, label: item.label}]}}),
+  };
+  return {...form, values, photos, km: Math.round(random.nextNumber(0, 50_000)) / 1000};
+}
+
+export const saveOpenForm: Action = async (world, actor) => {
+  const {app, openForm} = actor;
+  if (!openForm) {
+    return false;
+  }
+  const form = await editForm(world, actor, openForm);
+  const mode = world.random.pickItem([
+    'autosave',
+    'draft',
+    'draft',
+    'submitted',
+    'submitted',
+  ] as const);
+  await app.dispatch(mode === 'autosave' ? autosaveRecordForm(form) : saveRecord(form, mode));
+  actor.openForm = undefined;
+  world.ledger.confirmedSaves.set(getNote(form)!, form);
+  world.ledger.supersededNotes.add(getNote(openForm));
+  return true;
+};
+
+export const deleteDraft: Action = async (world, actor) => {
+  const record = pickRecord(world, actor, (candidate, userId) =>
+    canDeleteRecord(userId, candidate),
+  );
+  if (record) {
+    await actor.app.dispatch(deleteRecord(record.id));
+    world.ledger.supersededNotes.add(getNote(record));
+  }
+  return record !== undefined;
+};
+
+export const review: Action = async (world, actor) => {
+  const record = pickRecord(
+    world,
+    actor,
+    (candidate, _userId, role) =>
+      canReviewRecord(role, candidate) && candidate.syncState !== 'conflict',
+  );
+  if (record) {
+    const decision = world.random.pickItem(['approve', 'return', 'return'] as const);
+    await actor.app.dispatch(reviewRecord(record, {decision, comment: 'Checked'}));
+    const operation = actor.app.state.entities.operations[record.id]?.at(-1);
+    world.ledger.seenNotes.set(operation?.id ?? '', getNote(record));
+  }
+  return record !== undefined;
+};
+
+export const toggleExclusion: Action = async (world, actor) => {
+  const record = pickRecord(
+    world,
+    actor,
+    ({status}, _userId, role) => canSupervise(role) && status !== 'draft',
+  );
+  if (record) {
+    await actor.app.dispatch(
+      setRecordExclusion(record.id, {excluded: !record.exclusionReason, reason: 'Duplicate'}),
+    );
+  }
+  return record !== undefined;
+};
+
+export const chooseCopy: Action = async (world, actor) => {
+  const record = pickRecord(world, actor, ({syncState}) => syncState === 'conflict');
+  const conflict = record && selectConflict(actor.app.state, record.id);
+  if (conflict) {
+    const choice = world.random.pickItem(['mine', 'mine', 'server'] as const);
+    await actor.app.dispatch(resolveConflict(conflict.mine.id, choice));
+    if (choice === 'server' || !conflict.isServerLocked) {
+      world.ledger.supersededNotes.add(
+        getNote(choice === 'server' ? conflict.mine : conflict.server),
+      );
+    }
+  }
+  return conflict !== undefined;
+};
