@@ -4,6 +4,7 @@ import (
 	"errors"
 	"io"
 	"io/fs"
+	"maps"
 	"path"
 	"slices"
 	"strings"
@@ -17,8 +18,8 @@ const (
 	idLength           = 36
 )
 
-// OwnerFilter returns those of ownerIDs whose files are to be removed.
-type OwnerFilter func(ownerIDs []model.ID) ([]model.ID, error)
+// OwnerFinder returns those of ownerIDs that exist.
+type OwnerFinder func(ownerIDs []model.ID) ([]model.ID, error)
 
 // ListProjectIDs returns the projects that have a directory.
 func (s *Store) ListProjectIDs() ([]model.ID, error) {
@@ -39,29 +40,28 @@ func (s *Store) RemoveProject(projectID model.ID) error {
 	return s.root.RemoveAll(projectID)
 }
 
-// RemoveByOwner deletes the project's files of one kind that were written before cutoff and whose
-// owner filterOwners selects.
-func (s *Store) RemoveByOwner(projectID model.ID, kind Kind, cutoff time.Time, filterOwners OwnerFilter) error {
+// RemoveOrphans deletes the project's files of one kind that were written before cutoff and whose
+// owner findOwners does not return.
+func (s *Store) RemoveOrphans(projectID model.ID, kind Kind, cutoff time.Time, findOwners OwnerFinder) error {
 	directory := path.Join(projectID, string(kind))
 	return s.visitDirectory(directory, func(entries []fs.DirEntry) error {
 		entriesByOwner := map[model.ID][]fs.DirEntry{}
-		var ownerIDs []model.ID
 		for _, entry := range entries {
 			if name := entry.Name(); len(name) >= idLength && model.IsID(name[:idLength]) {
-				ownerID := name[:idLength]
-				entriesByOwner[ownerID] = append(entriesByOwner[ownerID], entry)
-				ownerIDs = append(ownerIDs, ownerID)
+				entriesByOwner[name[:idLength]] = append(entriesByOwner[name[:idLength]], entry)
 			}
 		}
-		if len(ownerIDs) == 0 {
+		if len(entriesByOwner) == 0 {
 			return nil
 		}
-		slices.Sort(ownerIDs)
-		selectedIDs, err := filterOwners(slices.Compact(ownerIDs))
-		for _, ownerID := range selectedIDs {
-			err = errors.Join(err, s.removeOlderThan(directory, entriesByOwner[ownerID], cutoff))
+		existingIDs, err := findOwners(slices.Collect(maps.Keys(entriesByOwner)))
+		if err != nil {
+			return err
 		}
-		return err
+		for _, ownerID := range existingIDs {
+			delete(entriesByOwner, ownerID)
+		}
+		return s.removeOlderThan(directory, slices.Concat(slices.Collect(maps.Values(entriesByOwner))...), cutoff)
 	})
 }
 

@@ -15,3 +15,12 @@ func (h *handler) UpdateProfile(ctx context.Context, request UpdateProfileReques
 func (h *handler) ChangePassword(ctx context.Context, request ChangePasswordRequestObject) (ChangePasswordResponseObject, error) {
 	return ChangePassword204Response{}, h.service.ChangePassword(ctx, getActor(ctx), *request.Body)
 }
+
+func (h *handler) PreviewDeletion(ctx context.Context, _ PreviewDeletionRequestObject) (PreviewDeletionResponseObject, error) {
+	preview, err := h.service.PreviewDeletion(ctx, getActor(ctx))
+	return PreviewDeletion200JSONResponse(preview), err
+}
+
+func (h *handler) RequestDeletion(ctx context.Context, _ RequestDeletionRequestObject) (RequestDeletionResponseObject, error) {
+	return RequestDeletion202Response{}, h.service.RequestDeletion(ctx, getActor(ctx))
+}

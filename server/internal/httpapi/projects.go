@@ -16,3 +16,7 @@ func (h *handler) SaveReportSettings(ctx context.Context, request SaveReportSett
 	project, err := h.service.SaveReportSettings(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body)
 	return SaveReportSettings200JSONResponse(project), err
 }
+
+func (h *handler) DeleteProject(ctx context.Context, request DeleteProjectRequestObject) (DeleteProjectResponseObject, error) {
+	return DeleteProject204Response{}, h.service.DeleteProject(ctx, getActor(ctx), request.ID)
+}

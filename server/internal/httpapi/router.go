@@ -24,7 +24,6 @@ const minCompressedBytes = 2500
 
 // handler implements StrictServerInterface. Each method decodes, calls the service and responds.
 type handler struct {
-	StrictServerInterface
 	service     *service.Service
 	metrics     *metrics.Metrics
 	logger      *slog.Logger

@@ -88,7 +88,6 @@ func (s *Service) announceInvitation(
 // acceptPendingInvitations opens a transaction only when there is an invitation, since devices poll.
 func (s *Service) acceptPendingInvitations(ctx context.Context, actor model.Actor) error {
 	memberships, err := s.store.ListMembershipsByEmail(ctx, actor.Email)
-	isInvited := func(membership store.Membership) bool { return membership.Status == model.MembershipStatusInvited }
 	if err != nil || !slices.ContainsFunc(memberships, isInvited) {
 		return err
 	}
@@ -102,7 +101,7 @@ func (s *Service) acceptPendingInvitations(ctx context.Context, actor model.Acto
 }
 
 func acceptInvitations(ctx context.Context, tx *store.Tx, user model.User) error {
-	return visitLockedMemberships(ctx, tx, user.Email, model.MembershipStatusInvited, func(membership model.Membership) error {
+	return visitLockedMemberships(ctx, tx, user.Email, isInvited, func(membership model.Membership) error {
 		membership.UserID, membership.Status = &user.ID, model.MembershipStatusActive
 		return tx.SaveMembership(ctx, membership)
 	})

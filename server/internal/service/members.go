@@ -87,24 +87,32 @@ func lockMembershipAs(
 	return membership.Membership, access, err
 }
 
-// visitLockedMemberships calls visit, with the project locked, for each membership of email that has
-// the status.
+func isInvited(membership store.Membership) bool {
+	return membership.Status == model.MembershipStatusInvited
+}
+func isActive(membership store.Membership) bool {
+	return membership.Status == model.MembershipStatusActive
+}
+func anyMembership(store.Membership) bool { return true }
+
+// visitLockedMemberships calls visit, with the project locked, for each membership of email that
+// isSelected accepts.
 func visitLockedMemberships(
-	ctx context.Context, tx *store.Tx, email string, status model.MembershipStatus, visit func(model.Membership) error,
+	ctx context.Context, tx *store.Tx, email string, isSelected func(store.Membership) bool, visit func(model.Membership) error,
 ) error {
 	memberships, err := tx.ListMembershipsByEmail(ctx, email)
 	if err != nil {
 		return err
 	}
 	for _, membership := range memberships {
-		if membership.Status != status {
+		if !isSelected(membership) {
 			continue
 		}
 		// The membership can have changed, or vanished with its project, before the lock was granted.
 		if _, err = tx.LockProject(ctx, membership.ProjectID); err == nil {
 			membership, err = tx.GetMembership(ctx, membership.ID)
 		}
-		if err == nil && membership.Status == status {
+		if err == nil && isSelected(membership) {
 			err = visit(membership.Membership)
 		}
 		if err != nil && !errors.Is(err, store.ErrNotFound) {

@@ -33,7 +33,7 @@ func (s *Service) UpdateProfile(ctx context.Context, actor model.Actor, input mo
 			return user.User, nil
 		}
 		// Saving a membership puts it, with the new name, in the change feed.
-		return user.User, visitLockedMemberships(ctx, tx, user.Email, model.MembershipStatusActive,
+		return user.User, visitLockedMemberships(ctx, tx, user.Email, isActive,
 			func(membership model.Membership) error { return tx.SaveMembership(ctx, membership) })
 	})
 }

@@ -65,6 +65,34 @@ func (s *Service) SaveReportSettings(
 	})
 }
 
+// DeleteProject deletes a project with everything in it, provided that nobody else has records there.
+func (s *Service) DeleteProject(ctx context.Context, actor model.Actor, projectID model.ID) error {
+	return s.transact(ctx, func(tx *store.Tx) error {
+		// The lock also waits for the records being inserted, whose foreign key shares it.
+		if _, err := lockProjectAs(ctx, tx, actor, projectID, model.RoleAdmin); err != nil {
+			return err
+		}
+		hasOtherAuthors, err := tx.HasRecordsOfOtherAuthors(ctx, projectID, actor.UserID)
+		if err != nil {
+			return err
+		}
+		if hasOtherAuthors {
+			return model.NewError(model.ProblemCodeProjectHasRecords, "other users have records in the project")
+		}
+		userIDs, err := tx.ListActiveUserIDs(ctx, projectID)
+		if err != nil {
+			return err
+		}
+		tx.AfterCommit(func() {
+			s.events.Publish(projectID, userIDs...)
+			if err := s.files.RemoveProject(projectID); err != nil {
+				s.logger.Warn("project files were not removed", "projectId", projectID, "error", err)
+			}
+		})
+		return tx.DeleteProject(ctx, projectID)
+	})
+}
+
 func (s *Service) createProject(
 	ctx context.Context, tx *store.Tx, actor model.Actor, projectID model.ID, input model.ProjectInput,
 ) (model.ProjectAccess, error) {

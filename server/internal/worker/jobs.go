@@ -27,5 +27,6 @@ func listJobs(s *service.Service) []job {
 		{kind: queue.KindRendition, concurrency: max(1, runtime.GOMAXPROCS(0)/2), timeout: time.Minute, run: s.CreateRenditions, listDue: s.ListDueRenditionIDs},
 		{kind: queue.KindDeliverable, concurrency: 2, timeout: service.DeliverableTimeout, run: s.GenerateDeliverable, listDue: s.ListDueDeliverableIDs},
 		{kind: queue.KindLargeDeliverable, concurrency: 1, timeout: service.DeliverableTimeout, run: s.GenerateDeliverable, listDue: s.ListDueLargeDeliverableIDs},
+		{kind: queue.KindDeletion, concurrency: 1, timeout: time.Hour, run: s.DeleteAccount, listDue: s.ListDueDeletionIDs},
 	}
 }

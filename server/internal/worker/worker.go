@@ -45,6 +45,8 @@ func (w *Worker) Run(ctx context.Context) {
 		group.Go(func() { w.consumeTasks(ctx, job) })
 	}
 	group.Go(func() { w.runPeriodically(ctx, "requeue", requeueInterval, w.enqueueDueJobs) })
+	group.Go(func() { w.runPeriodically(ctx, "expired rows", time.Hour, w.service.DeleteExpiredRows) })
+	group.Go(func() { w.runPeriodically(ctx, "unused files", 24*time.Hour, w.service.RemoveUnusedFiles) })
 	group.Wait()
 }
 
