@@ -23,7 +23,9 @@ async function checkAccessibility(page: Page, name: string): Promise<void> {
 /** Multiplies the font size and line height of all text, as the system text size does on a device. */
 async function scaleText(page: Page, factor: number): Promise<void> {
   await page.evaluate(scale => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
+    // Tab labels and avatar initials limit their scale with props that the preview ignores.
+    const selector = '[dir="auto"]:not([role="tab"] *, [aria-hidden="true"] > *)';
+    const elements = [...document.querySelectorAll<HTMLElement>(selector)];
     const sizes = elements.map(element => {
       const {fontSize, lineHeight} = getComputedStyle(element);
       return {element, fontSize, lineHeight};

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import {ConfirmProvider, OverlayHost} from '../components/ui';
+import {OverlayHost} from '../components/ui';
 import {EnterCodeScreen} from '../screens/auth/EnterCodeScreen';
 import {RequestCodeScreen} from '../screens/auth/RequestCodeScreen';
 import {SignInLinkScreen} from '../screens/auth/SignInLinkScreen';
@@ -48,9 +48,5 @@ function renderScreenLayout({children}: {children: ReactElement}): ReactElement 
 
 /** Each screen hosts its own sheets and dialogs, so they stay with it when another is pushed. */
 function ScreenLayout({children}: {children: ReactElement}): ReactElement {
-  return (
-    <OverlayHost isFocused={useIsFocused()}>
-      <ConfirmProvider>{children}</ConfirmProvider>
-    </OverlayHost>
-  );
+  return <OverlayHost isFocused={useIsFocused()}>{children}</OverlayHost>;
 }

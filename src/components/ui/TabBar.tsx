@@ -55,6 +55,7 @@ export function TabBar<Key extends string>({
                   color={color}
                   numberOfLines={1}
                   maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                  style={styles.label}
                 >
                   {label}
                 </AppText>

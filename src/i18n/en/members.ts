@@ -37,6 +37,7 @@ export const members = {
   lastAdministratorTitle: 'You are the only administrator',
   remove: {
     action: 'Remove member',
+    device: 'Their phone',
     title: 'Remove {{name}}?',
     message: 'They lose access at once. Their records stay in the project, with their name.',
     pending_one: 'Their phone reported {{count}} unsent item. It cannot be sent after removal.',

@@ -39,6 +39,7 @@ export const members: typeof english = {
   lastAdministratorTitle: 'Eres el único administrador',
   remove: {
     action: 'Dar de baja',
+    device: 'Su teléfono',
     title: '¿Dar de baja a {{name}}?',
     message: 'Pierde el acceso de inmediato. Sus registros se conservan, con su nombre.',
     pending_one:

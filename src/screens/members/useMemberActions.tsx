@@ -1,8 +1,9 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import {useTranslation} from 'react-i18next';
 import {MemberSyncStatus} from '../../components/members/MemberSyncStatus';
 import {useLastAdministratorAlert} from '../../components/members/useLeaveProject';
-import {Banner, useConfirm, useErrorToast, useToast} from '../../components/ui';
+import {Banner, ListRow, useConfirm, useErrorToast, useToast} from '../../components/ui';
 import {getMemberName, isLastAdministrator} from '../../domain/memberships';
 import {
   changeRole,
@@ -64,7 +65,12 @@ export function useMemberActions(membership: Membership, isSelf: boolean): Membe
       message: t('members.remove.message'),
       children: (
         <>
-          <MemberSyncStatus membership={membership} />
+          <ListRow
+            icon={Smartphone}
+            tone="neutral"
+            title={t('members.remove.device')}
+            subtitle={<MemberSyncStatus membership={membership} />}
+          />
           {pendingCount > 0 && (
             <Banner tone="warning" message={t('members.remove.pending', {count: pendingCount})} />
           )}

@@ -7,17 +7,31 @@ export function getTimeZoneLabel(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
 }
 
-function toOption(timeZone: string): Option {
-  const zone = timeZones.find(({name, group}) => name === timeZone || group.includes(timeZone));
-  const standardOffset = zone && `UTC${zone.rawFormat.slice(0, '+00:00'.length)}`;
-  return {
-    value: timeZone,
-    label: getTimeZoneLabel(timeZone),
-    description: zone && `${standardOffset} · ${zone.countryName} · ${zone.mainCities.join(', ')}`,
-  };
+type Zone = (typeof timeZones)[number];
+
+function findZone(timeZone: string): Zone | undefined {
+  return (
+    timeZones.find(({name}) => name === timeZone) ??
+    timeZones.find(({group}) => group.includes(timeZone))
+  );
 }
 
-/** Lists every time zone from west to east, after `preferredZones`, which may be aliases. */
+function toOption(timeZone: string): Option {
+  const zone = findZone(timeZone);
+  const label = getTimeZoneLabel(timeZone);
+  if (!zone) {
+    return {value: timeZone, label};
+  }
+  const standardOffset = `UTC${zone.rawFormat.slice(0, '+00:00'.length)}`;
+  const cities = zone.mainCities.filter(city => city !== label).join(', ');
+  const description = [standardOffset, zone.countryName, cities].filter(Boolean).join(' · ');
+  return {value: timeZone, label, description};
+}
+
+/** Lists `preferredZones`, which may be aliases, then the zones of their countries, then the rest. */
 export function createTimeZoneOptions(preferredZones: string[]): Option[] {
-  return [...new Set([...preferredZones, ...timeZones.map(zone => zone.name)])].map(toOption);
+  const countryCodes = preferredZones.map(timeZone => findZone(timeZone)?.countryCode);
+  const nearbyZones = timeZones.filter(({countryCode}) => countryCodes.includes(countryCode));
+  const names = [...nearbyZones, ...timeZones].map(({name}) => name);
+  return [...new Set([...preferredZones, ...names])].map(toOption);
 }

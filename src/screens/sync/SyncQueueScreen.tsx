@@ -43,16 +43,18 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
   return (
     <Screen
       footer={
-        <Footer>
-          <Button
-            size="large"
-            icon={RefreshCw}
-            label={t('sync.syncNow')}
-            disabled={!isOnline}
-            loading={refreshing}
-            onPress={onRefresh}
-          />
-        </Footer>
+        isOnline && (
+          <Footer>
+            <Button
+              size="large"
+              icon={RefreshCw}
+              label={t('sync.syncNow')}
+
+              loading={refreshing}
+              onPress={onRefresh}
+            />
+          </Footer>
+        )
       }
     >
       <TopBar title={t('sync.title')} subtitle={project?.name} onBack={navigation.goBack} />

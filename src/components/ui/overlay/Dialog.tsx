@@ -22,8 +22,7 @@ export interface DialogOptions {
   children?: ReactNode;
 }
 
-interface DialogProps extends DialogOptions {
-  visible: boolean;
+interface DialogPanelProps extends DialogOptions {
   onConfirm: () => void;
   onCancel: () => void;
   loading?: boolean;
@@ -32,6 +31,21 @@ interface DialogProps extends DialogOptions {
 /** A question with two buttons. `useConfirm` is shorter when the dialog has no state of its own. */
 export function Dialog({
   visible,
+  ...panelProps
+}: DialogPanelProps & {visible: boolean}): ReactElement {
+  return (
+    <Overlay
+      visible={visible}
+      placement="center"
+      label={panelProps.title}
+      onClose={panelProps.onCancel}
+    >
+      <DialogPanel {...panelProps} />
+    </Overlay>
+  );
+}
+
+export function DialogPanel({
   title,
   message,
   confirmLabel,
@@ -42,44 +56,42 @@ export function Dialog({
   onConfirm,
   onCancel,
   loading,
-}: DialogProps): ReactElement {
+}: DialogPanelProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const tone = destructive ? 'danger' : 'info';
   return (
-    <Overlay visible={visible} placement="center" label={title} onClose={onCancel}>
-      <View style={styles.panel}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} size={48} />
-          <Stack gap="sm">
-            <AppText role="heading" variant="barTitle">
-              {title}
+    <View style={styles.panel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} size={48} />
+        <Stack gap="sm">
+          <AppText role="heading" variant="barTitle">
+            {title}
+          </AppText>
+          {message !== undefined && (
+            <AppText variant="bodyLarge" color="textSecondary">
+              {message}
             </AppText>
-            {message !== undefined && (
-              <AppText variant="bodyLarge" color="textSecondary">
-                {message}
-              </AppText>
-            )}
-          </Stack>
-          {children}
-          <ButtonRow>
-            {cancelLabel !== null && (
-              <Button
-                variant="secondary"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={onCancel}
-              />
-            )}
+          )}
+        </Stack>
+        {children}
+        <ButtonRow>
+          {cancelLabel !== null && (
             <Button
-              variant={destructive ? 'destructive' : 'primary'}
-              label={confirmLabel}
-              loading={loading}
-              onPress={onConfirm}
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
             />
-          </ButtonRow>
-        </ScrollView>
-      </View>
-    </Overlay>
+          )}
+          <Button
+            variant={destructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            loading={loading}
+            onPress={onConfirm}
+          />
+        </ButtonRow>
+      </ScrollView>
+    </View>
   );
 }
 

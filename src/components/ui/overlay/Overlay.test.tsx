@@ -2,28 +2,25 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {useState, type ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {BackHandler, Platform} from 'react-native';
-import {AppText, Button, Dialog, OverlayHost, Sheet, TextField} from '..';
+import {AppText, Button, OverlayHost, Sheet, TextField, useConfirm} from '..';
 import {createI18n} from '../../../i18n';
 import {createOptionFilter} from './filterOptions';
 
+function ConfirmButton(): ReactElement {
+  const confirm = useConfirm();
+  const openDialog = () => confirm({title: 'Dialog title', confirmLabel: 'Confirm'});
+  return <Button label="Open dialog" onPress={openDialog} />;
+}
+
 function SheetWithDialog(): ReactElement {
-  const [isSheetOpen, setIsSheetOpen] = useState(true);
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(true);
   const [code, setCode] = useState('');
-  const closeDialog = () => setIsDialogOpen(false);
   return (
     <>
       <AppText>Screen content</AppText>
-      <Sheet visible={isSheetOpen} title="Sheet title" onClose={() => setIsSheetOpen(false)}>
+      <Sheet visible={isOpen} title="Sheet title" onClose={() => setIsOpen(false)}>
         <TextField label="Code" value={code} onChangeText={text => setCode(text.toUpperCase())} />
-        <Button label="Open dialog" onPress={() => setIsDialogOpen(true)} />
-        <Dialog
-          visible={isDialogOpen}
-          title="Dialog title"
-          confirmLabel="Confirm"
-          onConfirm={closeDialog}
-          onCancel={closeDialog}
-        />
+        <ConfirmButton />
       </Sheet>
     </>
   );

@@ -1,9 +1,7 @@
-import {useContext, useLayoutEffect, useState, type ReactElement} from 'react';
+import {useLayoutEffect, useState, type ReactElement} from 'react';
 import {Keyboard} from 'react-native';
 import type {OverlayContent} from './OverlayFrame';
-import {OverlayContext} from './OverlayHost';
-
-let nextOverlayKey = 0;
+import {createOverlayKey, useOverlayRegistry} from './OverlayHost';
 
 /**
  * Renders `children` in the screen's `OverlayHost`. They mount anew each time the overlay opens,
@@ -17,11 +15,8 @@ export function Overlay({
 }
 
 function OpenOverlay(content: OverlayContent): null {
-  const registry = useContext(OverlayContext);
-  if (!registry) {
-    throw new Error('Overlay must be rendered inside an OverlayHost.');
-  }
-  const [key] = useState(() => nextOverlayKey++);
+  const registry = useOverlayRegistry();
+  const [key] = useState(createOverlayKey);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

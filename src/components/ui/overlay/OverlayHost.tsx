@@ -1,5 +1,6 @@
 import {
   createContext,
+  useContext,
   useEffect,
   useMemo,
   useState,
@@ -23,7 +24,21 @@ interface OverlayEntry {
   isOpen: boolean;
 }
 
-export const OverlayContext = createContext<OverlayRegistry | null>(null);
+const OverlayContext = createContext<OverlayRegistry | null>(null);
+
+let nextOverlayKey = 0;
+
+export function createOverlayKey(): number {
+  return nextOverlayKey++;
+}
+
+export function useOverlayRegistry(): OverlayRegistry {
+  const registry = useContext(OverlayContext);
+  if (!registry) {
+    throw new Error('Sheets and dialogs must be rendered inside an OverlayHost.');
+  }
+  return registry;
+}
 
 interface OverlayHostProps {
   children: ReactNode;

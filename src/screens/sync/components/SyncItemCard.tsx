@@ -15,8 +15,9 @@ import {
   AppText,
   Badge,
   Button,
+  ButtonRow,
   Card,
-  Divider,
+  IconButton,
   IconTile,
   ProgressBar,
   Row,
@@ -78,15 +79,13 @@ export function SyncItemCard({item}: {item: SyncItem}): ReactElement {
             </AppText>
           </Row>
         </Stack>
+        <DiscardButton item={item} />
       </Row>
       {reason !== undefined && (
         <AppText tone={tone === 'danger' ? tone : undefined}>{reason}</AppText>
       )}
       {item.pendingPhotoCount > 0 && <PhotoProgress item={item} />}
-      <Stack>
-        <Divider />
-        <ItemActions item={item} />
-      </Stack>
+      {tone !== 'neutral' && <RecoveryActions item={item} />}
     </Card>
   );
 }
@@ -122,10 +121,8 @@ function PhotoProgress({item}: {item: SyncItem}): ReactElement {
   );
 }
 
-function ItemActions({item}: {item: SyncItem}): ReactElement {
-  const {id, projectId, title, kind, state} = item;
+function DiscardButton({item: {id, title, kind}}: {item: SyncItem}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showError = useErrorToast();
@@ -144,28 +141,39 @@ function ItemActions({item}: {item: SyncItem}): ReactElement {
     }
   }
 
-  const renderAction = (action: string, onPress: () => void) => (
-    <Button
-      variant="text"
-      label={action}
-      aria-label={t('sync.itemAction', {action, title})}
-      onPress={onPress}
-    />
-  );
+  const label = t('sync.itemAction', {action: t('common.discard'), title});
+  return <IconButton variant="plain" icon={Trash2} label={label} onPress={discardItem} />;
+}
 
+function RecoveryActions({item}: {item: SyncItem}): ReactElement {
+  const {id, projectId, title, kind, state} = item;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
+  const getLabels = (action: string) => ({
+    label: action,
+    'aria-label': t('sync.itemAction', {action, title}),
+  });
+  const openRecord = () => navigation.navigate('RecordDetail', {projectId, recordId: id});
+
+  if (state === 'conflict') {
+    return <Button variant="tinted" {...getLabels(t('sync.resolve'))} onPress={openRecord} />;
+  }
   return (
-    <Row wrap justify="flex-end">
-      {renderAction(t('common.discard'), discardItem)}
-      {(kind === 'record' || kind === 'review') &&
-        renderAction(t(state === 'conflict' ? 'sync.resolve' : 'sync.openRecord'), () =>
-          navigation.navigate('RecordDetail', {projectId, recordId: id}),
-        )}
-      {(state === 'retrying' || state === 'rejected') &&
-        renderAction(t('common.retry'), () => dispatch(retrySyncItem(id)).catch(showError))}
-    </Row>
+    <ButtonRow>
+      {(kind === 'record' || kind === 'review') && (
+        <Button variant="secondary" {...getLabels(t('sync.openRecord'))} onPress={openRecord} />
+      )}
+      <Button
+        variant="tinted"
+        {...getLabels(t('common.retry'))}
+        onPress={() => dispatch(retrySyncItem(id)).catch(showError)}
+      />
+    </ButtonRow>
   );
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  card: {gap: spacing.md, paddingBottom: 0},
+  card: {gap: spacing.md},
 }));
