@@ -13,7 +13,6 @@ import (
 	"time"
 
 	"github.com/jmoiron/sqlx"
-	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 
 	"tramo/server/internal/app"
@@ -65,7 +64,9 @@ func NewEnvironment(t testing.TB, databaseURL string) map[string]string {
 	t.Helper()
 	redisURL := cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379")
 	namespace := "tramo_test_" + model.NewID()
-	t.Cleanup(func() { deleteRedisKeys(t, redisURL, namespace) })
+	t.Cleanup(func() {
+		require.NoError(t, DeleteQueues(context.Background(), redisURL, namespace), "the tests need Redis at REDIS_URL")
+	})
 	return map[string]string{
 		"DATABASE_URL":             databaseURL,
 		"DATABASE_MAX_CONNECTIONS": "12",
@@ -159,24 +160,5 @@ func (s *Server) printErrorLogs() {
 		if s.t.Failed() && strings.Contains(line, `"level":"ERROR"`) {
 			s.t.Log(line)
 		}
-	}
-}
-
-func deleteRedisKeys(t testing.TB, redisURL, namespace string) {
-	t.Helper()
-	options, err := redis.ParseURL(redisURL)
-	require.NoError(t, err)
-	client := redis.NewClient(options)
-	defer client.Close()
-	ctx := context.Background()
-
-	keys := client.Scan(ctx, 0, "asynq:{"+namespace+"*", 1000).Iterator()
-	for keys.Next(ctx) {
-		require.NoError(t, client.Del(ctx, keys.Val()).Err())
-	}
-	require.NoError(t, keys.Err(), "the tests need Redis at REDIS_URL")
-	queueNames := client.SScan(ctx, "asynq:queues", 0, namespace+"*", 1000).Iterator()
-	for queueNames.Next(ctx) {
-		require.NoError(t, client.SRem(ctx, "asynq:queues", queueNames.Val()).Err())
 	}
 }

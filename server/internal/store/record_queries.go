@@ -37,19 +37,19 @@ type RecordPosition struct {
 	Km *float64 `json:"km,omitempty"`
 }
 
-// The years in which MySQL supports a DATETIME.
-const (
-	minYear = 1000
-	maxYear = 9999
-)
-
 func (r TimeRange) addTo(where *conditions, column string) {
-	if r.Start.Year() >= minYear {
-		where.add(column+` >= ?`, r.Start)
+	if !r.Start.IsZero() {
+		where.add(column+` >= ?`, clampToDatetime(r.Start))
 	}
-	if !r.End.IsZero() && r.End.Year() <= maxYear {
-		where.add(column+` < ?`, r.End)
+	if !r.End.IsZero() {
+		where.add(column+` < ?`, clampToDatetime(r.End))
 	}
+}
+
+// clampToDatetime moves instant into the years that a DATETIME supports.
+func clampToDatetime(instant time.Time) time.Time {
+	const minYear, maxYear = 1000, 9999
+	return instant.AddDate(min(max(instant.Year(), minYear), maxYear)-instant.Year(), 0, 0)
 }
 
 func (query RecordQuery) buildConditions() conditions {

@@ -1,0 +1,99 @@
+package httpapi_test
+
+import (
+	"encoding/json"
+	"errors"
+	"os"
+	"testing"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tramo/server/internal/apitest"
+	"tramo/server/internal/model"
+	"tramo/server/internal/store"
+)
+
+// queryVectors is api/testdata/queries.json, which the app's filters also run.
+type queryVectors struct {
+	TimeZone string
+	Now      time.Time
+	Records  []model.Record
+	Cases    []struct {
+		Name        string
+		Filters     model.QueryFilters
+		Sort        model.QuerySort
+		ExpectedIDs []model.ID
+	}
+}
+
+// readQueryVectors replaces each short id with a UUID that sorts the same.
+func readQueryVectors(t *testing.T) queryVectors {
+	t.Helper()
+	content, err := os.ReadFile("../../api/testdata/queries.json")
+	require.NoError(t, err)
+	var vectors queryVectors
+	require.NoError(t, json.Unmarshal(content, &vectors))
+
+	expandIDs := func(ids *[]model.ID) {
+		if ids != nil {
+			for index, id := range *ids {
+				(*ids)[index] = expandID(id)
+			}
+		}
+	}
+	for index := range vectors.Records {
+		record := &vectors.Records[index]
+		record.ID, record.AuthorID = expandID(record.ID), expandID(record.AuthorID)
+		record.TemplateID, record.TemplateVersionID = expandID(record.TemplateID), expandID(record.TemplateVersionID)
+	}
+	for _, testCase := range vectors.Cases {
+		expandIDs(testCase.Filters.AuthorIds)
+		expandIDs(testCase.Filters.TemplateIds)
+		expandIDs(&testCase.ExpectedIDs)
+	}
+	return vectors
+}
+
+func expandID(name string) model.ID {
+	var id uuid.UUID
+	copy(id[:], name)
+	return id.String()
+}
+
+// storeRecords writes to the database, to arrange states that would take many requests.
+func (f *recordFixture) storeRecords(t *testing.T, records []model.Record) {
+	t.Helper()
+	ctx := t.Context()
+	require.NoError(t, store.New(f.server.DB).Transact(ctx, func(tx *store.Tx) error {
+		for _, record := range records {
+			record.ProjectID = f.projectID
+			if err := errors.Join(tx.SaveRecordChoices(ctx, record), tx.SaveRecordFacts(ctx, record), tx.SaveRecord(ctx, &record)); err != nil {
+				return err
+			}
+		}
+		return nil
+	}))
+}
+
+func TestQueryPassesSharedVectors(t *testing.T) {
+	f := newRecordFixture(t)
+	vectors := readQueryVectors(t)
+	require.Equal(t, apitest.NewProjectInput().TimeZone, vectors.TimeZone)
+	f.storeRecords(t, vectors.Records)
+	f.server.Clock.Set(vectors.Now)
+
+	for _, testCase := range vectors.Cases {
+		// Pages of one record put a cursor between every two matches.
+		request := model.QueryRequest{Filters: testCase.Filters, Sort: &testCase.Sort, Limit: new(1)}
+		recordIDs := []model.ID{}
+		for isFirstPage := true; isFirstPage || request.Cursor != nil; isFirstPage = false {
+			page := f.runQuery(f.supervisor, request)
+			assert.Equal(t, len(testCase.ExpectedIDs), page.Count, testCase.Name)
+			recordIDs, request.Cursor = append(recordIDs, getRecordIDs(page.Records)...), page.NextCursor
+		}
+		assert.Equal(t, testCase.ExpectedIDs, recordIDs, testCase.Name)
+	}
+}
