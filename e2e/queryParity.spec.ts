@@ -19,7 +19,20 @@ import {expect, test} from './support/fixtures';
 // Few distinct values, so that filters often match and sort keys often tie.
 const labelsByCode = {'01': 'Señal', '1': 'Bache 100%', a: 'Grieta', A: 'GUARNICIÓN'};
 const codes = Object.keys(labelsByCode);
-const words = ['señal', 'SENAL', 'Straße', 'İz', 'ሰላም', '🚧', '50%', 'a_b', "d'a", '\\', '1', 'luis'];
+const words = [
+  'señal',
+  'SENAL',
+  'Straße',
+  'İz',
+  'ሰላም',
+  '🚧',
+  '50%',
+  'a_b',
+  "d'a",
+  '\\',
+  '1',
+  'luis',
+];
 const statuses = ['draft', 'submitted', 'returned', 'approved'] as const;
 const seed = 15;
 
