@@ -114,11 +114,11 @@ export function parseCoordinatePair(text: string): Position | null {
   return position && readings.size === 1 ? position : null;
 }
 
-export function formatCoordinate(degrees: number): string {
-  return degrees.toFixed(DISPLAYED_DECIMALS);
+export function formatCoordinate(degrees: number, decimals = DISPLAYED_DECIMALS): string {
+  return degrees.toFixed(decimals);
 }
 
 /** Always uses decimal points, so that the comma separates the two values in every language. */
-export function formatPosition({lat, lng}: Position): string {
-  return `${formatCoordinate(lat)}, ${formatCoordinate(lng)}`;
+export function formatPosition({lat, lng}: Position, decimals?: number): string {
+  return `${formatCoordinate(lat, decimals)}, ${formatCoordinate(lng, decimals)}`;
 }

@@ -84,12 +84,23 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
           label={t('form.location.accuracy', {meters: Math.ceil(accuracy)})}
         />
       )}
-      <IconButton
-        variant="plain"
-        icon={position ? X : ClipboardPaste}
-        label={t(position ? 'form.location.clear' : 'form.location.paste')}
-        onPress={position ? clearPosition : pastePosition}
-      />
+      {position ? (
+        <IconButton
+          variant="plain"
+          icon={X}
+          label={t('form.location.clear')}
+          onPress={clearPosition}
+        />
+      ) : (
+        <Button
+          variant="text"
+          icon={ClipboardPaste}
+          label={t('form.paste')}
+          aria-label={t('form.location.paste')}
+          onPress={pastePosition}
+          style={styles.pasteButton}
+        />
+      )}
     </Row>
   );
 
@@ -181,6 +192,7 @@ function AxisInput({fieldKey, axis, isInvalid, onEdit}: AxisInputProps): ReactEl
 
 const useStyles = createStylesHook(({spacing}) => ({
   accessory: {margin: -spacing.md, marginLeft: 0},
+  pasteButton: {marginRight: spacing.xs},
   button: {flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: spacing.sm},
   axis: {flexGrow: 1, flexBasis: 148},
 }));

@@ -100,13 +100,14 @@ function KilometerInput({name, hint, warning, badge}: KilometerInputProps): Reac
   const [isFocused, setIsFocused] = useState(false);
 
   const changeText = (value: string) => store.update(state => setKilometerText(state, name, value));
-  // The first digits of a km are nearly always outside the range, so the warning waits for blur.
+  const isWholeNumber = /^\d+$/.test(text);
+  // The first digits of a km are nearly always outside the range, so the warning waits for the meters.
   const rangeWarning =
-    project && !isFocused && isOutsideProjectRange(project, km)
+    project && !(isFocused && isWholeNumber) && isOutsideProjectRange(project, km)
       ? t('form.km.outsideRange', {range: describeRange(project)})
       : undefined;
   // The decimal keypad has no plus key.
-  const plusButton = /^\d+$/.test(text) && (
+  const plusButton = isWholeNumber && (
     <IconButton
       variant="plain"
       icon={Plus}

@@ -98,7 +98,7 @@ function PickerContent({
   const footer = (
     <Footer>
       <Row wrap justify="space-between">
-        <Stack gap="xxs">
+        <Stack gap="xxs" style={styles.position}>
           <AppText variant="sectionTitle">{formatPosition(region)}</AppText>
           <AppText color="textSecondary">
             {t(isPrecise ? 'form.map.moveHint' : 'form.map.zoomHint')}
@@ -177,6 +177,7 @@ const useStyles = createStylesHook(({radii, shadows, spacing}) => ({
     marginTop: (-PIN_SIZE * 22) / 24,
     pointerEvents: 'none',
   },
+  position: {flexShrink: 1},
   locateButton: {
     position: 'absolute',
     right: spacing.md,

@@ -39,7 +39,7 @@ export function NumberControl({field}: {field: TemplateField}): ReactElement {
       label={field.label}
       required={field.required}
       suffix={field.unit}
-      hint={describeRange(t, field)}
+      placeholder={describeRange(t, field)}
       error={error}
       allowNegative={field.min === undefined || field.min < 0}
       returnKeyType="done"

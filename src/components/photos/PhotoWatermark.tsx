@@ -13,6 +13,9 @@ interface PhotoWatermarkProps {
   size: 'small' | 'large';
 }
 
+/** More digits do not fit a thumbnail on a 320 pt screen. */
+const THUMBNAIL_DECIMALS = 4;
+
 /** The capture time and position, drawn over the bottom edge of a photo. */
 export function PhotoWatermark({photo, timeZone, size}: PhotoWatermarkProps): ReactElement {
   const styles = useStyles();
@@ -21,7 +24,9 @@ export function PhotoWatermark({photo, timeZone, size}: PhotoWatermarkProps): Re
   const {takenAt, lat, lng} = photo;
   const lines = [
     takenAt ? formatDateTime(takenAt, timeZone) : t('photos.unknownTime'),
-    lat === undefined || lng === undefined ? t('photos.noPosition') : formatPosition({lat, lng}),
+    lat === undefined || lng === undefined
+      ? t('photos.noPosition')
+      : formatPosition({lat, lng}, size === 'small' ? THUMBNAIL_DECIMALS : undefined),
   ];
   return (
     <Stack style={[styles.watermark, size === 'large' && styles.large]}>

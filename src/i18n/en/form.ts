@@ -1,6 +1,7 @@
 export const form = {
   details: 'Details',
   moreDetails: 'More details',
+  paste: 'Paste',
   submit: 'Submit',
   saveDraft: 'Save draft',
   saveChanges: 'Save changes',

@@ -3,6 +3,7 @@ import type {form as english} from '../en/form';
 export const form: typeof english = {
   details: 'Detalles',
   moreDetails: 'Más detalles',
+  paste: 'Pegar',
   submit: 'Enviar',
   saveDraft: 'Guardar borrador',
   saveChanges: 'Guardar cambios',

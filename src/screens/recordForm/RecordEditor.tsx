@@ -14,9 +14,9 @@ import {FormFields} from '../../components/form/FormFields';
 import {
   Banner,
   Button,
-  ButtonRow,
   Footer,
   IconButton,
+  Row,
   Screen,
   ScrollContent,
   TopBar,
@@ -87,21 +87,23 @@ export function RecordEditor({form, version, record}: OpenedForm): ReactElement 
   const footer = (
     <Footer>
       {saveError !== undefined && <Banner tone="danger" message={translateError(t, saveError)} />}
-      <ButtonRow>
+      <Row wrap gap="md">
         <Button
           variant="secondary"
           size="large"
           label={t(isReturned ? 'form.saveChanges' : 'form.saveDraft')}
           loading={runningAction === 'saveDraft'}
           onPress={() => saveForm('saveDraft')}
+          style={styles.saveButton}
         />
         <Button
           size="large"
           label={t('form.submit')}
           loading={runningAction === 'submit'}
           onPress={() => saveForm('submit')}
+          style={styles.submitButton}
         />
-      </ButtonRow>
+      </Row>
     </Footer>
   );
 
@@ -145,5 +147,7 @@ export function RecordEditor({form, version, record}: OpenedForm): ReactElement 
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
+  saveButton: {flexGrow: 1},
+  submitButton: {flexGrow: 6},
   content: {gap: spacing.lg},
 }));
