@@ -83,7 +83,9 @@ func (h *handler) guardOperation(next http.Handler) http.Handler {
 // and validates it.
 func (h *handler) admitRequest(w http.ResponseWriter, r *http.Request) error {
 	ctx := r.Context()
-	operation := h.operations[r.Method+" "+chi.RouteContext(ctx).RoutePattern()]
+	// RouteMethod is GET for a HEAD request.
+	route := chi.RouteContext(ctx)
+	operation := h.operations[route.RouteMethod+" "+route.RoutePattern()]
 
 	if !operation.isPublic {
 		actor, err := h.service.Authenticate(ctx, readAccessToken(r))

@@ -55,7 +55,7 @@ func NewHandler(s *service.Service, cfg config.Config, m *metrics.Metrics, logge
 	}
 
 	router := chi.NewRouter()
-	router.Use(h.observeRequests, recoverPanics, resolveClientIP(cfg.TrustedProxyCount), setDefaultHeaders)
+	router.Use(h.observeRequests, recoverPanics, resolveClientIP(cfg.TrustedProxyCount), setDefaultHeaders, middleware.GetHead)
 	if len(cfg.CORSAllowedOrigins) > 0 {
 		router.Use(allowOrigins(cfg.CORSAllowedOrigins))
 	}

@@ -33,6 +33,14 @@ func TestUnknownRouteIsAProblem(t *testing.T) {
 	apitest.NewServer(t).Anonymous().Get("/missing").RequireProblem(model.ProblemCodeNotFound)
 }
 
+func TestHeadIsAuthorizedAndAnsweredLikeGet(t *testing.T) {
+	f := newPopulatedFixture(t)
+	viewer := f.server.Anonymous()
+
+	require.Equal(t, http.StatusOK, viewer.Send(http.MethodHead, f.shareURL, nil).StatusCode)
+	require.Equal(t, http.StatusUnauthorized, viewer.Send(http.MethodHead, "/files/"+*f.job.FileKey, nil).StatusCode)
+}
+
 func TestMalformedBodyIsAnInvalidRequest(t *testing.T) {
 	t.Parallel()
 	client := apitest.NewServer(t).Anonymous()
