@@ -82,6 +82,10 @@ export function useRecordActions(options: RecordActionsOptions): RecordActions {
       title: status === 'draft' ? draftTitle : t('form.submitted'),
       message: isOnline ? undefined : t('form.queuedOffline'),
     });
+    // The agent may have closed the form during the write.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (action === 'submitAndAddAnother') {
       navigation.dispatch(
         StackActions.replace('RecordForm', {projectId: form.projectId, templateId}),
