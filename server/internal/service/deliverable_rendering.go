@@ -2,9 +2,12 @@ package service
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 	"slices"
+
+	"golang.org/x/sync/errgroup"
 
 	"tramo/server/internal/model"
 	"tramo/server/internal/report"
@@ -35,8 +38,10 @@ func (s *Service) renderDeliverable(ctx context.Context, job store.Deliverable, 
 		return renderResult{}, err
 	}
 	var result renderResult
+	// A volume is flushed to disk while the next one is painted.
+	var commits errgroup.Group
 	saveVolume := func(number, volumeCount int, write func(io.Writer) error) error {
-		file, err := s.saveVolume(job, number, write)
+		file, err := s.saveVolume(job, number, write, &commits)
 		file.Name = buildVolumeName(job, document.Locale, number, volumeCount)
 		result.files = append(result.files, file)
 		return err
@@ -60,7 +65,7 @@ func (s *Service) renderDeliverable(ctx context.Context, job store.Deliverable, 
 		{Code: model.DeliverableNoteCodeRecordsDeleted, Count: job.RecordCount - counts.Records},
 	}, func(note model.DeliverableNote) bool { return note.Count == 0 })
 	result.records = listDeliverableRecords(job, document)
-	return result, err
+	return result, errors.Join(err, commits.Wait())
 }
 
 func (s *Service) loadJobDocument(ctx context.Context, job store.Deliverable) (*report.Document, error) {
@@ -105,20 +110,24 @@ func (s *Service) renderPDF(ctx context.Context, document *report.Document, opti
 	return result.MissingPhotoCount, err
 }
 
-func (s *Service) saveVolume(job store.Deliverable, number int, write func(io.Writer) error) (model.DeliverableFile, error) {
+func (s *Service) saveVolume(job store.Deliverable, number int, write func(io.Writer) error, commits *errgroup.Group) (model.DeliverableFile, error) {
 	saved := model.DeliverableFile{Key: fmt.Sprintf("%s%s-%d", deliverableKeyPrefix, job.ID, number)}
 	file, err := s.files.CreateTemporary()
 	if err != nil {
 		return saved, err
 	}
-	defer file.Discard()
-	if err := write(file); err != nil {
+	if err = write(file); err == nil {
+		saved.SizeBytes, err = file.Seek(0, io.SeekCurrent)
+	}
+	if err != nil {
+		file.Discard()
 		return saved, err
 	}
-	if saved.SizeBytes, err = file.Seek(0, io.SeekCurrent); err != nil {
-		return saved, err
-	}
-	return saved, file.Commit(getVolumeFileName(job, number))
+	commits.Go(func() error {
+		defer file.Discard()
+		return file.Commit(getVolumeFileName(job, number))
+	})
+	return saved, nil
 }
 
 func getVolumeFileName(job store.Deliverable, number int) string {

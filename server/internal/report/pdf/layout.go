@@ -52,17 +52,28 @@ func (l *layout) reserve(height float64) float64 {
 	return y
 }
 
+// checkpoint is a state of the layout to return to.
+type checkpoint struct {
+	layout layout
+	page   page
+}
+
+func (l *layout) save() checkpoint { return checkpoint{*l, *l.page} }
+
+func (l *layout) restore(saved checkpoint) {
+	*l = saved.layout
+	*l.page = saved.page
+}
+
 // keepTogether runs draw, and runs it again on a new page if it did not fit on this one.
 func (l *layout) keepTogether(draw func()) {
-	before, pageBefore := *l, *l.page
+	start := l.save()
 	draw()
-	if len(l.pages) == len(before.pages) || before.isPageEmpty {
-		return
+	if l.page != start.layout.page && !start.layout.isPageEmpty {
+		l.restore(start)
+		l.startPage()
+		draw()
 	}
-	*l = before
-	*l.page = pageBefore
-	l.startPage()
-	draw()
 }
 
 // flowText draws text at the cursor, breaking the page between lines.

@@ -5,20 +5,33 @@ import "tramo/server/internal/report"
 // drawPhotoSheetSection gives the page to the photos: each record is a few lines of running text
 // above its grid, and short records share a page.
 func (l *layout) drawPhotoSheetSection(section report.Section) {
+	photosPerPage := section.Template.PhotosPerPage
 	for _, record := range section.Records {
 		l.repeatHeading = nil
-		l.keepTogether(func() {
-			if !l.isPageEmpty {
-				l.y += gapSmall
-				l.drawFullRule(colorBorder)
-				l.y += 12
-			}
-			l.drawPhotoSheetHeading(record)
-			l.flowText(l.joinEntries(l.locale.ListDetails(record), styleSmallStrong, l.width), marginSide)
-			l.y += gapMedium
-			l.drawPhotosAndSignatures(record, section.Template.PhotosPerPage)
-		})
+		start := l.save()
+		l.keepTogether(func() { l.drawPhotoSheetRecord(record, photosPerPage) })
+
+		// Records that share a page spread over it, in proportion to their photos.
+		proportionalY := l.top + (l.bottom-l.top)*float64(start.page.photoCount)/float64(photosPerPage)
+		hasAddedPhotos := l.page == start.layout.page && l.photoCount > start.page.photoCount
+		if shift := min(proportionalY-start.layout.y, l.remainingHeight()); shift > 0 && hasAddedPhotos {
+			l.restore(start)
+			l.y += shift
+			l.drawPhotoSheetRecord(record, photosPerPage)
+		}
 	}
+}
+
+func (l *layout) drawPhotoSheetRecord(record report.Record, photosPerPage int) {
+	if !l.isPageEmpty {
+		l.y += gapSmall
+		l.drawFullRule(colorBorder)
+		l.y += 12
+	}
+	l.drawPhotoSheetHeading(record)
+	l.flowText(l.joinEntries(l.locale.ListDetails(record), styleSmallStrong, l.width), marginSide)
+	l.y += gapMedium
+	l.drawPhotosAndSignatures(record, photosPerPage)
 }
 
 func (l *layout) drawPhotoSheetHeading(record report.Record) {

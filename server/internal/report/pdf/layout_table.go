@@ -138,17 +138,30 @@ func (r register) drawRecord(record report.Record) {
 	r.newStatusBadge(record.Status).draw(r.page, r.getCellX(len(r.columns)-1)-1, row.y+1.5)
 
 	r.repeatHeading = func() { r.drawContinuation(record) }
-	withoutColumns := record
-	withoutColumns.Fields = slices.DeleteFunc(slices.Clone(record.Fields), func(field model.Field) bool {
+	r.drawDetails(record)
+	r.drawFullRule(colorBorder)
+}
+
+// drawDetails draws the values that have no column. A single signature goes beside them.
+func (r register) drawDetails(record report.Record) {
+	signatures := r.listSignatures(record, compactSignatureHeight)
+	x := r.getCellX(kilometerColumnIndex)
+	width := marginSide + r.width - cellPadding - x
+	if len(signatures) == 1 {
+		width -= r.getSignatureWidth() + gapMedium
+	}
+	record.Fields = slices.DeleteFunc(slices.Clone(record.Fields), func(field model.Field) bool {
 		return slices.ContainsFunc(r.fields, func(other model.Field) bool { return other.Key == field.Key })
 	})
-	x := r.getCellX(kilometerColumnIndex)
-	entries := slices.Concat(r.locale.ListDetails(withoutColumns), r.locale.ListPeople(record.Record))
+
 	r.y += 2
-	r.flowText(r.joinEntries(entries, styleSmall, marginSide+r.width-cellPadding-x), x)
+	firstPage, top := r.page, r.y
+	r.flowText(r.joinEntries(slices.Concat(r.locale.ListDetails(record), r.locale.ListPeople(record.Record)), styleSmall, width), x)
 	r.y += 6
-	r.drawSignatures(r.listSignatures(record, compactSignatureHeight), alignRight)
-	r.drawFullRule(colorBorder)
+	if len(signatures) == 1 && r.page == firstPage {
+		r.y = max(top, r.y-measureSignatureRow(signatures)-gapMedium)
+	}
+	r.drawSignatures(signatures, alignRight)
 }
 
 // drawPhotoAnnex runs the photos of consecutive records together, so that every page is full.

@@ -91,6 +91,16 @@ func TestSummaryTotalsQuantitiesExactlyWithUnapprovedRecordsApart(t *testing.T) 
 		"Volume (m³) Total approved 0.3 Severity: High 0.3 Total not approved 4 Severity: High 4")
 }
 
+func TestFirstPageListsACalculatedQuantityButNotItsDimensions(t *testing.T) {
+	f := newFixture(t)
+	length, area := reporttest.NewField("Length", model.FieldTypeNumber), reporttest.NewField("Area", model.FieldTypeNumber)
+	length.Unit, area.Unit = new("m"), new("m²")
+	area.Formula = &model.Formula{FieldKeys: []string{"Length"}, Decimals: 2}
+	f.AddRecord(f.AddTemplate("Pothole", length, area), model.FieldValues{"Length": {Number: new(2.0)}, "Area": {Number: new(7.0)}})
+
+	assert.Contains(t, f.render(t).Pages[0].Text, "Unit Approved Not approved Pothole Area m² 7.00 0.00 Records along the road")
+}
+
 func TestStripChartCountsRecordsAndNotesThoseWithoutAKm(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(4, 0)

@@ -21,8 +21,9 @@ func (l *layout) drawSummary(volumeIndex int, firstPages map[model.ID]int) {
 		l.drawFigures()
 		l.drawWarnings()
 		l.drawContents(firstPages)
+		l.drawTotals()
 		l.drawStripChart()
-		l.drawQuantities()
+		l.drawBreakdowns()
 	}
 	l.drawVolumes(volumeIndex)
 }

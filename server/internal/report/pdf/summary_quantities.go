@@ -47,10 +47,48 @@ func newQuantityMatrix(section report.Section, totals []model.QuantityTotal) qua
 	return matrix
 }
 
-// drawQuantities prints the totals of the query aggregator, so that both agree to the last digit.
-func (l *layout) drawQuantities() {
+// drawTotals lists the quantities that the client pays for, on the page that is signed. Every total
+// comes from the query aggregator, so that the app and the files agree to the last digit.
+func (l *layout) drawTotals() {
+	var rows [][]string
 	for _, section := range l.document.Sections {
-		matrix := newQuantityMatrix(section, l.document.GetQuantityTotals(section))
+		for _, total := range l.document.GetQuantityTotals(section) {
+			if field := section.GetField(total.FieldKey); isHeadlineTotal(section, total) {
+				approved, unapproved := rules.FormatQuantity(field, total.Approved), rules.FormatQuantity(field, total.Unapproved)
+				rows = append(rows, []string{section.Template.Name, field.Label, total.Unit, approved, unapproved})
+			}
+		}
+	}
+	if len(rows) == 0 {
+		return
+	}
+	totals := l.startSummaryTable(l.locale.Quantities, []tableColumn{
+		{heading: l.locale.Template},
+		{heading: l.locale.Quantity, width: 130},
+		{heading: l.locale.Unit, width: 48},
+		{l.locale.Approved, quantityColumnWidth, alignRight},
+		{l.locale.Unapproved, quantityColumnWidth, alignRight},
+	}, 0)
+	for _, row := range rows {
+		totals.drawRuledRow(row, styleSmallStrong)
+	}
+}
+
+// isHeadlineTotal leaves out subtotals, and the dimensions from which another quantity is calculated.
+func isHeadlineTotal(section report.Section, total model.QuantityTotal) bool {
+	return total.GroupFieldKey == nil && !slices.ContainsFunc(section.Fields, func(field model.Field) bool {
+		return field.Unit != nil && field.Formula != nil && slices.Contains(field.Formula.FieldKeys, total.FieldKey)
+	})
+}
+
+// drawBreakdowns draws every total and subtotal of the templates that drawTotals does not cover.
+func (l *layout) drawBreakdowns() {
+	for _, section := range l.document.Sections {
+		totals := l.document.GetQuantityTotals(section)
+		if !slices.ContainsFunc(totals, func(total model.QuantityTotal) bool { return !isHeadlineTotal(section, total) }) {
+			continue
+		}
+		matrix := newQuantityMatrix(section, totals)
 		for fields := range slices.Chunk(matrix.fields, maxQuantityColumnCount) {
 			l.repeatHeading = nil
 			l.keepTogether(func() { l.drawQuantityTable(section, matrix, fields) })
@@ -59,11 +97,11 @@ func (l *layout) drawQuantities() {
 }
 
 func (l *layout) drawQuantityTable(section report.Section, matrix quantityMatrix, fields []model.Field) {
-	columns := []tableColumn{{heading: l.locale.Breakdown}}
+	columns := []tableColumn{{heading: l.locale.Records}}
 	for _, field := range fields {
 		columns = append(columns, tableColumn{report.FormatHeading(field), quantityColumnWidth, alignRight})
 	}
-	quantities := l.startSummaryTable(report.Join(l.locale.Quantities, flatten(section.Template.Name)), columns, 0)
+	quantities := l.startSummaryTable(report.Join(l.locale.Breakdown, flatten(section.Template.Name)), columns, 0)
 
 	drawRows := func(totalLabel string, totalColor color, getAmount func(model.QuantityTotal) model.Decimal) {
 		for _, key := range matrix.rows {
