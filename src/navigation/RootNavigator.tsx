@@ -9,6 +9,8 @@ import {SignInScreen} from '../screens/auth/SignInScreen';
 import {ProjectHomeScreen} from '../screens/projectHome/ProjectHomeScreen';
 import {ProjectFormScreen} from '../screens/projects/ProjectFormScreen';
 import {ProjectListScreen} from '../screens/projects/ProjectListScreen';
+import {RecordConflictScreen} from '../screens/recordConflict/RecordConflictScreen';
+import {RecordDetailScreen} from '../screens/recordDetail/RecordDetailScreen';
 import {RecordFormScreen} from '../screens/recordForm/RecordFormScreen';
 import {DataDeletionScreen} from '../screens/settings/DataDeletionScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
@@ -26,6 +28,8 @@ export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement
           <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
           <Stack.Screen name="ProjectHome" component={ProjectHomeScreen} />
           <Stack.Screen name="RecordForm" component={RecordFormScreen} />
+          <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+          <Stack.Screen name="RecordConflict" component={RecordConflictScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />

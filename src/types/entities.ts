@@ -9,6 +9,8 @@ import type {
   Photo,
   ProblemCode,
   Project,
+  QueryFilters,
+  QuerySort,
   Role,
   ServerRecord,
 } from './api';
@@ -70,6 +72,12 @@ export interface RecordForm {
   photos: FormPhoto[];
   /** Text as typed, by input name. It is autosaved and never sent. */
   rawText: Record<string, string>;
+}
+
+/** The filters and order of a list of records. */
+export interface RecordScope {
+  filters: QueryFilters;
+  sort: QuerySort;
 }
 
 export interface RecordConflict {

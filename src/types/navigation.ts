@@ -1,6 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import type {RecordStatus} from './api';
+import type {RecordScope} from './entities';
 
 export type ProjectTabKey =
   'records' | 'templates' | 'catalogs' | 'queries' | 'deliverables' | 'members';
@@ -17,7 +18,14 @@ export type RootStackParamList = {
   ProjectForm: {projectId: string} | undefined;
   ProjectHome: {projectId: string; tab?: ProjectTabKey; isTransferringRole?: boolean};
   RecordForm: {projectId: string; templateId: string} | {projectId: string; recordId: string};
-  RecordDetail: {projectId: string; recordId: string};
+  RecordDetail: {
+    projectId: string;
+    recordId: string;
+    /** After a review, the next submitted record of this scope opens. Defaults to the project. */
+    scope?: RecordScope;
+    isNextInReview?: boolean;
+  };
+  RecordConflict: {projectId: string; recordId: string};
   SyncQueue: {projectId: string} | undefined;
   Settings: undefined;
   DataDeletion: undefined;

@@ -1,11 +1,7 @@
-import {usePlatform} from '../../platform';
-import {selectProject, useAppSelector} from '../../redux';
+import {useTimeZone} from '../useTimeZone';
 import {useFormEnvironment} from './FormContext';
 
-/** Dates, times and watermarks use the project's time zone, as its deliverables do. */
+/** Returns the time zone of the form's project. */
 export function useProjectTimeZone(): string {
-  const {locale} = usePlatform();
-  const {projectId} = useFormEnvironment();
-  const timeZone = useAppSelector(state => selectProject(state, projectId)?.timeZone);
-  return timeZone ?? locale.getTimeZone();
+  return useTimeZone(useFormEnvironment().projectId);
 }

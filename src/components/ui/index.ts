@@ -18,6 +18,7 @@ export {ListGroup, ListRow} from './ListRow';
 export {ActionSheet, type SheetAction} from './overlay/ActionSheet';
 export {Dialog} from './overlay/Dialog';
 export {createOptionFilter} from './overlay/filterOptions';
+export {ListSheet} from './overlay/ListSheet';
 export {MultiOptionSheet, OptionSheet} from './overlay/OptionSheet';
 export {Overlay} from './overlay/Overlay';
 export {OverlayHost} from './overlay/OverlayHost';

@@ -1,9 +1,12 @@
 export {auth} from './auth';
 export {common} from './common';
 export {errors, fieldErrors} from './errors';
+export {filters} from './filters';
 export {form} from './form';
 export {members} from './members';
 export {photos} from './photos';
 export {projects} from './projects';
+export {records} from './records';
+export {review} from './review';
 export {settings} from './settings';
 export {sync} from './sync';

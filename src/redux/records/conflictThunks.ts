@@ -71,9 +71,13 @@ function keepContent(
 
 /**
  * Resolves to the id of the record that holds the chosen content. With `mine` and a locked server
- * copy, that is a new draft.
+ * copy, that is a new draft. `comparedUpdatedAt` identifies the server copy that the user saw.
  */
-export function resolveConflict(recordId: string, choice: 'mine' | 'server'): AsyncThunk<string> {
+export function resolveConflict(
+  recordId: string,
+  choice: 'mine' | 'server',
+  comparedUpdatedAt?: string,
+): AsyncThunk<string> {
   return createSessionThunk(async session => {
     const conflict = selectConflict(session.getState(), recordId);
     if (!conflict) {
@@ -83,9 +87,8 @@ export function resolveConflict(recordId: string, choice: 'mine' | 'server'): As
     const form = isCopy ? await copyForm(session, conflict.mine) : toForm(conflict.mine);
     await session.commit(transaction => {
       // The choice applies only to the copies that the user compared.
-      if (
-        selectConflict(session.getState(), recordId)?.server.updatedAt !== conflict.server.updatedAt
-      ) {
+      const currentUpdatedAt = selectConflict(session.getState(), recordId)?.server.updatedAt;
+      if (currentUpdatedAt !== (comparedUpdatedAt ?? conflict.server.updatedAt)) {
         throw new AppError(
           'conflict',
           `Record ${recordId} changed while its conflict was resolved`,

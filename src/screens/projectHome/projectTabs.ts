@@ -10,6 +10,7 @@ import {canManageProject, canSupervise} from '../../domain/permissions';
 import type {Role} from '../../types/api';
 import type {ProjectTabKey, ProjectTabProps} from '../../types/navigation';
 import {MembersTab} from '../members/MembersTab';
+import {RecordsTab} from '../records/RecordsTab';
 
 interface ProjectTab {
   key: ProjectTabKey;
@@ -27,5 +28,6 @@ export const PROJECT_TABS: ProjectTab[] = [
 ];
 
 export const TAB_COMPONENTS: Partial<Record<ProjectTabKey, ComponentType<ProjectTabProps>>> = {
+  records: RecordsTab,
   members: MembersTab,
 };

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {KilometerBadge} from '../../../components/KilometerBadge';
 import {AppText, Gradient, Row, Stack, Touchable} from '../../../components/ui';
+import {countByStatus, RECORD_STATUSES} from '../../../domain/recordList';
 import {useFormatters} from '../../../i18n';
 import {
   selectHasLoadedProject,
@@ -12,22 +13,12 @@ import {
 } from '../../../redux';
 import {createStylesHook, useTheme} from '../../../theme';
 import type {RecordStatus} from '../../../types/api';
-import type {ProjectRecord, UserProject} from '../../../types/entities';
+import type {UserProject} from '../../../types/entities';
 
 export interface SummaryCardProps {
   project: UserProject;
   statusFilter: RecordStatus[];
   onStatusFilterChange: (statuses: RecordStatus[]) => void;
-}
-
-const STATUSES = ['draft', 'submitted', 'returned', 'approved'] as const;
-
-function countByStatus(records: ProjectRecord[]): Record<RecordStatus, number> {
-  const counts = {draft: 0, submitted: 0, returned: 0, approved: 0};
-  for (const record of records) {
-    counts[record.status] += 1;
-  }
-  return counts;
 }
 
 /** The road, its km range, and record counts that filter the Records tab. */
@@ -43,7 +34,10 @@ export function SummaryCard({
   const records = useAppSelector(state => selectRecords(state, project.id));
   const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, project.id));
   const hasOlderRecords = useAppSelector(state => selectHasOlderRecords(state, project.id));
-  const counts = useMemo(() => countByStatus(records), [records]);
+  const counts = useMemo(
+    () => countByStatus(records.filter(record => record.exclusionReason === undefined)),
+    [records],
+  );
   const contract = t('projects.contract', {contractNumber: project.contractNumber});
 
   function formatCount(status: RecordStatus): string {
@@ -73,7 +67,7 @@ export function SummaryCard({
         )}
       </Row>
       <View style={styles.tiles}>
-        {STATUSES.map(status => {
+        {RECORD_STATUSES.map(status => {
           const label = t(`common.recordStatus.${status}`);
           const value = formatCount(status);
           const isSelected = statusFilter.includes(status);

@@ -155,7 +155,11 @@ function RecoveryActions({item}: {item: SyncItem}): ReactElement {
     label: action,
     'aria-label': t('sync.itemAction', {action, title}),
   });
-  const openRecord = () => navigation.navigate('RecordDetail', {projectId, recordId: id});
+  const openRecord = () =>
+    navigation.navigate(state === 'conflict' ? 'RecordConflict' : 'RecordDetail', {
+      projectId,
+      recordId: id,
+    });
 
   if (state === 'conflict') {
     return <Button variant="tinted" {...getLabels(t('sync.resolve'))} onPress={openRecord} />;

@@ -1,0 +1,31 @@
+export const filters = {
+  template: 'Template',
+  status: 'Status',
+  excluded: 'Excluded',
+  archived: 'Archived',
+  clear: 'Clear filters',
+  date: {
+    label: 'Date',
+    basis: {label: 'Count by', created: 'Date created', approved: 'Date approved'},
+    approvedRange: 'Approved: {{range}}',
+    preset: {
+      today: 'Today',
+      last7Days: 'Last 7 days',
+      last30Days: 'Last 30 days',
+      thisMonth: 'This month',
+      lastMonth: 'Last month',
+    },
+    from: 'From',
+    to: 'To',
+    any: 'Any date',
+    since: 'From {{date}}',
+    until: 'Until {{date}}',
+  },
+  sort: {
+    label: 'Sort by',
+    newest: 'Newest first',
+    oldest: 'Oldest first',
+    kmAscending: 'Lowest km first',
+    kmDescending: 'Highest km first',
+  },
+};

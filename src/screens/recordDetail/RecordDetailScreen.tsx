@@ -1,0 +1,73 @@
+import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  EmptyState,
+  Screen,
+  ScrollContent,
+  Skeleton,
+  SkeletonList,
+  TopBar,
+} from '../../components/ui';
+import {translateError} from '../../i18n';
+import {
+  fetchRecord,
+  selectRecord,
+  toAppError,
+  useAppDispatch,
+  useAppSelector,
+  type AppError,
+} from '../../redux';
+import type {ScreenProps} from '../../types/navigation';
+import {RecordDetail} from './RecordDetail';
+
+export function RecordDetailScreen({navigation, route}: ScreenProps<'RecordDetail'>): ReactElement {
+  const {recordId} = route.params;
+  const record = useAppSelector(state => selectRecord(state, recordId));
+  return record ? (
+    <RecordDetail record={record} navigation={navigation} route={route} />
+  ) : (
+    <RecordLoader recordId={recordId} onBack={navigation.goBack} />
+  );
+}
+
+/** Fetches a record that is not on the device. The screen replaces it once the record is stored. */
+function RecordLoader({recordId, onBack}: {recordId: string; onBack: () => void}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const [error, setError] = useState<AppError>();
+
+  useEffect(() => {
+    if (!error) {
+      dispatch(fetchRecord(recordId)).catch(cause => setError(toAppError(cause)));
+    }
+  }, [dispatch, error, recordId]);
+
+  const isGone = error?.code === 'not_found' || error?.code === 'forbidden';
+  return (
+    <Screen>
+      <TopBar title={t('review.record')} onBack={onBack} />
+      <ScrollContent>
+        {error ? (
+          <EmptyState
+            icon={isGone ? ClipboardX : CloudOff}
+            tone="neutral"
+            title={t('review.missing.title')}
+            message={isGone ? t('errors.not_found') : translateError(t, error)}
+            action={
+              isGone
+                ? {label: t('review.missing.action'), onPress: onBack}
+                : {label: t('common.retry'), onPress: () => setError(undefined)}
+            }
+          />
+        ) : (
+          <>
+            <Skeleton width="65%" height={28} />
+            <SkeletonList rowCount={3} />
+          </>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

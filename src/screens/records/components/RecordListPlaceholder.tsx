@@ -1,0 +1,106 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SetupSteps} from '../../../components/SetupSteps';
+import {EmptyState, SectionHeader, SkeletonList, Stack} from '../../../components/ui';
+import {canManageProject} from '../../../domain/permissions';
+import {
+  selectHasLoadedProject,
+  selectProject,
+  selectRecords,
+  selectSyncSummary,
+  syncNow,
+  useAppDispatch,
+  useAppSelector,
+} from '../../../redux';
+import type {ProjectTabProps} from '../../../types/navigation';
+
+interface RecordListPlaceholderProps extends Pick<ProjectTabProps, 'projectId' | 'onSelectTab'> {
+  hasTemplates: boolean;
+  onCreateRecord: () => void;
+  onClearFilters: () => void;
+}
+
+/** Says why the list has no rows, and what to do next. */
+export function RecordListPlaceholder({
+  hasTemplates,
+  onClearFilters,
+  ...setupProps
+}: RecordListPlaceholderProps): ReactElement {
+  const {projectId, onCreateRecord} = setupProps;
+  const {t} = useTranslation();
+  const project = useAppSelector(state => selectProject(state, projectId));
+  const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, projectId));
+  const hasRecords = useAppSelector(state => selectRecords(state, projectId).length > 0);
+
+  if (hasRecords) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('records.empty.noMatchTitle')}
+        message={t('records.empty.noMatchMessage')}
+        action={{label: t('filters.clear'), onPress: onClearFilters}}
+      />
+    );
+  }
+  if (!project || project.isRemoved) {
+    return <EmptyState icon={ClipboardList} tone="neutral" title={t('records.empty.title')} />;
+  }
+  if (!hasLoaded) {
+    return <FirstSyncState projectId={projectId} />;
+  }
+  if (canManageProject(project.role)) {
+    return (
+      <Stack gap="lg">
+        <SectionHeader title={t('records.empty.title')} caption={t('records.empty.setupMessage')} />
+        <SetupSteps {...setupProps} />
+      </Stack>
+    );
+  }
+  return hasTemplates ? (
+    <EmptyState
+      icon={ClipboardList}
+      title={t('records.empty.title')}
+      message={t('records.empty.message')}
+      action={{label: t('records.empty.action'), onPress: onCreateRecord}}
+    />
+  ) : (
+    <EmptyState
+      icon={LayoutTemplate}
+      title={t('records.empty.title')}
+      message={t('records.empty.noTemplates')}
+    />
+  );
+}
+
+function FirstSyncState({projectId}: {projectId: string}): ReactElement {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {isOnline, errorCode} = useAppSelector(state => selectSyncSummary(state, projectId));
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon={CloudOff}
+        tone="neutral"
+        title={t('records.empty.offlineTitle')}
+        message={t('records.empty.offlineMessage')}
+      />
+    );
+  }
+  if (errorCode) {
+    return (
+      <EmptyState
+        icon={CircleAlert}
+        tone="danger"
+        title={t('records.empty.failedTitle')}
+        message={t(`errors.${errorCode}`)}
+        action={{label: t('common.retry'), onPress: () => dispatch(syncNow())}}
+      />
+    );
+  }
+  return <SkeletonList />;
+}

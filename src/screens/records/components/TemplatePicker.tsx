@@ -1,0 +1,34 @@
+import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionSheet} from '../../../components/ui';
+import type {Template} from '../../../types/api';
+
+interface TemplatePickerProps {
+  visible: boolean;
+  templates: Template[];
+  onSelect: (templateId: string) => void;
+  onClose: () => void;
+}
+
+export function TemplatePicker({
+  visible,
+  templates,
+  onSelect,
+  onClose,
+}: TemplatePickerProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <ActionSheet
+      visible={visible}
+      title={t('records.chooseTemplate')}
+      actions={templates.map(template => ({
+        icon: ClipboardPlus,
+        label: template.name,
+        description: t('records.templateVersion', {version: template.currentVersion}),
+        onPress: () => onSelect(template.id),
+      }))}
+      onClose={onClose}
+    />
+  );
+}

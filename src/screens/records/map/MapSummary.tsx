@@ -1,0 +1,71 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import History from 'lucide-react-native/icons/history';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {STATUS_APPEARANCE} from '../../../components/StatusChip';
+import {AppText, Badge, Icon, Row, Stack, type IconComponent} from '../../../components/ui';
+import {countByStatus, RECORD_STATUSES} from '../../../domain/recordList';
+import {useFormatters} from '../../../i18n';
+import {selectIsOnline, useAppSelector} from '../../../redux';
+import {createStylesHook} from '../../../theme';
+import type {RecordList} from '../useRecordList';
+import type {LocatedRecord} from './recordClusters';
+
+interface MapSummaryProps {
+  list: RecordList;
+  locatedRecords: LocatedRecord[];
+}
+
+/** The legend of the map, and what the map leaves out. */
+export function MapSummary({list, locatedRecords}: MapSummaryProps): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatters();
+  const isOnline = useAppSelector(selectIsOnline);
+  const counts = countByStatus(locatedRecords);
+  const unlocatedCount = list.matches.length - locatedRecords.length;
+  const renderNote = (icon: IconComponent, text: string) => (
+    <Row>
+      <Icon icon={icon} size={16} color="textSecondary" />
+      <AppText color="textSecondary" style={styles.note}>
+        {text}
+      </AppText>
+    </Row>
+  );
+
+  return (
+    <Stack gap="sm" style={styles.summary}>
+      {locatedRecords.length > 0 && (
+        <>
+          <AppText variant="cardTitle" aria-live="polite">
+            {t('records.map.located', {
+              count: locatedRecords.length,
+              value: formatNumber(locatedRecords.length),
+            })}
+          </AppText>
+          <Row wrap gap="xs">
+            {RECORD_STATUSES.filter(status => counts[status] > 0).map(status => (
+              <Badge
+                key={status}
+                label={`${t(`common.recordStatus.${status}`)} ${formatNumber(counts[status])}`}
+                {...STATUS_APPEARANCE[status]}
+              />
+            ))}
+          </Row>
+        </>
+      )}
+      {list.matches.length === 0 && renderNote(SearchX, t('records.empty.noMatchTitle'))}
+      {unlocatedCount > 0 &&
+        renderNote(MapPinOff, t('records.map.unlocated', {count: unlocatedCount}))}
+      {list.isPartial && renderNote(History, t('records.map.olderHidden'))}
+      {!isOnline && renderNote(CloudOff, t('records.map.offline'))}
+    </Stack>
+  );
+}
+
+const useStyles = createStylesHook(({spacing}) => ({
+  summary: {paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  note: {flex: 1},
+}));

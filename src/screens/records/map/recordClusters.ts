@@ -1,0 +1,66 @@
+import Supercluster from 'supercluster';
+import type {MapRegion, Position} from '../../../platform';
+import type {ProjectRecord} from '../../../types/entities';
+
+export type LocatedRecord = ProjectRecord & Position;
+
+export interface RecordCluster {
+  position: Position;
+  records: LocatedRecord[];
+  /** False when the records overlap even at street level, so that zooming in would not help. */
+  isSeparable: boolean;
+}
+
+export type ClusterIndex = Supercluster<{record: LocatedRecord}>;
+
+/** The map's tile size, which makes the radius a distance in points on the screen. */
+const TILE_SIZE = 256;
+const CLUSTER_RADIUS = 44;
+const MAX_CLUSTER_ZOOM = 18;
+/** The zoom level that fitting the map to a few nearby records reaches. */
+const STREET_ZOOM = 16;
+
+export function isLocated(record: ProjectRecord): record is LocatedRecord {
+  return record.lat !== undefined && record.lng !== undefined;
+}
+
+export function createClusterIndex(records: readonly LocatedRecord[]): ClusterIndex {
+  const index: ClusterIndex = new Supercluster({
+    extent: TILE_SIZE,
+    radius: CLUSTER_RADIUS,
+    maxZoom: MAX_CLUSTER_ZOOM,
+  });
+  return index.load(
+    records.map(record => ({
+      type: 'Feature',
+      properties: {record},
+      geometry: {type: 'Point', coordinates: [record.lng, record.lat]},
+    })),
+  );
+}
+
+/** Returns the clusters in and around `region`. A record on its own is a cluster of one. */
+export function listClusters(
+  index: ClusterIndex,
+  {lat, lng, latDelta, lngDelta}: MapRegion,
+  mapWidth: number,
+): RecordCluster[] {
+  const zoom = Math.min(Math.log2((360 * mapWidth) / (lngDelta * TILE_SIZE)), MAX_CLUSTER_ZOOM);
+  // Twice the visible span, so that pins are already drawn when a pan reveals them.
+  const features = index.getClusters(
+    [lng - lngDelta, lat - latDelta, lng + lngDelta, lat + latDelta],
+    Math.floor(zoom),
+  );
+  return features.map(({geometry: {coordinates}, properties}) => {
+    const position = {lng: coordinates[0] ?? 0, lat: coordinates[1] ?? 0};
+    if (!('cluster_id' in properties)) {
+      return {position, records: [properties.record], isSeparable: false};
+    }
+    const leaves = index.getLeaves(properties.cluster_id, Infinity);
+    return {
+      position,
+      records: leaves.map(leaf => leaf.properties.record),
+      isSeparable: index.getClusterExpansionZoom(properties.cluster_id) <= STREET_ZOOM,
+    };
+  });
+}
