@@ -2,7 +2,6 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {applyDefaultValues} from '../../domain/form/formState';
 import {usePlatform} from '../../platform';
 import type {Field} from '../../types/api';
-import {ConfirmProvider} from '../ui';
 import {FormProvider, useNewFormStore, type FormEnvironment} from './FormContext';
 import {FormFields} from './FormFields';
 
@@ -36,11 +35,8 @@ export function FormPreview({projectId, fields}: FormPreviewProps): ReactElement
     [store, projectId],
   );
   return (
-    // An overlay that shows the preview is outside the screen's own ConfirmProvider.
-    <ConfirmProvider>
-      <FormProvider environment={environment}>
-        <FormFields />
-      </FormProvider>
-    </ConfirmProvider>
+    <FormProvider environment={environment}>
+      <FormFields />
+    </FormProvider>
   );
 }
