@@ -28,5 +28,9 @@ export async function restartApp(page: Page): Promise<void> {
       body: Buffer.from(await response.arrayBuffer()),
     });
   });
+  // Chromium treats a fulfilled page as public, so it needs permission to call the loopback API.
+  await page
+    .context()
+    .grantPermissions(['local-network-access'], {origin: process.env.E2E_PREVIEW_URL});
   await page.reload();
 }
