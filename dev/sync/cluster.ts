@@ -59,7 +59,7 @@ const openNodeSocket: OpenSocket = (url, protocols, listener) => {
   return () => socket.terminate();
 };
 
-/** Sends each request to the next instance, as a load balancer does. */
+/** Sends each request to the next instance. A request outlives a killed app, as on a real network. */
 function createBalancer(apiUrls: string[]): HttpHandler {
   const sendRequest = axios.getAdapter('http');
   let requestCount = 0;
@@ -68,6 +68,7 @@ function createBalancer(apiUrls: string[]): HttpHandler {
     const {status, data} = await sendRequest({
       ...request,
       baseURL,
+      signal: undefined,
       proxy: false,
       validateStatus: null,
     });

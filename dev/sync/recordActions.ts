@@ -105,8 +105,11 @@ export const review: Action = async (world, actor) => {
   const record = pickRecord(
     world,
     actor,
-    (candidate, _userId, role) =>
-      canReviewRecord(role, candidate) && candidate.syncState !== 'conflict',
+    (candidate, userId, role) =>
+      canReviewRecord(role, candidate) &&
+      candidate.syncState !== 'conflict' &&
+      // Editing after returning one's own record can truly conflict with another review.
+      !(actor.isOnlyDevice && candidate.authorId === userId),
   );
   if (record) {
     const decision = world.random.pickItem(['approve', 'return', 'return'] as const);

@@ -6,6 +6,16 @@ interface CacheEntry<Result> {
   result: Result;
 }
 
+function areListsEqual(left: unknown[], right: unknown[]): boolean {
+  return left.length === right.length && left.every((value, index) => value === right[index]);
+}
+
+function isShallowEqual(left: unknown, right: unknown): boolean {
+  return Array.isArray(left) && Array.isArray(right)
+    ? areListsEqual(left, right)
+    : shallowEqual(left, right);
+}
+
 /**
  * Memoizes `select` per key, such as a project id, until one of its dependencies changes. Unlike
  * `createSelector`, it then keeps the previous result of that key when the new one is equal, so
@@ -14,7 +24,7 @@ interface CacheEntry<Result> {
 export function createKeyedSelector<Key extends string | void, Result>(
   selectDependencies: (state: RootState, key: Key) => unknown[],
   select: (state: RootState, key: Key) => Result,
-  isEqual: (previous: Result, next: Result) => boolean = shallowEqual,
+  isEqual: (previous: Result, next: Result) => boolean = isShallowEqual,
 ): (state: RootState, key: Key) => Result {
   // Keyed by the auth state, so that no result outlives its sign-in or is shared between stores.
   const caches = new WeakMap<object, Map<Key, CacheEntry<Result>>>();
@@ -26,7 +36,7 @@ export function createKeyedSelector<Key extends string | void, Result>(
     }
     const dependencies = selectDependencies(state, key);
     const cached = cache.get(key);
-    if (cached && dependencies.every((value, index) => value === cached.dependencies[index])) {
+    if (cached && areListsEqual(dependencies, cached.dependencies)) {
       return cached.result;
     }
     const selected = select(state, key);

@@ -24,9 +24,13 @@ export interface UserSession {
   getState(): RootState;
   /**
    * Runs `build` alone on the current tables, stores its changes atomically and only then shows
-   * them. When it rejects, nothing has changed.
+   * them. When it rejects, nothing has changed. With `isBatched`, subscribers are told of a
+   * series of commits together.
    */
-  commit<Result>(build: (transaction: Transaction) => Result): Promise<Result>;
+  commit<Result>(
+    build: (transaction: Transaction) => Result,
+    options?: {isBatched: boolean},
+  ): Promise<Result>;
 }
 
 export interface SyncEngine {

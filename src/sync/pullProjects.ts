@@ -10,6 +10,7 @@ import {removeServerCopy} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
 import type {StoredProject} from '../storage/tables';
 import type {Transaction} from '../storage/transaction';
+import {resendProject} from './resendDefinitions';
 import {resendRecord} from './resendRecord';
 
 /** Keeps only the user's pending work, and the templates and catalogs that show it. */
@@ -21,13 +22,15 @@ function revokeAccess(
 ): void {
   const {tables} = transaction;
   const projectId = stored.project.id;
-  const lastEpoch = tables.feeds[projectId]?.epoch ?? epoch;
+  const isRestore = (tables.feeds[projectId]?.epoch ?? epoch) !== epoch;
+  const isLostByOwner = isRestore && stored.project.ownerId === userId;
   const records = listProjectRows(tables.records, projectId);
   const ownRecords = records.filter(record => record.authorId === userId);
   // A restore may have lost the project, so that this device holds the only copy of its records.
-  const lostRecords = lastEpoch === epoch ? [] : ownRecords;
+  const lostRecords = isRestore ? ownRecords : [];
   const keptRecords = new Set(ownRecords.filter(({id}) => hasPendingWork(tables, id)));
   if (
+    !isLostByOwner &&
     lostRecords.length === 0 &&
     keptRecords.size === 0 &&
     listEditedIds(tables, projectId).length === 0
@@ -48,7 +51,11 @@ function revokeAccess(
     removeProjectRows(transaction, table, projectId);
   }
   transaction.remove('feeds', projectId);
-  putChanged(transaction, 'projects', projectId, {...stored, isRemoved: true});
+  if (isLostByOwner) {
+    resendProject(transaction, stored.project, device.clock.now());
+  } else {
+    putChanged(transaction, 'projects', projectId, {...stored, isRemoved: true});
+  }
 }
 
 /** Stores the project list. Resolves to the ids of the projects that the user can read. */

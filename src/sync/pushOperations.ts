@@ -71,10 +71,13 @@ function storeRejection(transaction: Transaction, operation: Operation, error: A
 async function pushOperation(session: UserSession, operation: Operation): Promise<void> {
   try {
     const storeOutcome = await sendOperation(session, operation);
-    await session.commit(transaction => {
-      removeOperation(transaction, operation);
-      storeOutcome(transaction);
-    });
+    await session.commit(
+      transaction => {
+        removeOperation(transaction, operation);
+        storeOutcome(transaction);
+      },
+      {isBatched: true},
+    );
   } catch (caught) {
     const error = toAppError(caught);
     if (!isRejection(error)) {

@@ -1,4 +1,4 @@
-import {fields, newRecord, project, withNote} from '../../dev/testing/fixtures';
+import {fields, newRecord, project, template, withNote} from '../../dev/testing/fixtures';
 import {
   createProblem,
   dropRequest,
@@ -16,6 +16,7 @@ import {
   selectRecord,
   selectSyncItems,
   selectSyncSummary,
+  selectTemplate,
   selectUploadProgress,
   syncNow,
   syncOverCellular,
@@ -78,6 +79,16 @@ test('deleting a draft that may have reached the server deletes it there', async
   await app.advance(30_000);
   expect(api.records.size).toBe(0);
   expect(selectRecord(app.state, recordId)).toBeUndefined();
+});
+
+test('a template keeps a version that the device has until the newer one is pulled', async () => {
+  const {app} = await startApp({role: 'admin'});
+  const data = {...template, currentVersion: 2, currentVersionId: 'not-pulled'};
+  app.intercept = request =>
+    request.method === 'put' ? Promise.resolve({status: 200, data}) : dropRequest();
+  await app.dispatch(saveTemplate(template.id, template));
+  await app.waitUntilIdle();
+  expect(selectTemplate(app.state, template.id)).toEqual(template);
 });
 
 describe('retries', () => {

@@ -5,8 +5,23 @@ import type {UserSession} from '../redux/thunk';
 import type {Operation} from '../storage/operations';
 import type {Rows, TableName} from '../storage/tables';
 import type {Transaction} from '../storage/transaction';
+import type {Template} from '../types/api';
 import {ignoreNotFound} from './ignoreErrors';
 import {sendRecordOperation, type StoreOutcome} from './sendRecordOperation';
+
+/** The response can name a version from another device, whose fields only a pull delivers. */
+function keepKnownVersion(transaction: Transaction, template: Template): Template {
+  const stored = transaction.get('templates', template.id);
+  const isUnknown =
+    template.currentVersionId && !transaction.get('templateVersions', template.currentVersionId);
+  return isUnknown
+    ? {
+        ...template,
+        currentVersion: stored?.currentVersion ?? 0,
+        currentVersionId: stored?.currentVersionId,
+      }
+    : template;
+}
 
 /**
  * Sends one operation. When a pull has delivered its entity since an earlier attempt, the response
@@ -62,7 +77,8 @@ export async function sendOperation(
     }
     case 'saveTemplate': {
       const template = await api.saveTemplate(operation, operation.input);
-      return transaction => putRow(transaction, 'templates', template);
+      return transaction =>
+        putRow(transaction, 'templates', keepKnownVersion(transaction, template));
     }
     case 'publishTemplate': {
       const target = {id: operation.id, entityId: operation.versionId};

@@ -1,3 +1,4 @@
+import {canManageProject} from '../domain/permissions';
 import {listEditedIds, listProjectRows, removeProjectRows} from '../redux/entities/projectRows';
 import {hasPendingWork} from '../redux/photos/pendingPhotos';
 import {isAccessError} from '../redux/queue/operations';
@@ -6,6 +7,7 @@ import {removeServerCopy} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
 import type {Snapshot} from '../storage/tables';
 import type {Transaction} from '../storage/transaction';
+import {listDefinitionPartIds, resendDefinitions} from './resendDefinitions';
 import {resendRecord} from './resendRecord';
 
 /** Template versions and catalog items are absent: queued records may still refer to them. */
@@ -35,21 +37,26 @@ export function beginSnapshot(
   }
   removeProjectRows(transaction, 'fetchedRecords', projectId);
   const feed = tables.feeds[projectId];
-  return {
-    unconfirmedIds: [...REPLACED_TABLES, 'records' as const].flatMap(table =>
-      listProjectRows<{id: string; projectId: string}>(tables[table], projectId).map(row => row.id),
-    ),
-    isRestore: (feed?.epoch ?? epoch) !== epoch || feed?.snapshot?.isRestore === true,
-  };
+  const isRestore = (feed?.epoch ?? epoch) !== epoch || feed?.snapshot?.isRestore === true;
+  const rowIds = [...REPLACED_TABLES, 'records' as const].flatMap(table =>
+    listProjectRows<{id: string; projectId: string}>(tables[table], projectId).map(row => row.id),
+  );
+  const partIds = isRestore ? listDefinitionPartIds(tables, projectId) : [];
+  return {unconfirmedIds: rowIds.concat(partIds), isRestore};
 }
 
 /** Called after the last page is stored. Removes what the snapshot did not list. */
 export function finishSnapshot(
   transaction: Transaction,
   {device, userId}: UserSession,
+  projectId: string,
   {unconfirmedIds, isRestore}: Snapshot,
   hasOlderRecords: boolean,
 ): void {
+  if (isRestore && canManageProject(transaction.get('projects', projectId)?.role ?? 'agent')) {
+    const lostIds = new Set(unconfirmedIds);
+    resendDefinitions(transaction, projectId, id => lostIds.has(id), device.clock.now());
+  }
   for (const id of unconfirmedIds) {
     REPLACED_TABLES.forEach(table => transaction.remove(table, id));
     const record = transaction.get('records', id);

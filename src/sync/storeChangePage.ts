@@ -5,6 +5,7 @@ import type {UserSession} from '../redux/thunk';
 import type {Operation} from '../storage/operations';
 import type {Transaction} from '../storage/transaction';
 import type {CatalogItem, ChangePage, ServerRecord, Tombstone} from '../types/api';
+import {getCatalogItemId, retryRecordsWithoutDefinition} from './resendDefinitions';
 import {resendRecord} from './resendRecord';
 import {beginSnapshot, finishSnapshot} from './snapshot';
 
@@ -83,7 +84,7 @@ function collectEntityIds(page: ChangePage): Set<string | undefined> {
   return new Set([
     page.project?.id,
     ...rows.map(row => row.id),
-    ...page.catalogItems.map(item => item.catalogId),
+    ...page.catalogItems.flatMap(item => [item.catalogId, getCatalogItemId(item)]),
   ]);
 }
 
@@ -108,6 +109,9 @@ export function storeChangePage(
   }
   page.memberships.forEach(membership => storeMembership(transaction, membership));
   storeCatalogItems(transaction, page.catalogItems);
+  if (page.templateVersions.length > 0 || page.catalogItems.length > 0) {
+    retryRecordsWithoutDefinition(transaction, projectId);
+  }
   const restoredIds = new Set(snapshot?.isRestore ? snapshot.unconfirmedIds : []);
   for (const record of page.records) {
     if (restoredIds.delete(record.id)) {
@@ -125,7 +129,7 @@ export function storeChangePage(
   };
   const hasOlderRecords = page.hasOlderRecords ?? feed?.hasOlderRecords ?? false;
   if (remaining && !page.hasMore) {
-    finishSnapshot(transaction, session, remaining, hasOlderRecords);
+    finishSnapshot(transaction, session, projectId, remaining, hasOlderRecords);
   }
   const overtakenOperationIds = request.unansweredOperations
     .filter(

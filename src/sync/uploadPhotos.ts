@@ -79,7 +79,7 @@ async function uploadPhoto(
 ): Promise<void> {
   try {
     const {remoteKey} = await api.uploadPhoto(upload, onProgress);
-    await commit(transaction => storeRemoteKey(transaction, upload, remoteKey));
+    await commit(transaction => storeRemoteKey(transaction, upload, remoteKey), {isBatched: true});
   } catch (caught) {
     const error = toAppError(caught);
     if (!isRejection(error) && error.code !== 'photo_file_missing') {
@@ -100,7 +100,7 @@ function createProgressReporter({dispatch, getState, signal}: UserSession) {
     const {entities, queue} = getState();
     const activeEntries = [...fractionsByUpload].filter(([upload]) => upload.recordId === recordId);
     if (activeEntries.length === 0) {
-      dispatch(queueActions.uploadEnded(recordId));
+      dispatch(queueActions.uploadProgressed({recordId}));
       return;
     }
     const photos = entities.records[recordId]?.photos ?? [];

@@ -79,14 +79,14 @@ export function openSession(tokens: Session): AsyncThunk {
       signal,
       dispatch,
       getState,
-      commit: build =>
+      commit: (build, options) =>
         runInSession(context, signal, async () => {
           const transaction = new Transaction(getState().entities);
           const result = build(transaction);
           const changes = transaction.listChanges();
           if (changes.length > 0) {
             await database.write(changes).catch(rethrowStorageError);
-            dispatch(changesStored(changes));
+            dispatch(changesStored(changes, options?.isBatched ?? false));
           }
           return result;
         }),

@@ -1,9 +1,15 @@
-import {createAction, type UnknownAction} from '@reduxjs/toolkit';
+import {createAction, SHOULD_AUTOBATCH, type UnknownAction} from '@reduxjs/toolkit';
 import {applyChanges, emptyTables, type RowChange, type Tables} from '../../storage/tables';
 import {signedIn, signedOut} from '../auth/slice';
 
 /** Dispatched only after the changes are in storage. */
-export const changesStored = createAction<RowChange[]>('entities/changesStored');
+export const changesStored = createAction(
+  'entities/changesStored',
+  (changes: RowChange[], isBatched: boolean) => ({
+    payload: changes,
+    meta: {[SHOULD_AUTOBATCH]: isBatched},
+  }),
+);
 
 /** A plain reducer, because Immer would walk and freeze thousands of records. */
 export function entitiesReducer(tables: Tables = emptyTables, action: UnknownAction): Tables {

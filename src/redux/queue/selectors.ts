@@ -1,10 +1,18 @@
 import isDeepEqual from 'fast-deep-equal';
+import type {Operation, OperationType} from '../../storage/operations';
 import type {SyncItem, SyncItemState, SyncSummary} from '../../types/entities';
 import {createKeyedSelector} from '../memoize';
 import type {RootState} from '../rootReducer';
 import {isDefined} from './overlay';
 import {PULL_RETRY_KEY} from './slice';
 import {buildSyncItem} from './syncItems';
+
+const DEFINITION_TYPES: (OperationType | undefined)[] = [
+  'saveProject',
+  'saveCatalog',
+  'saveTemplate',
+  'publishTemplate',
+];
 
 /** Items that need a decision come first. */
 const STATE_RANKS: Record<SyncItemState, number> = {
@@ -27,16 +35,27 @@ export function selectIsQueueHeld({queue, settings}: RootState): boolean {
 export const selectUploadProgress = (state: RootState, recordId: string): number | undefined =>
   state.queue.uploadProgress[recordId];
 
+/** The queues that other operations can wait for. The queues of records are not among them. */
+const selectDefinitionQueues = createKeyedSelector<void, Operation[][]>(
+  ({entities}) => [entities.operations],
+  ({entities}) =>
+    Object.values(entities.operations).filter(queue => DEFINITION_TYPES.includes(queue[0]?.type)),
+);
+
 const selectSyncItem = createKeyedSelector(
-  ({entities, queue}, id: string) => [
-    // Whether an operation is blocked depends on other entities; an upload depends on none.
-    id in entities.operations ? entities.operations : undefined,
-    entities.records[id],
-    entities.forms[id],
-    entities.localPhotos[id],
-    entities.templates,
-    queue.retries,
-  ],
+  (state, id: string) => {
+    const {entities, queue} = state;
+    return [
+      entities.operations[id],
+      entities.records[id],
+      entities.forms[id],
+      entities.localPhotos[id],
+      entities.templates,
+      queue.retries,
+      // A change of the user's own membership waits for all other work.
+      id in entities.memberships ? entities : selectDefinitionQueues(state),
+    ];
+  },
   buildSyncItem,
   isDeepEqual,
 );

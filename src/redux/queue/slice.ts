@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, prepareAutoBatched, type PayloadAction} from '@reduxjs/toolkit';
 import type {NetworkStatus} from '../../platform/services';
 import type {ErrorCode} from '../../types/entities';
 import {signedOut} from '../auth/slice';
@@ -13,6 +13,11 @@ export interface Retry {
   failureCount: number;
   nextAttemptAt: number;
   errorCode: ErrorCode;
+}
+
+interface UploadProgress {
+  recordId: string;
+  fraction?: number;
 }
 
 export interface QueueState {
@@ -75,11 +80,16 @@ export const queueSlice = createSlice({
     cellularAllowedChanged(state, action: PayloadAction<boolean>) {
       state.isCellularAllowed = action.payload;
     },
-    uploadProgressed(state, action: PayloadAction<{recordId: string; fraction: number}>) {
-      state.uploadProgress[action.payload.recordId] = action.payload.fraction;
-    },
-    uploadEnded(state, action: PayloadAction<string>) {
-      delete state.uploadProgress[action.payload];
+    /** Without a fraction, no photo of the record is uploading any more. */
+    uploadProgressed: {
+      prepare: prepareAutoBatched<UploadProgress>(),
+      reducer(state, {payload: {recordId, fraction}}: PayloadAction<UploadProgress>) {
+        if (fraction === undefined) {
+          delete state.uploadProgress[recordId];
+        } else {
+          state.uploadProgress[recordId] = fraction;
+        }
+      },
     },
   },
   extraReducers: builder => {

@@ -126,6 +126,14 @@ function getSyncState(
 /** The server copy with the queued operations and then the autosave applied. */
 export function buildRecord(sources: RecordSources): ProjectRecord | undefined {
   const {serverCopy, queue, autosave, localPhotos} = sources;
+  // Nearly every record is only a server copy, and a start builds thousands of them.
+  if (serverCopy && !queue && !autosave && !localPhotos) {
+    const photos = serverCopy.photos.map((photo): RecordPhoto => ({
+      ...photo,
+      uploadState: photo.remoteKey ? 'uploaded' : 'pending',
+    }));
+    return {...serverCopy, photos, syncState: 'synced'};
+  }
   let record = serverCopy;
   for (const operation of listActiveOperations(queue)) {
     record = applyOperation(record, operation, sources);

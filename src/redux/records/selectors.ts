@@ -30,7 +30,13 @@ function selectSources(state: RootState, id: string): Omit<RecordSources, 'id' |
 
 /** Keeps its reference until this record changes. */
 export const selectRecord = createKeyedSelector(
-  (state, id: string) => Object.values(selectSources(state, id)),
+  (state, id: string) => {
+    const {operations, forms, localPhotos} = state.entities;
+    // Runs for every record of a list, and few of them have local content.
+    return id in operations || id in forms
+      ? Object.values(selectSources(state, id))
+      : [getServerCopy(state.entities, id), localPhotos[id]];
+  },
   (state, id): ProjectRecord | undefined => {
     const {user} = state.auth;
     return user ? buildRecord({...selectSources(state, id), id, user}) : undefined;
