@@ -11,6 +11,7 @@ import (
 	"runtime/debug"
 	"time"
 
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 
 	"tramo/server/internal/app"
@@ -39,6 +40,7 @@ func runServer(ctx context.Context, environment map[string]string, selected comp
 	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
 	slog.SetDefault(logger)
+	redis.SetLogger(redisLogger{logger})
 	sender, err := mail.NewSMTPSender(cfg.SMTPURL, cfg.MailFrom)
 	if err != nil {
 		return err
@@ -100,4 +102,13 @@ func serveHTTP(ctx context.Context, name, address string, handler http.Handler, 
 		return server.Close()
 	}
 	return nil
+}
+
+// redisLogger keeps the messages of go-redis in the JSON log.
+type redisLogger struct {
+	logger *slog.Logger
+}
+
+func (l redisLogger) Printf(ctx context.Context, format string, args ...any) {
+	l.logger.WarnContext(ctx, fmt.Sprintf(format, args...))
 }
