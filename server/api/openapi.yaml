@@ -1744,6 +1744,10 @@ components:
             $ref: '#/components/schemas/Field'
           maxItems: 200
           description: Unpublished edit. Absent when the template has no draft.
+        draftBaseVersionId:
+          allOf:
+            - $ref: '#/components/schemas/Id'
+          description: The current version when the draft started.
     Template:
       type: object
       required: [id, projectId, name, pdfLayout, photosPerPage, archived, currentVersion]
@@ -1770,6 +1774,10 @@ components:
             $ref: '#/components/schemas/Field'
           maxItems: 200
           description: Unpublished edit. Absent when the template has no draft.
+        draftBaseVersionId:
+          allOf:
+            - $ref: '#/components/schemas/Id'
+          description: The current version when the draft started.
         currentVersion:
           type: integer
           description: 0 until the first publish.

@@ -6,6 +6,7 @@ CREATE TABLE templates (
   photos_per_page TINYINT NOT NULL,
   archived BOOLEAN NOT NULL,
   draft_fields JSON NULL,
+  draft_base_version_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NULL,
   current_version INT NOT NULL,
   current_version_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NULL,
   sequence BIGINT NOT NULL,

@@ -5,7 +5,7 @@ import {
   MAX_CATALOG_TEXT_BYTES,
   MAX_LABEL_LENGTH,
 } from './limits';
-import {countCodePoints} from './text';
+import {countCodePoints, truncateText} from './text';
 
 /** Equal indexes make each label its own code. */
 export interface CatalogCsvColumns {
@@ -190,7 +190,7 @@ function readItem(row: CsvRow, {codeIndex, labelIndex}: CatalogCsvColumns): Cata
   const label = row.cells[labelIndex] ?? '';
   const code =
     codeIndex === labelIndex
-      ? [...label].slice(0, MAX_CATALOG_CODE_LENGTH).join('').trimEnd()
+      ? truncateText(label, MAX_CATALOG_CODE_LENGTH)
       : (row.cells[codeIndex] ?? '');
   return {code, label};
 }

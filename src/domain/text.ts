@@ -14,3 +14,8 @@ export function compareText(first: string, second: string): number {
   }
   return first < second ? -1 : 1;
 }
+
+/** Keeps the first `maxLength` code points, without trailing spaces. */
+export function truncateText(text: string, maxLength: number): string {
+  return Array.from(text).slice(0, maxLength).join('').trimEnd();
+}

@@ -68,10 +68,11 @@ func TestAgentFeedLeavesOutWhatBelongsToOthers(t *testing.T) {
 func TestTemplateDraftReachesOnlyAdministrators(t *testing.T) {
 	f := newRecordFixture(t)
 	input := apitest.NewTemplateInput(f.projectID, "Pothole")
-	input.DraftFields = &f.version.Fields
+	input.DraftFields, input.DraftBaseVersionID = &f.version.Fields, &f.version.ID
 	f.admin.Put("/templates/"+f.version.TemplateID, input).RequireSuccess()
 
 	assert.Equal(t, input.DraftFields, f.admin.Pull(f.projectID, "").Templates[0].DraftFields)
+	assert.Equal(t, input.DraftBaseVersionID, f.admin.Pull(f.projectID, "").Templates[0].DraftBaseVersionID)
 	assert.Nil(t, f.supervisor.Pull(f.projectID, "").Templates[0].DraftFields)
 }
 

@@ -178,7 +178,7 @@ func (r *feedReader) readTemplates(ctx context.Context, changes store.ChangeRang
 	}
 	for _, template := range templates {
 		if !rules.CanManageProject(r.membership.Role) {
-			template.DraftFields = nil
+			template.DraftFields, template.DraftBaseVersionID = nil, nil
 		}
 		r.page.Templates = append(r.page.Templates, template)
 	}

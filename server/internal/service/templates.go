@@ -32,6 +32,7 @@ func (s *Service) SaveTemplate(
 		template.PhotosPerPage = input.PhotosPerPage
 		template.Archived = input.Archived
 		template.DraftFields = input.DraftFields
+		template.DraftBaseVersionID = input.DraftBaseVersionID
 		return template, tx.SaveTemplate(ctx, template)
 	})
 }
@@ -83,7 +84,7 @@ func (s *Service) publishNewVersion(
 	}
 	template.CurrentVersion++
 	template.CurrentVersionID = &versionID
-	template.DraftFields = nil
+	template.DraftFields, template.DraftBaseVersionID = nil, nil
 	result.Template = template
 	result.TemplateVersion = model.TemplateVersion{
 		ID:          versionID,

@@ -8,8 +8,8 @@ import (
 
 const (
 	selectTemplates = `
-		SELECT id, project_id, name, pdf_layout, photos_per_page, archived, draft_fields AS draft, current_version,
-			current_version_id
+		SELECT id, project_id, name, pdf_layout, photos_per_page, archived, draft_fields AS draft,
+			draft_base_version_id, current_version, current_version_id
 		FROM templates `
 	templateVersionColumns = `v.id, v.template_id, v.version, v.fields AS field_list, v.published_at`
 )
@@ -75,15 +75,16 @@ func (tx *Tx) SaveTemplate(ctx context.Context, template model.Template) error {
 		return err
 	}
 	_, err = tx.exec(ctx, `
-		INSERT INTO templates (id, project_id, name, pdf_layout, photos_per_page, archived, draft_fields, current_version,
-			current_version_id, sequence)
-		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
+		INSERT INTO templates (id, project_id, name, pdf_layout, photos_per_page, archived, draft_fields,
+			draft_base_version_id, current_version, current_version_id, sequence)
+		VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)
 		ON DUPLICATE KEY UPDATE name = VALUES(name), pdf_layout = VALUES(pdf_layout),
 			photos_per_page = VALUES(photos_per_page), archived = VALUES(archived), draft_fields = VALUES(draft_fields),
-			current_version = VALUES(current_version), current_version_id = VALUES(current_version_id),
-			sequence = VALUES(sequence)`,
+			draft_base_version_id = VALUES(draft_base_version_id), current_version = VALUES(current_version),
+			current_version_id = VALUES(current_version_id), sequence = VALUES(sequence)`,
 		template.ID, template.ProjectID, template.Name, template.PdfLayout, template.PhotosPerPage, template.Archived,
-		JSON[*[]model.Field]{template.DraftFields}, template.CurrentVersion, template.CurrentVersionID, sequence)
+		JSON[*[]model.Field]{template.DraftFields}, template.DraftBaseVersionID, template.CurrentVersion,
+		template.CurrentVersionID, sequence)
 	return err
 }
 

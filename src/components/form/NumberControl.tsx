@@ -6,6 +6,7 @@ import {formatDecimal, formatQuantity} from '../../domain/decimal';
 import {getInputName} from '../../domain/form/formErrors';
 import {showInputError} from '../../domain/form/formState';
 import {getNumberText, setNumberText} from '../../domain/form/textInputs';
+import {describeFormula} from '../../domain/formulaText';
 import {createStylesHook} from '../../theme';
 import type {Field as TemplateField, Formula} from '../../types/api';
 import {AppText, Field, Icon, NumberField, Row, useInputBoxStyles} from '../ui';
@@ -20,12 +21,6 @@ function describeRange(t: TFunction, {min, max}: TemplateField): string | undefi
     return min === 0 ? undefined : t('form.range.min', {min: formatDecimal(min)});
   }
   return t('form.range.between', {min: formatDecimal(min), max: formatDecimal(max)});
-}
-
-function describeFormula(formula: Formula, fields: readonly TemplateField[]): string {
-  const operands = formula.fieldKeys.map(key => fields.find(field => field.key === key)?.label);
-  const constant = formula.constant === undefined ? undefined : formatDecimal(formula.constant);
-  return [...operands, constant].filter(Boolean).join(formula.operator === 'sum' ? ' + ' : ' × ');
 }
 
 export function NumberControl({field}: {field: TemplateField}): ReactElement {

@@ -1,4 +1,5 @@
 export {auth} from './auth';
+export {catalogs} from './catalogs';
 export {common} from './common';
 export {errors, fieldErrors} from './errors';
 export {filters} from './filters';
@@ -9,4 +10,6 @@ export {projects} from './projects';
 export {records} from './records';
 export {review} from './review';
 export {settings} from './settings';
+export {starters} from './starters';
 export {sync} from './sync';
+export {templates} from './templates';

@@ -21,6 +21,7 @@ function applyOperation(
     return {
       ...template,
       draftFields: undefined,
+      draftBaseVersionId: undefined,
       currentVersion: template.currentVersion + increment,
       currentVersionId: operation.versionId,
     };

@@ -1,15 +1,31 @@
 import {v4 as createUuid} from 'uuid';
 import {createValidationError} from '../../api/errors';
 import {validateTemplateFields} from '../../domain/templateValidation';
+import type {Write} from '../../storage/operations';
 import type {TemplateInput, TemplateVersionInput} from '../../types/api';
 import {enqueue, queueWrite} from '../queue/operations';
 import {createSessionThunk, requireEntity, type AsyncThunk} from '../thunk';
 import {selectTemplate} from './selectors';
 
+function buildSaveWrite(id: string, template: TemplateInput): Write {
+  const {projectId, name, pdfLayout, photosPerPage, archived} = template;
+  const draft = {draftFields: template.draftFields, draftBaseVersionId: template.draftBaseVersionId};
+  const input = {projectId, name, pdfLayout, photosPerPage, archived, ...draft};
+  return {type: 'saveTemplate', projectId, entityId: id, input};
+}
+
 export function saveTemplate(id: string, template: TemplateInput): AsyncThunk {
-  const {projectId, name, pdfLayout, photosPerPage, archived, draftFields} = template;
-  const input = {projectId, name, pdfLayout, photosPerPage, archived, draftFields};
-  return queueWrite({type: 'saveTemplate', projectId, entityId: id, input});
+  return queueWrite(buildSaveWrite(id, template));
+}
+
+/** Merges `changes` when the write runs, so that two edits in quick succession both apply. */
+export function updateTemplate(id: string, changes: Partial<TemplateInput>): AsyncThunk {
+  return createSessionThunk(({commit, device, getState}) =>
+    commit(transaction => {
+      const template = requireEntity(selectTemplate(getState(), id), id);
+      enqueue(transaction, buildSaveWrite(id, {...template, ...changes}), device.clock.now());
+    }),
+  );
 }
 
 /** Resolves to the id of the new version, which records can use at once. */
