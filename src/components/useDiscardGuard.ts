@@ -20,6 +20,16 @@ export function useConfirmDiscard(): () => Promise<boolean> {
   );
 }
 
+/** Returns the `onClose` of a sheet, which asks first while `isDirty`. */
+export function useGuardedClose(isDirty: boolean, onClose: () => void): () => Promise<void> {
+  const confirmDiscard = useConfirmDiscard();
+  return async () => {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  };
+}
+
 /**
  * Asks before the screen closes while `isDirty`, also on Android back and the iOS swipe.
  * Returns a function that goes back without asking, for use after a save.

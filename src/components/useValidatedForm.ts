@@ -29,6 +29,8 @@ export interface ValidatedForm<Values extends TextValues> {
   getNextKeyProps: (name: Path<Values>) => Partial<TextFieldProps>;
   /** Focuses the first invalid field, or runs `onSubmit`. */
   submit: () => void;
+  /** Returns to the default values, and focuses the field `name`. */
+  restart: (name: Path<Values>) => void;
   isSubmitting: boolean;
   isDirty: boolean;
   formError?: string;
@@ -45,7 +47,7 @@ export function useValidatedForm<Values extends TextValues>({
   const getMessage = (error: FieldError) =>
     messages[`${error.field}.${error.code}`] ?? translateFieldError(t, error);
 
-  const {control, setFocus, setError, handleSubmit, formState} = useForm<Values>({
+  const {control, reset, setFocus, setError, handleSubmit, formState} = useForm<Values>({
     defaultValues,
     resolver: values => {
       const entries = validate(values).map(error => [
@@ -88,6 +90,10 @@ export function useValidatedForm<Values extends TextValues>({
       onSubmitEditing: () => setFocus(name),
     }),
     submit,
+    restart: name => {
+      setFocus(name);
+      reset(undefined, {keepFieldsRef: true});
+    },
     isSubmitting,
     isDirty,
     formError: errors.root?.message,

@@ -20,7 +20,8 @@ export function validateName(name: string, otherNames: readonly string[]): Field
 
 /** Returns `name`, or "name 2", "name 3" and so on when it is among `otherNames`. */
 export function createUniqueName(name: string, otherNames: readonly string[]): string {
-  const isAvailable = (candidate: string) => !otherNames.some(other => isSameName(other, candidate));
+  const isAvailable = (candidate: string) =>
+    !otherNames.some(other => isSameName(other, candidate));
   let candidate = name;
   for (let number = 2; !isAvailable(candidate); number++) {
     const suffix = ` ${number}`;

@@ -6,6 +6,8 @@ import {EnterCodeScreen} from '../screens/auth/EnterCodeScreen';
 import {RequestCodeScreen} from '../screens/auth/RequestCodeScreen';
 import {SignInLinkScreen} from '../screens/auth/SignInLinkScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
+import {CatalogEditorScreen} from '../screens/catalogs/CatalogEditorScreen';
+import {CatalogImportScreen} from '../screens/catalogs/CatalogImportScreen';
 import {ProjectHomeScreen} from '../screens/projectHome/ProjectHomeScreen';
 import {ProjectFormScreen} from '../screens/projects/ProjectFormScreen';
 import {ProjectListScreen} from '../screens/projects/ProjectListScreen';
@@ -15,6 +17,7 @@ import {RecordFormScreen} from '../screens/recordForm/RecordFormScreen';
 import {DataDeletionScreen} from '../screens/settings/DataDeletionScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SyncQueueScreen} from '../screens/sync/SyncQueueScreen';
+import {TemplateEditorScreen} from '../screens/templateEditor/TemplateEditorScreen';
 import type {RootStackParamList} from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -30,6 +33,9 @@ export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement
           <Stack.Screen name="RecordForm" component={RecordFormScreen} />
           <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
           <Stack.Screen name="RecordConflict" component={RecordConflictScreen} />
+          <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+          <Stack.Screen name="CatalogEditor" component={CatalogEditorScreen} />
+          <Stack.Screen name="CatalogImport" component={CatalogImportScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />

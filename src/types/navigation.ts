@@ -26,6 +26,9 @@ export type RootStackParamList = {
     isNextInReview?: boolean;
   };
   RecordConflict: {projectId: string; recordId: string};
+  TemplateEditor: {projectId: string; templateId: string};
+  CatalogEditor: {projectId: string; catalogId: string};
+  CatalogImport: {projectId: string; catalogId: string};
   SyncQueue: {projectId: string} | undefined;
   Settings: undefined;
   DataDeletion: undefined;

@@ -22,7 +22,10 @@ interface StarterOptions {
   createKey: () => string;
 }
 
-export interface StarterTemplate extends Pick<TemplateInput, 'name' | 'pdfLayout' | 'photosPerPage'> {
+export interface StarterTemplate extends Pick<
+  TemplateInput,
+  'name' | 'pdfLayout' | 'photosPerPage'
+> {
   fields: Field[];
   newCatalogs: CatalogContent[];
 }

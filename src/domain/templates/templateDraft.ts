@@ -13,7 +13,8 @@ export function keepIfChanged(
   draft: TemplateDraft | undefined,
   currentVersion: TemplateVersion | undefined,
 ): TemplateDraft | undefined {
-  const hasChanges = draft && listFieldChanges(currentVersion?.fields ?? [], draft.fields).length > 0;
+  const hasChanges =
+    draft && listFieldChanges(currentVersion?.fields ?? [], draft.fields).length > 0;
   return hasChanges ? draft : undefined;
 }
 

@@ -26,6 +26,8 @@ export const common = {
   undo: 'Undo',
   yes: 'Yes',
   changeSign: 'Change sign: {{label}}',
+  increase: 'Increase: {{label}}',
+  decrease: 'Decrease: {{label}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   noMatchTitle: 'No matches',

@@ -1,6 +1,9 @@
 export const starters = {
   templates: {
-    pothole: {name: 'Pothole repair', description: 'Area, volume and before, during and after photos'},
+    pothole: {
+      name: 'Pothole repair',
+      description: 'Area, volume and before, during and after photos',
+    },
     pavement: {name: 'Pavement inspection', description: 'Distress, severity and affected area'},
     signs: {name: 'Road signs', description: 'Defects, work done and panel area'},
     drainage: {name: 'Drainage cleaning', description: 'Blockage, length and silt volume'},

@@ -28,6 +28,8 @@ export const common: typeof english = {
   undo: 'Deshacer',
   yes: 'Sí',
   changeSign: 'Cambiar signo: {{label}}',
+  increase: 'Aumentar: {{label}}',
+  decrease: 'Disminuir: {{label}}',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
   noMatchTitle: 'Sin coincidencias',

@@ -3,9 +3,18 @@ import type {starters as english} from '../en/starters';
 export const starters: typeof english = {
   templates: {
     pothole: {name: 'Bacheo', description: 'Área, volumen y fotos de antes, durante y después'},
-    pavement: {name: 'Inspección de pavimento', description: 'Deterioro, severidad y área afectada'},
-    signs: {name: 'Señalamiento vertical', description: 'Daños, trabajo realizado y área de tablero'},
-    drainage: {name: 'Limpieza de drenaje', description: 'Obstrucción, longitud y volumen de azolve'},
+    pavement: {
+      name: 'Inspección de pavimento',
+      description: 'Deterioro, severidad y área afectada',
+    },
+    signs: {
+      name: 'Señalamiento vertical',
+      description: 'Daños, trabajo realizado y área de tablero',
+    },
+    drainage: {
+      name: 'Limpieza de drenaje',
+      description: 'Obstrucción, longitud y volumen de azolve',
+    },
     guardrail: {name: 'Defensa metálica', description: 'Tramos, postes y longitud repuesta'},
     incident: {name: 'Incidente', description: 'Qué ocurrió, cierres y daños al camino'},
   },
@@ -62,10 +71,19 @@ export const starters: typeof english = {
     signature: 'Firma del jefe de cuadrilla',
   },
   catalogs: {
-    lane: {name: 'Carril', labels: {C1: 'Derecho', C2: 'Central', C3: 'Izquierdo', C4: 'Acotamiento'}},
-    side: {name: 'Lado', labels: {L1: 'Derecho', L2: 'Izquierdo', L3: 'Faja central', L4: 'Transversal'}},
+    lane: {
+      name: 'Carril',
+      labels: {C1: 'Derecho', C2: 'Central', C3: 'Izquierdo', C4: 'Acotamiento'},
+    },
+    side: {
+      name: 'Lado',
+      labels: {L1: 'Derecho', L2: 'Izquierdo', L3: 'Faja central', L4: 'Transversal'},
+    },
     severity: {name: 'Severidad', labels: {S1: 'Baja', S2: 'Media', S3: 'Alta'}},
-    repairType: {name: 'Tipo de bacheo', labels: {B1: 'Superficial', B2: 'Profundo', B3: 'Provisional'}},
+    repairType: {
+      name: 'Tipo de bacheo',
+      labels: {B1: 'Superficial', B2: 'Profundo', B3: 'Provisional'},
+    },
     mix: {name: 'Mezcla asfáltica', labels: {M1: 'En caliente', M2: 'Tibia', M3: 'En frío'}},
     baseMaterial: {
       name: 'Material de base',
@@ -174,7 +192,12 @@ export const starters: typeof english = {
     },
     closure: {
       name: 'Afectación al tránsito',
-      labels: {C1: 'Ninguna', C2: 'Cierre de acotamiento', C3: 'Cierre de carril', C4: 'Cierre total'},
+      labels: {
+        C1: 'Ninguna',
+        C2: 'Cierre de acotamiento',
+        C3: 'Cierre de carril',
+        C4: 'Cierre total',
+      },
     },
     damagedAssets: {
       name: 'Elementos del camino',

@@ -9,7 +9,10 @@ import {selectTemplate} from './selectors';
 
 function buildSaveWrite(id: string, template: TemplateInput): Write {
   const {projectId, name, pdfLayout, photosPerPage, archived} = template;
-  const draft = {draftFields: template.draftFields, draftBaseVersionId: template.draftBaseVersionId};
+  const draft = {
+    draftFields: template.draftFields,
+    draftBaseVersionId: template.draftBaseVersionId,
+  };
   const input = {projectId, name, pdfLayout, photosPerPage, archived, ...draft};
   return {type: 'saveTemplate', projectId, entityId: id, input};
 }

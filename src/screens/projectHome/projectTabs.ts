@@ -9,8 +9,10 @@ import type {IconComponent} from '../../components/ui';
 import {canManageProject, canSupervise} from '../../domain/permissions';
 import type {Role} from '../../types/api';
 import type {ProjectTabKey, ProjectTabProps} from '../../types/navigation';
+import {CatalogsTab} from '../catalogs/CatalogsTab';
 import {MembersTab} from '../members/MembersTab';
 import {RecordsTab} from '../records/RecordsTab';
+import {TemplatesTab} from '../templates/TemplatesTab';
 
 interface ProjectTab {
   key: ProjectTabKey;
@@ -29,5 +31,7 @@ export const PROJECT_TABS: ProjectTab[] = [
 
 export const TAB_COMPONENTS: Partial<Record<ProjectTabKey, ComponentType<ProjectTabProps>>> = {
   records: RecordsTab,
+  templates: TemplatesTab,
+  catalogs: CatalogsTab,
   members: MembersTab,
 };

@@ -1,0 +1,148 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  AppText,
+  CheckboxRow,
+  Divider,
+  Field as LabeledControl,
+  NumberField,
+  Segments,
+  Stack,
+  Stepper,
+} from '../../../components/ui';
+import {describeFormula} from '../../../domain/formulaText';
+import {MAX_FORMULA_DECIMALS, MAX_FORMULA_OPERAND_COUNT} from '../../../domain/limits';
+import {formatOptionalNumber, parseOptionalNumber} from '../../../domain/templates/fieldForm';
+import {useFormatters} from '../../../i18n';
+import {createStylesHook} from '../../../theme';
+import type {Field, Formula} from '../../../types/api';
+import {UnitNotice} from './FieldInputs';
+import {RuleSheet} from './RuleSheet';
+import {translateNumberError} from './useFieldForm';
+
+interface FormulaSheetProps {
+  field: Field;
+  /** The earlier fields that the formula may use. */
+  operands: readonly Field[];
+  onChange: (formula: Formula | undefined) => void;
+  onClose: () => void;
+}
+
+const OPERATORS = ['product', 'sum'] as const;
+const DEFAULT_DECIMALS = 2;
+
+export function FormulaSheet({
+  field,
+  operands,
+  onChange,
+  onClose,
+}: FormulaSheetProps): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {locale} = useFormatters();
+  const [operator, setOperator] = useState(field.formula?.operator ?? 'product');
+  const [selectedKeys, setSelectedKeys] = useState(field.formula?.fieldKeys ?? []);
+  const [constantText, setConstantText] = useState(formatOptionalNumber(field.formula?.constant));
+  const [decimals, setDecimals] = useState(field.formula?.decimals ?? DEFAULT_DECIMALS);
+  const [areErrorsShown, setAreErrorsShown] = useState(false);
+
+  const {number: constant, violation} = parseOptionalNumber(constantText, locale);
+  const fieldKeys = selectedKeys.filter(key => operands.some(operand => operand.key === key));
+  const formula = {operator, fieldKeys, decimals, ...(constant !== undefined && {constant})};
+
+  function getOperandsError() {
+    if (fieldKeys.length > MAX_FORMULA_OPERAND_COUNT) {
+      return t('templates.formula.tooManyOperands', {limit: MAX_FORMULA_OPERAND_COUNT});
+    }
+    return fieldKeys.length === 0 ? t('templates.formula.operandsRequired') : undefined;
+  }
+
+  function submitFormula(nextFormula: Formula | undefined) {
+    onChange(nextFormula);
+    onClose();
+  }
+
+  function applyFormula() {
+    setAreErrorsShown(true);
+    if (!violation && !getOperandsError()) {
+      submitFormula(formula);
+    }
+  }
+
+  return (
+    <RuleSheet
+      rule="formula"
+      field={field}
+      hasCandidates={operands.length > 0}
+      onApply={applyFormula}
+      onRemove={() => submitFormula(undefined)}
+      onClose={onClose}
+    >
+      <Stack gap="xs" style={styles.expression}>
+        <AppText variant="overline" color="accent">
+          {[t('templates.formula.result'), field.unit].filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText variant="sectionTitle" color={fieldKeys.length > 0 ? 'heading' : 'textSecondary'}>
+          {fieldKeys.length > 0
+            ? describeFormula(formula, operands)
+            : t('templates.formula.placeholder')}
+        </AppText>
+      </Stack>
+      <Segments
+        label={t('templates.formula.operator')}
+        options={OPERATORS.map(value => ({
+          value,
+          label: t(`templates.formula.operators.${value}`),
+        }))}
+        value={operator}
+        onSelect={setOperator}
+      />
+      <LabeledControl
+        label={t('templates.formula.operands')}
+        error={areErrorsShown ? getOperandsError() : undefined}
+      >
+        <View>
+          {operands.map(({key, label, unit}) => (
+            <View key={key}>
+              <CheckboxRow
+                title={unit ? `${label} (${unit})` : label}
+                checked={fieldKeys.includes(key)}
+                onChange={isChecked =>
+                  setSelectedKeys(
+                    isChecked ? [...fieldKeys, key] : fieldKeys.filter(other => other !== key),
+                  )
+                }
+              />
+              <Divider />
+            </View>
+          ))}
+        </View>
+      </LabeledControl>
+      <UnitNotice
+        field={{...field, formula}}
+        fields={operands}
+        onChange={converted => setConstantText(formatOptionalNumber(converted.constant))}
+      />
+      <NumberField
+        label={t(`templates.formula.constant.${operator}`)}
+        placeholder={t('templates.formula.optional')}
+        allowNegative
+        value={constantText}
+        error={areErrorsShown && violation ? translateNumberError(t, violation) : undefined}
+        onChangeText={setConstantText}
+      />
+      <Stepper
+        label={t('templates.formula.decimals')}
+        value={decimals}
+        min={0}
+        max={MAX_FORMULA_DECIMALS}
+        onChange={setDecimals}
+      />
+    </RuleSheet>
+  );
+}
+
+const useStyles = createStylesHook(({colors, radii, spacing}) => ({
+  expression: {padding: spacing.lg, borderRadius: radii.button, backgroundColor: colors.accentTint},
+}));
