@@ -132,6 +132,10 @@ export class TestApp {
     return {id, fieldKey: 'photos', sha256, width: 16, height: 16, takenAt, localUri};
   }
 
+  capturePhotos(count: number): Promise<FormPhoto[]> {
+    return Promise.all(Array.from({length: count}, () => this.capturePhoto()));
+  }
+
   /** Opens a form, applies `changes` and saves it. Resolves to the record id. */
   async saveForm(
     target: VersionTarget | {recordId: string},

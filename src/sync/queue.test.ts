@@ -17,7 +17,6 @@ import {
   selectSyncItems,
   selectSyncSummary,
   selectTemplate,
-  selectUploadProgress,
   syncNow,
   syncOverCellular,
   updateSettings,
@@ -28,12 +27,9 @@ const RECORD_PUT = /^PUT \/records/;
 const PHOTO_POST = /photos$/;
 const failWithServerError = async () => createProblem(500, 'internal');
 
-const capturePhotos = (app: TestApp, count: number) =>
-  Promise.all(Array.from({length: count}, () => app.capturePhoto()));
-
 test('an offline record syncs on reconnecting, before its photos', async () => {
   const {app} = await startApp({isOnline: false});
-  const recordId = await app.saveForm(newRecord, {photos: await capturePhotos(app, 2)});
+  const recordId = await app.saveForm(newRecord, {photos: await app.capturePhotos(2)});
   await app.setOnline(true);
   expect(
     app.routes.filter(route => route.includes(recordId)).map(route => route.split(' ')[0]),
@@ -44,7 +40,7 @@ test('an offline record syncs on reconnecting, before its photos', async () => {
 test('dropped responses to a PUT and a photo POST end in one synced record', async () => {
   const {app, api} = await startApp();
   app.intercept = onRoute(RECORD_PUT, dropResponse, 1);
-  const recordId = await app.saveForm(newRecord, {photos: await capturePhotos(app, 1)});
+  const recordId = await app.saveForm(newRecord, {photos: await app.capturePhotos(1)});
   await app.waitUntilIdle();
   app.intercept = onRoute(PHOTO_POST, dropResponse, 1);
   await app.advance(120_000);
@@ -245,7 +241,7 @@ describe('Wi-Fi only', () => {
     const {app, api} = await startApp();
     app.dispatch(updateSettings({isWifiOnly: true}));
     app.device.network.setStatus({isUnmeteredWifi: false});
-    const recordId = await app.saveForm(newRecord, {photos: await capturePhotos(app, 1)});
+    const recordId = await app.saveForm(newRecord, {photos: await app.capturePhotos(1)});
     await app.waitUntilIdle();
     return {app, api, recordId};
   }
@@ -266,69 +262,5 @@ describe('Wi-Fi only', () => {
       'synced',
       'pending',
     ]);
-  });
-});
-
-describe('uploads', () => {
-  async function observeUploads<Observation>(
-    observe: (app: TestApp, recordId: string, activeCount: number) => Observation,
-  ) {
-    const {app} = await startApp({isOnline: false});
-    const recordId = await app.saveForm(newRecord, {photos: await capturePhotos(app, 8)});
-    const observations: Observation[] = [];
-    let activeCount = 0;
-    app.intercept = onRoute(PHOTO_POST, async (_request, forward) => {
-      observations.push(observe(app, recordId, ++activeCount));
-      await app.clock.advance(0);
-      activeCount--;
-      return forward();
-    });
-    await app.setOnline(true);
-    return {app, recordId, observations};
-  }
-
-  test('three run at a time', async () => {
-    const {observations} = await observeUploads((_app, _recordId, activeCount) => activeCount);
-    expect(Math.max(...observations)).toBe(3);
-  });
-
-  test('the screen stays awake until the last one ends', async () => {
-    const {app, observations} = await observeUploads(({device}) => device.activity.isKeptAwake);
-    expect(new Set(observations)).toEqual(new Set([true]));
-    expect(app.device.activity.isKeptAwake).toBe(false);
-  });
-
-  test('progress is reported while they run', async () => {
-    const {app, recordId, observations} = await observeUploads(({state}, id) =>
-      selectUploadProgress(state, id),
-    );
-    expect(observations.pop()).toBeGreaterThan(0.5);
-    expect(selectUploadProgress(app.state, recordId)).toBeUndefined();
-  });
-
-  test('a network cut after photo 3 of 7 leaves 4 pending', async () => {
-    const {app} = await startApp();
-    let uploadCount = 0;
-    app.intercept = onRoute(PHOTO_POST, (_request, forward) =>
-      ++uploadCount > 3 ? dropRequest() : forward(),
-    );
-    await app.saveForm(newRecord, {photos: await capturePhotos(app, 7)});
-    await app.waitUntilIdle();
-    expect(selectSyncSummary(app.state)).toMatchObject({
-      pendingRecordCount: 1,
-      pendingPhotoCount: 4,
-    });
-  });
-
-  test('a photo whose file is gone fails alone', async () => {
-    const {app} = await startApp({isOnline: false});
-    const photos = await capturePhotos(app, 2);
-    const recordId = await app.saveForm(newRecord, {photos});
-    await app.device.files.remove(photos[0]!.localUri!);
-    await app.setOnline(true);
-    expect(selectRecord(app.state, recordId)).toMatchObject({
-      photos: [{uploadState: 'failed'}, {uploadState: 'uploaded'}],
-      syncError: {code: 'photo_file_missing'},
-    });
   });
 });

@@ -48,7 +48,13 @@ export async function sendOperation(
   switch (operation.type) {
     case 'saveProject': {
       const access = await api.saveProject(operation, operation.input);
-      return transaction => putRow(transaction, 'projects', access);
+      return transaction => {
+        // The device that created a project already has all of its content.
+        if (!transaction.get('projects', projectId)) {
+          transaction.put('feeds', projectId, {isLoaded: true});
+        }
+        putRow(transaction, 'projects', access);
+      };
     }
     case 'saveReportSettings': {
       const project = await api.saveReportSettings(operation, operation.input);

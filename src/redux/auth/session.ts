@@ -2,6 +2,7 @@ import {createAuthApi} from '../../api/authApi';
 import {createAuthorizer} from '../../api/authorizer';
 import {toAppError} from '../../api/errors';
 import {createUserApi} from '../../api/userApi';
+import {getShareDirectory} from '../../storage/filePaths';
 import {createImageCache} from '../../storage/imageCache';
 import {removeSession, writeSession} from '../../storage/sessionStorage';
 import {Transaction} from '../../storage/transaction';
@@ -99,6 +100,6 @@ export function openSession(tokens: Session): AsyncThunk {
       sync: context.startSync(session),
       abort: () => controller.abort(),
     };
-    void removeFiles(device.files, orphanedPaths);
+    void removeFiles(device.files, [getShareDirectory(userId), ...orphanedPaths]);
   };
 }

@@ -35,7 +35,10 @@ async function copyPhoto(
   }
   const localUri = getPhotoPath(userId, copy.id, 'jpg');
   await api.downloadFile({key: photo.remoteKey, path: localUri});
-  return [{...copy, localUri, sha256: await files.computeSha256(localUri)}];
+  if ((await files.computeSha256(localUri)) !== photo.sha256) {
+    throw new AppError('unexpected_response', `The download of photo ${photo.id} has another hash`);
+  }
+  return [{...copy, localUri}];
 }
 
 async function copyForm(session: UserSession, record: ProjectRecord): Promise<RecordForm> {
