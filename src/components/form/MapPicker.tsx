@@ -8,7 +8,7 @@ import {applyPosition} from '../../domain/automaticKilometerPoint';
 import {formatPosition} from '../../domain/coordinates';
 import type {AlignmentVertex} from '../../domain/linearReference';
 import {computeRegion, useAppConfig, usePlatform, type MapViewHandle} from '../../platform';
-import {selectAlignment, selectRecords, useAppSelector} from '../../redux';
+import {selectRecords, useAppSelector} from '../../redux';
 import {createStylesHook, useTheme} from '../../theme';
 import type {Position, ServerRecord} from '../../types/api';
 import {KilometerBadge} from '../KilometerBadge';
@@ -24,6 +24,7 @@ import {
   Stack,
   TopBar,
 } from '../ui';
+import {useAlignmentPolylines} from '../useAlignmentPolylines';
 import type {Locator} from './useLocator';
 
 interface MapPickerProps {
@@ -65,11 +66,11 @@ function PickerContent({
   onClose,
 }: MapPickerProps): ReactElement {
   const styles = useStyles();
-  const {colors, tones} = useTheme();
+  const {colors} = useTheme();
   const {t} = useTranslation();
   const {MapView} = usePlatform();
   const {hasMapsKey} = useAppConfig();
-  const outline = useAppSelector(state => selectAlignment(state, projectId)?.summary.outline);
+  const polylines = useAlignmentPolylines(projectId);
   const records = useAppSelector(state => selectRecords(state, projectId));
   const mapRef = useRef<MapViewHandle>(null);
   const [initialRegion] = useState(() => {
@@ -77,14 +78,12 @@ function PickerContent({
       initialPosition &&
       Math.abs(initialPosition.lat) <= 90 &&
       Math.abs(initialPosition.lng) <= 180;
-    return computeRegion(isOnEarth ? [initialPosition] : (outline ?? findLatestPosition(records)));
+    return computeRegion(
+      isOnEarth ? [initialPosition] : (polylines[0]?.positions ?? findLatestPosition(records)),
+    );
   });
   const [region, setRegion] = useState(initialRegion);
 
-  const polylines = useMemo(
-    () => outline && [{id: 'alignment', positions: outline, color: tones.info.solid, width: 5}],
-    [outline, tones],
-  );
   const {km} = useMemo(() => applyPosition({}, region, vertices), [region, vertices]);
   const isPrecise = Math.min(region.latDelta, region.lngDelta) <= MAX_PRECISE_SPAN_DEGREES;
 
