@@ -137,3 +137,11 @@ test('"Sync on Wi-Fi only" holds work until the one-time override', async ({team
   const {projects} = await getData(team.admin.api.GET('/projects'));
   expect(projects[0]?.project.name).toBe('Renamed');
 });
+
+test('a summary count filters the records', async ({contract, openProjectAs}) => {
+  const page = await openProjectAs(contract.supervisor);
+  await waitUntilSynced(page);
+  const returnedCount = contract.records.filter(({status}) => status === 'returned').length;
+  await page.getByRole('checkbox', {name: `Returned records: ${returnedCount}`}).click();
+  await expect(page.getByText(`${returnedCount} records`, {exact: true})).toBeVisible();
+});

@@ -9,6 +9,8 @@ import {
 } from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
+import {removeAgent, submitPothole} from '../support/syncQueue';
+import {publishPotholeTemplate} from '../support/recordForm';
 import {openProject, openTab, signIn} from '../support/navigation';
 
 test('project list, form and home', async ({team, openDevice}) => {
@@ -96,4 +98,37 @@ test('sync banner and queue', async ({team, openProjectAs}) => {
   await captureScreen(page, 'project-home-offline');
   await getSyncBanner(page).click();
   await captureMainScreen(page, 'sync-queue');
+});
+
+test('pending and rejected records', async ({team, openProjectAs}) => {
+  await publishPotholeTemplate(team);
+  const page = await openProjectAs(team.agent);
+  await waitUntilSynced(page);
+  await page.context().setOffline(true);
+  await submitPothole(page, 'High');
+  await submitPothole(page, 'Low');
+  await page.getByRole('status').last().waitFor({state: 'detached'});
+  await captureScreen(page, 'sync-banner-pending');
+  await getSyncBanner(page).click();
+  await captureScreen(page, 'sync-queue-records');
+
+  await removeAgent(team);
+  await page.context().setOffline(false);
+  await page.getByText('Not accepted').last().waitFor();
+  await captureScreen(page, 'sync-queue-rejected');
+  await page.getByRole('button', {name: 'Discard'}).first().click();
+  await captureScreen(page, 'sync-queue-discard');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'sync-banner-removed');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'projects-removed');
+});
+
+test('project home with records', async ({contract, openProjectAs}) => {
+  const page = await openProjectAs(contract.admin);
+  await waitUntilSynced(page);
+  await captureMainScreen(page, 'project-home');
+  await page.getByRole('checkbox', {name: 'Submitted records'}).click();
+  await captureScreen(page, 'project-home-filtered');
 });

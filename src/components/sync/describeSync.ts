@@ -6,7 +6,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type {Tone} from '../../theme';
-import type {SyncSummary} from '../../types/entities';
+import type {ErrorCode, SyncSummary} from '../../types/entities';
 import type {IconComponent} from '../ui';
 
 export interface SyncDescription {
@@ -29,6 +29,13 @@ export function formatPendingWork(t: TFunction, summary: SyncSummary): string {
     .join(', ');
 }
 
+/** Sync retries a transport failure by itself, so that text asks nothing of the user. */
+export function describeSyncError(t: TFunction, code: ErrorCode): string {
+  return code === 'offline' || code === 'timeout'
+    ? t('sync.reason.unreachable')
+    : t(`errors.${code}`);
+}
+
 /** Reduces the sync state to the one thing that the user most needs to know. */
 export function describeSync(
   t: TFunction,
@@ -37,7 +44,7 @@ export function describeSync(
 ): SyncDescription {
   const items = formatPendingWork(t, summary);
   const pendingTitle = items && t('sync.pending', {items});
-  const error = summary.errorCode && t(`errors.${summary.errorCode}`);
+  const error = summary.errorCode && describeSyncError(t, summary.errorCode);
   const attentionCount = summary.conflictCount + summary.rejectedCount;
 
   if (isRemoved) {

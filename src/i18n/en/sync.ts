@@ -19,6 +19,7 @@ export const sync = {
   reason: {
     sending: 'Sending now. Keep Tramo open.',
     offline: 'Saved here. Sends when you have signal.',
+    unreachable: 'The server is not answering. Tramo keeps trying.',
     wifi: 'Waiting for Wi-Fi.',
     conflict: 'Changed on another device too. Choose which copy to keep.',
     removed: 'You are no longer a member. Your work stays on this phone.',

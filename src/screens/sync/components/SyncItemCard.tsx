@@ -11,6 +11,7 @@ import User from 'lucide-react-native/icons/user';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KilometerBadge} from '../../../components/KilometerBadge';
+import {describeSyncError} from '../../../components/sync/describeSync';
 import {
   AppText,
   Badge,
@@ -103,7 +104,7 @@ function useReason({kind, state, error, nextAttemptAt}: SyncItem): string | unde
     return t('sync.blocked');
   }
   const nextAttempt = nextAttemptAt ? t('sync.nextAttempt', {time: formatTime(nextAttemptAt)}) : '';
-  return error && `${t(`errors.${error.code}`)} ${nextAttempt}`.trim();
+  return error && `${describeSyncError(t, error.code)} ${nextAttempt}`.trim();
 }
 
 function PhotoProgress({item}: {item: SyncItem}): ReactElement {

@@ -1,0 +1,18 @@
+import type {Page} from '@playwright/test';
+import {createOperationParams, getData} from '../../dev/seed/account';
+import type {Team} from '../../dev/seed/team';
+import {startRecord, submitRecord, takePhoto} from './recordForm';
+
+/** Submits a record of `publishPotholeTemplate` with one photo. */
+export async function submitPothole(page: Page, severity: string): Promise<void> {
+  await startRecord(page, 'Pothole');
+  await page.getByRole('radio', {name: severity}).click();
+  await takePhoto(page, 'Photos');
+  await submitRecord(page);
+}
+
+export async function removeAgent({admin, agent}: Team): Promise<void> {
+  const {projects} = await getData(agent.api.GET('/projects'));
+  const params = createOperationParams(projects[0]!.membershipId);
+  await getData(admin.api.DELETE('/memberships/{id}', {params}));
+}
