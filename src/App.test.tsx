@@ -28,7 +28,9 @@ test('unreadable storage offers a retry instead of the sign-in form', async () =
 });
 
 test('a sign-in link opened while the app runs starts the sign-in', async () => {
-  renderApp(createFakeServices());
+  const services = createFakeServices();
+  services.network.setStatus({isConnected: false});
+  renderApp(services);
   await screen.findByText('Welcome to Tramo');
   const openUrl = addUrlListener.mock.lastCall![1];
   await act(async () => openUrl({url: 'tramo://sign-in?token=abc'}));

@@ -13,7 +13,7 @@ export const errors = {
   invalid_refresh_token: 'Your session has ended. Sign in again.',
   account_required: 'This e-mail has no account yet. Create one to continue.',
   account_exists: 'This e-mail already has an account. Sign in instead.',
-  forbidden: 'Your role in this project does not allow this. Ask an administrator.',
+  forbidden: 'You no longer have permission for this in the project. Ask an administrator.',
   not_found: 'This no longer exists, or you no longer have access to it.',
   conflict: 'Someone else changed this first. Check the latest version and try again.',
   record_locked: 'This record is locked and can no longer be changed.',

@@ -61,7 +61,7 @@ export const sync = {
   itemAction: '{{action}}: {{title}}',
   discardTitle: 'Discard this unsent work?',
   discardMessage:
-    'What has not been sent of “{{title}}” is deleted from this phone and cannot be recovered.',
+    'Your unsent work on “{{title}}” is deleted from this phone and cannot be recovered.',
   discardRecordHint: 'To keep a copy of its values and photos, export unsent work first.',
   export: 'Export unsent work',
 };

@@ -11,7 +11,7 @@ export const errors: typeof english.errors = {
   invalid_refresh_token: 'Tu sesión terminó. Inicia sesión de nuevo.',
   account_required: 'Este correo aún no tiene cuenta. Crea una para continuar.',
   account_exists: 'Este correo ya tiene una cuenta. Inicia sesión.',
-  forbidden: 'Tu rol en este proyecto no lo permite. Consulta a un administrador.',
+  forbidden: 'Ya no tienes permiso para esto en el proyecto. Consulta a un administrador.',
   not_found: 'Ya no existe o ya no tienes acceso.',
   conflict: 'Alguien más lo cambió antes. Revisa la versión más reciente e inténtalo de nuevo.',
   record_locked: 'Este registro está bloqueado y ya no se puede modificar.',

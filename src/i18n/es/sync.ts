@@ -63,7 +63,7 @@ export const sync: typeof english = {
   itemAction: '{{action}}: {{title}}',
   discardTitle: '¿Descartar lo no enviado?',
   discardMessage:
-    'Lo que no se ha enviado de “{{title}}” se borra de este teléfono y no se puede recuperar.',
+    'Tu trabajo sin enviar en “{{title}}” se borra de este teléfono y no se puede recuperar.',
   discardRecordHint:
     'Para conservar una copia de sus datos y fotos, primero exporta lo no enviado.',
   export: 'Exportar lo no enviado',

@@ -19,7 +19,13 @@ import {
 } from '../../components/ui';
 import {useSyncRefresh} from '../../components/useSyncRefresh';
 import {canSupervise} from '../../domain/permissions';
-import {selectProject, selectSyncItems, selectSyncSummary, useAppSelector} from '../../redux';
+import {
+  selectProject,
+  selectProjects,
+  selectSyncItems,
+  selectSyncSummary,
+  useAppSelector,
+} from '../../redux';
 import {createStylesHook} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
 import {ExportButton} from './components/ExportButton';
@@ -36,8 +42,9 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
     projectId ? selectProject(state, projectId) : undefined,
   );
   const items = useAppSelector(state => selectSyncItems(state, projectId));
-  const {isOnline, localRecordCount, pendingRecordCount} = useAppSelector(state =>
-    selectSyncSummary(state, projectId),
+  const {isOnline, localRecordCount} = useAppSelector(state => selectSyncSummary(state, projectId));
+  const exportableProjects = useAppSelector(selectProjects).filter(({id}) =>
+    items.some(item => item.kind === 'record' && item.projectId === id),
   );
 
   return (
@@ -72,7 +79,9 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
                 message={t('sync.localRecords', {count: localRecordCount})}
               />
             )}
-            {project && pendingRecordCount > 0 && <ExportButton projectId={project.id} />}
+            {exportableProjects.map(({id, name}) => (
+              <ExportButton key={id} projectId={id} projectName={project ? undefined : name} />
+            ))}
             {items.length > 0 && <SectionHeader title={t('sync.queueTitle')} />}
           </Stack>
         }

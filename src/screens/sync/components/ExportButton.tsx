@@ -4,7 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {Button, useErrorToast} from '../../../components/ui';
 import {exportPendingWork, useAppDispatch} from '../../../redux';
 
-export function ExportButton({projectId}: {projectId: string}): ReactElement {
+interface ExportButtonProps {
+  projectId: string;
+  /** Tells the buttons apart in a list that covers several projects. */
+  projectName?: string;
+}
+
+export function ExportButton({projectId, projectName}: ExportButtonProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
@@ -20,7 +26,7 @@ export function ExportButton({projectId}: {projectId: string}): ReactElement {
     <Button
       variant="tinted"
       icon={Share}
-      label={t('sync.export')}
+      label={projectName ? `${t('sync.export')}: ${projectName}` : t('sync.export')}
       loading={isExporting}
       onPress={exportWork}
     />
