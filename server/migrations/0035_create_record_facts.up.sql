@@ -10,7 +10,6 @@ CREATE TABLE record_facts (
   template_version_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   author_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   km DOUBLE NULL,
-  -- Equals km for a record without a kilometer range.
   km_end DOUBLE NULL,
   approved_at DATETIME(6) NULL,
   aggregated_values MEDIUMBLOB NOT NULL,
@@ -18,7 +17,8 @@ CREATE TABLE record_facts (
   KEY record_facts_by_status (project_id, is_excluded, status),
   KEY record_facts_by_template (project_id, template_id, is_excluded, status),
   KEY record_facts_by_author (project_id, author_id, is_excluded, status),
-  KEY record_facts_by_km (project_id, is_excluded, km, record_id, km_end, status),
+  KEY record_facts_by_km (project_id, is_excluded, km, record_id, status),
+  KEY record_facts_by_km_range (project_id, is_excluded, km_end, km, status),
   KEY record_facts_by_approval (project_id, approved_at, is_excluded, status),
   CONSTRAINT record_facts_project FOREIGN KEY (project_id) REFERENCES projects (id) ON DELETE CASCADE
 ) DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -1,7 +1,6 @@
 package store
 
 import (
-	"cmp"
 	"context"
 	"time"
 
@@ -21,7 +20,7 @@ func (tx *Tx) SaveRecordFacts(ctx context.Context, record model.Record) error {
 		ON DUPLICATE KEY UPDATE status = VALUES(status), is_excluded = VALUES(is_excluded), km = VALUES(km),
 			km_end = VALUES(km_end), approved_at = VALUES(approved_at), aggregated_values = VALUES(aggregated_values)`,
 		record.ProjectID, record.CreatedAt, record.ID, record.Status, record.ExclusionReason != nil, record.TemplateID,
-		record.TemplateVersionID, record.AuthorID, record.Km, cmp.Or(record.KmEnd, record.Km), approvedAt,
+		record.TemplateVersionID, record.AuthorID, record.Km, record.KmEnd, approvedAt,
 		encodeAggregatedValues(record.Values))
 	return err
 }

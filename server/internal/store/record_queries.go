@@ -1,10 +1,12 @@
 package store
 
 import (
+	"cmp"
 	"context"
 	"time"
 
 	"tramo/server/internal/model"
+	"tramo/server/internal/rules"
 )
 
 // RecordQuery selects the records of a project that satisfy every filter. An empty filter matches all.
@@ -66,11 +68,10 @@ func (query RecordQuery) buildConditions() conditions {
 		where.add(`f.approved_at IS NOT NULL`)
 		query.Approved.addTo(&where, "f.approved_at")
 	}
-	if query.KmFrom != nil {
-		where.add(`f.km IS NOT NULL AND f.km_end >= ?`, *query.KmFrom)
-	}
-	if query.KmTo != nil {
-		where.add(`f.km <= ?`, *query.KmTo)
+	if query.KmFrom != nil || query.KmTo != nil {
+		from, to := *cmp.Or(query.KmFrom, new(0.0)), *cmp.Or(query.KmTo, new(float64(rules.MaxKm)))
+		// Each alternative is one range of record_facts_by_km_range.
+		where.add(`((f.km_end IS NULL AND f.km BETWEEN ? AND ?) OR (f.km_end >= ? AND f.km <= ?))`, from, to, from, to)
 	}
 	for _, filter := range query.CatalogValues {
 		if len(filter.Codes) == 0 {
