@@ -21,9 +21,9 @@ func TestEntityCannotMoveToAnotherProject(t *testing.T) {
 	queryID := model.NewID()
 	f.admin.Put("/saved-queries/"+queryID, model.SavedQueryInput{ProjectID: f.projectID, Name: "All"}).RequireSuccess()
 	draft := f.admin.CreateRecord(f.newDraftInput())
-	recordInput := f.newDraftInput()
-	recordInput.ProjectID, recordInput.UpdatedAt = otherProjectID, &draft.UpdatedAt
 	otherVersion := f.admin.CreateTemplate(otherProjectID, "Sign", f.version.Fields[1])
+	recordInput := f.server.NewRecordInput(otherProjectID, otherVersion.ID, model.FieldValues{})
+	recordInput.UpdatedAt = &draft.UpdatedAt
 
 	for path, input := range map[string]any{
 		"/catalogs/" + f.catalog.ID:          model.CatalogInput{ProjectID: otherProjectID, Name: "Moved", Items: newCatalogItems(1)},

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"encoding/json"
-	"errors"
 	"os"
 	"testing"
 	"time"
@@ -66,15 +65,13 @@ func expandID(name string) model.ID {
 // storeRecords writes to the database, to arrange states that would take many requests.
 func (f *recordFixture) storeRecords(t *testing.T, records []model.Record) {
 	t.Helper()
-	ctx := t.Context()
-	require.NoError(t, store.New(f.server.DB).Transact(ctx, func(tx *store.Tx) error {
-		for _, record := range records {
+	require.NoError(t, store.New(f.server.DB).Transact(t.Context(), func(tx *store.Tx) error {
+		changes := make([]store.RecordChange, len(records))
+		for index, record := range records {
 			record.ProjectID = f.projectID
-			if err := errors.Join(tx.SaveRecordChoices(ctx, record), tx.SaveRecordFacts(ctx, record), tx.SaveRecord(ctx, &record)); err != nil {
-				return err
-			}
+			changes[index].Record = &record
 		}
-		return nil
+		return tx.SaveRecords(t.Context(), changes...)
 	}))
 }
 

@@ -261,3 +261,37 @@ func TestSubmittedRecordCannotBeDeleted(t *testing.T) {
 
 	f.agent.Delete("/records/" + record.ID).RequireProblem(model.ProblemCodeRecordLocked)
 }
+
+func TestConcurrentSubmissionsGetConsecutiveNumbers(t *testing.T) {
+	f := newRecordFixture(t)
+
+	numbers, expected := make([]int, 24), make([]int, 24)
+	var requests sync.WaitGroup
+	for index := range numbers {
+		expected[index] = index + 1
+		requests.Go(func() { numbers[index] = *f.agent.CreateRecord(f.newInput()).RecordNumber })
+	}
+	requests.Wait()
+
+	assert.ElementsMatch(t, expected, numbers)
+}
+
+func TestFailingWriteDoesNotAffectConcurrentOnes(t *testing.T) {
+	f := newRecordFixture(t)
+	// Only one of the records that claim this photo can be inserted.
+	contested := f.newInputWithPhoto(f.jpeg)
+
+	const pairCount = 12
+	var requests sync.WaitGroup
+	for range pairCount {
+		requests.Go(func() {
+			assert.Less(t, f.agent.Put("/records/"+model.NewID(), contested).StatusCode, http.StatusInternalServerError)
+		})
+		requests.Go(func() {
+			assert.Equal(t, http.StatusOK, f.agent.Put("/records/"+model.NewID(), f.newInput()).StatusCode)
+		})
+	}
+	requests.Wait()
+
+	assert.Len(t, f.agent.Pull(f.projectID, "").Records, pairCount+1)
+}

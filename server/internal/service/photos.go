@@ -37,9 +37,14 @@ func (s *Service) UploadPhoto(
 	if err != nil {
 		return model.PhotoUploadResult{}, err
 	}
-	err = s.transact(ctx, func(tx *store.Tx) error { return s.publishPhoto(ctx, tx, photo, contentType) })
-	if errors.Is(err, store.ErrNotFound) {
-		// The record was deleted during the upload.
+	err = s.writeRecord(ctx, &recordWrite{
+		projectID: photo.ProjectID,
+		recordID:  recordID,
+		apply: func(ctx context.Context, tx *store.Tx, locked lockedRecord) (store.RecordChange, error) {
+			return s.publishPhoto(ctx, tx, locked.record, photoID, contentType)
+		},
+	})
+	if model.HasCode(err, model.ProblemCodeNotFound) {
 		err = errors.Join(err, s.removePhotoFiles(photo))
 	}
 	return model.PhotoUploadResult{RemoteKey: photoKeyPrefix + photoID}, err
@@ -111,22 +116,23 @@ func convertImageError(err error) error {
 
 // publishPhoto advances the change feed but not updatedAt, so that the arrival of a photo puts no edit
 // or review in conflict.
-func (s *Service) publishPhoto(ctx context.Context, tx *store.Tx, photo store.Photo, contentType string) error {
-	record, err := tx.LockRecord(ctx, photo.RecordID)
-	if err != nil {
-		return err
+func (s *Service) publishPhoto(
+	ctx context.Context, tx *store.Tx, record *model.Record, photoID model.ID, contentType string,
+) (noChange store.RecordChange, err error) {
+	if record == nil {
+		return noChange, model.NewError(model.ProblemCodeNotFound, "the record was deleted during the upload")
 	}
 	now := s.now()
-	if isFirstUpload, err := tx.MarkPhotoStored(ctx, photo.ID, contentType, now); err != nil || !isFirstUpload {
-		return err
+	if isFirstUpload, err := tx.MarkPhotoStored(ctx, photoID, contentType, now); err != nil || !isFirstUpload {
+		return noChange, err
 	}
-	s.enqueueAfterCommit(tx, queue.KindRendition, photo.ID)
-	index := slices.IndexFunc(record.Photos, func(listed model.Photo) bool { return listed.ID == photo.ID })
+	s.enqueueAfterCommit(tx, queue.KindRendition, photoID)
+	index := slices.IndexFunc(record.Photos, func(listed model.Photo) bool { return listed.ID == photoID })
 	if index < 0 {
-		return nil
+		return noChange, nil
 	}
 	markPhotoReceived(&record.Photos[index], now)
-	return tx.SaveRecord(ctx, &record)
+	return store.RecordChange{Record: record, HasSameFacts: true}, nil
 }
 
 func markPhotoReceived(photo *model.Photo, storedAt time.Time) {

@@ -9,48 +9,52 @@ import (
 	"tramo/server/internal/store"
 )
 
-// applyRecordContent validates input against the record's own template version, archived or not, and
-// copies it to record. It returns the fields of that version.
-func applyRecordContent(ctx context.Context, tx *store.Tx, record *model.Record, input model.RecordInput) ([]model.Field, error) {
-	version, err := tx.GetTemplateVersion(ctx, record.TemplateVersionID)
-	if errors.Is(err, store.ErrNotFound) || (err == nil && version.ProjectID != record.ProjectID) {
-		return nil, model.NewFieldError("templateVersionId", model.FieldErrorCodeInvalid)
+// validRecordInput is a normalized input that satisfies its template version.
+type validRecordInput struct {
+	model.RecordInput
+	version store.TemplateVersion
+}
+
+// validateRecordInput uses the record's own template version, archived or not.
+func validateRecordInput(ctx context.Context, queries *store.Queries, input model.RecordInput) (validRecordInput, error) {
+	version, err := queries.GetTemplateVersion(ctx, input.TemplateVersionID)
+	if errors.Is(err, store.ErrNotFound) || (err == nil && version.ProjectID != input.ProjectID) {
+		err = model.NewFieldError("templateVersionId", model.FieldErrorCodeInvalid)
 	}
 	if err != nil {
-		return nil, err
+		return validRecordInput{}, err
 	}
-	content := rules.NormalizeContent(version.Fields, input)
-	if err := rejectFieldErrors(rules.ValidateRecord(version.Fields, content)); err != nil {
-		return nil, err
+	input = rules.NormalizeContent(version.Fields, input)
+	if err := rejectFieldErrors(rules.ValidateRecord(version.Fields, input)); err != nil {
+		return validRecordInput{}, err
 	}
-	if err := applyCatalogLabels(ctx, tx, version.Fields, content.Values); err != nil {
-		return nil, err
-	}
-	if record.Photos, err = registerPhotos(ctx, tx, *record, content.Photos); err != nil {
-		return nil, err
-	}
+	return validRecordInput{input, version}, applyCatalogLabels(ctx, queries, version.Fields, input.Values)
+}
 
+// copyTo replaces the content of record, and returns the photos that it lists for the first time.
+func (input validRecordInput) copyTo(record *model.Record, storedPhotos map[model.ID]store.Photo) ([]store.Photo, error) {
+	version := input.version
 	record.TemplateID, record.TemplateVersion = version.TemplateID, version.Version
-	record.Title = rules.BuildRecordTitle(version.TemplateName, version.Fields, content.Values)
-	record.Values = content.Values
-	record.Km, record.KmEnd, record.LinearReference = content.Km, content.KmEnd, content.LinearReference
+	record.Title = rules.BuildRecordTitle(version.TemplateName, version.Fields, input.Values)
+	record.Values = input.Values
+	record.Km, record.KmEnd, record.LinearReference = input.Km, input.KmEnd, input.LinearReference
 	record.Lat, record.Lng = nil, nil
-	if position := rules.GetRecordPosition(version.Fields, content.Values); position != nil {
+	if position := rules.GetRecordPosition(version.Fields, input.Values); position != nil {
 		record.Lat, record.Lng = &position.Lat, &position.Lng
 	}
-	return version.Fields, nil
+	return setPhotos(record, input.Photos, storedPhotos)
 }
 
 // applyCatalogLabels sets the label of each choice from its catalog. It accepts an inactive item,
 // which the device may have offered while it was offline.
-func applyCatalogLabels(ctx context.Context, tx *store.Tx, fields []model.Field, values model.FieldValues) error {
+func applyCatalogLabels(ctx context.Context, queries *store.Queries, fields []model.Field, values model.FieldValues) error {
 	var keys []store.CatalogItemKey
 	for _, field := range fields {
 		for _, choice := range getValue(values[field.Key].Choices) {
 			keys = append(keys, store.CatalogItemKey{CatalogID: getValue(field.CatalogID), Code: choice.Code})
 		}
 	}
-	items, err := tx.FindCatalogItems(ctx, keys)
+	items, err := queries.FindCatalogItems(ctx, keys)
 	if err != nil {
 		return err
 	}
@@ -70,22 +74,12 @@ func applyCatalogLabels(ctx context.Context, tx *store.Tx, fields []model.Field,
 	return rejectFieldErrors(fieldErrors)
 }
 
-// registerPhotos returns the photo list of record, and registers the photos that it lists for the
-// first time. An id stands for one file of one record forever, so that evidence cannot be replaced.
-func registerPhotos(ctx context.Context, tx *store.Tx, record model.Record, inputs []model.PhotoInput) ([]model.Photo, error) {
-	photoIDs := make([]model.ID, len(inputs))
+// setPhotos returns the photos that record lists for the first time. An id stands for one file of one
+// record forever, so that evidence cannot be replaced.
+func setPhotos(record *model.Record, inputs []model.PhotoInput, storedPhotos map[model.ID]store.Photo) (newPhotos []store.Photo, err error) {
+	record.Photos = make([]model.Photo, len(inputs))
 	for index, input := range inputs {
-		photoIDs[index] = input.ID
-	}
-	storedPhotos, err := tx.FindPhotos(ctx, photoIDs)
-	if err != nil {
-		return nil, err
-	}
-
-	photos := make([]model.Photo, len(inputs))
-	var newPhotos []store.Photo
-	for index, input := range inputs {
-		photos[index] = model.Photo{
+		record.Photos[index] = model.Photo{
 			ID: input.ID, FieldKey: input.FieldKey, Sha256: input.Sha256, Width: input.Width, Height: input.Height,
 			TakenAt: input.TakenAt, Lat: input.Lat, Lng: input.Lng, Caption: input.Caption,
 		}
@@ -95,8 +89,8 @@ func registerPhotos(ctx context.Context, tx *store.Tx, record model.Record, inpu
 		case stored.RecordID != record.ID || stored.Sha256 != input.Sha256:
 			return nil, model.NewFieldError("values."+input.FieldKey, model.FieldErrorCodeDuplicate)
 		case stored.StoredAt != nil:
-			markPhotoReceived(&photos[index], *stored.StoredAt)
+			markPhotoReceived(&record.Photos[index], *stored.StoredAt)
 		}
 	}
-	return photos, tx.InsertPhotos(ctx, newPhotos)
+	return newPhotos, nil
 }

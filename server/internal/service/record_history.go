@@ -19,30 +19,30 @@ func (s *Service) GetRecordHistory(ctx context.Context, actor model.Actor, recor
 	return model.RecordHistory{Events: events}, err
 }
 
-func newRecordEvent(eventType model.RecordEventType, occurredAt time.Time, comment *string) store.RecordEvent {
-	return store.RecordEvent{RecordEvent: model.RecordEvent{Type: eventType, OccurredAt: occurredAt, Comment: comment}}
+func newRecordEvent(eventType model.RecordEventType, actorID model.ID, occurredAt time.Time, comment *string) store.RecordEvent {
+	return store.RecordEvent{RecordEvent: model.RecordEvent{Type: eventType, OccurredAt: occurredAt, Comment: comment}, ActorID: actorID}
 }
 
-// writeSaveEvents takes a record that has its new content and still its previous status.
-func writeSaveEvents(
+// listSaveEvents takes a record that has its new content and still its previous status.
+func listSaveEvents(
 	ctx context.Context, tx *store.Tx, record model.Record, newStatus model.RecordStatus, fields []model.Field, now time.Time,
-) error {
+) ([]store.RecordEvent, error) {
 	var events []store.RecordEvent
 	if record.Status == "" {
-		events = append(events, newRecordEvent(model.RecordEventTypeCreated, record.CreatedAt, nil))
+		events = append(events, newRecordEvent(model.RecordEventTypeCreated, record.AuthorID, record.CreatedAt, nil))
 	}
 	if newStatus == model.RecordStatusSubmitted {
-		event := newRecordEvent(model.RecordEventTypeSubmitted, now, nil)
+		event := newRecordEvent(model.RecordEventTypeSubmitted, record.AuthorID, now, nil)
 		if record.Status == model.RecordStatusReturned {
 			returnedContent, err := tx.GetReturnedContent(ctx, record.ID)
 			if err != nil {
-				return err
+				return nil, err
 			}
 			event.Changes = new(listValueChanges(fields, returnedContent, getRecordContent(record)))
 		}
 		events = append(events, event)
 	}
-	return tx.InsertRecordEvents(ctx, record, record.AuthorID, events...)
+	return events, nil
 }
 
 func getRecordContent(record model.Record) store.RecordContent {

@@ -62,5 +62,5 @@ func removeReviewer(ctx context.Context, tx *store.Tx, recordID, userID model.ID
 		return err
 	}
 	record.ReviewerName = nil
-	return tx.SaveRecord(ctx, &record)
+	return tx.SaveRecords(ctx, store.RecordChange{Record: &record, HasSameFacts: true})
 }

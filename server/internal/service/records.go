@@ -2,7 +2,6 @@ package service
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"tramo/server/internal/model"
@@ -30,57 +29,81 @@ func (s *Service) GetRecord(ctx context.Context, actor model.Actor, recordID mod
 func (s *Service) SaveRecord(
 	ctx context.Context, actor model.Actor, operationID, recordID model.ID, input model.RecordInput,
 ) (model.RecordResult, error) {
-	return applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (model.RecordResult, error) {
-		now := s.now()
-		record, err := lockOrCreateRecord(ctx, tx, actor, recordID, input, now)
-		if err != nil {
-			return model.RecordResult{}, err
-		}
-		status, isAllowed := rules.GetStatusAfterSave(record.Status, model.RecordStatus(input.Status))
-		if !isAllowed {
-			return model.RecordResult{}, newRecordConflict(model.ProblemCodeRecordLocked, record, "the record is %s", record.Status)
-		}
-		fields, err := applyRecordContent(ctx, tx, &record, input)
-		if err != nil {
-			return model.RecordResult{}, err
-		}
-		if err := writeSaveEvents(ctx, tx, record, status, fields, now); err != nil {
-			return model.RecordResult{}, err
-		}
-
-		record.AuthorName, record.Status = actor.DisplayName, status
-		if status == model.RecordStatusSubmitted {
-			record.SubmittedAt = &now
-			record.ReviewedAt, record.ReviewerName, record.ReturnComment = nil, nil, nil
-		}
-		advanceUpdatedAt(&record, now)
-		if err := tx.SaveRecordChoices(ctx, record); err != nil {
-			return model.RecordResult{}, err
-		}
-		err = saveRecordWithFacts(ctx, tx, &record)
-		return model.RecordResult{Record: record, MissingPhotoIds: listMissingPhotoIDs(record)}, err
-	})
+	result, err := s.saveRecordOnce(ctx, actor, operationID, recordID, input)
+	if err != nil {
+		return replayOperation[model.RecordResult](ctx, s, actor, operationID, err)
+	}
+	return result, nil
 }
 
-// lockOrCreateRecord returns the stored copy that input was edited from, or a record without content.
-func lockOrCreateRecord(
-	ctx context.Context, tx *store.Tx, actor model.Actor, recordID model.ID, input model.RecordInput, now time.Time,
-) (model.Record, error) {
-	if _, err := requireRole(ctx, tx.Queries, actor, input.ProjectID, model.RoleAgent); err != nil {
-		return model.Record{}, err
+func (s *Service) saveRecordOnce(
+	ctx context.Context, actor model.Actor, operationID, recordID model.ID, input model.RecordInput,
+) (model.RecordResult, error) {
+	if _, err := requireRole(ctx, s.store.Queries, actor, input.ProjectID, model.RoleAgent); err != nil {
+		return model.RecordResult{}, err
 	}
-	record, err := tx.LockRecord(ctx, recordID)
-	switch {
-	case errors.Is(err, store.ErrNotFound):
-		return newRecord(actor, recordID, input, now), requireNotDeleted(ctx, tx, model.TombstoneEntityRecord, recordID)
-	case err != nil:
-		return record, err
+	content, err := validateRecordInput(ctx, s.store.Queries, input)
+	if err != nil {
+		return model.RecordResult{}, err
+	}
+	write := &recordWrite{
+		projectID: input.ProjectID,
+		recordID:  recordID,
+		operation: &store.Operation{UserID: actor.UserID, ID: operationID},
+		apply: func(ctx context.Context, tx *store.Tx, locked lockedRecord) (store.RecordChange, error) {
+			return applyRecordInput(ctx, tx, actor, recordID, content, locked, s.now())
+		},
+	}
+	for _, photo := range content.Photos {
+		write.photoIDs = append(write.photoIDs, photo.ID)
+	}
+	if err := s.writeRecord(ctx, write); err != nil {
+		return model.RecordResult{}, err
+	}
+	return newRecordResult(*write.saved), nil
+}
+
+func applyRecordInput(
+	ctx context.Context, tx *store.Tx, actor model.Actor, recordID model.ID, input validRecordInput, locked lockedRecord, now time.Time,
+) (change store.RecordChange, err error) {
+	record, err := getEditedRecord(actor, recordID, input.RecordInput, locked, now)
+	if err != nil {
+		return change, err
+	}
+	status, isAllowed := rules.GetStatusAfterSave(record.Status, model.RecordStatus(input.Status))
+	if !isAllowed {
+		return change, newRecordConflict(model.ProblemCodeRecordLocked, record, "the record is %s", record.Status)
+	}
+	if change.NewPhotos, err = input.copyTo(&record, locked.photos); err != nil {
+		return change, err
+	}
+	if change.Events, err = listSaveEvents(ctx, tx, record, status, input.version.Fields, now); err != nil {
+		return change, err
+	}
+
+	record.AuthorName, record.Status = actor.DisplayName, status
+	if status == model.RecordStatusSubmitted {
+		record.SubmittedAt = &now
+		record.ReviewedAt, record.ReviewerName, record.ReturnComment = nil, nil, nil
+	}
+	advanceUpdatedAt(&record, now)
+	change.Record = &record
+	return change, nil
+}
+
+// getEditedRecord returns the stored copy that input was edited from, or a record without content.
+func getEditedRecord(actor model.Actor, recordID model.ID, input model.RecordInput, locked lockedRecord, now time.Time) (model.Record, error) {
+	switch record := locked.record; {
+	case locked.isDeleted:
+		return model.Record{}, model.NewError(model.ProblemCodeNotFound, "record %s was deleted", recordID)
+	case record == nil:
+		return newRecord(actor, recordID, input, now), nil
 	case record.ProjectID != input.ProjectID || record.AuthorID != actor.UserID:
-		return record, model.NewError(model.ProblemCodeForbidden, "the record belongs to another project or author")
+		return model.Record{}, model.NewError(model.ProblemCodeForbidden, "the record belongs to another project or author")
 	case record.TemplateVersionID != input.TemplateVersionID:
-		return record, model.NewFieldError("templateVersionId", model.FieldErrorCodeInvalid)
+		return model.Record{}, model.NewFieldError("templateVersionId", model.FieldErrorCodeInvalid)
 	default:
-		return record, requireUnchanged(record, getValue(input.UpdatedAt))
+		return *record, requireUnchanged(*record, getValue(input.UpdatedAt))
 	}
 }
 
@@ -172,19 +195,12 @@ func advanceUpdatedAt(record *model.Record, now time.Time) {
 	}
 }
 
-func saveRecordWithFacts(ctx context.Context, tx *store.Tx, record *model.Record) error {
-	if err := tx.SaveRecordFacts(ctx, *record); err != nil {
-		return err
-	}
-	return tx.SaveRecord(ctx, record)
-}
-
-func listMissingPhotoIDs(record model.Record) []model.ID {
-	photoIDs := []model.ID{}
+func newRecordResult(record model.Record) model.RecordResult {
+	result := model.RecordResult{Record: record, MissingPhotoIds: []model.ID{}}
 	for _, photo := range record.Photos {
 		if photo.RemoteKey == nil {
-			photoIDs = append(photoIDs, photo.ID)
+			result.MissingPhotoIds = append(result.MissingPhotoIds, photo.ID)
 		}
 	}
-	return photoIDs
+	return result
 }

@@ -30,14 +30,14 @@ func (s *Service) ReviewRecord(
 		}
 
 		now := s.now()
-		event := newRecordEvent(model.RecordEventTypeApproved, now, trimComment(input.Comment))
+		event := newRecordEvent(model.RecordEventTypeApproved, actor.UserID, now, trimComment(input.Comment))
 		if status == model.RecordStatusReturned {
 			event.Type, event.ReturnedContent = model.RecordEventTypeReturned, new(getRecordContent(record))
 			record.ReturnComment = event.Comment
 		}
 		record.Status, record.ReviewedAt, record.ReviewerName = status, &now, &actor.DisplayName
 		advanceUpdatedAt(&record, now)
-		err = saveRecordWithEvent(ctx, tx, actor, &record, event)
+		err = tx.SaveRecords(ctx, store.RecordChange{Record: &record, Events: []store.RecordEvent{event}})
 		return record, err
 	})
 }
@@ -52,7 +52,7 @@ func (s *Service) SetRecordExclusion(
 		if err != nil {
 			return record, err
 		}
-		event := newRecordEvent(model.RecordEventTypeIncluded, s.now(), trimComment(input.Reason))
+		event := newRecordEvent(model.RecordEventTypeIncluded, actor.UserID, s.now(), trimComment(input.Reason))
 		var reason *string
 		if input.Excluded {
 			if reason = event.Comment; reason == nil {
@@ -64,7 +64,7 @@ func (s *Service) SetRecordExclusion(
 			return record, nil
 		}
 		record.ExclusionReason = reason
-		err = saveRecordWithEvent(ctx, tx, actor, &record, event)
+		err = tx.SaveRecords(ctx, store.RecordChange{Record: &record, Events: []store.RecordEvent{event}})
 		return record, err
 	})
 }
@@ -76,13 +76,6 @@ func lockRecordAsSupervisor(ctx context.Context, tx *store.Tx, actor model.Actor
 	}
 	_, err = requireRole(ctx, tx.Queries, actor, record.ProjectID, model.RoleSupervisor)
 	return record, err
-}
-
-func saveRecordWithEvent(ctx context.Context, tx *store.Tx, actor model.Actor, record *model.Record, event store.RecordEvent) error {
-	if err := tx.InsertRecordEvents(ctx, *record, actor.UserID, event); err != nil {
-		return err
-	}
-	return saveRecordWithFacts(ctx, tx, record)
 }
 
 // trimComment returns nil for a blank comment.

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"tramo/server/internal/auth"
+	"tramo/server/internal/batch"
 	"tramo/server/internal/clock"
 	"tramo/server/internal/config"
 	"tramo/server/internal/events"
@@ -44,11 +45,13 @@ type Service struct {
 	mail      mail.Sender
 	tokens    *auth.Tokens
 	passwords *auth.Passwords
+
+	recordBatches *batch.Group[*recordWrite]
 }
 
 // New returns a Service.
 func New(dependencies Dependencies) *Service {
-	return &Service{
+	s := &Service{
 		config:    dependencies.Config,
 		clock:     dependencies.Clock,
 		logger:    dependencies.Logger,
@@ -60,6 +63,8 @@ func New(dependencies Dependencies) *Service {
 		tokens:    auth.NewTokens(dependencies.Config.JWTSecret, dependencies.Clock),
 		passwords: auth.NewPasswords(dependencies.Config.BcryptCost),
 	}
+	s.recordBatches = batch.NewGroup(maxRecordBatchSize, maxRecordBatchesPerProject, s.runRecordBatch)
+	return s
 }
 
 // CheckReadiness fails when the database is unreachable. Requests are served without Redis.
@@ -111,12 +116,17 @@ func applyOperation[T any](
 		if err != nil {
 			return outcome, err
 		}
-		return outcome, tx.InsertOperation(ctx, actor.UserID, operationID, outcome, s.now())
+		return outcome, tx.InsertOperations(ctx, s.now(), store.Operation{UserID: actor.UserID, ID: operationID, Outcome: outcome})
 	})
 	if writeErr == nil {
 		return outcome, nil
 	}
+	return replayOperation[T](ctx, s, actor, operationID, writeErr)
+}
 
+// replayOperation returns the original outcome of an operation that failed with writeErr because it
+// was already applied, and writeErr for any other.
+func replayOperation[T any](ctx context.Context, s *Service, actor model.Actor, operationID model.ID, writeErr error) (T, error) {
 	var original T
 	encoded, err := s.store.GetOperationOutcome(ctx, actor.UserID, operationID)
 	if errors.Is(err, store.ErrNotFound) {

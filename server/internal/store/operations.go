@@ -11,10 +11,21 @@ import (
 // ErrOperationApplied is returned when the user has already applied the operation.
 var ErrOperationApplied = errors.New("operation already applied")
 
-// InsertOperation stores the outcome of a write, as JSON, in the transaction of that write.
-func (tx *Tx) InsertOperation(ctx context.Context, userID, operationID model.ID, outcome any, now time.Time) error {
-	_, err := tx.exec(ctx, `INSERT INTO operations (user_id, id, outcome, created_at) VALUES (?, ?, ?, ?)`,
-		userID, operationID, JSON[any]{outcome}, now)
+// Operation is an applied write of a user.
+type Operation struct {
+	UserID model.ID
+	ID     model.ID
+	// Outcome is stored as JSON.
+	Outcome any
+}
+
+// InsertOperations stores operations in the transaction that applies them.
+func (tx *Tx) InsertOperations(ctx context.Context, now time.Time, operations ...Operation) error {
+	rows := make([][]any, len(operations))
+	for index, operation := range operations {
+		rows[index] = []any{operation.UserID, operation.ID, JSON[any]{operation.Outcome}, now}
+	}
+	err := tx.insertRows(ctx, `INSERT INTO operations (user_id, id, outcome, created_at) VALUES %s`, rows)
 	if hasErrorNumber(err, errorNumberDuplicateKey) {
 		return ErrOperationApplied
 	}

@@ -42,8 +42,8 @@ func (q *Queries) FindPhotos(ctx context.Context, photoIDs []model.ID) (map[mode
 	return photosByID, err
 }
 
-// InsertPhotos registers photos whose files are yet to be uploaded.
-func (tx *Tx) InsertPhotos(ctx context.Context, photos []Photo) error {
+// insertPhotos registers photos whose files are yet to be uploaded.
+func (tx *Tx) insertPhotos(ctx context.Context, photos []Photo) error {
 	rows := make([][]any, len(photos))
 	for index, photo := range photos {
 		rows[index] = []any{photo.ID, photo.ProjectID, photo.RecordID, photo.Sha256}

@@ -9,6 +9,7 @@ import (
 // RecordEvent is an entry to append to the history of a record. Its ActorName is not stored.
 type RecordEvent struct {
 	model.RecordEvent
+	ActorID model.ID
 	// ReturnedContent is the record as its reviewer saw it, on a return.
 	ReturnedContent *RecordContent
 }
@@ -22,13 +23,14 @@ type RecordContent struct {
 	PhotoIDs map[string][]model.ID `json:"photoIds"`
 }
 
-// InsertRecordEvents appends to the history of record.
-func (tx *Tx) InsertRecordEvents(ctx context.Context, record model.Record, actorID model.ID, events ...RecordEvent) error {
-	rows := make([][]any, len(events))
-	for index, event := range events {
-		rows[index] = []any{
-			record.ProjectID, record.ID, event.Type, actorID, event.OccurredAt, event.Comment,
-			JSON[*[]model.ValueChange]{event.Changes}, JSON[*RecordContent]{event.ReturnedContent},
+func (tx *Tx) insertRecordEvents(ctx context.Context, changes []RecordChange) error {
+	var rows [][]any
+	for _, change := range changes {
+		for _, event := range change.Events {
+			rows = append(rows, []any{
+				change.Record.ProjectID, change.Record.ID, event.Type, event.ActorID, event.OccurredAt, event.Comment,
+				JSON[*[]model.ValueChange]{event.Changes}, JSON[*RecordContent]{event.ReturnedContent},
+			})
 		}
 	}
 	return tx.insertRows(ctx, `

@@ -2,10 +2,8 @@ package store
 
 import (
 	"context"
-	"encoding/json"
 
 	"tramo/server/internal/model"
-	"tramo/server/internal/rules"
 )
 
 // GetRecord returns one record.
@@ -22,66 +20,41 @@ func (tx *Tx) LockRecord(ctx context.Context, recordID model.ID) (model.Record, 
 	return document.V, err
 }
 
+// LockRecords locks the records that exist for recordIDs, and returns them and the ids that were deleted.
+func (tx *Tx) LockRecords(ctx context.Context, recordIDs []model.ID) (records map[model.ID]*model.Record, deletedIDs []model.ID, err error) {
+	records, err = tx.findRecords(ctx, `SELECT document FROM records WHERE id IN (?) FOR UPDATE`, recordIDs)
+	if err == nil && len(records) < len(recordIDs) {
+		err = tx.listIn(ctx, &deletedIDs,
+			`SELECT entity_id FROM tombstones WHERE entity_id IN (?) AND entity = ?`, recordIDs, model.TombstoneEntityRecord)
+	}
+	return records, deletedIDs, err
+}
+
 // ListRecordsByID returns the project's records in the order of recordIDs, without the deleted ones.
 func (q *Queries) ListRecordsByID(ctx context.Context, projectID model.ID, recordIDs []model.ID) ([]model.Record, error) {
 	records := make([]model.Record, 0, len(recordIDs))
 	if len(recordIDs) == 0 {
 		return records, nil
 	}
+	recordsByID, err := q.findRecords(ctx, `SELECT document FROM records WHERE id IN (?)`, recordIDs)
+	for _, recordID := range recordIDs {
+		if record := recordsByID[recordID]; record != nil && record.ProjectID == projectID {
+			records = append(records, *record)
+		}
+	}
+	return records, err
+}
+
+func (q *Queries) findRecords(ctx context.Context, query string, recordIDs []model.ID) (map[model.ID]*model.Record, error) {
 	var documents []JSON[*model.Record]
-	if err := q.listIn(ctx, &documents, `SELECT document FROM records WHERE id IN (?)`, recordIDs); err != nil {
+	if err := q.listIn(ctx, &documents, query, recordIDs); err != nil {
 		return nil, err
 	}
 	recordsByID := make(map[model.ID]*model.Record, len(documents))
 	for _, document := range documents {
 		recordsByID[document.V.ID] = document.V
 	}
-	for _, recordID := range recordIDs {
-		if record := recordsByID[recordID]; record != nil && record.ProjectID == projectID {
-			records = append(records, *record)
-		}
-	}
-	return records, nil
-}
-
-// SaveRecord inserts record, or updates it when it has a Sequence, and gives it the next Sequence and,
-// at its first submission, the next RecordNumber. It locks the project's counter, so call it last.
-func (tx *Tx) SaveRecord(ctx context.Context, record *model.Record) error {
-	isNew := record.Sequence == 0
-	if err := tx.advanceCounters(ctx, record); err != nil {
-		return err
-	}
-	document, err := json.Marshal(record)
-	if err != nil {
-		return err
-	}
-	searchText := rules.BuildSearchText(record)
-	if isNew {
-		_, err = tx.exec(ctx, `
-			INSERT INTO records (id, project_id, author_id, sequence, document, search_text) VALUES (?, ?, ?, ?, ?, ?)`,
-			record.ID, record.ProjectID, record.AuthorID, record.Sequence, document, searchText)
-	} else {
-		_, err = tx.exec(ctx, `UPDATE records SET sequence = ?, document = ?, search_text = ? WHERE id = ?`,
-			record.Sequence, document, searchText, record.ID)
-	}
-	return err
-}
-
-func (tx *Tx) advanceCounters(ctx context.Context, record *model.Record) (err error) {
-	if record.Sequence, err = tx.NextSequence(ctx, record.ProjectID); err != nil {
-		return err
-	}
-	if record.RecordNumber != nil || record.Status == model.RecordStatusDraft {
-		return nil
-	}
-	result, err := tx.db.ExecContext(ctx,
-		`UPDATE project_sequences SET record_number = LAST_INSERT_ID(record_number + 1) WHERE project_id = ?`, record.ProjectID)
-	if err != nil {
-		return err
-	}
-	recordNumber, err := result.LastInsertId()
-	record.RecordNumber = new(int(recordNumber))
-	return err
+	return recordsByID, nil
 }
 
 // DeleteRecords deletes locked records with their history, and returns their photos, whose files the
