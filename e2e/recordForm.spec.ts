@@ -123,6 +123,21 @@ test('an unsaved form survives a restart with no network', async ({team, openPro
   await expect.poll(() => countLoadedPhotos(page)).toBe(1);
 });
 
+test('deleting a reopened draft returns to the list', async ({team, openProjectAs}) => {
+  await publishPotholeTemplate(team);
+  const page = await openProjectAs(team.agent);
+  await startRecord(page, 'Pothole');
+  await page.getByRole('radio', {name: 'High'}).click();
+  await page.getByRole('button', {name: 'Save draft'}).click();
+  await getRecordCard(page, recordTitle).click();
+  await page.getByRole('button', {name: 'Edit'}).click();
+
+  await page.getByRole('button', {name: 'Delete draft'}).click();
+  await page.getByRole('button', {name: 'Delete', exact: true}).click();
+
+  await expect(page.getByText('No records yet')).toBeVisible();
+});
+
 test('a position on the map fills in the km from the road line', async ({team, openProjectAs}) => {
   await publishPotholeTemplate(team);
   await uploadFile(

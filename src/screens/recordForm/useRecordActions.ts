@@ -107,7 +107,9 @@ export function useRecordActions(options: RecordActionsOptions): RecordActions {
       await runAction('delete', async () => {
         await autosaver.finish(() => dispatch(deleteRecord(store.getState().form.recordId)));
         showToast({title: t('form.delete.done')});
-        navigation.goBack();
+        // The record's detail screen has nothing left to show.
+        const isAboveDetail = navigation.getState()?.routes.at(-2)?.name === 'RecordDetail';
+        navigation.dispatch(StackActions.pop(isAboveDetail ? 2 : 1));
       });
     }
   }
