@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"errors"
 	"os"
 	"path/filepath"
 	"sync"
@@ -42,6 +43,51 @@ func (f *recordFixture) blockPrintRendition(t *testing.T, photoID model.ID) (unb
 	pipe, err := os.OpenFile(path, os.O_RDWR, 0)
 	require.NoError(t, err)
 	return func() { assert.NoError(t, pipe.Close()) }
+}
+
+// interruptRendering runs the due PDF job, and calls interrupt after the job has read its records.
+// It holds the job at that point by serving the logo through a named pipe.
+func (f *recordFixture) interruptRendering(t *testing.T, interrupt func()) {
+	t.Helper()
+	f.uploadLogo(f.admin, "client", f.jpeg).RequireSuccess()
+	path := f.listProjectFiles(t, "logos")[0]
+	logo, err := os.ReadFile(path)
+	require.NoError(t, err)
+	require.NoError(t, errors.Join(os.Remove(path), syscall.Mkfifo(path, 0o600)))
+
+	var worker sync.WaitGroup
+	worker.Go(func() { assert.NoError(t, f.server.App.Worker.RunDueJobs(t.Context())) })
+	pipe, err := os.OpenFile(path, os.O_WRONLY, 0)
+	require.NoError(t, err)
+	interrupt()
+	_, err = pipe.Write(logo)
+	require.NoError(t, errors.Join(err, pipe.Close(), os.Remove(path)))
+	worker.Wait()
+}
+
+func TestJobDeletedWhileRenderingLeavesNoFile(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(0, 0)
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
+
+	f.interruptRendering(t, func() { f.supervisor.Delete("/deliverables/" + job.ID).RequireSuccess() })
+
+	assert.Empty(t, f.listProjectFiles(t, "deliverables"))
+}
+
+func TestRecordDeletedWhileRenderingIsNotPublished(t *testing.T) {
+	f := newRecordFixture(t)
+	f.agent.CreateRecord(f.newDraftInput())
+	draft := f.agent.CreateRecord(f.newDraftInput())
+	input := f.newDeliverableInput(model.DeliverableFormatPdf)
+	input.QueryFilters.Statuses = &[]model.RecordStatus{model.RecordStatusDraft}
+	f.queueDeliverable(input)
+
+	f.interruptRendering(t, func() { f.agent.Delete("/records/" + draft.ID).RequireSuccess() })
+	f.server.RunDueJobs()
+
+	assert.Contains(t, reporttest.ParsePDF(t, f.download(f.getDeliverable(input.ID))).Text(), "1 record · 0 photos")
+	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
 }
 
 func TestJobOfAKilledWorkerEndsInOneCorrectFileAfterItsLease(t *testing.T) {

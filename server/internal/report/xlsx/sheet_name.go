@@ -15,14 +15,15 @@ func reserveSheetName(usedNames map[string]bool, name string) string {
 	words := strings.FieldsFunc(name, func(r rune) bool {
 		return strings.ContainsRune(`:\/?*[]`, r) || unicode.IsSpace(r) || unicode.IsControl(r)
 	})
-	base := strings.Join(words, " ")
+	// excelize does not escape an apostrophe in the range of a filter, which Excel then reports as damage.
+	base := strings.ReplaceAll(strings.Trim(strings.Join(words, " "), "' "), "'", "’")
 	for number := 1; ; number++ {
 		suffix := ""
 		if number > 1 {
 			suffix = fmt.Sprintf(" (%d)", number)
 		}
-		prefix := truncateUTF16(strings.TrimLeft(base, "' "), excelize.MaxSheetNameLength-len(suffix))
-		candidate := cmp.Or(strings.TrimRight(prefix, "' "), "-") + suffix
+		prefix := truncateUTF16(base, excelize.MaxSheetNameLength-len(suffix))
+		candidate := cmp.Or(strings.TrimSpace(prefix), "-") + suffix
 		// Excel reserves "History" for change tracking.
 		if key := strings.ToUpper(candidate); !usedNames[key] && key != "HISTORY" {
 			usedNames[key] = true

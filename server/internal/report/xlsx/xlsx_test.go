@@ -164,6 +164,13 @@ func TestSheetNamesAreValidAndDistinct(t *testing.T) {
 		openWorkbook(t, builder).GetSheetList())
 }
 
+func TestApostropheInATemplateNameKeepsTheFilterRangeValid(t *testing.T) {
+	builder := reporttest.NewBuilder()
+	builder.AddRecord(builder.AddTemplate("Foreman's log"), nil)
+
+	assert.Equal(t, "'Foreman’s log'!$A$1:$I$2", openWorkbook(t, builder).GetDefinedName()[0].RefersTo)
+}
+
 func TestEachReceivedPhotoHasALink(t *testing.T) {
 	builder := newBuilderWithValues(model.FieldTypePhoto, model.FieldValue{})
 	record := &builder.Records[0]
