@@ -18,8 +18,11 @@ export type ProjectFormValues = Record<
   string
 >;
 
+export function formatOptionalKm(km: number | undefined): string {
+  return km === undefined ? '' : formatKilometerPoint(km);
+}
+
 export function toProjectFormValues(project: ProjectInput): ProjectFormValues {
-  const formatOptionalKm = (km?: number) => (km === undefined ? '' : formatKilometerPoint(km));
   return {
     name: project.name,
     contractNumber: project.contractNumber,
@@ -42,7 +45,7 @@ export function toProjectInput(values: ProjectFormValues): ProjectInput {
   };
 }
 
-function checkOptionalKm(text: string): Violation | undefined {
+export function checkOptionalKm(text: string): Violation | undefined {
   return isBlank(text) ? undefined : checkRange(parseKilometerPoint(text) ?? NaN, 0, MAX_KM);
 }
 

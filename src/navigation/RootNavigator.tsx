@@ -8,6 +8,7 @@ import {SignInLinkScreen} from '../screens/auth/SignInLinkScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {CatalogEditorScreen} from '../screens/catalogs/CatalogEditorScreen';
 import {CatalogImportScreen} from '../screens/catalogs/CatalogImportScreen';
+import {NewDeliverableScreen} from '../screens/deliverables/NewDeliverableScreen';
 import {ProjectHomeScreen} from '../screens/projectHome/ProjectHomeScreen';
 import {ProjectFormScreen} from '../screens/projects/ProjectFormScreen';
 import {ProjectListScreen} from '../screens/projects/ProjectListScreen';
@@ -36,6 +37,7 @@ export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement
           <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
           <Stack.Screen name="CatalogEditor" component={CatalogEditorScreen} />
           <Stack.Screen name="CatalogImport" component={CatalogImportScreen} />
+          <Stack.Screen name="NewDeliverable" component={NewDeliverableScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />

@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import type {RecordStatus} from './api';
+import type {QueryFilters, RecordStatus} from './api';
 import type {RecordScope} from './entities';
 
 export type ProjectTabKey =
@@ -29,6 +29,8 @@ export type RootStackParamList = {
   TemplateEditor: {projectId: string; templateId: string};
   CatalogEditor: {projectId: string; catalogId: string};
   CatalogImport: {projectId: string; catalogId: string};
+  /** `filters` are those of an exported query. */
+  NewDeliverable: {projectId: string; filters?: QueryFilters};
   SyncQueue: {projectId: string} | undefined;
   Settings: undefined;
   DataDeletion: undefined;

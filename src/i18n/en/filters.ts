@@ -4,6 +4,21 @@ export const filters = {
   excluded: 'Excluded',
   archived: 'Archived',
   clear: 'Clear filters',
+  none: 'All records',
+  agent: 'Agent',
+  removedMember: 'No longer a member',
+  km: {
+    label: 'Km range',
+    caption: 'Work along a stretch counts when any part of it is in the range.',
+    from: 'From km {{km}}',
+    to: 'Up to km {{km}}',
+  },
+  catalog: {
+    label: 'Catalog value',
+    chooseField: 'Choose a field',
+    unknownField: 'Removed field',
+    inactive: 'Deactivated',
+  },
   date: {
     label: 'Date',
     basis: {label: 'Count by', created: 'Date created', approved: 'Date approved'},

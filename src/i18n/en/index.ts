@@ -1,6 +1,7 @@
 export {auth} from './auth';
 export {catalogs} from './catalogs';
 export {common} from './common';
+export {deliverables} from './deliverables';
 export {errors, fieldErrors} from './errors';
 export {filters} from './filters';
 export {form} from './form';

@@ -8,6 +8,8 @@ export const records = {
   showList: 'Show list',
   count_one: '{{value}} record',
   count_other: '{{value}} records',
+  countUnit_one: 'record',
+  countUnit_other: 'records',
   returnedHeading: 'Returned to you',
   otherHeading: 'Other records',
   excluded: 'Excluded',
@@ -23,7 +25,7 @@ export const records = {
     noMatchMessage: 'Try other words, or remove a filter.',
     offlineTitle: 'Not on this phone yet',
     offlineMessage: 'Connect once to download this project. After that it works without signal.',
-    failedTitle: 'Could not load the records',
+    failedTitle: 'Could not load this project',
   },
   older: {
     offline: 'Older records are on the server. Connect to see them.',

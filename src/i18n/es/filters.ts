@@ -6,6 +6,21 @@ export const filters: typeof english = {
   excluded: 'Excluidos',
   archived: 'Archivada',
   clear: 'Quitar filtros',
+  none: 'Todos los registros',
+  agent: 'Agente',
+  removedMember: 'Ya no es miembro',
+  km: {
+    label: 'Tramo',
+    caption: 'Un trabajo a lo largo de un tramo cuenta si alguna parte cae en el rango.',
+    from: 'Desde el km {{km}}',
+    to: 'Hasta el km {{km}}',
+  },
+  catalog: {
+    label: 'Valor de catálogo',
+    chooseField: 'Elige un campo',
+    unknownField: 'Campo eliminado',
+    inactive: 'Desactivado',
+  },
   date: {
     label: 'Fecha',
     basis: {label: 'Contar por', created: 'Fecha de creación', approved: 'Fecha de aprobación'},

@@ -10,6 +10,8 @@ export const records: typeof english = {
   showList: 'Ver lista',
   count_one: '{{value}} registro',
   count_other: '{{value}} registros',
+  countUnit_one: 'registro',
+  countUnit_other: 'registros',
   returnedHeading: 'Te devolvieron',
   otherHeading: 'Otros registros',
   excluded: 'Excluido',
@@ -26,7 +28,7 @@ export const records: typeof english = {
     noMatchMessage: 'Prueba con otras palabras o quita un filtro.',
     offlineTitle: 'Aún no está en este teléfono',
     offlineMessage: 'Conéctate una vez para descargar el proyecto. Después funciona sin señal.',
-    failedTitle: 'No se pudieron cargar los registros',
+    failedTitle: 'No se pudo cargar el proyecto',
   },
   older: {
     offline: 'Los registros más antiguos están en el servidor. Conéctate para verlos.',

@@ -10,6 +10,7 @@ import {canManageProject, canSupervise} from '../../domain/permissions';
 import type {Role} from '../../types/api';
 import type {ProjectTabKey, ProjectTabProps} from '../../types/navigation';
 import {CatalogsTab} from '../catalogs/CatalogsTab';
+import {DeliverablesTab} from '../deliverables/DeliverablesTab';
 import {MembersTab} from '../members/MembersTab';
 import {RecordsTab} from '../records/RecordsTab';
 import {TemplatesTab} from '../templates/TemplatesTab';
@@ -33,5 +34,6 @@ export const TAB_COMPONENTS: Partial<Record<ProjectTabKey, ComponentType<Project
   records: RecordsTab,
   templates: TemplatesTab,
   catalogs: CatalogsTab,
+  deliverables: DeliverablesTab,
   members: MembersTab,
 };

@@ -1,10 +1,9 @@
 import {useMemo} from 'react';
+import {useQueryContext} from '../../components/records/useQueryContext';
 import {useQueryPages, type QueryPages} from '../../components/records/useQueryPages';
-import {useNow} from '../../components/useNow';
-import {useTimeZone} from '../../components/useTimeZone';
 import {limitToOlderDates, mergeRecordPages, RECORD_STATUSES} from '../../domain/recordList';
 import {filterRecords} from '../../domain/recordQuery';
-import {getStartOfDay, toWallClock} from '../../domain/timeZone';
+import {toWallClock} from '../../domain/timeZone';
 import {selectHasOlderRecords, selectIsOnline, selectRecords, useAppSelector} from '../../redux';
 import {RECORD_WINDOW_SIZE} from '../../sync/recordWindow';
 import type {ProjectRecord, RecordScope} from '../../types/entities';
@@ -28,17 +27,12 @@ function findWindowStart(records: ProjectRecord[]): string | undefined {
 /** Filters the records on the device, and pages older ones in from the server. */
 export function useRecordList(projectId: string, scope: RecordScope): RecordList {
   const {sort} = scope;
-  const timeZone = useTimeZone(projectId);
+  const context = useQueryContext(projectId);
+  const {timeZone} = context;
   const records = useAppSelector(state => selectRecords(state, projectId));
   const hasOlderRecords = useAppSelector(state => selectHasOlderRecords(state, projectId));
   const isOnline = useAppSelector(selectIsOnline);
 
-  // Date presets depend only on the day, so the context changes once a day.
-  const today = toWallClock(useNow(), timeZone).date;
-  const context = useMemo(
-    () => ({now: getStartOfDay(today, timeZone), timeZone}),
-    [today, timeZone],
-  );
   const filters = useMemo(
     () => ({...scope.filters, statuses: scope.filters.statuses ?? RECORD_STATUSES}),
     [scope.filters],

@@ -4,6 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {TeamSyncList} from '../../components/members/TeamSyncList';
 import {SyncBanner} from '../../components/sync/SyncBanner';
 import {
   Banner,
@@ -30,7 +31,6 @@ import {createStylesHook} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
 import {ExportButton} from './components/ExportButton';
 import {SyncItemCard} from './components/SyncItemCard';
-import {TeamSyncList} from './components/TeamSyncList';
 
 export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): ReactElement {
   const projectId = route.params?.projectId;

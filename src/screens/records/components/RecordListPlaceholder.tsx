@@ -1,22 +1,13 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SetupSteps} from '../../../components/SetupSteps';
-import {EmptyState, SectionHeader, SkeletonList, Stack} from '../../../components/ui';
+import {FirstSyncState} from '../../../components/sync/FirstSyncState';
+import {EmptyState, SectionHeader, Stack} from '../../../components/ui';
 import {canManageProject} from '../../../domain/permissions';
-import {
-  selectHasLoadedProject,
-  selectProject,
-  selectRecords,
-  selectSyncSummary,
-  syncNow,
-  useAppDispatch,
-  useAppSelector,
-} from '../../../redux';
+import {selectHasLoadedProject, selectProject, selectRecords, useAppSelector} from '../../../redux';
 import type {ProjectTabProps} from '../../../types/navigation';
 
 interface RecordListPlaceholderProps extends Pick<ProjectTabProps, 'projectId' | 'onSelectTab'> {
@@ -75,32 +66,4 @@ export function RecordListPlaceholder({
       message={t('records.empty.noTemplates')}
     />
   );
-}
-
-function FirstSyncState({projectId}: {projectId: string}): ReactElement {
-  const {t} = useTranslation();
-  const dispatch = useAppDispatch();
-  const {isOnline, errorCode} = useAppSelector(state => selectSyncSummary(state, projectId));
-  if (!isOnline) {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        tone="neutral"
-        title={t('records.empty.offlineTitle')}
-        message={t('records.empty.offlineMessage')}
-      />
-    );
-  }
-  if (errorCode) {
-    return (
-      <EmptyState
-        icon={CircleAlert}
-        tone="danger"
-        title={t('records.empty.failedTitle')}
-        message={t(`errors.${errorCode}`)}
-        action={{label: t('common.retry'), onPress: () => dispatch(syncNow())}}
-      />
-    );
-  }
-  return <SkeletonList />;
 }

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {MemberSyncStatus} from '../../../components/members/MemberSyncStatus';
-import {useMembers} from '../../../components/members/useMembers';
-import {Avatar, ListGroup, ListRow} from '../../../components/ui';
-import {getMemberName} from '../../../domain/memberships';
-import {selectUser, useAppSelector} from '../../../redux';
+import {getMemberName} from '../../domain/memberships';
+import {selectUser, useAppSelector} from '../../redux';
+import {Avatar, ListGroup, ListRow} from '../ui';
+import {MemberSyncStatus} from './MemberSyncStatus';
+import {useMembers} from './useMembers';
 
 /** Shows supervisors, who have no Members tab, whose work may still be missing. */
 export function TeamSyncList({projectId}: {projectId: string}): ReactElement | null {

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {FlashList} from '@shopify/flash-list';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FirstSyncState} from '../../components/sync/FirstSyncState';
+import {
+  Banner,
+  CardSeparator,
+  EmptyState,
+  FloatingButton,
+  SectionHeader,
+  Stack,
+  useListContentStyle,
+} from '../../components/ui';
+import {useSyncRefresh} from '../../components/useSyncRefresh';
+import {
+  selectDeliverables,
+  selectHasLoadedProject,
+  selectIsOnline,
+  useAppSelector,
+} from '../../redux';
+import {createStylesHook} from '../../theme';
+import type {ProjectTabProps} from '../../types/navigation';
+import {JobCard} from './components/JobCard';
+
+export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const jobs = useAppSelector(state => selectDeliverables(state, projectId));
+  const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, projectId));
+  const isOnline = useAppSelector(selectIsOnline);
+  const openNewDeliverable = () => navigation.navigate('NewDeliverable', {projectId});
+
+  const listHeader = (
+    <>
+      {header}
+      <Stack gap="md" style={styles.heading}>
+        <SectionHeader
+          title={t('projects.tabs.deliverables')}
+          caption={t('deliverables.caption')}
+        />
+        {!isOnline && hasLoaded && (
+          <Banner tone="neutral" icon={CloudOff} message={t('deliverables.offline')} />
+        )}
+      </Stack>
+    </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon={FileText}
+      title={t('deliverables.empty.title')}
+      message={t('deliverables.empty.message')}
+      action={{label: t('deliverables.new'), onPress: openNewDeliverable}}
+    />
+  );
+
+  return (
+    <>
+      <FlashList
+        {...useSyncRefresh()}
+        data={jobs}
+        keyExtractor={job => job.id}
+        // The key keeps a recycled row from showing the download progress of another job.
+        renderItem={({item}) => <JobCard key={item.id} job={item} />}
+        ItemSeparatorComponent={CardSeparator}
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={hasLoaded ? emptyState : <FirstSyncState projectId={projectId} />}
+        // With it, a new job would be inserted above the visible area.
+        maintainVisibleContentPosition={{disabled: true}}
+        contentContainerStyle={useListContentStyle({hasFloatingButton: true})}
+      />
+      {jobs.length > 0 && (
+        <FloatingButton label={t('deliverables.new')} onPress={openNewDeliverable} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(({spacing}) => ({
+  heading: {marginBottom: spacing.md},
+}));
