@@ -2,7 +2,6 @@ package service
 
 import (
 	"context"
-	"encoding/json"
 	"time"
 
 	"tramo/server/internal/model"
@@ -12,10 +11,11 @@ import (
 // syncReportInterval keeps most polls from writing to the database.
 const syncReportInterval = time.Minute
 
-// ChangePage is a model.ChangePage that passes on its records as they are stored, without decoding them.
+// ChangePage is a model.ChangePage whose records are passed on as they are stored, without decoding.
 type ChangePage struct {
 	model.ChangePage
-	Records []json.RawMessage `json:"records"`
+	// RecordDocuments takes the place of Records.
+	RecordDocuments [][]byte
 }
 
 // feedStage is what a cursor reads next. A snapshot passes through the stages in this order.

@@ -2,7 +2,6 @@ package service
 
 import (
 	"context"
-	"encoding/json"
 
 	"tramo/server/internal/model"
 	"tramo/server/internal/rules"
@@ -25,7 +24,6 @@ type feedReader struct {
 
 func newFeedReader(queries *store.Queries, membership store.Membership, lastSequence int64, cursor feedCursor) *feedReader {
 	page := ChangePage{
-		Records: []json.RawMessage{},
 		ChangePage: model.ChangePage{
 			Memberships:      []model.Membership{},
 			Catalogs:         []model.Catalog{},
@@ -88,7 +86,7 @@ func (r *feedReader) readChanges(ctx context.Context) error {
 		if err != nil {
 			return err
 		}
-		r.page.Records = append(r.page.Records, records.Documents...)
+		r.page.RecordDocuments = append(r.page.RecordDocuments, records.Documents...)
 		if records.IsFull {
 			changes.UpTo = lastSequence
 		}
@@ -136,7 +134,7 @@ func (r *feedReader) readSnapshotRecords(ctx context.Context) error {
 		progress.RecordCount += len(records.Documents)
 		progress.LastRecord = &lastKey
 	}
-	r.page.Records = append(r.page.Records, records.Documents...)
+	r.page.RecordDocuments = append(r.page.RecordDocuments, records.Documents...)
 	r.page.HasMore = records.IsFull
 	return err
 }

@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"encoding/json"
 	"errors"
 	"time"
 
@@ -52,7 +51,7 @@ func (q *Queries) ListChangedTombstones(ctx context.Context, changes ChangeRange
 
 // DocumentPage is a page of records as JSON.
 type DocumentPage struct {
-	Documents []json.RawMessage
+	Documents [][]byte
 	// IsFull means that the page ended at a limit, so that more records can follow.
 	IsFull bool
 }
