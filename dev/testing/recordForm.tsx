@@ -1,4 +1,8 @@
-import {createNavigationContainerRef, NavigationContainer} from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+  type NavigationContainerRef,
+} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
 import {Provider} from 'react-redux';
@@ -23,8 +27,8 @@ export async function publishFields(app: TestApp, definitions: FieldDefinition[]
   await app.dispatch(publishTemplate({templateId: template.id, fields}));
 }
 
-/** Renders the app's navigator with the form on top: of `recordId`, else of a new record. */
-export async function renderRecordForm(app: TestApp, recordId?: string): Promise<void> {
+/** Renders the app's navigator at the project list. */
+export function renderNavigator(app: TestApp): NavigationContainerRef<RootStackParamList> {
   const navigation = createNavigationContainerRef<RootStackParamList>();
   const services = {
     ...app.device,
@@ -45,6 +49,12 @@ export async function renderRecordForm(app: TestApp, recordId?: string): Promise
       </Provider>
     </PlatformProvider>,
   );
+  return navigation;
+}
+
+/** Renders the app's navigator with the form on top: of `recordId`, else of a new record. */
+export async function renderRecordForm(app: TestApp, recordId?: string): Promise<void> {
+  const navigation = renderNavigator(app);
   const target = recordId ? {recordId} : {templateId: template.id};
   await runAction(app, () => navigation.navigate('RecordForm', {projectId: project.id, ...target}));
 }

@@ -13,6 +13,8 @@ interface PhotoGridProps {
   timeZone?: string;
   /** Adds a placeholder for each photo that is still being compressed. */
   processingCount?: number;
+  /** Shows only the first photos. Defaults to all. */
+  visibleCount?: number;
 }
 
 /** Thumbnails in two columns, which leaves each one wide enough for its watermark. */
@@ -21,13 +23,14 @@ export function PhotoGrid({
   onPressPhoto,
   timeZone,
   processingCount = 0,
+  visibleCount,
 }: PhotoGridProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const {t} = useTranslation();
   return (
     <View style={styles.grid}>
-      {photos.map((photo, index) => {
+      {photos.slice(0, visibleCount).map((photo, index) => {
         const label = t('photos.position', {number: index + 1, total: photos.length});
         return (
           <Touchable

@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +9,7 @@ import {StatusChip} from '../StatusChip';
 import {SyncStateLabel} from '../SyncStateLabel';
 import {AppText, Badge, Icon, Row} from '../ui';
 
-/** The status, kilometer point and exclusion of a record. Place them in a wrapping `Row`. */
+/** The status, kilometer point and flags of a record. Place them in a wrapping `Row`. */
 export function RecordBadges({record}: {record: ProjectRecord}): ReactElement {
   const {t} = useTranslation();
   return (
@@ -17,6 +18,9 @@ export function RecordBadges({record}: {record: ProjectRecord}): ReactElement {
       {record.km !== undefined && <KilometerBadge km={record.km} kmEnd={record.kmEnd} />}
       {record.exclusionReason !== undefined && (
         <Badge icon={EyeOff} label={t('records.excluded')} />
+      )}
+      {record.hasClockError && (
+        <Badge tone="warning" icon={ClockAlert} label={t('records.clockError')} />
       )}
     </>
   );

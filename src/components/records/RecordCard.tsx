@@ -56,7 +56,7 @@ export const RecordCard = memo(function RecordCardContent({
         <Thumbnail record={record} />
         <Stack fill gap="xs">
           <Row align="flex-start">
-            <AppText variant="cardTitle" numberOfLines={2} style={styles.fill}>
+            <AppText variant="cardTitle" numberOfLines={4} style={styles.fill}>
               {record.title}
             </AppText>
             {record.recordNumber !== undefined && (
@@ -68,8 +68,13 @@ export const RecordCard = memo(function RecordCardContent({
           <Row wrap gap="xs">
             <RecordBadges record={record} />
           </Row>
-          <Row>
-            <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.fill}>
+          <Row wrap justify="space-between" gap="xs">
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.byline}
+            >
               {byline}
             </AppText>
             {!isSelectable && <RecordSyncLabel record={record} />}
@@ -114,6 +119,7 @@ const useStyles = createStylesHook(({colors, radii, spacing, tones}) => ({
   card: {gap: spacing.sm, padding: 10, paddingRight: spacing.md},
   returnedCard: {borderColor: tones.danger.border},
   fill: {flex: 1},
+  byline: {flexGrow: 1, flexShrink: 1, flexBasis: 110},
   number: {marginTop: 3},
   thumbnail: {
     width: THUMBNAIL_SIZE,

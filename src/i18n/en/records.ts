@@ -13,6 +13,7 @@ export const records = {
   returnedHeading: 'Returned to you',
   otherHeading: 'Other records',
   excluded: 'Excluded',
+  clockError: 'Check date',
   photoCount_one: '{{count}} photo',
   photoCount_other: '{{count}} photos',
   empty: {
@@ -60,7 +61,8 @@ export const records = {
     fit: 'Fit all records',
     unlocated_one: '{{count}} record has no coordinates',
     unlocated_other: '{{count}} records have no coordinates',
-    olderHidden: 'Some older records are not on the map. Narrow the filters to see them.',
+    olderHidden: 'Some older records are not on the map yet.',
+    loadOlder: 'Load more records',
     offline: 'Without signal the map may be blank. The pins are still in their right place.',
     unavailableTitle: 'The map is not available',
     unavailableMessage:

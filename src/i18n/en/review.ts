@@ -1,7 +1,12 @@
 export const review = {
   record: 'Record',
   noValue: 'Not filled in',
-  noPhotos: 'No photos',
+  photos: {
+    title: 'Photos',
+    emptyFields: 'No photos in: {{labels}}',
+    none: 'No photos',
+    showAll: 'Show all {{total}} photos',
+  },
   signed: 'Signed',
   notSigned: 'Not signed',
   deletedUser: 'Deleted account',
@@ -97,6 +102,7 @@ export const review = {
     action: 'Compare copies',
     mine: 'This phone',
     server: 'Server',
+    mineCaption: 'Your latest changes',
     notSent: 'Not sent',
     differences_one: '{{count}} difference',
     differences_other: '{{count}} differences',

@@ -15,6 +15,7 @@ export const records: typeof english = {
   returnedHeading: 'Te devolvieron',
   otherHeading: 'Otros registros',
   excluded: 'Excluido',
+  clockError: 'Revisar fecha',
   photoCount_one: '{{count}} foto',
   photoCount_other: '{{count}} fotos',
   empty: {
@@ -63,7 +64,8 @@ export const records: typeof english = {
     fit: 'Encuadrar todos los registros',
     unlocated_one: '{{count}} registro no tiene coordenadas',
     unlocated_other: '{{count}} registros no tienen coordenadas',
-    olderHidden: 'Faltan registros antiguos en el mapa. Acota los filtros para verlos.',
+    olderHidden: 'Aún faltan registros antiguos en el mapa.',
+    loadOlder: 'Cargar más registros',
     offline: 'Sin señal el mapa puede verse vacío. Los marcadores siguen en su lugar.',
     unavailableTitle: 'El mapa no está disponible',
     unavailableMessage:

@@ -3,7 +3,12 @@ import type {review as english} from '../en/review';
 export const review: typeof english = {
   record: 'Registro',
   noValue: 'Sin llenar',
-  noPhotos: 'Sin fotos',
+  photos: {
+    title: 'Fotos',
+    emptyFields: 'Sin fotos en: {{labels}}',
+    none: 'Sin fotos',
+    showAll: 'Ver las {{total}} fotos',
+  },
   signed: 'Firmado',
   notSigned: 'Sin firma',
   deletedUser: 'Cuenta eliminada',
@@ -100,6 +105,7 @@ export const review: typeof english = {
     action: 'Comparar copias',
     mine: 'Este teléfono',
     server: 'Servidor',
+    mineCaption: 'Tus últimos cambios',
     notSent: 'Sin enviar',
     differences_one: '{{count}} diferencia',
     differences_other: '{{count}} diferencias',

@@ -6,7 +6,7 @@ import {LabeledValue, ValueGrid} from '../../components/records/LabeledValue';
 import {useFieldValueFormatter} from '../../components/records/useFieldValueFormatter';
 import {useTemplateFields} from '../../components/records/useTemplateFields';
 import {StatusChip} from '../../components/StatusChip';
-import {AppText, Card, Icon, Row, SectionHeader, Stack} from '../../components/ui';
+import {AppText, Badge, Card, Icon, Row, SectionHeader, Stack} from '../../components/ui';
 import {useTimeZone} from '../../components/useTimeZone';
 import {formatKilometerRange} from '../../domain/kilometerPoint';
 import {isFieldDifferent} from '../../domain/recordDifferences';
@@ -134,14 +134,16 @@ function CopyHeader({name, record, timeZone}: CopyHeaderProps): ReactElement {
       </Row>
       <AppText variant="caption" color="textSecondary">
         {name === 'mine'
-          ? t('review.conflict.notSent')
+          ? t('review.conflict.mineCaption')
           : formatDateTime(record.updatedAt, timeZone)}
       </AppText>
-      {name === 'server' && (
-        <Row>
+      <Row>
+        {name === 'mine' ? (
+          <Badge tone="warning" label={t('review.conflict.notSent')} />
+        ) : (
           <StatusChip status={record.status} />
-        </Row>
-      )}
+        )}
+      </Row>
     </Card>
   );
 }

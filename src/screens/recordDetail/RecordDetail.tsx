@@ -25,9 +25,10 @@ import type {ScreenProps} from '../../types/navigation';
 import {ExclusionMenu} from './components/ExclusionMenu';
 import {HistoryCard} from './components/HistoryCard';
 import {LocationCard} from './components/LocationCard';
-import {PhotoCard, SignatureCard} from './components/PhotoCards';
+import {PhotosCard} from './components/PhotosCard';
 import {RecordBanners} from './components/RecordBanners';
 import {ReviewButtons} from './components/ReviewButtons';
+import {SignatureCard} from './components/SignatureCard';
 import {ValuesCard} from './components/ValuesCard';
 import {useOpenNextRecord} from './useOpenNextRecord';
 
@@ -107,12 +108,8 @@ export function RecordDetail({record, navigation, route}: RecordDetailProps): Re
       <ScrollContent>
         <RecordHeading record={record} timeZone={timeZone} />
         <RecordBanners {...sectionProps} />
+        <PhotosCard {...sectionProps} />
         <ValuesCard {...sectionProps} />
-        {fields
-          .filter(field => field.type === 'photo')
-          .map(field => (
-            <PhotoCard key={field.key} record={record} field={field} timeZone={timeZone} />
-          ))}
         <LocationCard {...sectionProps} />
         {fields
           .filter(field => field.type === 'signature')

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useEffect, useState, type ReactElement} from 'react';
@@ -25,8 +26,25 @@ import {RecordDetail} from './RecordDetail';
 export function RecordDetailScreen({navigation, route}: ScreenProps<'RecordDetail'>): ReactElement {
   const {recordId} = route.params;
   const record = useAppSelector(state => selectRecord(state, recordId));
-  return record ? (
-    <RecordDetail record={record} navigation={navigation} route={route} />
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(false);
+  if (record && !wasShown) {
+    setWasShown(true);
+  }
+
+  // The record is gone, for example because its draft was deleted in the form.
+  const isRemoved = wasShown && !record;
+  useEffect(() => {
+    if (isRemoved && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, isRemoved, navigation]);
+
+  if (record) {
+    return <RecordDetail record={record} navigation={navigation} route={route} />;
+  }
+  return isRemoved ? (
+    <Screen>{null}</Screen>
   ) : (
     <RecordLoader recordId={recordId} onBack={navigation.goBack} />
   );

@@ -59,13 +59,14 @@ export function RecordsTab({
     onStatusFilterChange(statuses);
   }
 
-  const toolbar = (
+  const renderToolbar = (onSearchFocus?: () => void) => (
     <RecordToolbar
       projectId={projectId}
       filters={filters}
       onChange={changeFilters}
       sort={sort}
       onSortChange={setSort}
+      onSearchFocus={onSearchFocus}
       isMapShown={isMapShown}
       onToggleMap={() => setIsMapShown(!isMapShown)}
     />
@@ -75,7 +76,7 @@ export function RecordsTab({
     return (
       <RecordMapView
         projectId={projectId}
-        toolbar={toolbar}
+        toolbar={renderToolbar()}
         list={list}
         filters={scope.filters}
         onOpenRecord={openRecord}
@@ -90,9 +91,9 @@ export function RecordsTab({
         projectId={projectId}
         list={list}
         header={header}
-        controls={
+        renderControls={scrollToControls => (
           <>
-            {toolbar}
+            {renderToolbar(scrollToControls)}
             <RecordCountLine
               list={list}
               onStartBatch={
@@ -100,7 +101,7 @@ export function RecordsTab({
               }
             />
           </>
-        }
+        )}
         placeholder={
           <RecordListPlaceholder
             projectId={projectId}

@@ -18,6 +18,8 @@ export interface RecordList {
   olderPages: QueryPages;
 }
 
+const PAGE_SIZE = 200;
+
 /** Other statuses are also stored outside the window, so only an approved record marks its start. */
 function findWindowStart(records: ProjectRecord[]): string | undefined {
   const approved = records.slice(0, RECORD_WINDOW_SIZE).filter(({status}) => status === 'approved');
@@ -42,7 +44,7 @@ export function useRecordList(projectId: string, scope: RecordScope): RecordList
   const lastOlderDay = windowStart && toWallClock(Date.parse(windowStart), timeZone).date;
   const olderRequest = useMemo(() => {
     const date = lastOlderDay && limitToOlderDates(filters.date, lastOlderDay, context);
-    return date ? {projectId, filters: {...filters, date}, sort} : undefined;
+    return date ? {projectId, filters: {...filters, date}, sort, limit: PAGE_SIZE} : undefined;
   }, [context, filters, lastOlderDay, projectId, sort]);
   const olderPages = useQueryPages(isOnline ? olderRequest : undefined);
 

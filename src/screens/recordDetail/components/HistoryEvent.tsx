@@ -93,11 +93,11 @@ function ChangeRow({change, fields}: {change: ValueChange; fields: Field[]}): Re
         {label}
       </AppText>
       <Row wrap gap="xs">
-        <AppText color="textSecondary" style={styles.before}>
+        <AppText color="textSecondary" style={styles.value}>
           {before}
         </AppText>
         <Icon icon={ArrowRight} size={14} color="textSecondary" />
-        <AppText variant="label" style={styles.after}>
+        <AppText variant="label" style={styles.value}>
           {after}
         </AppText>
       </Row>
@@ -114,6 +114,5 @@ const useStyles = createStylesHook(({colors, radii, spacing, tones}) => ({
     borderRadius: radii.input,
     backgroundColor: tones.neutral.background,
   },
-  before: {flexShrink: 1, textDecorationLine: 'line-through'},
-  after: {flexShrink: 1},
+  value: {flexShrink: 1},
 }));

@@ -3,9 +3,9 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ReturnCommentBanner} from '../../../components/records/ReturnCommentBanner';
 import {Banner, useErrorToast} from '../../../components/ui';
 import {countMissingPhotos, listPhotos} from '../../../domain/recordPhotos';
 import {translateError, useFormatters} from '../../../i18n';
@@ -17,7 +17,7 @@ import type {SectionProps} from '../sectionProps';
 export function RecordBanners({record, fields, timeZone}: SectionProps): ReactElement {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const {status, returnComment, reviewerName: name, reviewedAt, exclusionReason} = record;
+  const {status, reviewerName: name, reviewedAt, exclusionReason} = record;
   const clockErrors = [
     record.hasClockError && t('review.notice.clockErrorMessage'),
     record.photos.some(photo => photo.hasClockError) && t('review.notice.photoClockError'),
@@ -29,14 +29,7 @@ export function RecordBanners({record, fields, timeZone}: SectionProps): ReactEl
       {fields.length === 0 && (
         <Banner tone="warning" message={t('review.missing.missingTemplate')} />
       )}
-      {status === 'returned' && returnComment !== undefined && (
-        <Banner
-          tone="danger"
-          icon={Undo2}
-          title={name ? t('form.returned.titleBy', {name}) : t('form.returned.title')}
-          message={returnComment}
-        />
-      )}
+      <ReturnCommentBanner record={record} />
       {exclusionReason !== undefined && (
         <Banner
           tone="neutral"

@@ -26,7 +26,10 @@ export function ValuesCard({record, fields}: SectionProps): ReactElement | null 
             key={field.key}
             label={field.label}
             value={formatValue(field, record.values[field.key])}
-            note={field.formula && {icon: Calculator, text: t('review.calculated')}}
+            note={
+              field.formula &&
+              record.values[field.key] && {icon: Calculator, text: t('review.calculated')}
+            }
           />
         ))}
       </ValueGrid>

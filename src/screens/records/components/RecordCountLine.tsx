@@ -39,6 +39,6 @@ export function RecordCountLine({list, onStartBatch}: RecordCountLineProps): Rea
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  line: {minHeight: 40, paddingLeft: spacing.xs},
+  line: {minHeight: 40, alignContent: 'center', paddingLeft: spacing.xs},
   button: {marginVertical: -spacing.xs, marginRight: -spacing.xs},
 }));

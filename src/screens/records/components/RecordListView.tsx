@@ -1,6 +1,6 @@
-import {FlashList} from '@shopify/flash-list';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RecordCard} from '../../../components/records/RecordCard';
@@ -18,7 +18,7 @@ interface RecordListViewProps {
   list: RecordList;
   header: ReactElement;
   /** The search field, filters and count. Hidden while the project has no records. */
-  controls: ReactNode;
+  renderControls: (scrollToControls: () => void) => ReactNode;
   placeholder: ReactElement;
   onOpenRecord: (record: ProjectRecord) => void;
 }
@@ -47,7 +47,7 @@ export function RecordListView({
   projectId,
   list,
   header,
-  controls,
+  renderControls,
   placeholder,
   onOpenRecord,
 }: RecordListViewProps): ReactElement {
@@ -62,44 +62,60 @@ export function RecordListView({
     [matches, sortedRecords, userId],
   );
 
+  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const [listHeight, setListHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const scrollToControls = () =>
+    listRef.current?.scrollToOffset({offset: headerHeight, animated: true});
+  const contentStyle = {
+    ...useListContentStyle({hasFloatingButton: true}),
+    // The header can always scroll away, so the controls stay still when a filter shortens the list.
+    minHeight: hasRecords ? listHeight + headerHeight : undefined,
+  };
+
   return (
-    <FlashList
-      {...useSyncRefresh()}
-      data={items}
-      keyExtractor={item => (typeof item === 'string' ? item : item.id)}
-      getItemType={item => typeof item}
-      renderItem={({item}) =>
-        typeof item === 'string' ? (
-          <AppText
-            role="heading"
-            variant="overline"
-            color="textSecondary"
-            tone={item === 'returnedHeading' ? 'danger' : undefined}
-            style={styles.heading}
-          >
-            {t(`records.${item}`)}
-          </AppText>
-        ) : (
-          <View style={styles.row}>
-            <RecordCard record={item} timeZone={timeZone} onPress={onOpenRecord} />
-          </View>
-        )
-      }
-      ListHeaderComponent={
-        <>
-          {header}
-          {hasRecords && controls}
-        </>
-      }
-      ListEmptyComponent={olderPages.hasMore ? null : placeholder}
-      ListFooterComponent={list.isPartial ? <OlderRecordsStatus list={list} /> : null}
-      onEndReached={olderPages.error ? undefined : olderPages.loadMore}
-      // With it, a record that arrives at the top would scroll the summary card away.
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={useListContentStyle({hasFloatingButton: true})}
-    />
+    <View style={styles.list} onLayout={event => setListHeight(event.nativeEvent.layout.height)}>
+      <FlashList
+        ref={listRef}
+        {...useSyncRefresh()}
+        data={items}
+        keyExtractor={item => (typeof item === 'string' ? item : item.id)}
+        getItemType={item => typeof item}
+        renderItem={({item}) =>
+          typeof item === 'string' ? (
+            <AppText
+              role="heading"
+              variant="overline"
+              color="textSecondary"
+              tone={item === 'returnedHeading' ? 'danger' : undefined}
+              style={styles.heading}
+            >
+              {t(`records.${item}`)}
+            </AppText>
+          ) : (
+            <View style={styles.row}>
+              <RecordCard record={item} timeZone={timeZone} onPress={onOpenRecord} />
+            </View>
+          )
+        }
+        ListHeaderComponent={
+          <>
+            <View onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}>
+              {header}
+            </View>
+            {hasRecords && renderControls(scrollToControls)}
+          </>
+        }
+        ListEmptyComponent={olderPages.hasMore ? null : placeholder}
+        ListFooterComponent={list.isPartial ? <OlderRecordsStatus list={list} /> : null}
+        onEndReached={olderPages.error ? undefined : olderPages.loadMore}
+        // With it, a record that arrives at the top would scroll the summary card away.
+        maintainVisibleContentPosition={{disabled: true}}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={contentStyle}
+      />
+    </View>
   );
 }
 
@@ -123,6 +139,7 @@ function OlderRecordsStatus({list: {olderPages}}: {list: RecordList}): ReactElem
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
+  list: {flex: 1},
   heading: {paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm},
   row: {paddingBottom: spacing.sm},
 }));

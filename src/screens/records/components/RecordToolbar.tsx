@@ -19,6 +19,7 @@ interface RecordToolbarProps extends FilterChipProps {
   onSortChange: (sort: QuerySort) => void;
   isMapShown: boolean;
   onToggleMap: () => void;
+  onSearchFocus?: () => void;
 }
 
 /** The search field and filters that the list and the map share. */
@@ -27,6 +28,7 @@ export function RecordToolbar({
   onSortChange,
   isMapShown,
   onToggleMap,
+  onSearchFocus,
   ...chipProps
 }: RecordToolbarProps): ReactElement {
   const {t} = useTranslation();
@@ -38,6 +40,7 @@ export function RecordToolbar({
           <SearchField
             placeholder={t('records.search')}
             maxLength={MAX_LABEL_LENGTH}
+            onFocus={onSearchFocus}
             value={filters.text ?? ''}
             onChangeText={text => onChange({...filters, text: text || undefined})}
           />

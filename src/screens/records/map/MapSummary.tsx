@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {STATUS_APPEARANCE} from '../../../components/StatusChip';
-import {AppText, Badge, Icon, Row, Stack, type IconComponent} from '../../../components/ui';
+import {AppText, Button, Icon, Row, Stack, type IconComponent} from '../../../components/ui';
 import {countByStatus, RECORD_STATUSES} from '../../../domain/recordList';
 import {useFormatters} from '../../../i18n';
 import {selectIsOnline, useAppSelector} from '../../../redux';
@@ -45,13 +45,19 @@ export function MapSummary({list, locatedRecords}: MapSummaryProps): ReactElemen
               value: formatNumber(locatedRecords.length),
             })}
           </AppText>
-          <Row wrap gap="xs">
-            {RECORD_STATUSES.filter(status => counts[status] > 0).map(status => (
-              <Badge
-                key={status}
-                label={`${t(`common.recordStatus.${status}`)} ${formatNumber(counts[status])}`}
-                {...STATUS_APPEARANCE[status]}
-              />
+          <Row wrap justify="space-between">
+            {RECORD_STATUSES.map(status => (
+              <Stack key={status} accessible>
+                <Row gap="xs">
+                  <Icon size={15} {...STATUS_APPEARANCE[status]} />
+                  <AppText variant="cardTitle" tone={STATUS_APPEARANCE[status].tone}>
+                    {formatNumber(counts[status])}
+                  </AppText>
+                </Row>
+                <AppText variant="captionStrong" color="textSecondary">
+                  {t(`common.recordStatus.${status}`)}
+                </AppText>
+              </Stack>
             ))}
           </Row>
         </>
@@ -60,6 +66,14 @@ export function MapSummary({list, locatedRecords}: MapSummaryProps): ReactElemen
       {unlocatedCount > 0 &&
         renderNote(MapPinOff, t('records.map.unlocated', {count: unlocatedCount}))}
       {list.isPartial && renderNote(History, t('records.map.olderHidden'))}
+      {list.olderPages.hasMore && (
+        <Button
+          variant="tinted"
+          label={t('records.map.loadOlder')}
+          loading={list.olderPages.isLoading}
+          onPress={list.olderPages.loadMore}
+        />
+      )}
       {!isOnline && renderNote(CloudOff, t('records.map.offline'))}
     </Stack>
   );

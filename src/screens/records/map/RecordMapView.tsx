@@ -10,7 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
 import {describeRecord} from '../../../components/records/describeRecord';
 import {RecordCard} from '../../../components/records/RecordCard';
 import {StatusPin} from '../../../components/records/StatusPin';
@@ -41,7 +41,13 @@ import type {ProjectRecord} from '../../../types/entities';
 import type {RecordList} from '../useRecordList';
 import {ClusterPin} from './ClusterPin';
 import {MapSummary} from './MapSummary';
-import {createClusterIndex, isLocated, listClusters, type RecordCluster} from './recordClusters';
+import {
+  createClusterIndex,
+  isLocated,
+  listClusters,
+  type MapSize,
+  type RecordCluster,
+} from './recordClusters';
 
 interface RecordMapViewProps {
   projectId: string;
@@ -63,11 +69,11 @@ export function RecordMapView({
 }: RecordMapViewProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {isDark, sizes, spacing} = useTheme();
+  const {isDark, spacing} = useTheme();
   const {MapView} = usePlatform();
   const {hasMapsKey} = useAppConfig();
-  const mapWidth =
-    Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.gutter;
+  const windowSize = useWindowDimensions();
+  const [mapSize, setMapSize] = useState<MapSize>(windowSize);
   const bottomInset = useBottomInset();
   const timeZone = useTimeZone(projectId);
   const polylines = useAlignmentPolylines(projectId);
@@ -81,7 +87,14 @@ export function RecordMapView({
   const [listedIds, setListedIds] = useState<Set<string>>();
   const listedRecords = listedIds ? records.filter(record => listedIds.has(record.id)) : [];
   const index = useMemo(() => createClusterIndex(records), [records]);
-  const clusters = useMemo(() => listClusters(index, region, mapWidth), [index, region, mapWidth]);
+  const clusters = useMemo(() => listClusters(index, region, mapSize), [index, region, mapSize]);
+
+  function measureMap({nativeEvent: {layout}}: LayoutChangeEvent) {
+    // A screen that is covered by another can report a size of zero.
+    if (layout.width > 0 && layout.height > 0) {
+      setMapSize(layout);
+    }
+  }
 
   function fitRecords() {
     if (fittedPositions.length > 0) {
@@ -124,7 +137,7 @@ export function RecordMapView({
     <Stack fill gap="xs" style={[styles.view, {paddingBottom: bottomInset + spacing.md}]}>
       {toolbar}
       <Card style={styles.card}>
-        <Stack fill>
+        <Stack fill onLayout={measureMap}>
           <MapView
             ref={mapRef}
             accessibilityLabel={t('records.map.label')}

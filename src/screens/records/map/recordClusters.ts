@@ -11,11 +11,16 @@ export interface RecordCluster {
   isSeparable: boolean;
 }
 
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
 export type ClusterIndex = Supercluster<{record: LocatedRecord}>;
 
 /** The map's tile size, which makes the radius a distance in points on the screen. */
 const TILE_SIZE = 256;
-const CLUSTER_RADIUS = 44;
+const CLUSTER_RADIUS = 36;
 const MAX_CLUSTER_ZOOM = 18;
 /** The zoom level that fitting the map to a few nearby records reaches. */
 const STREET_ZOOM = 16;
@@ -39,17 +44,24 @@ export function createClusterIndex(records: readonly LocatedRecord[]): ClusterIn
   );
 }
 
+/** Returns the highest whole zoom level at which a map of `size` shows all of `region`. */
+function computeZoom({lat, latDelta, lngDelta}: MapRegion, {width, height}: MapSize): number {
+  const mercatorLatDelta = latDelta / Math.cos((lat * Math.PI) / 180);
+  const degreesPerPoint = Math.max(lngDelta / width, mercatorLatDelta / height);
+  return Math.floor(Math.log2(360 / (degreesPerPoint * TILE_SIZE)));
+}
+
 /** Returns the clusters in and around `region`. A record on its own is a cluster of one. */
 export function listClusters(
   index: ClusterIndex,
-  {lat, lng, latDelta, lngDelta}: MapRegion,
-  mapWidth: number,
+  region: MapRegion,
+  size: MapSize,
 ): RecordCluster[] {
-  const zoom = Math.min(Math.log2((360 * mapWidth) / (lngDelta * TILE_SIZE)), MAX_CLUSTER_ZOOM);
+  const {lat, lng, latDelta, lngDelta} = region;
   // Twice the visible span, so that pins are already drawn when a pan reveals them.
   const features = index.getClusters(
     [lng - lngDelta, lat - latDelta, lng + lngDelta, lat + latDelta],
-    Math.floor(zoom),
+    Math.min(computeZoom(region, size), MAX_CLUSTER_ZOOM),
   );
   return features.map(({geometry: {coordinates}, properties}) => {
     const position = {lng: coordinates[0] ?? 0, lat: coordinates[1] ?? 0};

@@ -1,0 +1,118 @@
+import type {Page} from '@playwright/test';
+import {reviewRecord} from '../dev/seed/records';
+import {getRoadPosition} from '../dev/seed/road';
+import type {Team} from '../dev/seed/team';
+import {toWallClock} from '../src/domain/timeZone';
+import {pressButton} from './support/account';
+import {expect, test} from './support/fixtures';
+import {publishPotholeTemplate} from './support/recordForm';
+import {createPothole, getRecordCard, openRecord} from './support/records';
+
+const DAY_MS = 86_400_000;
+
+/** High is approved and 20 days old. Medium is 10 days old and near it. Low has no coordinates. */
+async function createThreeRecords(team: Team): Promise<void> {
+  const template = await publishPotholeTemplate(team);
+  const locateAt = (km: number, ageInDays: number) => ({
+    km,
+    createdAt: new Date(Date.now() - ageInDays * DAY_MS).toISOString(),
+    values: {location: {position: getRoadPosition(km)}},
+  });
+  const high = await createPothole(team.agent, template, 'H', locateAt(20, 20));
+  await reviewRecord(team.supervisor, high, 'approve');
+  await createPothole(team.agent, template, 'M', locateAt(20.4, 10));
+  await createPothole(team.secondAgent, template, 'L', {km: 30});
+}
+
+/** The list recycles its rows, so their order on the screen is not their order in the document. */
+function listSeverities(page: Page): Promise<string[]> {
+  return getRecordCard(page, /^Pothole/).evaluateAll(cards =>
+    cards
+      .sort((left, right) => left.getBoundingClientRect().top - right.getBoundingClientRect().top)
+      .map(card => card.ariaLabel!.match(/· (\w+)/)![1]!),
+  );
+}
+
+test('search finds records by their values, and "Clear filters" shows all again', async ({
+  team,
+  openProjectAs,
+}) => {
+  await createThreeRecords(team);
+  const page = await openProjectAs(team.supervisor);
+
+  await page.getByRole('searchbox').pressSequentially('MEDIUM');
+  await expect.poll(() => listSeverities(page)).toEqual(['Medium']);
+  await page.getByRole('searchbox').pressSequentially(' guardrail');
+  await pressButton(page, 'Clear filters');
+
+  await expect.poll(() => listSeverities(page)).toEqual(['Low', 'Medium', 'High']);
+});
+
+test('the list sorts by km', async ({team, openProjectAs}) => {
+  await createThreeRecords(team);
+  const page = await openProjectAs(team.supervisor);
+
+  await pressButton(page, 'Sort by: Newest first');
+  await page.getByRole('radio', {name: 'Lowest km first'}).click();
+
+  await expect.poll(() => listSeverities(page)).toEqual(['High', 'Medium', 'Low']);
+});
+
+test('the date filter takes a preset or a range', async ({team, openProjectAs}) => {
+  await createThreeRecords(team);
+  const page = await openProjectAs(team.supervisor);
+
+  await pressButton(page, 'Date');
+  await page.getByRole('radio', {name: 'Last 7 days'}).click();
+  await expect.poll(() => listSeverities(page)).toEqual(['Low']);
+
+  await pressButton(page, 'Date: Last 7 days');
+  await page.getByRole('button', {name: /^From: /}).click();
+  const {date} = toWallClock(Date.now() - 15 * DAY_MS, team.project.timeZone);
+  await page.getByTestId('date-time-picker').fill(date);
+  await page.getByRole('button', {name: 'Done'}).last().click();
+  await pressButton(page, 'Close');
+  await expect.poll(() => listSeverities(page)).toEqual(['Low', 'Medium']);
+});
+
+test('the map has the filters of the list, and a pin opens its record', async ({
+  team,
+  openProjectAs,
+}) => {
+  await createThreeRecords(team);
+  const page = await openProjectAs(team.supervisor);
+  await page.getByRole('checkbox', {name: /^Submitted/}).click();
+
+  await pressButton(page, 'Show map');
+
+  await expect(page.getByText('1 record has no coordinates')).toBeVisible();
+  await page.getByTestId('map').getByRole('button').click();
+  await expect(page.getByRole('heading', {name: 'Pothole · Medium'})).toBeVisible();
+});
+
+test('nearby pins form a cluster that zooms in when pressed', async ({team, openProjectAs}) => {
+  const template = await publishPotholeTemplate(team);
+  for (const km of [13, 13.3, 45]) {
+    const values = {location: {position: getRoadPosition(km)}};
+    await createPothole(team.agent, template, 'H', {km, values});
+  }
+  const page = await openProjectAs(team.supervisor);
+  await pressButton(page, 'Show map');
+
+  await pressButton(page, 'Group of 2 records');
+
+  await expect(page.getByRole('button', {name: 'km 13+000'})).toBeInViewport();
+  await expect(page.getByRole('button', {name: 'km 13+300'})).toBeInViewport();
+});
+
+test('deleting a draft in its form returns to the list', async ({team, openProjectAs}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'L', {status: 'draft'});
+  const page = await openProjectAs(team.agent);
+  await openRecord(page, 'Pothole · Low');
+
+  await pressButton(page, 'Edit');
+  await pressButton(page, 'Delete draft');
+  await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
+
+  await expect(page.getByRole('heading', {name: 'No records yet'})).toBeVisible();
+});
