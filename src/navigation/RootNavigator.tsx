@@ -2,6 +2,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {OverlayHost} from '../components/ui';
+import {AlignmentScreen} from '../screens/alignment/AlignmentScreen';
 import {EnterCodeScreen} from '../screens/auth/EnterCodeScreen';
 import {RequestCodeScreen} from '../screens/auth/RequestCodeScreen';
 import {SignInLinkScreen} from '../screens/auth/SignInLinkScreen';
@@ -15,6 +16,7 @@ import {ProjectListScreen} from '../screens/projects/ProjectListScreen';
 import {RecordConflictScreen} from '../screens/recordConflict/RecordConflictScreen';
 import {RecordDetailScreen} from '../screens/recordDetail/RecordDetailScreen';
 import {RecordFormScreen} from '../screens/recordForm/RecordFormScreen';
+import {ReportSettingsScreen} from '../screens/reportSettings/ReportSettingsScreen';
 import {DataDeletionScreen} from '../screens/settings/DataDeletionScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SyncQueueScreen} from '../screens/sync/SyncQueueScreen';
@@ -38,6 +40,8 @@ export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement
           <Stack.Screen name="CatalogEditor" component={CatalogEditorScreen} />
           <Stack.Screen name="CatalogImport" component={CatalogImportScreen} />
           <Stack.Screen name="NewDeliverable" component={NewDeliverableScreen} />
+          <Stack.Screen name="Alignment" component={AlignmentScreen} />
+          <Stack.Screen name="ReportSettings" component={ReportSettingsScreen} />
           <Stack.Screen name="SyncQueue" component={SyncQueueScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />

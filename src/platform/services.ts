@@ -121,6 +121,8 @@ export interface ImageService {
   pickFromGallery(maxCount: number): Promise<PickedImage[]>;
   /** Writes an upright JPEG to `target`, scaled down so that no side exceeds `maxSidePixels`. */
   resizeToJpeg(image: PickedImage, target: FilePath, maxSidePixels: number): Promise<ImageSize>;
+  /** The same for a logo, whose transparent pixels a JPEG would turn black. */
+  resizeToPng(image: PickedImage, target: FilePath, maxSidePixels: number): Promise<ImageSize>;
 }
 
 export interface PositionFix extends Position {

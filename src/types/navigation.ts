@@ -31,6 +31,8 @@ export type RootStackParamList = {
   CatalogImport: {projectId: string; catalogId: string};
   /** `filters` are those of an exported query. */
   NewDeliverable: {projectId: string; filters?: QueryFilters};
+  Alignment: {projectId: string};
+  ReportSettings: {projectId: string};
   SyncQueue: {projectId: string} | undefined;
   Settings: undefined;
   DataDeletion: undefined;

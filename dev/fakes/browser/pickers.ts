@@ -44,21 +44,26 @@ export function createBrowserImages(files: FakeFileStore, settings: FakeSettings
         })),
       );
     },
-    async resizeToJpeg({uri}, target, maxSidePixels) {
-      // The browser applies the EXIF orientation when it decodes.
-      const image = Object.assign(new Image(), {src: uri});
-      await image.decode().catch(() => {
-        throw new PlatformError('invalidImage', `Cannot decode ${uri}`);
-      });
-      const scale = Math.min(1, maxSidePixels / Math.max(image.width, image.height));
-      const width = Math.round(image.width * scale);
-      const height = Math.round(image.height * scale);
-      const canvas = new OffscreenCanvas(width, height);
-      canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
-      const blob = await canvas.convertToBlob({type: 'image/jpeg', quality: JPEG_QUALITY});
-      await files.writeBytes(target, await readBlobBytes(blob));
-      return {width, height};
-    },
+    resizeToJpeg: createResizer(files, 'image/jpeg'),
+    resizeToPng: createResizer(files, 'image/png'),
+  };
+}
+
+function createResizer(files: FakeFileStore, type: string): ImageService['resizeToJpeg'] {
+  return async ({uri}, target, maxSidePixels) => {
+    // The browser applies the EXIF orientation when it decodes.
+    const image = Object.assign(new Image(), {src: uri});
+    await image.decode().catch(() => {
+      throw new PlatformError('invalidImage', `Cannot decode ${uri}`);
+    });
+    const scale = Math.min(1, maxSidePixels / Math.max(image.width, image.height));
+    const width = Math.round(image.width * scale);
+    const height = Math.round(image.height * scale);
+    const canvas = new OffscreenCanvas(width, height);
+    canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
+    const blob = await canvas.convertToBlob({type, quality: JPEG_QUALITY});
+    await files.writeBytes(target, await readBlobBytes(blob));
+    return {width, height};
   };
 }
 

@@ -53,6 +53,8 @@ export function createFakeImages(files: FakeFileStore, settings: FakeSettings): 
       await files.writeBytes(target, bytes);
       return {width: maxSidePixels, height: maxSidePixels * 0.75};
     },
+    resizeToPng: (image, target, maxSidePixels) =>
+      images.resizeToJpeg(image, target, maxSidePixels),
   };
   return images;
 }

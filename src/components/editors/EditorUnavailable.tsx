@@ -12,7 +12,7 @@ export function useCanManageProject(projectId: string): boolean {
   return project !== undefined && !project.isRemoved && canManageProject(project.role);
 }
 
-export function EditorUnavailable(): ReactElement {
+export function EditorUnavailable({message}: {message?: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +22,7 @@ export function EditorUnavailable(): ReactElement {
         icon={Lock}
         tone="neutral"
         title={t('templates.unavailable.title')}
-        message={t('templates.unavailable.message')}
+        message={message ?? t('templates.unavailable.message')}
       />
     </Screen>
   );

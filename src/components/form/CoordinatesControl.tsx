@@ -131,7 +131,9 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
           style={styles.button}
         />
       </Row>
-      {locator.failure !== undefined && <FieldMessage tone="warning" message={locator.failure} />}
+      {locator.failure !== undefined && (
+        <FieldMessage tone="warning" message={t(`form.location.${locator.failure}`)} />
+      )}
       <Row wrap align="flex-start">
         {(['lat', 'lng'] as const).map(axis => (
           <Stack key={axis} style={styles.axis}>

@@ -105,7 +105,9 @@ function PickerContent({
         </Stack>
         {km !== undefined && <KilometerBadge km={km} />}
       </Row>
-      {locator?.failure !== undefined && <FieldMessage tone="warning" message={locator.failure} />}
+      {locator?.failure !== undefined && (
+        <FieldMessage tone="warning" message={t(`form.location.${locator.failure}`)} />
+      )}
       <Button
         size="large"
         label={t('form.map.confirm')}

@@ -1,5 +1,4 @@
 import {useEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {hasErrorCode, usePlatform, type PositionFix} from '../../platform';
 import {usePrivacyNotice} from '../PrivacyNotice';
 import {useCaptureAccess} from './CaptureAccess';
@@ -7,19 +6,18 @@ import {useCaptureAccess} from './CaptureAccess';
 export interface Locator {
   isLocating: boolean;
   /** Why the last request gave no fix. A denied permission has its own banner instead. */
-  failure?: string;
+  failure?: 'switchedOff' | 'noFix';
   /** Resolves to null when the request fails or is cancelled. */
   requestFix: () => Promise<PositionFix | null>;
   cancelRequest: () => void;
 }
 
 export function useLocator(): Locator {
-  const {t} = useTranslation();
   const {geolocation} = usePlatform();
   const {requestAccess} = useCaptureAccess();
   const ensurePrivacyAccepted = usePrivacyNotice();
   const [isLocating, setIsLocating] = useState(false);
-  const [failure, setFailure] = useState<string>();
+  const [failure, setFailure] = useState<Locator['failure']>();
   const activeRequest = useRef<AbortController | null>(null);
 
   useEffect(() => () => activeRequest.current?.abort(), []);
@@ -43,8 +41,7 @@ export function useLocator(): Locator {
       return request.signal.aborted ? null : fix;
     } catch (error) {
       if (!request.signal.aborted) {
-        const isSwitchedOff = hasErrorCode(error, 'unavailable');
-        setFailure(t(isSwitchedOff ? 'form.location.switchedOff' : 'form.location.noFix'));
+        setFailure(hasErrorCode(error, 'unavailable') ? 'switchedOff' : 'noFix');
       }
       return null;
     } finally {

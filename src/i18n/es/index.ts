@@ -1,3 +1,4 @@
+export {alignment} from './alignment';
 export {auth} from './auth';
 export {catalogs} from './catalogs';
 export {common} from './common';
@@ -9,6 +10,7 @@ export {members} from './members';
 export {photos} from './photos';
 export {projects} from './projects';
 export {records} from './records';
+export {reportSettings} from './reportSettings';
 export {review} from './review';
 export {settings} from './settings';
 export {starters} from './starters';

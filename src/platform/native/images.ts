@@ -51,7 +51,12 @@ export const images: ImageService = {
     return pickedImages;
   },
 
-  async resizeToJpeg({uri}, target, maxSidePixels) {
+  resizeToJpeg: createResizer('JPEG'),
+  resizeToPng: createResizer('PNG'),
+};
+
+function createResizer(format: 'JPEG' | 'PNG'): ImageService['resizeToJpeg'] {
+  return async ({uri}, target, maxSidePixels) => {
     const rotation = 0;
     const outputPath = null;
     const keepMetadata = false;
@@ -59,7 +64,7 @@ export const images: ImageService = {
       uri,
       maxSidePixels,
       maxSidePixels,
-      'JPEG',
+      format,
       JPEG_QUALITY,
       rotation,
       outputPath,
@@ -71,8 +76,8 @@ export const images: ImageService = {
     await moveIntoSandbox(path, target).catch(throwPlatformError);
     await discardTemporaryFile(decodeFileUri(uri));
     return {width: Math.round(width), height: Math.round(height)};
-  },
-};
+  };
+}
 
 /** The picker resolves with its errors instead of rejecting. A cancellation has no assets. */
 function getAssetUris({errorCode, errorMessage, assets = []}: ImagePickerResponse): string[] {

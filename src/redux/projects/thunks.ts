@@ -7,7 +7,7 @@ import {removeProject, storeProject} from '../entities/projectRows';
 import {queueWrite} from '../queue/operations';
 import {createOnlineThunk} from '../queue/thunks';
 import {selectLanguage} from '../settings/selectors';
-import type {AsyncThunk} from '../thunk';
+import type {ActiveSession, AsyncThunk} from '../thunk';
 
 export function saveProject(id: string, project: ProjectInput): AsyncThunk {
   return (dispatch, getState) => {
@@ -45,11 +45,21 @@ export function deleteLogo(projectId: string, party: LogoParty): AsyncThunk {
   return updateProject(projectId, api => api.deleteLogo(projectId, party));
 }
 
+/** The server calibrates an alignment with the project's km range, which can still be queued. */
+async function sendProjectEdits({getState, sync}: ActiveSession, projectId: string): Promise<void> {
+  if (projectId in getState().entities.operations) {
+    await sync.syncNow();
+  }
+}
+
 export function previewAlignment(
   projectId: string,
   file: AlignmentFile,
 ): AsyncThunk<AlignmentPreview> {
-  return createOnlineThunk(projectId, ({api}) => api.previewAlignment(projectId, file));
+  return createOnlineThunk(projectId, async session => {
+    await sendProjectEdits(session, projectId);
+    return session.api.previewAlignment(projectId, file);
+  });
 }
 
 export function saveAlignment(projectId: string, file: AlignmentFile): AsyncThunk {

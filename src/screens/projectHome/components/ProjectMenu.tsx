@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileSliders from 'lucide-react-native/icons/file-sliders';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState, type ReactElement} from 'react';
@@ -33,6 +35,16 @@ export function ProjectMenu({project}: {project: UserProject}): ReactElement {
             label: t('projects.menu.edit'),
             icon: Pencil,
             onPress: () => navigation.navigate('ProjectForm', {projectId}),
+          },
+          canManage && {
+            label: t('alignment.title'),
+            icon: Route,
+            onPress: () => navigation.navigate('Alignment', {projectId}),
+          },
+          canManage && {
+            label: t('reportSettings.title'),
+            icon: FileSliders,
+            onPress: () => navigation.navigate('ReportSettings', {projectId}),
           },
           {
             label: t('settings.title'),

@@ -14,6 +14,7 @@ import {
 import {createStylesHook, useTheme} from '../../../theme';
 import type {RecordStatus} from '../../../types/api';
 import type {UserProject} from '../../../types/entities';
+import {CurrentKilometerPoint} from './CurrentKilometerPoint';
 
 export interface SummaryCardProps {
   project: UserProject;
@@ -91,6 +92,7 @@ export function SummaryCard({
           );
         })}
       </View>
+      <CurrentKilometerPoint projectId={project.id} />
     </View>
   );
 }

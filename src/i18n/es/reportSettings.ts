@@ -1,0 +1,47 @@
+import type {reportSettings as english} from '../en/reportSettings';
+
+export const reportSettings: typeof english = {
+  title: 'Ajustes del reporte',
+  unavailable: 'Solo los administradores del proyecto cambian los ajustes del reporte.',
+  saved: 'Ajustes del reporte guardados',
+  savedMessage: 'Se aplican a los entregables que generes desde ahora.',
+  preview: 'Boceto de la primera página del PDF',
+  reportTitle: 'Reporte fotográfico',
+  contractor: {
+    title: 'Contratista',
+    name: 'Nombre del contratista',
+    logo: 'Logotipo del contratista',
+    addLogo: 'Agregar logotipo del contratista',
+    replaceLogo: 'Cambiar logotipo del contratista',
+    removeLogo: 'Quitar logotipo del contratista',
+  },
+  client: {
+    title: 'Cliente',
+    name: 'Nombre del cliente',
+    logo: 'Logotipo del cliente',
+    addLogo: 'Agregar logotipo del cliente',
+    replaceLogo: 'Cambiar logotipo del cliente',
+    removeLogo: 'Quitar logotipo del cliente',
+  },
+  logo: {
+    label: 'Logotipo',
+    add: 'Agregar logotipo',
+    replace: 'Cambiar',
+    hint: 'Va en todas las páginas. Los cambios se guardan al momento.',
+    offline: 'Para cambiar el logotipo necesitas conexión.',
+    removeTitle: '¿Quitar este logotipo?',
+    removeMessage: 'Los reportes nuevos no lo llevarán. Los que ya generaste lo conservan.',
+  },
+  format: 'Formato',
+  paperSize: 'Tamaño de papel',
+  paperSizes: {letter: 'Carta', a4: 'A4'},
+  language: 'Idioma del reporte',
+  languageHint: 'Para títulos y fechas. Lo que escribió tu equipo no se traduce.',
+  signOff: {
+    title: 'Líneas de firma',
+    caption: 'Al pie de la primera página. Deja un nombre vacío para escribirlo a mano.',
+    roles: {prepared: 'Elaboró', reviewed: 'Revisó', approved: 'Aprobó'},
+    name: 'Nombre',
+    jobTitle: 'Cargo',
+  },
+};
