@@ -5,7 +5,8 @@ import {createFakeDevice, type FakeDevice, type FakeDeviceOptions} from './devic
 export type FakeServices = FakeDevice & PlatformComponents;
 
 export const fakeConfig: AppConfig = {
-  apiUrl: 'http://localhost:8080',
+  // Nothing can listen on port 0, so a request that a test does not mock reaches no server.
+  apiUrl: 'http://127.0.0.1:0',
   hasMapsKey: true,
   appVersion: '0.0.0',
 };
