@@ -168,9 +168,7 @@ func (c *Counts) add(record Record) {
 	if !record.HasCoordinates() {
 		c.WithoutCoordinates++
 	}
-	for _, group := range record.GroupPhotos(model.FieldTypePhoto) {
-		c.Photos += len(group.Photos)
-	}
+	c.Photos += record.CountPhotos()
 	for _, photo := range record.Photos {
 		if photo.RemoteKey == nil {
 			c.MissingPhotos++

@@ -54,6 +54,15 @@ func (r Record) GroupPhotos(fieldType model.FieldType) []PhotoGroup {
 	return groups
 }
 
+// CountPhotos leaves signatures out.
+func (r Record) CountPhotos() int {
+	count := 0
+	for _, group := range r.GroupPhotos(model.FieldTypePhoto) {
+		count += len(group.Photos)
+	}
+	return count
+}
+
 // FormatKilometers returns "km 12+345", a range, or "" for a record without a km.
 func FormatKilometers(record *model.Record) string {
 	if record.Km == nil {

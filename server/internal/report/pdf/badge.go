@@ -14,7 +14,7 @@ type badge struct {
 	line       textLine
 	width      float64
 	background color
-	// isSign adds the inner white border of a road sign.
+	// isSign adds the dark inner border of a road sign.
 	isSign bool
 }
 
@@ -27,7 +27,7 @@ func (r *renderer) newKilometerBadge(record report.Record) badge {
 	if record.Km == nil {
 		return r.newBadge(r.locale.NoKm, styleChip.withColor(colorSecondary), colorSurface)
 	}
-	result := r.newBadge(report.FormatKilometers(record.Record), styleBadge, colorPrimary)
+	result := r.newBadge(report.FormatKilometers(record.Record), styleBadge, colorWhite)
 	result.isSign = true
 	return result
 }
@@ -41,7 +41,7 @@ func (b badge) draw(target *page, x, y float64) {
 	bounds := box{x, y, b.width, badgeHeight}
 	if b.isSign {
 		target.fill(bounds, b.background, 3.5)
-		target.stroke(bounds.inset(1.5), colorWhite, 2.25)
+		target.add(shapeElement{box: bounds.inset(1.5), color: colorHeading, radius: 2.5, lineWidth: 1})
 	} else {
 		target.fill(bounds.inset(1), b.background, badgeHeight/2-1)
 	}

@@ -12,9 +12,11 @@ const (
 	// maxFieldColumnCount keeps photos wide enough to read when each field has a column.
 	maxFieldColumnCount = 4
 	// To avoid a page break, frames shrink to a height of these ratios of their width. They shrink
-	// further to keep one record on its page than to fit in below another record.
+	// further to keep one record on its page than to share a page.
 	minOwnPageRatio    = 0.4
 	minSharedPageRatio = 0.62
+	// legibleFrameHeight is enough for a frame of any width.
+	legibleFrameHeight = 160.0
 )
 
 // columnCountsByPhotosPerPage lists the grids that are tried. Landscape photos suit fewer columns.
@@ -55,6 +57,14 @@ func (g *photoGrid) count() int {
 		count += len(column)
 	}
 	return count
+}
+
+// listColumnCounts returns the grids to choose from, in ascending order.
+func (g *photoGrid) listColumnCounts() []int {
+	if g.fieldColumns != nil {
+		return []int{len(g.fieldColumns)}
+	}
+	return columnCountsByPhotosPerPage[g.photosPerPage]
 }
 
 // peekRows returns the leading rows that hold at most maxPhotoCount photos. A nil cell is empty.
@@ -112,12 +122,8 @@ func (l *layout) drawPhotoGrid(grid photoGrid) {
 
 // selectArrangement prefers the most photos on this page, then the largest ones.
 func (l *layout) selectArrangement(grid *photoGrid) arrangement {
-	columnCounts := columnCountsByPhotosPerPage[grid.photosPerPage]
-	if grid.fieldColumns != nil {
-		columnCounts = []int{len(grid.fieldColumns)}
-	}
 	var best arrangement
-	for _, columnCount := range columnCounts {
+	for _, columnCount := range grid.listColumnCounts() {
 		candidate := l.arrange(grid, columnCount)
 		if candidate.photoCount > best.photoCount || (candidate.photoCount == best.photoCount && candidate.photoArea > best.photoArea) {
 			best = candidate
@@ -132,7 +138,7 @@ func (l *layout) arrange(grid *photoGrid, columnCount int) arrangement {
 	hasSideCaption := columnCount == 1 && grid.photosPerPage > 1
 	var rows []gridRow
 	for _, photos := range grid.peekRows(columnCount, grid.photosPerPage-l.photoCount) {
-		rows = append(rows, l.newGridRow(photos, hasSideCaption, (l.bottom-l.top)/rowsPerPage))
+		rows = append(rows, l.newGridRow(photos, hasSideCaption, l.pageHeight()/rowsPerPage))
 	}
 
 	for ; len(rows) > 0; rows = rows[:len(rows)-1] {
@@ -145,11 +151,11 @@ func (l *layout) arrange(grid *photoGrid, columnCount int) arrangement {
 			availableHeight -= grid.trailerHeight
 		}
 		minRatio := minOwnPageRatio
-		if l.photoCount > 0 {
+		if l.isPageShared {
 			minRatio = minSharedPageRatio
 		}
 		// No page has more room for a row than an empty one, so that row is always accepted.
-		if shrinkRows(rows, availableHeight, rows[0].frameWidth*minRatio) || (l.isPageEmpty && len(rows) == 1) {
+		if shrinkRows(rows, availableHeight, min(rows[0].frameWidth*minRatio, legibleFrameHeight)) || (l.isPageEmpty && len(rows) == 1) {
 			for _, row := range rows {
 				result.photoArea += row.measurePhotoArea()
 			}

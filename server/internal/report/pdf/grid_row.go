@@ -81,7 +81,7 @@ func (l *layout) newGridRow(photos []*gridPhoto, hasSideCaption bool, maxHeight 
 // getMaxPhotoSize keeps a rendition at 150 dpi or more. A source that is smaller than the rendition
 // fills its frame, since nothing sharper exists.
 func (l *layout) getMaxPhotoSize(photo model.Photo, frameWidth float64) size {
-	bounds := size{frameWidth, l.bottom - l.top}
+	bounds := size{frameWidth, l.pageHeight()}
 	source, ok := l.photos[photo.ID]
 	if !ok {
 		return placeholderSize.fit(bounds)

@@ -30,6 +30,18 @@ func TestPagesHoldPhotosPerPagePhotos(t *testing.T) {
 	})
 }
 
+func TestRecordsShareAPageWhileTheirPhotosFit(t *testing.T) {
+	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
+		f := newFixture(t)
+		f.addRecordsWithPhotos(3, 3)
+		f.SetLayout(layout, 6)
+
+		counts := slices.DeleteFunc(f.render(t).CountImagesByPage(), func(count int) bool { return count == 0 })
+
+		assert.Equal(t, []int{6, 3}, counts)
+	})
+}
+
 func TestCaptionHoldsFieldLabelTimeAndCoordinates(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 2)

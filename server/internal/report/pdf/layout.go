@@ -28,6 +28,9 @@ func (r *renderer) newLayout(top float64) *layout {
 
 func (l *layout) remainingHeight() float64 { return l.bottom - l.y }
 
+// pageHeight is the height between header and footer, also while bottom ends a part of the page.
+func (l *layout) pageHeight() float64 { return l.paper.height - marginBottom - l.top }
+
 func (l *layout) startPage() {
 	l.page = &page{}
 	l.pages = append(l.pages, l.page)
@@ -99,9 +102,9 @@ func (l *layout) drawSection(section report.Section) {
 	case model.PdfLayoutTable:
 		l.drawTableSection(section)
 	case model.PdfLayoutCard:
-		l.drawCardSection(section)
+		l.composePages(section.Records, section.Template.PhotosPerPage, nil, l.drawCard)
 	case model.PdfLayoutPhotoSheet:
-		l.drawPhotoSheetSection(section)
+		l.composePages(section.Records, section.Template.PhotosPerPage, nil, l.drawPhotoSheet)
 	}
 }
 
@@ -112,17 +115,12 @@ func (l *layout) drawSectionHeading(title, note string) {
 	l.y += text.height() + gapMedium
 }
 
-// beginRecord bookmarks record and names it at the top of every page that it continues on.
-func (l *layout) beginRecord(record report.Record) {
-	l.bookmarkRecord(record)
-	l.repeatHeading = func() { l.drawContinuation(record) }
-}
-
 func (l *layout) bookmarkRecord(record report.Record) {
 	title := report.Join(report.FormatKilometers(record.Record), l.locale.FormatRecordNumber(record.Record), record.Title)
 	l.add(bookmarkElement{title: title, y: l.y, isNested: true})
 }
 
+// drawContinuation names record at the top of a page that it continues on.
 func (l *layout) drawContinuation(record report.Record) {
 	badge := l.newKilometerBadge(record)
 	text := l.wrap(flatten(report.Join(l.locale.FormatRecordNumber(record.Record), record.Title)), styleValue, l.width-badge.width-gapMedium)

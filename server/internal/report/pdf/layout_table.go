@@ -164,26 +164,32 @@ func (r register) drawDetails(record report.Record) {
 	r.drawSignatures(signatures, alignRight)
 }
 
-// drawPhotoAnnex runs the photos of consecutive records together, so that every page is full.
-// A record with one column per field keeps rows of its own.
+// drawPhotoAnnex runs the photos of all records together, so that every page is full. When records
+// have one column per field, each gets a heading and a part of the page instead.
 func (l *layout) drawPhotoAnnex(section report.Section) {
-	var grids []photoGrid
-	for _, record := range section.Records {
-		grid := newPhotoGrid(record, section.Template.PhotosPerPage, true)
-		if last := len(grids) - 1; last >= 0 && grids[last].fieldColumns == nil && grid.fieldColumns == nil {
-			grids[last].photos = append(grids[last].photos, grid.photos...)
-		} else if grid.count() > 0 {
-			grids = append(grids, grid)
-		}
-	}
-	if len(grids) == 0 {
+	records := slices.DeleteFunc(slices.Clone(section.Records), func(record report.Record) bool { return record.CountPhotos() == 0 })
+	if len(records) == 0 {
 		return
 	}
-
-	l.repeatHeading = func() { l.drawSectionHeading(section.Template.Name, l.locale.Photos) }
+	drawPageHeading := func() { l.drawSectionHeading(section.Template.Name, l.locale.Photos) }
+	l.repeatHeading = drawPageHeading
 	l.startPage()
 	l.add(bookmarkElement{title: l.locale.Photos, y: l.top, isNested: true})
-	for _, grid := range grids {
-		l.drawPhotoGrid(grid)
+
+	allPhotos := photoGrid{photosPerPage: section.Template.PhotosPerPage}
+	for _, record := range records {
+		grid := newPhotoGrid(record, allPhotos.photosPerPage, true)
+		if grid.fieldColumns != nil {
+			l.composePages(records, allPhotos.photosPerPage, drawPageHeading, l.drawAnnexRecord)
+			return
+		}
+		allPhotos.photos = append(allPhotos.photos, grid.photos...)
 	}
+	l.drawPhotoGrid(allPhotos)
+}
+
+func (l *layout) drawAnnexRecord(record report.Record, photosPerPage int) {
+	l.drawRecordHeading(record)
+	l.y += gapSmall
+	l.drawPhotoGrid(newPhotoGrid(record, photosPerPage, false))
 }

@@ -7,6 +7,8 @@ import "tramo/server/internal/model"
 type page struct {
 	elements   []element
 	photoCount int
+	// isPageShared is true when the page is divided among several records.
+	isPageShared bool
 }
 
 type box struct{ x, y, width, height float64 }

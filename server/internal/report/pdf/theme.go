@@ -43,7 +43,7 @@ var (
 	styleSmallLabel  = textStyle{fontRegular, 8.5, colorSecondary}
 	styleCaption     = textStyle{fontRegular, 7.5, colorSecondary}
 	styleChip        = textStyle{fontBold, 7.5, colorText}
-	styleBadge       = textStyle{fontBlack, 8.5, colorWhite}
+	styleBadge       = textStyle{fontBlack, 8.5, colorHeading}
 )
 
 type size struct{ width, height float64 }
