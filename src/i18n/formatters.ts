@@ -15,6 +15,8 @@ export interface Formatters {
   formatDateTime(instant: Instant, timeZone?: string): string;
   /** Formats a wall-clock date such as "2026-03-01", which is the same day in every time zone. */
   formatCalendarDate(date: string): string;
+  /** The same without the year, for chart labels. */
+  formatCalendarDay(date: string): string;
   /** "5 min ago". Instants older than a week are formatted as dates. */
   formatRelativeTime(instant: Instant, now?: number): string;
 }
@@ -41,6 +43,10 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
   );
   const getDateFormat = memoize(
     (timeZone?: string) => new Intl.DateTimeFormat(locale, {...DATE_OPTIONS, timeZone}),
+  );
+  const getDayFormat = memoize(
+    (timeZone: string) =>
+      new Intl.DateTimeFormat(locale, {day: 'numeric', month: 'short', timeZone}),
   );
   const getTimeFormat = memoize(
     (timeZone?: string) => new Intl.DateTimeFormat(locale, {...TIME_OPTIONS, timeZone}),
@@ -85,6 +91,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
     formatDateTime: (instant, timeZone) =>
       `${formatDate(instant, timeZone)}, ${formatTime(instant, timeZone)}`,
     formatCalendarDate: date => formatDate(`${date}T00:00:00Z`, 'UTC'),
+    formatCalendarDay: date => getDayFormat('UTC').format(new Date(`${date}T00:00:00Z`)),
     formatRelativeTime,
   };
 }

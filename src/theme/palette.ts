@@ -23,6 +23,8 @@ const lightColors = {
   accentBorder: '#99D3FF',
   destructive: '#CF1322',
   brandHighlight: '#FFC83D',
+  /** The road in charts. */
+  asphalt: '#414D5E',
 
   background: '#F5F6F8',
   backgroundGlow: '#D2E0F0',

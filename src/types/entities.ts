@@ -80,6 +80,12 @@ export interface RecordScope {
   sort: QuerySort;
 }
 
+/** The query on screen. `filters` may differ from those of the saved query it started from. */
+export interface QueryDraft {
+  filters: QueryFilters;
+  savedQueryId?: string;
+}
+
 export interface RecordConflict {
   mine: ProjectRecord;
   server: ProjectRecord;

@@ -1,7 +1,7 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import type {QueryFilters, RecordStatus} from './api';
-import type {RecordScope} from './entities';
+import type {QueryDraft, RecordScope} from './entities';
 
 export type ProjectTabKey =
   'records' | 'templates' | 'catalogs' | 'queries' | 'deliverables' | 'members';
@@ -52,6 +52,9 @@ export interface ProjectTabProps {
   /** The Records tab's status filter, which the summary card also sets. Empty means all. */
   statusFilter: RecordStatus[];
   onStatusFilterChange: (statuses: RecordStatus[]) => void;
+  /** The Queries tab's query, which outlasts a visit to another tab. */
+  queryDraft: QueryDraft;
+  onQueryDraftChange: (draft: QueryDraft) => void;
 }
 
 declare global {

@@ -15,7 +15,7 @@ interface NameSheetProps {
   onClose: () => void;
 }
 
-/** Names or renames a template or catalog. Mount it to show it. */
+/** Names or renames a template, catalog or query. Mount it to show it. */
 export function NameSheet({
   title,
   label,

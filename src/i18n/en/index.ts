@@ -9,6 +9,7 @@ export {form} from './form';
 export {members} from './members';
 export {photos} from './photos';
 export {projects} from './projects';
+export {queries} from './queries';
 export {records} from './records';
 export {reportSettings} from './reportSettings';
 export {review} from './review';

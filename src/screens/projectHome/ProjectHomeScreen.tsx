@@ -2,9 +2,10 @@ import FolderX from 'lucide-react-native/icons/folder-x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConnectionStatus} from '../../components/ConnectionStatus';
-import {EmptyState, Screen, ScrollContent, TabBar, TopBar} from '../../components/ui';
+import {EmptyState, Screen, TabBar, TopBar} from '../../components/ui';
 import {selectProject, useAppSelector} from '../../redux';
 import type {RecordStatus} from '../../types/api';
+import type {QueryDraft} from '../../types/entities';
 import type {ProjectTabKey, ScreenProps} from '../../types/navigation';
 import {ProjectHeader} from './components/ProjectHeader';
 import {ProjectMenu} from './components/ProjectMenu';
@@ -15,6 +16,7 @@ export function ProjectHomeScreen({navigation, route}: ScreenProps<'ProjectHome'
   const {t} = useTranslation();
   const project = useAppSelector(state => selectProject(state, projectId));
   const [statusFilter, setStatusFilter] = useState<RecordStatus[]>([]);
+  const [queryDraft, setQueryDraft] = useState<QueryDraft>({filters: {}});
 
   if (!project) {
     return (
@@ -65,17 +67,15 @@ export function ProjectHomeScreen({navigation, route}: ScreenProps<'ProjectHome'
         onBack={navigation.goBack}
         actions={<ProjectMenu project={project} />}
       />
-      {TabComponent ? (
-        <TabComponent
-          projectId={projectId}
-          header={header}
-          onSelectTab={selectTab}
-          statusFilter={statusFilter}
-          onStatusFilterChange={setStatusFilter}
-        />
-      ) : (
-        <ScrollContent>{header}</ScrollContent>
-      )}
+      <TabComponent
+        projectId={projectId}
+        header={header}
+        onSelectTab={selectTab}
+        statusFilter={statusFilter}
+        onStatusFilterChange={setStatusFilter}
+        queryDraft={queryDraft}
+        onQueryDraftChange={setQueryDraft}
+      />
     </Screen>
   );
 }

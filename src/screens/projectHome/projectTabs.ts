@@ -12,6 +12,7 @@ import type {ProjectTabKey, ProjectTabProps} from '../../types/navigation';
 import {CatalogsTab} from '../catalogs/CatalogsTab';
 import {DeliverablesTab} from '../deliverables/DeliverablesTab';
 import {MembersTab} from '../members/MembersTab';
+import {QueriesTab} from '../queries/QueriesTab';
 import {RecordsTab} from '../records/RecordsTab';
 import {TemplatesTab} from '../templates/TemplatesTab';
 
@@ -30,10 +31,11 @@ export const PROJECT_TABS: ProjectTab[] = [
   {key: 'members', icon: Users, isAllowed: canManageProject},
 ];
 
-export const TAB_COMPONENTS: Partial<Record<ProjectTabKey, ComponentType<ProjectTabProps>>> = {
+export const TAB_COMPONENTS: Record<ProjectTabKey, ComponentType<ProjectTabProps>> = {
   records: RecordsTab,
   templates: TemplatesTab,
   catalogs: CatalogsTab,
+  queries: QueriesTab,
   deliverables: DeliverablesTab,
   members: MembersTab,
 };

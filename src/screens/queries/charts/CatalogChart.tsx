@@ -1,0 +1,139 @@
+import X from 'lucide-react-native/icons/x';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {FilterChipProps} from '../../../components/filters/FilterChips';
+import {useQueryFields} from '../../../components/filters/useQueryFields';
+import {
+  AppText,
+  Card,
+  FilterChip,
+  Icon,
+  OptionSheet,
+  Row,
+  SectionHeader,
+  Touchable,
+} from '../../../components/ui';
+import {listCatalogBars, type CatalogBar} from '../../../domain/queries/chartData';
+import {removeRepeatedKeys} from '../../../domain/queries/queryFields';
+import {isNarrowedToCode, toggleCatalogCode} from '../../../domain/queries/queryFilters';
+import {useFormatters} from '../../../i18n';
+import {createStylesHook} from '../../../theme';
+import type {CatalogCount} from '../../../types/api';
+import {TruncatedList} from '../components/TruncatedList';
+import {StackedBar} from './StackedBar';
+
+/** Records per value of one list field. Pressing a bar narrows the query to that value. */
+export function CatalogChart({
+  projectId,
+  filters,
+  onChange,
+  counts,
+}: FilterChipProps & {counts: readonly CatalogCount[]}): ReactElement | null {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const [chosenKey, setChosenKey] = useState<string>();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const countedKeys = new Set(counts.map(({templateId, fieldKey}) => `${templateId}/${fieldKey}`));
+  const fields = removeRepeatedKeys(
+    useQueryFields(projectId).filter(({templateId, key}) =>
+      countedKeys.has(`${templateId}/${key}`),
+    ),
+  );
+  const preferredKey = chosenKey ?? filters.catalogValues?.at(-1)?.fieldKey;
+  const field = fields.find(({key}) => key === preferredKey) ?? fields[0];
+  if (!field) {
+    return null;
+  }
+  const bars = listCatalogBars(counts, field.key);
+  const title = t('queries.catalog.title', {field: field.label});
+
+  return (
+    <Card role="group" aria-label={title} style={styles.card}>
+      <SectionHeader
+        title={title}
+        caption={field.templateName}
+        action={
+          fields.length > 1 && (
+            <FilterChip label={t('queries.catalog.field')} onPress={() => setIsChoosing(true)} />
+          )
+        }
+      />
+      <TruncatedList
+        title={title}
+        items={bars}
+        getKey={bar => bar.code}
+        renderItem={(bar, closeSheet) => (
+          <BarRow
+            bar={bar}
+            maxCount={bars[0]?.count ?? 0}
+            isSelected={isNarrowedToCode(filters, field.key, bar.code)}
+            onPress={() => {
+              closeSheet();
+              setChosenKey(field.key);
+              onChange(toggleCatalogCode(filters, field, bar.code));
+            }}
+          />
+        )}
+      />
+      <AppText variant="caption" color="textSecondary">
+        {t(field.type === 'multiList' ? 'queries.catalog.multiListHint' : 'queries.catalog.hint')}
+      </AppText>
+      <OptionSheet
+        visible={isChoosing}
+        title={t('filters.catalog.chooseField')}
+        options={fields.map(({key, label, templateName}) => ({
+          value: key,
+          label,
+          description: templateName,
+        }))}
+        value={field.key}
+        onSelect={setChosenKey}
+        onClose={() => setIsChoosing(false)}
+      />
+    </Card>
+  );
+}
+
+interface BarRowProps {
+  bar: CatalogBar;
+  maxCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function BarRow({bar: {label, count}, maxCount, isSelected, onPress}: BarRowProps): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const value = useFormatters().formatNumber(count);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      aria-label={`${label}: ${t('records.count', {count, value})}`}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Row>
+        <Row fill gap="xs">
+          <AppText
+            variant="bodyStrong"
+            color={isSelected ? 'accent' : 'text'}
+            numberOfLines={2}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+          {isSelected && <Icon icon={X} size={14} color="accent" />}
+        </Row>
+        <AppText variant="cardTitle">{value}</AppText>
+      </Row>
+      <StackedBar parts={[{tone: 'info', value: count}]} maxValue={maxCount} />
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({sizes, spacing}) => ({
+  card: {gap: spacing.sm},
+  row: {minHeight: sizes.touchTarget, gap: spacing.xs, paddingVertical: 6},
+  label: {flexShrink: 1},
+}));

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {STATUS_APPEARANCE} from '../../../components/StatusChip';
+import {AppText, Row, Stack} from '../../../components/ui';
+import {useFormatters} from '../../../i18n';
+import {createStylesHook} from '../../../theme';
+import type {StatusCount} from '../../../types/api';
+import {StackedBar, Swatch} from './StackedBar';
+
+export function StatusChart({counts}: {counts: readonly StatusCount[]}): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const {formatNumber} = useFormatters();
+  // The counts arrive in workflow order, and approved records matter most.
+  const parts = [...counts]
+    .reverse()
+    .map(({status, count}) => ({status, tone: STATUS_APPEARANCE[status].tone, value: count}));
+  return (
+    <Stack gap="sm">
+      <StackedBar parts={parts} height={8} />
+      <Row wrap style={styles.legend}>
+        {parts.map(({status, tone, value}) => (
+          <Row key={status} gap="xs">
+            <Swatch tone={tone} />
+            <AppText variant="captionStrong">
+              {t(`common.recordStatus.${status}`)} {formatNumber(value)}
+            </AppText>
+          </Row>
+        ))}
+      </Row>
+    </Stack>
+  );
+}
+
+const useStyles = createStylesHook(({spacing}) => ({
+  legend: {columnGap: spacing.md, rowGap: spacing.xs},
+}));

@@ -1,0 +1,43 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, SectionHeader} from '../../../components/ui';
+import {isSameFilters} from '../../../domain/queries/queryFilters';
+import {selectSavedQueries, useAppSelector} from '../../../redux';
+import type {DraftProps} from './draftProps';
+import {SavedQuerySheet} from './SavedQuerySheet';
+
+/** Names the query on screen, and opens the saved ones. */
+export function QueryHeading({projectId, draft, onChange}: DraftProps): ReactElement {
+  const {t} = useTranslation();
+  const queries = useAppSelector(state => selectSavedQueries(state, projectId));
+  const [isOpen, setIsOpen] = useState(false);
+  const savedQuery = queries.find(({id}) => id === draft.savedQueryId);
+  const isChanged = savedQuery && !isSameFilters(savedQuery.filters, draft.filters);
+  return (
+    <>
+      <SectionHeader
+        title={savedQuery?.name ?? t('queries.new')}
+        caption={isChanged ? t('queries.saved.changed') : undefined}
+        action={
+          <Button
+            variant="text"
+            icon={Bookmark}
+            label={t('queries.saved.open', {count: queries.length})}
+            onPress={() => setIsOpen(true)}
+          />
+        }
+      />
+      {isOpen && (
+        <SavedQuerySheet
+          projectId={projectId}
+          onSelect={({id, filters}) => {
+            setIsOpen(false);
+            onChange({filters, savedQueryId: id});
+          }}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AppText, Row, Stack} from '../../../components/ui';
+import {formatTotal, type SubtotalGroup} from '../../../domain/queries/fieldTotals';
+import {createStylesHook} from '../../../theme';
+import type {Field, QuantityTotal} from '../../../types/api';
+import {StackedBar} from '../charts/StackedBar';
+import {TruncatedList} from '../components/TruncatedList';
+
+interface SubtotalTableProps {
+  /** The quantity. */
+  field: Field;
+  group: SubtotalGroup;
+}
+
+/** Only for ordering and for the length of a bar. The figures stay exact decimals. */
+function getMagnitude({approved, unapproved}: QuantityTotal): number {
+  return Number(approved) + Number(unapproved);
+}
+
+export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const subtotals = [...group.subtotals].sort((a, b) => getMagnitude(b) - getMagnitude(a));
+  const maxMagnitude = subtotals[0] && getMagnitude(subtotals[0]);
+
+  function renderSubtotal(subtotal: QuantityTotal): ReactElement {
+    const {label, unit} = subtotal;
+    const approved = formatTotal(field, subtotal.approved);
+    const unapproved = formatTotal(field, subtotal.unapproved);
+    return (
+      <Stack
+        accessible
+        role="group"
+        aria-label={t('queries.totals.subtotal', {label, approved, unapproved, unit})}
+        gap="xs"
+        style={styles.row}
+      >
+        <Row wrap>
+          <AppText variant="bodyStrong" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="label" tone="success" align="right" style={styles.cell}>
+            {approved}
+          </AppText>
+          <AppText variant="bodyStrong" tone="warning" align="right" style={styles.cell}>
+            {unapproved}
+          </AppText>
+        </Row>
+        <StackedBar
+          parts={[
+            {tone: 'success', value: Number(subtotal.approved)},
+            {tone: 'warning', value: Number(subtotal.unapproved)},
+          ]}
+          maxValue={maxMagnitude}
+          height={6}
+        />
+      </Stack>
+    );
+  }
+
+  const title = t('queries.catalog.title', {field: group.field.label});
+  return (
+    <Stack style={styles.table}>
+      <Row wrap>
+        <AppText role="heading" variant="label" color="heading" style={styles.label}>
+          {title}
+        </AppText>
+        {(['approved', 'unapproved'] as const).map(column => (
+          <AppText
+            key={column}
+            variant="captionStrong"
+            color="textSecondary"
+            align="right"
+            style={styles.cell}
+          >
+            {t(`queries.totals.${column}`)}
+          </AppText>
+        ))}
+      </Row>
+      <TruncatedList
+        title={title}
+        subtitle={`${t('queries.totals.approved')} · ${t('queries.totals.unapproved')} (${field.unit})`}
+        items={subtotals}
+        getKey={subtotal => subtotal.code ?? ''}
+        renderItem={renderSubtotal}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = createStylesHook(({colors, spacing}) => ({
+  table: {
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  row: {paddingVertical: 6},
+  label: {flexGrow: 1, flexShrink: 1, flexBasis: '30%'},
+  cell: {minWidth: '26%', marginLeft: 'auto', fontVariant: ['tabular-nums']},
+}));

@@ -1,0 +1,46 @@
+import Sigma from 'lucide-react-native/icons/sigma';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useQueryFields} from '../../../components/filters/useQueryFields';
+import {EmptyState} from '../../../components/ui';
+import {listFieldTotals} from '../../../domain/queries/fieldTotals';
+import {selectTemplates, useAppSelector} from '../../../redux';
+import type {QueryAggregates} from '../../../types/api';
+import {TemplateTotalsCard} from './TemplateTotalsCard';
+
+interface TotalsViewProps {
+  projectId: string;
+  aggregates: QueryAggregates;
+}
+
+/** A card per template. Nothing is added across templates, fields or units. */
+export function TotalsView({projectId, aggregates}: TotalsViewProps): ReactElement {
+  const {t} = useTranslation();
+  const fields = useQueryFields(projectId);
+  const sections = useAppSelector(state => selectTemplates(state, projectId))
+    .map(template => ({
+      template,
+      fieldTotals: listFieldTotals(
+        aggregates,
+        fields.filter(field => field.templateId === template.id),
+      ),
+    }))
+    .filter(({fieldTotals}) => fieldTotals.length > 0);
+
+  if (sections.length === 0) {
+    return (
+      <EmptyState
+        icon={Sigma}
+        title={t('queries.totals.emptyTitle')}
+        message={t('queries.totals.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      {sections.map(({template, fieldTotals}) => (
+        <TemplateTotalsCard key={template.id} title={template.name} fieldTotals={fieldTotals} />
+      ))}
+    </>
+  );
+}
