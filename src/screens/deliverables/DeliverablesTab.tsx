@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileSliders from 'lucide-react-native/icons/file-sliders';
 import FileText from 'lucide-react-native/icons/file-text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,15 +11,18 @@ import {
   CardSeparator,
   EmptyState,
   FloatingButton,
+  IconButton,
   SectionHeader,
   Stack,
   useListContentStyle,
 } from '../../components/ui';
 import {useSyncRefresh} from '../../components/useSyncRefresh';
+import {canManageProject} from '../../domain/permissions';
 import {
   selectDeliverables,
   selectHasLoadedProject,
   selectIsOnline,
+  selectProject,
   useAppSelector,
 } from '../../redux';
 import {createStylesHook} from '../../theme';
@@ -32,6 +36,7 @@ export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElem
   const jobs = useAppSelector(state => selectDeliverables(state, projectId));
   const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, projectId));
   const isOnline = useAppSelector(selectIsOnline);
+  const role = useAppSelector(state => selectProject(state, projectId)?.role);
   const openNewDeliverable = () => navigation.navigate('NewDeliverable', {projectId});
 
   const listHeader = (
@@ -41,6 +46,16 @@ export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElem
         <SectionHeader
           title={t('projects.tabs.deliverables')}
           caption={t('deliverables.caption')}
+          action={
+            role &&
+            canManageProject(role) && (
+              <IconButton
+                icon={FileSliders}
+                label={t('reportSettings.title')}
+                onPress={() => navigation.navigate('ReportSettings', {projectId})}
+              />
+            )
+          }
         />
         {!isOnline && hasLoaded && (
           <Banner tone="neutral" icon={CloudOff} message={t('deliverables.offline')} />
