@@ -8,7 +8,6 @@ CREATE TABLE records (
   sequence BIGINT NOT NULL,
   -- The Record of the API as JSON, which the change feed serves without decoding it.
   document MEDIUMBLOB NOT NULL,
-  search_text MEDIUMBLOB NOT NULL,
   PRIMARY KEY (id),
   KEY records_by_sequence (project_id, sequence),
   KEY records_by_author (author_id, project_id, sequence),

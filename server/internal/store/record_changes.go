@@ -5,7 +5,6 @@ import (
 	"encoding/json"
 
 	"tramo/server/internal/model"
-	"tramo/server/internal/rules"
 )
 
 // RecordChange is the new state of a record, with the rows that accompany it.
@@ -46,7 +45,11 @@ func (tx *Tx) SaveRecords(ctx context.Context, changes ...RecordChange) error {
 	if err := tx.saveRecordChoices(ctx, recordsWithNewFacts); err != nil {
 		return err
 	}
-	return tx.saveDocuments(ctx, records)
+	if err := tx.saveDocuments(ctx, records); err != nil {
+		return err
+	}
+	// The text includes the record number, which saveDocuments assigns.
+	return tx.saveRecordTexts(ctx, recordsWithNewFacts)
 }
 
 func (tx *Tx) saveDocuments(ctx context.Context, records []*model.Record) error {
@@ -65,7 +68,7 @@ func (tx *Tx) saveDocuments(ctx context.Context, records []*model.Record) error 
 		if err != nil {
 			return err
 		}
-		row := []any{record.ID, record.ProjectID, record.AuthorID, record.Sequence, document, rules.BuildSearchText(record)}
+		row := []any{record.ID, record.ProjectID, record.AuthorID, record.Sequence, document}
 		if isNew {
 			newRows = append(newRows, row)
 		} else {
@@ -73,13 +76,12 @@ func (tx *Tx) saveDocuments(ctx context.Context, records []*model.Record) error 
 		}
 	}
 	// A new record must fail on its key when another transaction has created it since it was read.
-	const insert = `INSERT INTO records (id, project_id, author_id, sequence, document, search_text) VALUES %s`
+	const insert = `INSERT INTO records (id, project_id, author_id, sequence, document) VALUES %s`
 	if err := tx.insertRows(ctx, insert, newRows); err != nil {
 		return err
 	}
 	return tx.insertRows(ctx, insert+`
-		ON DUPLICATE KEY UPDATE sequence = VALUES(sequence), document = VALUES(document), search_text = VALUES(search_text)`,
-		changedRows)
+		ON DUPLICATE KEY UPDATE sequence = VALUES(sequence), document = VALUES(document)`, changedRows)
 }
 
 func (tx *Tx) assignRecordNumbers(ctx context.Context, records []*model.Record) error {

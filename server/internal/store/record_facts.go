@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"tramo/server/internal/model"
+	"tramo/server/internal/rules"
 )
 
 // saveRecordFacts writes what queries filter and aggregate, except the chosen catalog items.
@@ -28,10 +29,25 @@ func (tx *Tx) saveRecordFacts(ctx context.Context, records []*model.Record) erro
 			km_end = VALUES(km_end), approved_at = VALUES(approved_at), aggregated_values = VALUES(aggregated_values)`, rows)
 }
 
-func (tx *Tx) deleteRecordFacts(ctx context.Context, record model.Record) error {
-	_, err := tx.exec(ctx, `DELETE FROM record_facts WHERE project_id = ? AND created_at = ? AND record_id = ?`,
-		record.ProjectID, record.CreatedAt, record.ID)
-	return err
+func (tx *Tx) saveRecordTexts(ctx context.Context, records []*model.Record) error {
+	rows := make([][]any, len(records))
+	for index, record := range records {
+		rows[index] = []any{record.ProjectID, record.CreatedAt, record.ID, rules.BuildSearchText(record)}
+	}
+	return tx.insertRows(ctx, `
+		INSERT INTO record_texts (project_id, created_at, record_id, search_text) VALUES %s
+		ON DUPLICATE KEY UPDATE search_text = VALUES(search_text)`, rows)
+}
+
+func (tx *Tx) deleteRecordFactsAndText(ctx context.Context, record model.Record) error {
+	for _, table := range []string{"record_facts", "record_texts"} {
+		_, err := tx.exec(ctx, `DELETE FROM `+table+` WHERE project_id = ? AND created_at = ? AND record_id = ?`,
+			record.ProjectID, record.CreatedAt, record.ID)
+		if err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 // saveRecordChoices replaces the catalog items by which queries find records.

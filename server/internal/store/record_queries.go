@@ -85,10 +85,12 @@ func (query RecordQuery) buildConditions() conditions {
 	}
 	if len(query.SearchWords) > 0 {
 		var text conditions
+		text.add(`t.project_id = ?`, query.ProjectID)
 		for _, word := range query.SearchWords {
-			text.add(`LOCATE(?, r.search_text) > 0`, []byte(word))
+			text.add(`LOCATE(?, t.search_text) > 0`, []byte(word))
 		}
-		where.add(`f.record_id IN (SELECT r.id FROM records r WHERE `+text.String()+`)`, text.args...)
+		where.add(`(f.created_at, f.record_id) IN (SELECT t.created_at, t.record_id FROM record_texts t WHERE `+text.String()+`)`,
+			text.args...)
 	}
 	return where
 }

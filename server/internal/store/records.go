@@ -63,7 +63,7 @@ func (tx *Tx) DeleteRecords(ctx context.Context, records []model.Record) ([]Phot
 	recordIDs := make([]model.ID, len(records))
 	for index, record := range records {
 		recordIDs[index] = record.ID
-		if err := tx.deleteRecordFacts(ctx, record); err != nil {
+		if err := tx.deleteRecordFactsAndText(ctx, record); err != nil {
 			return nil, err
 		}
 	}
