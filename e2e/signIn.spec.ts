@@ -48,20 +48,20 @@ test('the e-mailed code signs in after a mistyped one', async ({backend, logins,
 test('a sign-in link works once, from a cold start', async ({backend, logins, openDevice}) => {
   const {email} = await registerAccount(backend, logins.agent);
   const page = await openDevice();
-  const {token} = await requestCode(page, backend.inboxUrl, linkButton, email);
-  await launchWithSignInLink(page, token);
+  const {link} = await requestCode(page, backend.inboxUrl, linkButton, email);
+  await launchWithSignInLink(page, link);
   await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
 
   const secondDevice = await openDevice();
-  await launchWithSignInLink(secondDevice, token);
+  await launchWithSignInLink(secondDevice, link);
   await expect(secondDevice.getByRole('alert')).toContainText('expired or was already used');
 });
 
 test('a link without an account leads to registration', async ({backend, logins, openDevice}) => {
   const {email, displayName, password} = logins.agent;
   const page = await openDevice();
-  const {token} = await requestCode(page, backend.inboxUrl, linkButton, email);
-  await launchWithSignInLink(page, token);
+  const {link} = await requestCode(page, backend.inboxUrl, linkButton, email);
+  await launchWithSignInLink(page, link);
   await fillInput(page, 'Full name', displayName);
   await fillInput(page, 'Password', password);
   await pressButton(page, 'Create account');
@@ -90,6 +90,25 @@ test('a forgotten password is replaced with a code', async ({backend, logins, op
   const page = await openDevice();
   const {code} = await requestCode(page, backend.inboxUrl, 'Forgot password?', account.email);
   await fillInput(page, 'Code', code);
+  await fillInput(page, 'New password', 'a-new-password');
+  await pressButton(page, 'Save and sign in');
+  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+
+  const {response} = await account.api.POST('/auth/login', {
+    body: {email: account.email, password: 'a-new-password'},
+  });
+  expect(response.status).toBe(200);
+});
+
+test('a password reset link asks for a new password after a restart', async ({
+  backend,
+  logins,
+  openDevice,
+}) => {
+  const account = await registerAccount(backend, logins.agent);
+  const page = await openDevice();
+  const {link} = await requestCode(page, backend.inboxUrl, 'Forgot password?', account.email);
+  await launchWithSignInLink(page, link);
   await fillInput(page, 'New password', 'a-new-password');
   await pressButton(page, 'Save and sign in');
   await expect(page.getByRole('heading', projectListHeading)).toBeVisible();

@@ -16,7 +16,7 @@ export async function requestCode(
   inboxUrl: string,
   entryLabel: string,
   email: string,
-): Promise<{code: string; token: string}> {
+): Promise<{code: string; link: string}> {
   await pressButton(page, entryLabel);
   await page.getByRole('button', {name: 'Send code'}).waitFor();
   await fillInput(page, 'E-mail', email);
@@ -24,7 +24,7 @@ export async function requestCode(
     pressButton(page, 'Send code'),
   );
   await page.getByRole('heading', {name: 'Check your e-mail'}).waitFor();
-  return {code, token: message.text.match(/token=([\w-]+)/)![1]!};
+  return {code, link: message.text.match(/http\S+\/auth\/open\S+/)![0]};
 }
 
 export async function createAccount(
@@ -39,10 +39,12 @@ export async function createAccount(
   await pressButton(page, 'Create account');
 }
 
-/** Starts the app with a sign-in link as its initial URL. */
-export async function launchWithSignInLink(page: Page, token: string): Promise<void> {
-  await page.goto(`${page.url().split('#')[0]}#/sign-in?token=${token}`);
-  await page.reload();
+/** Opens the page of an e-mailed link, and starts the app with the URL that the page offers. */
+export async function launchWithSignInLink(page: Page, link: string): Promise<void> {
+  const previewUrl = page.url().split('#')[0];
+  await page.goto(link);
+  const appUrl = await page.getByRole('link', {name: 'Open Tramo'}).getAttribute('href');
+  await page.goto(`${previewUrl}#/${appUrl!.replace('tramo://', '')}`);
 }
 
 export async function createProject(page: Page, name: string): Promise<void> {

@@ -69,6 +69,10 @@ paths:
           schema:
             type: string
             maxLength: 200
+        - name: purpose
+          in: query
+          schema:
+            $ref: '#/components/schemas/CodePurpose'
       responses:
         '200':
           description: Success.
@@ -1288,10 +1292,17 @@ components:
           type: string
         user:
           $ref: '#/components/schemas/User'
+    CodePurpose:
+      type: string
+      description: The screen that the link opens in the app. It does not restrict what the code can do.
+      enum: [register, signIn, resetPassword]
+
     CodeRequest:
       type: object
       required: [email, language]
       properties:
+        purpose:
+          $ref: '#/components/schemas/CodePurpose'
         email:
           $ref: '#/components/schemas/Email'
         language:

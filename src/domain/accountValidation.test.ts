@@ -41,9 +41,17 @@ test('rejects a sign-in code of 5 digits', () => {
 test.each(['tramo://sign-in?token=a-B_9', 'tramo://sign-in/?source=mail&token=a-B_9#top'])(
   'reads the token of %s',
   url => {
-    expect(parseSignInLink(url)).toBe('a-B_9');
+    expect(parseSignInLink(url)?.token).toBe('a-B_9');
   },
 );
+
+test.each([
+  ['tramo://sign-in?purpose=resetPassword&token=abc', 'resetPassword'],
+  ['tramo://sign-in?purpose=unknown&token=abc', 'signIn'],
+  ['tramo://sign-in?token=abc', 'signIn'],
+])('the purpose of %s is %s', (url, expectedPurpose) => {
+  expect(parseSignInLink(url)?.purpose).toBe(expectedPurpose);
+});
 
 test.each(['tramo://sign-in', 'tramo://sign-in?token=', 'tramo://projects?token=abc'])(
   'finds no token in %s',

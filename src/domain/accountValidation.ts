@@ -1,5 +1,5 @@
 import {strToU8} from 'fflate';
-import type {FieldError} from '../types/api';
+import type {CodePurpose, FieldError} from '../types/api';
 import {checkRequiredText, toFieldErrors} from './fieldErrors';
 import {countCodePoints} from './text';
 
@@ -45,7 +45,12 @@ export function validateSignInCode(code: string): FieldError[] {
   return /^\d{6}$/.test(normalizeSignInCode(code)) ? [] : [{field: 'code', code: 'invalid'}];
 }
 
-/** Returns the token of a link such as `tramo://sign-in?token=abc`, or null for any other URL. */
-export function parseSignInLink(url: string): string | null {
-  return /\/sign-in\/?\?(?:[^#]*&)?token=([\w-]+)/.exec(url)?.[1] ?? null;
+const CODE_PURPOSES: CodePurpose[] = ['register', 'signIn', 'resetPassword'];
+
+/** Reads a link such as `tramo://sign-in?purpose=register&token=abc`. Null for any other URL. */
+export function parseSignInLink(url: string): {token: string; purpose: CodePurpose} | null {
+  const token = /\/sign-in\/?\?(?:[^#]*&)?token=([\w-]+)/.exec(url)?.[1];
+  const purposeText = /[?&]purpose=(\w+)/.exec(url)?.[1];
+  const purpose = CODE_PURPOSES.find(value => value === purposeText) ?? 'signIn';
+  return token ? {token, purpose} : null;
 }

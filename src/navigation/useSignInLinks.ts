@@ -17,18 +17,15 @@ export function useSignInLinks(
   const user = useAppSelector(selectUser);
 
   const openUrl = useEffectEvent((url: string | null) => {
-    const token = url && parseSignInLink(url);
-    if (!token) {
+    const link = url && parseSignInLink(url);
+    if (!link) {
       return;
     }
     if (user) {
       showToast({tone: 'info', title: t('auth.link.alreadySignedIn', {email: user.email})});
       return;
     }
-    // One e-mail serves every purpose, so the screen that awaits it says what the link is for.
-    const route = navigation.getCurrentRoute();
-    const purpose = route?.name === 'EnterCode' ? route.params.purpose : 'signIn';
-    navigation.navigate('SignInLink', {token, purpose});
+    navigation.navigate('SignInLink', link);
   });
 
   useEffect(() => {

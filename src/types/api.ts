@@ -16,6 +16,7 @@ export type FieldError = Schemas['FieldError'];
 export type Problem = Schemas['Problem'];
 export type User = Schemas['User'];
 export type Session = Schemas['Session'];
+export type CodePurpose = Schemas['CodePurpose'];
 export type CodeRequest = Schemas['CodeRequest'];
 export type RegisterRequest = Schemas['RegisterRequest'];
 export type LoginRequest = Schemas['LoginRequest'];

@@ -1,13 +1,10 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import type {QueryFilters, RecordStatus} from './api';
+import type {CodePurpose, QueryFilters, RecordStatus} from './api';
 import type {QueryDraft, RecordScope} from './entities';
 
 export type ProjectTabKey =
   'records' | 'templates' | 'catalogs' | 'queries' | 'deliverables' | 'members';
-
-/** What an e-mailed code or link was requested for. */
-export type CodePurpose = 'register' | 'signIn' | 'resetPassword';
 
 export type RootStackParamList = {
   SignIn: undefined;

@@ -42,7 +42,7 @@ func (h *handler) GetSignInPage(ctx context.Context, request GetSignInPageReques
 	return respondWith(ctx, func(w http.ResponseWriter, r *http.Request) {
 		setPageHeaders(w)
 		// A write error means that the client has gone.
-		_ = mail.WriteSignInPage(w, matchLanguage(r), request.Params.Token)
+		_ = mail.WriteSignInPage(w, matchLanguage(r), request.Params.Token, request.Params.Purpose)
 	}), nil
 }
 

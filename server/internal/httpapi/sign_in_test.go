@@ -220,6 +220,23 @@ func TestOpeningTheLinkPageConsumesNothing(t *testing.T) {
 	sendLinkToken(server, token).RequireSuccess()
 }
 
+func TestMailedLinkCarriesThePurpose(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	request := model.CodeRequest{Email: apitest.NewEmail(), Language: model.LanguageEn, Purpose: new(model.CodePurposeResetPassword)}
+
+	server.Anonymous().Post("/auth/code", request).RequireSuccess()
+
+	require.Contains(t, server.WaitForSubject(request.Email, "Tramo code").Text, "/auth/open?purpose=resetPassword&token=")
+}
+
+func TestLinkPagePassesThePurposeToTheApp(t *testing.T) {
+	t.Parallel()
+	page := apitest.NewServer(t).Anonymous().Get("/auth/open?purpose=resetPassword&token=abc").RequireSuccess()
+
+	require.Contains(t, string(page.Body), `href="tramo://sign-in?purpose=resetPassword&amp;token=abc"`)
+}
+
 func TestLinkPageFollowsAcceptLanguage(t *testing.T) {
 	t.Parallel()
 	page := apitest.NewServer(t).Anonymous().Get("/auth/open?token=abc", apitest.WithHeader("Accept-Language", "es-MX,en;q=0.5"))

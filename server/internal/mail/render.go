@@ -53,10 +53,20 @@ func Render(mail model.Mail) (Message, error) {
 	return Message{To: mail.Recipient, Subject: body.Subject, Text: text.String(), HTML: html.String()}, err
 }
 
+// EncodeSignInQuery returns the query of a sign-in link. The purpose travels in the link because
+// the app may have been restarted since it requested the mail.
+func EncodeSignInQuery(token string, purpose *model.CodePurpose) string {
+	query := url.Values{"token": {token}}
+	if purpose != nil {
+		query.Set("purpose", string(*purpose))
+	}
+	return query.Encode()
+}
+
 // WriteSignInPage writes the page that the link in a sign-in mail opens. Mail clients do not link
 // to custom schemes, so this page passes the token on to the app.
-func WriteSignInPage(w io.Writer, language model.Language, token string) error {
-	page := composeSignInPage(translator(language), "tramo://sign-in?token="+url.QueryEscape(token))
+func WriteSignInPage(w io.Writer, language model.Language, token string, purpose *model.CodePurpose) error {
+	page := composeSignInPage(translator(language), "tramo://sign-in?"+EncodeSignInQuery(token, purpose))
 	page.Language = language
 	return htmlLayout.Execute(w, page)
 }

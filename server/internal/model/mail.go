@@ -26,6 +26,7 @@ type MailParameters struct {
 	ProjectName string          `json:"projectName,omitempty"`
 	Role        Role            `json:"role,omitempty"`
 	Impact      *DeletionImpact `json:"impact,omitempty"`
+	CodePurpose *CodePurpose    `json:"codePurpose,omitempty"`
 	// DeletesAt is in the time zone of the project.
 	DeletesAt time.Time `json:"deletesAt,omitzero"`
 

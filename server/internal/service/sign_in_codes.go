@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"tramo/server/internal/auth"
+	"tramo/server/internal/mail"
 	"tramo/server/internal/model"
 	"tramo/server/internal/store"
 )
@@ -34,7 +35,12 @@ func (s *Service) RequestCode(ctx context.Context, request model.CodeRequest) er
 				return err
 			}
 		}
-		return s.queueMail(ctx, tx, model.Mail{Kind: model.MailKindSignIn, Recipient: email, Language: request.Language}, signInCodeTTL)
+		return s.queueMail(ctx, tx, model.Mail{
+			Kind:       model.MailKindSignIn,
+			Recipient:  email,
+			Language:   request.Language,
+			Parameters: model.MailParameters{CodePurpose: request.Purpose},
+		}, signInCodeTTL)
 	})
 }
 
@@ -56,7 +62,7 @@ func (s *Service) sendSignInMail(ctx context.Context, signInMail model.Mail) err
 	}
 	signInMail.Parameters = model.MailParameters{
 		Code:            code,
-		SignInURL:       s.config.PublicURL + "/auth/open?token=" + token,
+		SignInURL:       s.config.PublicURL + "/auth/open?" + mail.EncodeSignInQuery(token, signInMail.Parameters.CodePurpose),
 		ValidityMinutes: int(signInCodeTTL.Minutes()),
 	}
 	if err := s.deliverMail(ctx, signInMail); err != nil {

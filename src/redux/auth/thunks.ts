@@ -6,6 +6,7 @@ import {
 } from '../../storage/filePaths';
 import {readSession, writeSession} from '../../storage/sessionStorage';
 import type {
+  CodePurpose,
   DeletionPreview,
   LinkRequest,
   LoginRequest,
@@ -50,9 +51,9 @@ function authenticate(requestSession: (api: AuthApi) => Promise<Session>): Async
   };
 }
 
-export function requestCode(email: string): AsyncThunk {
+export function requestCode(email: string, purpose: CodePurpose): AsyncThunk {
   return (_dispatch, getState, {connection}) =>
-    createAuthApi(connection).requestCode({email, language: selectLanguage(getState())});
+    createAuthApi(connection).requestCode({email, purpose, language: selectLanguage(getState())});
 }
 
 export function register(request: Omit<RegisterRequest, 'language'>): AsyncThunk {

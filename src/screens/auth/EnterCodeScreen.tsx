@@ -19,7 +19,7 @@ export function EnterCodeScreen({route}: ScreenProps<'EnterCode'>): ReactElement
   async function resendCode(): Promise<void> {
     setIsResending(true);
     try {
-      await dispatch(requestCode(email));
+      await dispatch(requestCode(email, purpose));
       showToast({title: t('auth.codeResent')});
     } catch (error) {
       showError(error);

@@ -23,7 +23,7 @@ export function RequestCodeScreen({navigation, route}: ScreenProps<'RequestCode'
     messages: {'email.invalid': t('auth.emailInvalid')},
     onSubmit: async values => {
       const email = values.email.trim();
-      await dispatch(requestCode(email));
+      await dispatch(requestCode(email, purpose));
       navigation.navigate('EnterCode', {purpose, email});
     },
   });

@@ -25,7 +25,8 @@ import {
   useAppSelector,
 } from '../../redux';
 import {createStylesHook} from '../../theme';
-import type {CodePurpose, ScreenProps} from '../../types/navigation';
+import type {CodePurpose} from '../../types/api';
+import type {ScreenProps} from '../../types/navigation';
 import {LanguageButton} from './components/LanguageButton';
 
 /** On shorter windows the mark would push the Sign in button off the screen. */

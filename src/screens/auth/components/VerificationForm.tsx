@@ -12,8 +12,8 @@ import {
   validateSignInCode,
 } from '../../../domain/accountValidation';
 import {register, signInWithLink, toAppError, useAppDispatch} from '../../../redux';
+import type {CodePurpose} from '../../../types/api';
 import type {ErrorCode} from '../../../types/entities';
-import type {CodePurpose} from '../../../types/navigation';
 
 interface VerificationFormProps {
   /** With `email` the user types the code; a link's `token` replaces both. */
