@@ -1,5 +1,11 @@
 import {createUser, newRecord, project, withNote} from '../../dev/testing/fixtures';
-import {createProblem, onRoute, showCaptivePortal, timeOut} from '../../dev/testing/http';
+import {
+  createProblem,
+  dropResponse,
+  onRoute,
+  showCaptivePortal,
+  timeOut,
+} from '../../dev/testing/http';
 import {signInAs, startApp} from '../../dev/testing/startApp';
 import {
   fetchRecord,
@@ -63,6 +69,20 @@ describe('pending records that the server does not take', () => {
     await app.advance(30_000);
     expect(listSyncStates()).toEqual(['synced', 'synced']);
   });
+});
+
+test('photos survive a replay that is answered while their author is removed', async () => {
+  const {app, api} = await startWithPendingRecords(1);
+  app.intercept = onRoute(/ \/records\//, (request, forward) =>
+    request.method === 'put' ? dropResponse(request, forward) : timeOut(),
+  );
+  await app.setOnline(true);
+  app.intercept = null;
+  api.roles.clear();
+  await app.advance(30_000);
+  api.roles.set(createUser('ana').id, 'agent');
+  await app.advance(30_000);
+  expect([...api.records.values()]).toMatchObject([{photos: [{remoteKey: expect.any(String)}]}]);
 });
 
 test('a removed member without pending work keeps nothing of the project', async () => {

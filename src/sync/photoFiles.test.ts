@@ -11,6 +11,7 @@ import {
   selectRecord,
   signOut,
 } from '../redux';
+import type {Photo} from '../types/api';
 
 async function startWithUploadedAndPendingPhoto() {
   const {app} = await startApp();
@@ -61,6 +62,20 @@ test('clearing the cache removes uploaded photos and keeps pending ones', async 
   const {app, pending} = await startWithUploadedAndPendingPhoto();
   await app.dispatch(clearPhotoCache());
   expect([...app.device.files.entries.keys()]).toEqual([pending.localUri]);
+});
+
+test('a photo that was removed before its upload is sent when another device lists it again', async () => {
+  const {app, api} = await startApp();
+  app.intercept = onRoute(/photos$/, dropRequest);
+  const photo = await app.capturePhoto();
+  const id = await app.saveForm(newRecord, {photos: [photo]}, 'draft');
+  await app.saveForm({recordId: id}, {photos: []}, 'draft');
+  await app.waitUntilIdle();
+  await app.dispatch(clearPhotoCache());
+  api.putRecord({id, photos: [{...photo, localUri: undefined} as Photo]});
+  app.intercept = null;
+  await app.advance(30_000);
+  expect(api.records.get(id)?.photos[0]?.remoteKey).toBeDefined();
 });
 
 test('storage usage separates pending from removable bytes', async () => {

@@ -109,7 +109,7 @@ export async function sendOperation(
     case 'saveRecord':
     case 'reviewRecord':
     case 'setExclusion':
-      return sendRecordOperation(api, operation, mayBeStale);
+      return sendRecordOperation(session, operation, mayBeStale);
     case 'deleteRecord':
       await api.deleteRecord(operation, operation.baseUpdatedAt).catch(ignoreNotFound);
       return transaction => removeServerCopy(transaction, entityId);

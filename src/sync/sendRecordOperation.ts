@@ -2,6 +2,7 @@ import {toAppError} from '../api/errors';
 import type {UserApi} from '../api/userApi';
 import {hasSameContent, isEditableStatus} from '../redux/records/content';
 import {removeServerCopy, storeRecord} from '../redux/records/serverCopies';
+import type {UserSession} from '../redux/thunk';
 import type {OperationOf} from '../storage/operations';
 import type {Transaction} from '../storage/transaction';
 import type {ServerRecord} from '../types/api';
@@ -43,15 +44,28 @@ function send(api: UserApi, operation: RecordOperation): Promise<ServerRecord> {
   }
 }
 
+/** A replay returns the original outcome, even when the record has been deleted or hidden since. */
+async function fetchCurrentCopy(
+  {api, userId}: UserSession,
+  outcome: ServerRecord,
+): Promise<ServerRecord | undefined> {
+  try {
+    return await api.getRecord(outcome.id);
+  } catch (error) {
+    // An author who has lost access keeps the copy, because the pending photos depend on it.
+    const isKept = toAppError(error).code === 'forbidden' && outcome.authorId === userId;
+    return isKept ? outcome : ignoreAccessError(error);
+  }
+}
+
 export async function sendRecordOperation(
-  api: UserApi,
+  session: UserSession,
   operation: RecordOperation,
   mayBeStale: boolean,
 ): Promise<StoreOutcome> {
   const {entityId} = operation;
-  const record = await send(api, operation);
-  // A replay returns the original outcome, even when the record has been deleted or hidden since.
-  const currentCopy = mayBeStale ? await api.getRecord(entityId).catch(ignoreAccessError) : record;
+  const record = await send(session.api, operation);
+  const currentCopy = mayBeStale ? await fetchCurrentCopy(session, record) : record;
   return transaction => {
     if (currentCopy) {
       storeRecord(transaction, currentCopy);

@@ -67,6 +67,8 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
     }
     void trackRun(runUploads);
     await puller.pull();
+    // A pull can list a photo again or lift the rejection of its upload.
+    void trackRun(runUploads);
     scheduleRetry();
   });
 

@@ -24,8 +24,20 @@ function collectPaths(
   ]);
 }
 
+/** The files that may be the only copy of a photo that a record needs. */
 export function collectPendingPaths(tables: Tables): Set<FilePath | undefined> {
-  return collectPaths(tables, recordId => hasPendingWork(tables, recordId));
+  const paths = collectPaths(tables, recordId => hasPendingWork(tables, recordId));
+  for (const [recordId, row] of Object.entries(tables.localPhotos)) {
+    // A removed photo may never have been uploaded. Until the approval, "Keep mine" on another
+    // device can list it again.
+    const record = tables.records[recordId];
+    for (const [photoId, path] of Object.entries(row.paths)) {
+      if (record && record.status !== 'approved' && !record.photos.some(({id}) => id === photoId)) {
+        paths.add(path);
+      }
+    }
+  }
+  return paths;
 }
 
 /** Valid only while no form is open: a new photo is unreferenced until its form is autosaved. */
