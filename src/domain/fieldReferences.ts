@@ -41,16 +41,6 @@ export function findBrokenReferences(fields: readonly Field[]): BrokenReference[
   return references;
 }
 
-/** Makes each field with a broken reference always visible, or entered instead of calculated. */
-export function removeBrokenReferences(fields: readonly Field[]): Field[] {
-  const references = findBrokenReferences(fields);
-  return fields.map(field =>
-    references
-      .filter(reference => reference.field === field)
-      .reduce((repaired, {property}) => ({...repaired, [property]: undefined}), field),
-  );
-}
-
 function isValidCondition(condition: Condition, sources: Field[]): boolean {
   const source = sources.find(field => field.key === condition.fieldKey);
   if (!source || !getConditionOperators(source).includes(condition.operator)) {
