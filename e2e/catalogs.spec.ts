@@ -8,15 +8,26 @@ import {publishPotholeTemplate, startRecord} from './support/recordForm';
 import {getRecordCard} from './support/records';
 
 test('an import previews its rows and saves them when confirmed', async ({team, openProjectAs}) => {
-  await createCatalog(team.admin, team.project.id, 'Pay items', {'001': 'Patch', '002': 'Sweeping'});
+  await createCatalog(team.admin, team.project.id, 'Pay items', {
+    '001': 'Patch',
+    '002': 'Sweeping',
+  });
   const page = await openProjectAs(team.admin);
   await openCatalog(page, 'Pay items');
-  const rows = ['Catálogo 2026', 'Clave;Concepto', '001;Bacheo', '002;Sweeping', '', '003;"Señal; nueva"', '003;Otra'];
+  const rows = [
+    'Catálogo 2026',
+    'Clave;Concepto',
+    '001;Bacheo',
+    '002;Sweeping',
+    '',
+    '003;"Señal; nueva"',
+    '003;Otra',
+  ];
 
   await pasteImport(page, `\ufeff${rows.join('\r\n')}`);
 
   await expect(page.getByRole('tab')).toHaveText(['1New', '1Updated', '1Unchanged', '1Refused']);
-  await expect(page.getByRole('main')).toContainText('Line 7Line 6 has the same code.');
+  await expect(page.getByRole('main')).toContainText('Line 7Repeats the code of line 6.');
   await pressButton(page, 'Import 2 items');
   await pressButton(page, 'Back');
   await waitUntilSynced(page);
@@ -41,7 +52,10 @@ test('an import uses the columns that the user picks', async ({team, openProject
   await expect(page.getByRole('button', {name: 'Lerma, 07'})).toBeVisible();
 });
 
-test('10,000 imported items sync, and are searched without accents', async ({team, openProjectAs}) => {
+test('10,000 imported items sync, and are searched without accents', async ({
+  team,
+  openProjectAs,
+}) => {
   await createCatalog(team.admin, team.project.id, 'Inventory', {});
   const page = await openProjectAs(team.admin);
   await openCatalog(page, 'Inventory');
@@ -64,7 +78,10 @@ test('10,000 imported items sync, and are searched without accents', async ({tea
   await expect(items).toHaveText(['S9999Señal 9999']);
 });
 
-test('a deactivated item stays on old records and cannot be chosen', async ({team, openProjectAs}) => {
+test('a deactivated item stays on old records and cannot be chosen', async ({
+  team,
+  openProjectAs,
+}) => {
   const published = await publishPotholeTemplate(team);
   await createRecord(team.admin, published, {
     status: 'draft',

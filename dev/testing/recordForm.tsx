@@ -1,10 +1,12 @@
 import {
   createNavigationContainerRef,
   NavigationContainer,
+  StackActions,
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {I18nextProvider} from 'react-i18next';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
 import {ToastProvider} from '../../src/components/ui';
 import {createI18n} from '../../src/i18n';
@@ -42,7 +44,9 @@ export function renderNavigator(app: TestApp): NavigationContainerRef<RootStackP
         <I18nextProvider i18n={createI18n('en')}>
           <ToastProvider>
             <NavigationContainer ref={navigation}>
-              <RootNavigator isSignedIn />
+              <GestureHandlerRootView>
+                <RootNavigator isSignedIn />
+              </GestureHandlerRootView>
             </NavigationContainer>
           </ToastProvider>
         </I18nextProvider>
@@ -52,11 +56,20 @@ export function renderNavigator(app: TestApp): NavigationContainerRef<RootStackP
   return navigation;
 }
 
-/** Renders the app's navigator with the form on top: of `recordId`, else of a new record. */
-export async function renderRecordForm(app: TestApp, recordId?: string): Promise<void> {
+/** Renders the app's navigator with the screen `name` on top. */
+export async function renderScreen<Name extends keyof RootStackParamList>(
+  app: TestApp,
+  name: Name,
+  params: RootStackParamList[Name],
+): Promise<void> {
   const navigation = renderNavigator(app);
+  await runAction(app, () => navigation.dispatch(StackActions.push(name, params)));
+}
+
+/** Renders the form of `recordId`, else of a new record. */
+export function renderRecordForm(app: TestApp, recordId?: string): Promise<void> {
   const target = recordId ? {recordId} : {templateId: template.id};
-  await runAction(app, () => navigation.navigate('RecordForm', {projectId: project.id, ...target}));
+  return renderScreen(app, 'RecordForm', {projectId: project.id, ...target});
 }
 
 /** Runs `action` and everything that follows it without a timer. */

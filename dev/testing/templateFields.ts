@@ -19,8 +19,13 @@ export const patchFields = numberFields([
   defineField('severity', {type: 'list', catalogId: 'severities'}),
   defineField('length', {unit: 'm'}),
   defineField('width', {unit: 'm'}),
-  defineField('area', {formula: {operator: 'product', fieldKeys: ['length', 'width'], decimals: 2}}),
-  defineField('hazard', {type: 'text', condition: {fieldKey: 'severity', operator: 'is', code: 'H'}}),
+  defineField('area', {
+    formula: {operator: 'product', fieldKeys: ['length', 'width'], decimals: 2},
+  }),
+  defineField('hazard', {
+    type: 'text',
+    condition: {fieldKey: 'severity', operator: 'is', code: 'H'},
+  }),
 ]);
 
 /** The properties that decide what a field's values mean. */

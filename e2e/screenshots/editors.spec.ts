@@ -65,7 +65,6 @@ test('designing a template', async ({team, openProjectAs}) => {
     await page.getByRole('checkbox', {name: 'Length'}).click();
     await page.getByRole('checkbox', {name: 'Width'}).click();
     await captureMainScreen(page, 'field-formula');
-    await pressButton(page, 'Multiply by 0.01');
     await pressButton(page, 'Apply');
     await captureMainScreen(page, 'field-number');
   });
@@ -224,6 +223,7 @@ test('editors in Spanish', async ({team, openDevice}) => {
   await openProject(page, team.project.name);
   await openTab(page, 'Plantillas');
   await pressButton(page, 'Agregar Limpieza de drenaje');
+  await page.getByRole('status').waitFor();
   await openCard(page, 'Limpieza de drenaje');
   await page.getByRole('status').waitFor({state: 'hidden'});
   await captureScreen(page, 'template-editor-es');

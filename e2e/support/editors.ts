@@ -9,7 +9,10 @@ export function getSheet(page: Page, title: string | RegExp): Locator {
 
 /** Opens the template or catalog whose card starts with `name`. */
 export async function openCard(page: Page, name: string): Promise<void> {
-  await page.getByRole('button').filter({has: page.getByText(name, {exact: true})}).click();
+  await page
+    .getByRole('button')
+    .filter({has: page.getByText(name, {exact: true})})
+    .click();
 }
 
 export async function openTemplate(page: Page, name: string): Promise<void> {
@@ -93,7 +96,9 @@ export async function chooseTemplateAction(page: Page, action: string): Promise<
 
 /** Presses the drag handle of a field and moves it to the viewport position `y`, without dropping it. */
 export async function dragField(page: Page, label: string, y: number): Promise<void> {
-  const row = page.getByRole('listitem').filter({has: page.getByText(new RegExp(`^${label}( \\*)?$`))});
+  const row = page
+    .getByRole('listitem')
+    .filter({has: page.getByText(new RegExp(`^${label}( \\*)?$`))});
   const handle = row.getByTestId('drag-handle');
   await handle.hover();
   const {x, width} = (await handle.boundingBox())!;

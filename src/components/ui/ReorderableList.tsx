@@ -53,7 +53,9 @@ export function ReorderableList<Item extends {key: string}>({
     <Animated.ScrollView
       ref={drag.scrollViewRef}
       scrollEnabled={!drag.isDragging}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={[contentStyle, styles.content]}
+      onScroll={drag.onScroll}
+      scrollEventThrottle={16}
       onLayout={event => drag.viewportHeight.set(event.nativeEvent.layout.height)}
     >
       <View style={styles.header} onLayout={drag.onHeaderLayout}>
@@ -140,7 +142,8 @@ function DraggableRow({
 }
 
 const useStyles = createStylesHook(({colors, radii, shadows, sizes, spacing}) => ({
-  header: {gap: spacing.sm},
+  content: {paddingTop: 0},
+  header: {gap: spacing.sm, paddingBottom: spacing.sm},
   row: {position: 'absolute', top: 0, left: 0, right: 0},
   // An opaque backing, so that a translucent card hides the rows that it passes over.
   lift: {

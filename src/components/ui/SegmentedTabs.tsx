@@ -48,7 +48,7 @@ export function SegmentedTabs<Value extends string>({
   );
 }
 
-const useStyles = createStylesHook(({colors, radii, shadows, sizes, spacing}) => ({
+const useStyles = createStylesHook(({isDark, colors, radii, shadows, sizes, spacing}) => ({
   track: {
     flexDirection: 'row',
     marginHorizontal: spacing.gutter,
@@ -66,6 +66,6 @@ const useStyles = createStylesHook(({colors, radii, shadows, sizes, spacing}) =>
     padding: spacing.xs,
     borderRadius: radii.input,
   },
-  selected: {backgroundColor: colors.surface, boxShadow: shadows.card},
+  selected: {backgroundColor: isDark ? colors.accentTint : colors.surface, boxShadow: shadows.card},
   label: {flexShrink: 1},
 }));

@@ -6,12 +6,13 @@ import {
   scrollTo,
   useAnimatedReaction,
   useAnimatedRef,
+  useAnimatedScrollHandler,
   useDerivedValue,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
   type DerivedValue,
+  type ScrollHandlerProcessed,
   type SharedValue,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -25,6 +26,7 @@ interface RowLayout {
 
 export interface ListDrag {
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
+  onScroll: ScrollHandlerProcessed;
   viewportHeight: SharedValue<number>;
   onHeaderLayout: (event: LayoutChangeEvent) => void;
   isDragging: boolean;
@@ -73,7 +75,8 @@ export function useListDrag(
   onMove: (key: string, toIndex: number) => Promise<boolean>,
 ): ListDrag {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
   const viewportHeight = useSharedValue(0);
   const headerHeight = useSharedValue(0);
   const order = useSharedValue(keys);
@@ -93,7 +96,7 @@ export function useListDrag(
   const draggedTop = useDerivedValue(() => {
     const key = draggedKey.get();
     const top = dragOrigin.get() + translation.get() + scrollOffset.get();
-    return key === null ? 0 : clamp(top, 0, layout.get().height - getRowHeight(heights, key));
+    return key === null ? 0 : clamp(top, 0, getMaxTop(key));
   });
 
   useAnimatedReaction(
@@ -145,6 +148,7 @@ export function useListDrag(
 
   return {
     scrollViewRef,
+    onScroll,
     viewportHeight,
     onHeaderLayout: event => headerHeight.set(event.nativeEvent.layout.height),
     isDragging,

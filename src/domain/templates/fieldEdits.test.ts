@@ -51,6 +51,16 @@ test.each<[string, Partial<Field>, string[]]>([
   expect(listRemoved(edit)).toEqual(expected);
 });
 
+test('a product stays in its unit when the unit of an operand changes, and changes back', () => {
+  const fields = putField(patchFields, {...patchFields[3]!, unit: 'm²'}).fields;
+
+  const inCentimeters = putField(fields, defineField('width', {unit: 'cm'})).fields;
+  const inMeters = putField(inCentimeters, defineField('width', {unit: 'm'})).fields;
+
+  expect(inCentimeters[3]?.formula?.constant).toBe(0.01);
+  expect(inMeters).toStrictEqual(fields);
+});
+
 test('a duplicate follows its original, with the same rules and a distinct label', () => {
   const {fields} = duplicateField(patchFields, 'area', 'copy');
 

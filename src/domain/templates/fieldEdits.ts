@@ -2,6 +2,7 @@
 import type {Field} from '../../types/api';
 import {findBrokenReferences, type BrokenReference} from '../fieldReferences';
 import {createUniqueName} from '../names';
+import {applyConversionFactor} from './units';
 
 export interface FieldEdit {
   fields: Field[];
@@ -36,7 +37,7 @@ function completeEdit(previousFields: readonly Field[], fields: readonly Field[]
   ];
   const removedReferences: BrokenReference[] = [];
   const repairedFields = fields.map((field, order) => {
-    const repaired = {...field, order};
+    const repaired = {...applyConversionFactor(field, fields, previousFields), order};
     for (const property of ['condition', 'formula'] as const) {
       if (candidates.some(other => other.field === field && other.property === property)) {
         delete repaired[property];

@@ -53,13 +53,18 @@ test('a key has one type, catalog and unit in all versions, also from outdated d
       const versions = [{fields: initialFields}];
       for (const [versionSeed, fieldSeed, valueType] of edits) {
         const {fields} = versions[versionSeed % versions.length]!;
-        const draft = putField(fields, defineField(fields[fieldSeed % fields.length]!.key, valueType));
+        const draft = putField(
+          fields,
+          defineField(fields[fieldSeed % fields.length]!.key, valueType),
+        );
         versions.push({fields: assignVersionKeys(draft.fields, versions, createKey)});
       }
 
       const allFields = versions.flatMap(version => version.fields);
       const firstUses = allFields.map(({key}) => allFields.find(field => field.key === key)!);
-      expect(allFields.filter((field, index) => !hasSameValueType(field, firstUses[index]!))).toEqual([]);
+      expect(
+        allFields.filter((field, index) => !hasSameValueType(field, firstUses[index]!)),
+      ).toEqual([]);
       expect(versions.flatMap(version => validateTemplateFields(version.fields))).toEqual([]);
     }),
     {seed: 1},

@@ -4,11 +4,15 @@ import {starters as spanish} from '../../i18n/es/starters';
 import {validateTemplateFields} from '../templateValidation';
 import {STARTER_IDS, type StarterId} from './starterDefinitions';
 import {buildStarterTemplate, type StarterTemplate} from './starterTemplates';
-import {findMissingConversionFactor} from './units';
+import {getConversionFactor} from './units';
 
 const createId = createKeySequence();
 
-function buildStarter(id: StarterId, catalogs: StarterTemplate['newCatalogs'] = [], texts = english) {
+function buildStarter(
+  id: StarterId,
+  catalogs: StarterTemplate['newCatalogs'] = [],
+  texts = english,
+) {
   return buildStarterTemplate(id, {texts, catalogs, createId, createKey: createId});
 }
 
@@ -27,7 +31,9 @@ describe.each([
     }
 
     expect(catalogs.map(({name}) => name).sort()).toEqual(
-      Object.values(texts.catalogs).map(({name}) => name).sort(),
+      Object.values(texts.catalogs)
+        .map(({name}) => name)
+        .sort(),
     );
   });
 });
@@ -46,9 +52,8 @@ test.each(STARTER_IDS)('the conditions of %s name items of their catalogs', id =
 
 test('every area and volume converts to its own unit', () => {
   for (const {fields} of STARTER_IDS.map(id => buildStarter(id))) {
-    for (const {formula, ...field} of fields.filter(({unit}) => unit === 'm²' || unit === 'm³')) {
-      const withoutConstant = {...field, formula: {...formula!, constant: undefined}};
-      expect(formula?.constant).toBe(findMissingConversionFactor(withoutConstant, fields));
+    for (const field of fields.filter(({unit}) => unit === 'm²' || unit === 'm³')) {
+      expect(field.formula?.constant ?? 1).toBe(getConversionFactor(field, fields));
     }
   }
 });

@@ -1,6 +1,6 @@
 import {defineField} from '../../../dev/testing/templateFields';
 import type {Formula} from '../../types/api';
-import {addsDifferentUnits, findMissingConversionFactor} from './units';
+import {addsDifferentUnits, applyConversionFactor, getConversionFactor} from './units';
 
 const operands = ['m', 'cm', 'km', 'm²', 'kg'].map(unit => defineField(unit, {unit}));
 
@@ -16,17 +16,23 @@ test.each([
   [['cm', 'cm'], 'm²', 0.0001],
   [['km', 'm'], 'ha', 0.1],
   [['m²', 'cm'], 'L', 10],
-  [['m', 'm'], 'm²', undefined],
+  [['m', 'm'], 'm²', 1],
   [['m', 'cm'], 'm³', undefined],
   [['cm', 'kg'], 'm', undefined],
 ])('the product of %j in %s needs the factor %p', (fieldKeys, unit, expected) => {
-  expect(findMissingConversionFactor(defineResult(unit, fieldKeys), operands)).toBe(expected);
+  expect(getConversionFactor(defineResult(unit, fieldKeys), operands)).toBe(expected);
 });
 
 test('a constant that the user chose is left alone', () => {
   const result = defineResult('m²', ['m', 'cm'], {constant: 0.013});
 
-  expect(findMissingConversionFactor(result, operands)).toBeUndefined();
+  expect(applyConversionFactor(result, operands)).toBe(result);
+});
+
+test('a product without a constant gets its conversion factor', () => {
+  const {formula} = applyConversionFactor(defineResult('m²', ['m', 'cm']), operands);
+
+  expect(formula?.constant).toBe(0.01);
 });
 
 test.each([
@@ -34,5 +40,7 @@ test.each([
   [['cm'], true],
   [['m', 'm'], false],
 ])('the sum of %j in metres mixes units: %p', (fieldKeys, expected) => {
-  expect(addsDifferentUnits(defineResult('m', fieldKeys, {operator: 'sum'}), operands)).toBe(expected);
+  expect(addsDifferentUnits(defineResult('m', fieldKeys, {operator: 'sum'}), operands)).toBe(
+    expected,
+  );
 });

@@ -21,15 +21,12 @@ function listOperandUnits({formula}: Field, fields: readonly Field[]): string[] 
 }
 
 /**
- * Returns the constant that a product without one needs to be in the unit of `field`: 0.01 for
- * m × m × cm in m³. Undefined when it needs none, or when the units are not comparable.
+ * Returns the constant that puts a product in the unit of `field`: 0.01 for m × m × cm in m³.
+ * Undefined when `field` is not a product, or when its units are not comparable.
  */
-export function findMissingConversionFactor(
-  field: Field,
-  fields: readonly Field[],
-): number | undefined {
+export function getConversionFactor(field: Field, fields: readonly Field[]): number | undefined {
   const result = METRIC_UNITS.get(field.unit ?? '');
-  if (!result || field.formula?.operator !== 'product' || field.formula.constant !== undefined) {
+  if (!result || field.formula?.operator !== 'product') {
     return undefined;
   }
   let dimension = 0;
@@ -42,7 +39,29 @@ export function findMissingConversionFactor(
     dimension += operand.dimension;
     exponent += operand.exponent;
   }
-  return dimension === result.dimension && exponent !== 0 ? Number(`1e${exponent}`) : undefined;
+  return dimension === result.dimension ? Number(`1e${exponent}`) : undefined;
+}
+
+/**
+ * Gives a product its conversion factor, so that changing a unit cannot scale a quantity by 100.
+ * A constant stays unless it was the factor of the same field in `previousFields`.
+ */
+export function applyConversionFactor(
+  field: Field,
+  fields: readonly Field[],
+  previousFields: readonly Field[] = [],
+): Field {
+  const factor = getConversionFactor(field, fields);
+  if (!field.formula || factor === undefined) {
+    return field;
+  }
+  const previous = previousFields.find(({key}) => key === field.key);
+  const previousFactor = previous && getConversionFactor(previous, previousFields);
+  const {constant, ...formula} = field.formula;
+  if (constant !== undefined && constant !== previousFactor) {
+    return field;
+  }
+  return {...field, formula: factor === 1 ? formula : {...formula, constant: factor}};
 }
 
 /** True when `field` is a sum whose operands and result are not all in one unit. */

@@ -19,7 +19,7 @@ export const catalogs = {
   rename: 'Rename catalog',
   labels: {
     label: 'Items, one per line',
-    placeholder: 'Low\nMedium\nHigh',
+    placeholder: 'For example:\nLow\nMedium\nHigh',
     hint: 'For codes or a long list, leave this empty and import from a spreadsheet afterwards.',
     hasColumns: 'This has several columns. Create the catalog empty, then use Import.',
     tooLong: 'Keep each line to {{limit}} characters.',
@@ -98,7 +98,7 @@ export const catalogs = {
       emptyLabel: 'The label is empty.',
       codeTooLong: 'The code is over 64 characters.',
       labelTooLong: 'The label is over 200 characters.',
-      duplicateCode: 'Line {{firstLineNumber}} has the same code.',
+      duplicateCode: 'Repeats the code of line {{firstLineNumber}}.',
     },
   },
 };

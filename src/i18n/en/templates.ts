@@ -89,7 +89,7 @@ export const templates = {
     },
     number: {
       name: 'Number',
-      description: 'Typed or calculated',
+      description: 'Or a calculation',
     },
     list: {
       name: 'List',
@@ -101,7 +101,7 @@ export const templates = {
     },
     photo: {
       name: 'Photo',
-      description: 'With time and place',
+      description: 'Time and place',
     },
     coordinates: {
       name: 'Coordinates',
@@ -117,7 +117,7 @@ export const templates = {
     },
     signature: {
       name: 'Signature',
-      description: 'Drawn on screen',
+      description: 'On screen',
     },
   },
   field: {
@@ -132,11 +132,11 @@ export const templates = {
     chooseCatalog: 'Choose a catalog',
     emptyCatalog: 'This catalog has no active items, so agents have nothing to choose.',
     unit: 'Unit',
-    unitPlaceholder: 'Choose below or type one',
+    optional: 'Optional',
     min: 'Minimum',
     max: 'Maximum',
-    minPhotos: 'Fewest photos',
-    maxPhotos: 'Most photos',
+    minPhotos: 'Minimum photos',
+    maxPhotos: 'Maximum photos',
     noLimit: 'No limit',
     wholeNumber: 'Enter a whole number.',
     condition: 'When to show it',
@@ -182,15 +182,15 @@ export const templates = {
       product: 'Then multiply by',
       sum: 'Then add',
     },
-    optional: 'Optional',
     decimals: 'Decimals',
     result: 'Result',
     placeholder: 'Choose the fields below',
     emptyTitle: 'Nothing to calculate from yet',
     emptyMessage:
       'A calculation uses number fields above this one, such as length and width. Add them, or move this field down.',
-    missingFactor: 'To give {{unit}}, this result must be multiplied by {{factor}}.',
-    applyFactor: 'Multiply by {{factor}}',
+    converted: '× {{factor}} converts the result to {{unit}}.',
+    notConverted:
+      'Converting to {{unit}} takes × {{factor}}. Include that in your number, or leave the number empty.',
     mixedUnits: 'This sum mixes different units, and they are not converted.',
   },
   references: {

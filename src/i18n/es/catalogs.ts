@@ -21,7 +21,7 @@ export const catalogs: typeof english = {
   rename: 'Cambiar nombre del catálogo',
   labels: {
     label: 'Elementos, uno por línea',
-    placeholder: 'Baja\nMedia\nAlta',
+    placeholder: 'Por ejemplo:\nBaja\nMedia\nAlta',
     hint: 'Si llevan clave o la lista es larga, deja esto vacío y después impórtala de una hoja de cálculo.',
     hasColumns: 'Esto tiene varias columnas. Crea el catálogo vacío y luego usa Importar.',
     tooLong: 'Usa como máximo {{limit}} caracteres por línea.',
@@ -103,7 +103,7 @@ export const catalogs: typeof english = {
       emptyLabel: 'Falta la descripción.',
       codeTooLong: 'La clave pasa de 64 caracteres.',
       labelTooLong: 'La descripción pasa de 200 caracteres.',
-      duplicateCode: 'La línea {{firstLineNumber}} tiene la misma clave.',
+      duplicateCode: 'Repite la clave de la línea {{firstLineNumber}}.',
     },
   },
 };

@@ -92,7 +92,7 @@ export const templates: typeof english = {
     },
     number: {
       name: 'Número',
-      description: 'Capturado o calculado',
+      description: 'O un cálculo',
     },
     list: {
       name: 'Lista',
@@ -120,7 +120,7 @@ export const templates: typeof english = {
     },
     signature: {
       name: 'Firma',
-      description: 'Trazada en pantalla',
+      description: 'En pantalla',
     },
   },
   field: {
@@ -135,7 +135,7 @@ export const templates: typeof english = {
     chooseCatalog: 'Elige un catálogo',
     emptyCatalog: 'Este catálogo no tiene elementos activos: los agentes no tendrán qué elegir.',
     unit: 'Unidad',
-    unitPlaceholder: 'Elige abajo o escribe una',
+    optional: 'Opcional',
     min: 'Mínimo',
     max: 'Máximo',
     minPhotos: 'Mínimo de fotos',
@@ -185,15 +185,15 @@ export const templates: typeof english = {
       product: 'Y multiplicar por',
       sum: 'Y sumar',
     },
-    optional: 'Opcional',
     decimals: 'Decimales',
     result: 'Resultado',
     placeholder: 'Elige los campos abajo',
     emptyTitle: 'Aún no hay con qué calcular',
     emptyMessage:
       'Un cálculo usa campos numéricos que estén más arriba, como longitud y ancho. Agrégalos o baja este campo.',
-    missingFactor: 'Para obtener {{unit}}, este resultado debe multiplicarse por {{factor}}.',
-    applyFactor: 'Multiplicar por {{factor}}',
+    converted: '× {{factor}} convierte el resultado a {{unit}}.',
+    notConverted:
+      'Convertir a {{unit}} requiere × {{factor}}. Inclúyelo en tu número, o deja el número vacío.',
     mixedUnits: 'Esta suma mezcla unidades distintas y no se convierten.',
   },
   references: {

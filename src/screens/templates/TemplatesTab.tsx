@@ -69,20 +69,23 @@ export function TemplatesTab({projectId, header}: ProjectTabProps): ReactElement
   );
   const activeTemplates = templates.filter(template => !template.archived);
   const archivedTemplates = templates.filter(template => template.archived);
+  const isEmpty = hasLoaded && activeTemplates.length === 0;
 
   return (
     <>
       <ScrollContent hasFloatingButton refreshControl={<RefreshControl {...refreshProps} />}>
         <View>
           {header}
-          <SectionHeader title={t('templates.title')} caption={t('templates.caption')} />
+          {!isEmpty && (
+            <SectionHeader title={t('templates.title')} caption={t('templates.caption')} />
+          )}
         </View>
         {notices.map(notice => (
           <PublishNoticeBanner key={notice.templateId} notice={notice} />
         ))}
         {activeTemplates.length > 0 && renderCards(activeTemplates)}
         {activeTemplates.length === 0 && !hasLoaded && <SkeletonList rowCount={3} />}
-        {activeTemplates.length === 0 && hasLoaded && (
+        {isEmpty && (
           <>
             <EmptyState
               icon={LayoutTemplate}

@@ -1,16 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Card,
-  OptionSheet,
-  Row,
-  SelectField,
-  Stack,
-  SwitchRow,
-} from '../../../components/ui';
+import {AppText, ListGroup, ListRow, OptionSheet, SwitchRow} from '../../../components/ui';
 import type {CatalogCsvColumns, CatalogCsvResult} from '../../../domain/catalogCsv';
-import {createStylesHook} from '../../../theme';
 
 /** What the user chose. The rest is detected. */
 export interface ImportChoices {
@@ -30,7 +21,6 @@ const COLUMN_LABELS = {
 
 export function ImportOptions({result, onChange}: ImportOptionsProps): ReactElement {
   const {columns, availableColumns, hasHeader, titleLineNumbers} = result;
-  const styles = useStyles();
   const {t} = useTranslation();
   const [pickedColumn, setPickedColumn] = useState<keyof CatalogCsvColumns | null>(null);
   const options = availableColumns.map(({index, name, sample}) => ({
@@ -40,35 +30,38 @@ export function ImportOptions({result, onChange}: ImportOptionsProps): ReactElem
   }));
 
   return (
-    <Card style={styles.card}>
-      {options.length > 1 && (
-        <Row gap="md" align="flex-end" style={styles.columns}>
-          {(['codeIndex', 'labelIndex'] as const).map(column => (
-            <Stack key={column} fill>
-              <SelectField
-                label={t(COLUMN_LABELS[column])}
-                value={options.find(({value}) => value === String(columns[column]))?.label}
+    <>
+      <ListGroup>
+        {options.length > 1 &&
+          (['codeIndex', 'labelIndex'] as const).map(column => {
+            const title = t(COLUMN_LABELS[column]);
+            const option = options.find(({value}) => value === String(columns[column]));
+            return (
+              <ListRow
+                key={column}
+                title={title}
+                value={option?.label}
+                aria-label={`${title}: ${option?.label ?? ''}`}
                 onPress={() => setPickedColumn(column)}
               />
-            </Stack>
-          ))}
-        </Row>
-      )}
-      <SwitchRow
-        title={t('catalogs.import.hasHeader')}
-        subtitle={
-          titleLineNumbers.length > 0 && (
-            <AppText color="textSecondary">
-              {t('catalogs.import.titleLines', {
-                count: titleLineNumbers.length,
-                lines: titleLineNumbers.join(', '),
-              })}
-            </AppText>
-          )
-        }
-        checked={hasHeader}
-        onChange={checked => onChange({hasHeader: checked})}
-      />
+            );
+          })}
+        <SwitchRow
+          title={t('catalogs.import.hasHeader')}
+          subtitle={
+            titleLineNumbers.length > 0 && (
+              <AppText color="textSecondary">
+                {t('catalogs.import.titleLines', {
+                  count: titleLineNumbers.length,
+                  lines: titleLineNumbers.join(', '),
+                })}
+              </AppText>
+            )
+          }
+          checked={hasHeader}
+          onChange={checked => onChange({hasHeader: checked})}
+        />
+      </ListGroup>
       {pickedColumn && (
         <OptionSheet
           visible
@@ -79,11 +72,6 @@ export function ImportOptions({result, onChange}: ImportOptionsProps): ReactElem
           onClose={() => setPickedColumn(null)}
         />
       )}
-    </Card>
+    </>
   );
 }
-
-const useStyles = createStylesHook(({spacing}) => ({
-  card: {gap: spacing.xs, paddingVertical: spacing.xs},
-  columns: {paddingTop: spacing.md},
-}));

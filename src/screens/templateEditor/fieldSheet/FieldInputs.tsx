@@ -4,7 +4,6 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeItemSample} from '../../../components/editors/describeCatalog';
 import {
-  Banner,
   Button,
   Chip,
   ChipRow,
@@ -16,15 +15,9 @@ import {
   Stack,
   TextField,
 } from '../../../components/ui';
-import {formatDecimal} from '../../../domain/decimal';
 import {DEFAULT_MAX_PHOTO_COUNT} from '../../../domain/limits';
-import {
-  addsDifferentUnits,
-  findMissingConversionFactor,
-  SUGGESTED_UNITS,
-} from '../../../domain/templates/units';
+import {SUGGESTED_UNITS} from '../../../domain/templates/units';
 import {selectCatalogs, useAppSelector} from '../../../redux';
-import type {Field, Formula} from '../../../types/api';
 import type {FieldFormState} from './useFieldForm';
 
 interface FieldInputProps {
@@ -85,21 +78,30 @@ export function CatalogInput({
   );
 }
 
-export function UnitInput({fieldForm}: FieldInputProps): ReactElement {
+/** `children` share the row of the unit input. */
+export function UnitInput({
+  fieldForm,
+  children,
+}: FieldInputProps & {children: ReactElement}): ReactElement {
   const {form, update, errors, inputRefs} = fieldForm;
   const {t} = useTranslation();
   return (
     <Stack gap="xxs">
-      <TextField
-        ref={inputRefs.unit}
-        label={t('templates.field.unit')}
-        placeholder={t('templates.field.unitPlaceholder')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={form.unit}
-        error={errors.unit}
-        onChangeText={unit => update({unit})}
-      />
+      <Row gap="md" align="flex-start">
+        <Stack fill>{children}</Stack>
+        <Stack fill>
+          <TextField
+            ref={inputRefs.unit}
+            label={t('templates.field.unit')}
+            placeholder={t('templates.field.optional')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            value={form.unit}
+            error={errors.unit}
+            onChangeText={unit => update({unit})}
+          />
+        </Stack>
+      </Row>
       <ChipRow>
         {SUGGESTED_UNITS.map(unit => (
           <Chip
@@ -137,33 +139,4 @@ export function BoundInputs({fieldForm}: FieldInputProps): ReactElement {
       ))}
     </Row>
   );
-}
-
-interface UnitNoticeProps {
-  field: Field;
-  fields: readonly Field[];
-  onChange: (formula: Formula) => void;
-}
-
-/** Catches a formula whose result would not be in the field's unit. */
-export function UnitNotice({field, fields, onChange}: UnitNoticeProps): ReactElement | null {
-  const {t} = useTranslation();
-  const {formula, unit} = field;
-  const constant = findMissingConversionFactor(field, fields);
-  if (formula && constant !== undefined) {
-    const factor = formatDecimal(constant);
-    return (
-      <Banner
-        tone="warning"
-        message={t('templates.formula.missingFactor', {unit, factor})}
-        action={{
-          label: t('templates.formula.applyFactor', {factor}),
-          onPress: () => onChange({...formula, constant}),
-        }}
-      />
-    );
-  }
-  return addsDifferentUnits(field, fields) ? (
-    <Banner tone="warning" message={t('templates.formula.mixedUnits')} />
-  ) : null;
 }

@@ -31,8 +31,9 @@ import {selectCatalogsById, useAppSelector} from '../../../redux';
 import type {Field} from '../../../types/api';
 import {FieldTypeSheet} from '../components/FieldTypePicker';
 import {ConditionSheet} from './ConditionSheet';
-import {BoundInputs, CatalogInput, UnitInput, UnitNotice} from './FieldInputs';
+import {BoundInputs, CatalogInput, UnitInput} from './FieldInputs';
 import {FormulaSheet} from './FormulaSheet';
+import {UnitNotice} from './UnitNotice';
 import {useFieldForm} from './useFieldForm';
 
 interface FieldSheetProps {
@@ -75,6 +76,15 @@ export function FieldSheet({
     }
   }
 
+  const typeField = (
+    <SelectField
+      label={t('templates.field.type')}
+      icon={FIELD_TYPE_ICONS[form.type]}
+      value={t(`templates.types.${form.type}.name`)}
+      onPress={() => setOpenSheet('type')}
+    />
+  );
+
   return (
     <>
       <Sheet
@@ -93,12 +103,11 @@ export function FieldSheet({
           error={errors.label}
           onChangeText={label => update({label})}
         />
-        <SelectField
-          label={t('templates.field.type')}
-          icon={FIELD_TYPE_ICONS[form.type]}
-          value={t(`templates.types.${form.type}.name`)}
-          onPress={() => setOpenSheet('type')}
-        />
+        {form.type === 'number' ? (
+          <UnitInput fieldForm={fieldForm}>{typeField}</UnitInput>
+        ) : (
+          typeField
+        )}
         {holdsChoices(editedField) && (
           <CatalogInput
             projectId={projectId}
@@ -106,7 +115,6 @@ export function FieldSheet({
             onCreate={() => setOpenSheet('catalog')}
           />
         )}
-        {form.type === 'number' && <UnitInput fieldForm={fieldForm} />}
         {publishedField && !hasSameValueType(publishedField, editedField) && (
           <Banner tone="warning" message={t('templates.field.retyped')} />
         )}
@@ -139,16 +147,14 @@ export function FieldSheet({
                 icon={Calculator}
                 title={t('templates.field.formula')}
                 subtitle={
-                  form.formula ? describeFormula(form.formula, fields) : t('templates.formula.none')
+                  editedField.formula
+                    ? describeFormula(editedField.formula, fields)
+                    : t('templates.formula.none')
                 }
                 onPress={() => setOpenSheet('formula')}
               />
               {errors.formula !== undefined && <FieldMessage message={errors.formula} />}
-              <UnitNotice
-                field={editedField}
-                fields={fields}
-                onChange={formula => update({formula})}
-              />
+              <UnitNotice field={editedField} fields={fields} />
             </>
           )}
         </View>
@@ -184,7 +190,7 @@ export function FieldSheet({
         <FormulaSheet
           field={editedField}
           operands={getFormulaOperands(earlierFields, earlierFields.length)}
-          onChange={formula => update({formula})}
+          onChange={fieldForm.setFormula}
           onClose={closeSheet}
         />
       )}

@@ -14,11 +14,12 @@ import {
 import {describeFormula} from '../../../domain/formulaText';
 import {MAX_FORMULA_DECIMALS, MAX_FORMULA_OPERAND_COUNT} from '../../../domain/limits';
 import {formatOptionalNumber, parseOptionalNumber} from '../../../domain/templates/fieldForm';
+import {applyConversionFactor, getConversionFactor} from '../../../domain/templates/units';
 import {useFormatters} from '../../../i18n';
 import {createStylesHook} from '../../../theme';
 import type {Field, Formula} from '../../../types/api';
-import {UnitNotice} from './FieldInputs';
 import {RuleSheet} from './RuleSheet';
+import {UnitNotice} from './UnitNotice';
 import {translateNumberError} from './useFieldForm';
 
 interface FormulaSheetProps {
@@ -43,13 +44,21 @@ export function FormulaSheet({
   const {locale} = useFormatters();
   const [operator, setOperator] = useState(field.formula?.operator ?? 'product');
   const [selectedKeys, setSelectedKeys] = useState(field.formula?.fieldKeys ?? []);
-  const [constantText, setConstantText] = useState(formatOptionalNumber(field.formula?.constant));
+  const [constantText, setConstantText] = useState(() => {
+    const initialConstant = field.formula?.constant;
+    // A conversion factor is not shown as typed, so that it follows the chosen fields.
+    return initialConstant === getConversionFactor(field, operands)
+      ? ''
+      : formatOptionalNumber(initialConstant);
+  });
   const [decimals, setDecimals] = useState(field.formula?.decimals ?? DEFAULT_DECIMALS);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
 
   const {number: constant, violation} = parseOptionalNumber(constantText, locale);
   const fieldKeys = selectedKeys.filter(key => operands.some(operand => operand.key === key));
-  const formula = {operator, fieldKeys, decimals, ...(constant !== undefined && {constant})};
+  const typedFormula = {operator, fieldKeys, decimals, ...(constant !== undefined && {constant})};
+  const editedField = applyConversionFactor({...field, formula: typedFormula}, operands);
+  const {formula = typedFormula} = editedField;
 
   function getOperandsError() {
     if (fieldKeys.length > MAX_FORMULA_OPERAND_COUNT) {
@@ -80,7 +89,7 @@ export function FormulaSheet({
       onClose={onClose}
     >
       <Stack gap="xs" style={styles.expression}>
-        <AppText variant="overline" color="accent">
+        <AppText variant="label" color="accent">
           {[t('templates.formula.result'), field.unit].filter(Boolean).join(' · ')}
         </AppText>
         <AppText variant="sectionTitle" color={fieldKeys.length > 0 ? 'heading' : 'textSecondary'}>
@@ -119,14 +128,10 @@ export function FormulaSheet({
           ))}
         </View>
       </LabeledControl>
-      <UnitNotice
-        field={{...field, formula}}
-        fields={operands}
-        onChange={converted => setConstantText(formatOptionalNumber(converted.constant))}
-      />
+      <UnitNotice field={editedField} fields={operands} />
       <NumberField
         label={t(`templates.formula.constant.${operator}`)}
-        placeholder={t('templates.formula.optional')}
+        placeholder={t('templates.field.optional')}
         allowNegative
         value={constantText}
         error={areErrorsShown && violation ? translateNumberError(t, violation) : undefined}

@@ -10,8 +10,9 @@ import {
   validateFieldForm,
   type FieldForm,
 } from '../../../domain/templates/fieldForm';
+import {applyConversionFactor} from '../../../domain/templates/units';
 import {translateFieldError, useFormatters} from '../../../i18n';
-import type {Field} from '../../../types/api';
+import type {Field, Formula} from '../../../types/api';
 
 const TEXT_INPUTS = ['label', 'unit', 'min', 'max'] as const;
 
@@ -20,6 +21,7 @@ export interface FieldFormState {
   /** The field that saving would store. */
   editedField: Field;
   update: (changes: Partial<FieldForm>) => void;
+  setFormula: (formula: Formula | undefined) => void;
   errors: Partial<Record<keyof Field, string>>;
   inputRefs: Record<(typeof TEXT_INPUTS)[number], RefObject<TextInput | null>>;
   isDirty: boolean;
@@ -52,7 +54,12 @@ export function useFieldForm(
     min: useRef<TextInput>(null),
     max: useRef<TextInput>(null),
   };
-  const editedField = buildField(form, locale);
+  // The field as it was when its formula was set, which tells a conversion factor from a constant.
+  const [formulaOrigin, setFormulaOrigin] = useState(field);
+  const editedField = applyConversionFactor(buildField(form, locale), earlierFields, [
+    ...earlierFields,
+    formulaOrigin,
+  ]);
 
   const errors = Object.entries(areErrorsShown ? violations : {}).map(([property, violation]) => [
     property,
@@ -65,6 +72,10 @@ export function useFieldForm(
     form,
     editedField,
     update: changes => setForm(current => ({...current, ...changes})),
+    setFormula(formula) {
+      setForm(current => ({...current, formula}));
+      setFormulaOrigin({...editedField, formula});
+    },
     errors: Object.fromEntries(errors),
     inputRefs,
     isDirty: listChangedProperties(field, editedField).length > 0,
