@@ -15,6 +15,14 @@ func (f *recordFixture) publish(versionID model.ID, baseVersionID *model.ID, fie
 	return f.admin.Put("/template-versions/"+versionID, input)
 }
 
+func TestNewTemplateHasNoCurrentVersion(t *testing.T) {
+	f := newRecordFixture(t)
+
+	response := f.admin.Put("/templates/"+model.NewID(), apitest.NewTemplateInput(f.projectID, "Signs"))
+
+	assert.Nil(t, apitest.Decode[model.Template](response).CurrentVersionID)
+}
+
 func TestPublishingAddsVersionAndClearsDraft(t *testing.T) {
 	f := newRecordFixture(t)
 	input := apitest.NewTemplateInput(f.projectID, "Pothole")
