@@ -88,6 +88,14 @@
         border-radius: 3px;
         background: var(--system-bar-color);
       }
+      /*
+       * A covered screen keeps its layout, as on a device. With display: none, a virtualized list
+       * measures its rows as 0 high and renders all of them.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -89,14 +89,10 @@ export function useListDrag(
   useEffect(() => order.set(keys), [order, keys]);
 
   const layout = useDerivedValue(() => computeRowLayout(order.get(), heights));
-  const getMaxTop = (key: string) => {
-    'worklet';
-    return layout.get().height - getRowHeight(heights, key);
-  };
   const draggedTop = useDerivedValue(() => {
     const key = draggedKey.get();
     const top = dragOrigin.get() + translation.get() + scrollOffset.get();
-    return key === null ? 0 : clamp(top, 0, getMaxTop(key));
+    return key === null ? 0 : clamp(top, 0, layout.get().height - getRowHeight(heights, key));
   });
 
   useAnimatedReaction(
@@ -123,7 +119,7 @@ export function useListDrag(
     const spaceBelow = viewportHeight.get() - top - getRowHeight(heights, key);
     const step = (timeSincePreviousFrame ?? 0) * AUTOSCROLL_POINTS_PER_MS;
     const isMovingDown = translation.get() > 0;
-    if (isMovingDown && spaceBelow < AUTOSCROLL_DISTANCE && draggedTop.get() < getMaxTop(key)) {
+    if (isMovingDown && spaceBelow < AUTOSCROLL_DISTANCE) {
       scrollTo(scrollViewRef, 0, scrollOffset.get() + step, false);
     } else if (!isMovingDown && top < AUTOSCROLL_DISTANCE && scrollOffset.get() > 0) {
       scrollTo(scrollViewRef, 0, Math.max(scrollOffset.get() - step, 0), false);
