@@ -7,7 +7,6 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"reflect"
 
 	"github.com/jmoiron/sqlx"
 )
@@ -23,8 +22,6 @@ type Queries struct {
 func (q *Queries) get(ctx context.Context, destination any, query string, args ...any) error {
 	err := sqlx.GetContext(ctx, q.db, destination, query, args...)
 	if errors.Is(err, sql.ErrNoRows) {
-		// sqlx allocates the pointer fields of destination before it finds that there is no row.
-		reflect.ValueOf(destination).Elem().SetZero()
 		return ErrNotFound
 	}
 	return err

@@ -44,8 +44,11 @@ func (row templateVersionRow) toTemplateVersion() TemplateVersion {
 // GetTemplate returns one template.
 func (q *Queries) GetTemplate(ctx context.Context, templateID model.ID) (model.Template, error) {
 	var row templateRow
-	err := q.get(ctx, &row, selectTemplates+`WHERE id = ?`, templateID)
-	return row.toTemplate(), err
+	if err := q.get(ctx, &row, selectTemplates+`WHERE id = ?`, templateID); err != nil {
+		// Not row: sqlx allocates its pointer fields before it finds that nothing matches.
+		return model.Template{}, err
+	}
+	return row.toTemplate(), nil
 }
 
 // ListTemplates returns the templates of a project by name, archived ones included.
