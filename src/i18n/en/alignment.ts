@@ -55,7 +55,7 @@ export const alignment = {
   routes: {
     title: 'Which one is your road?',
     caption: 'The file has branches, two carriageways or separate roads. Choose one to check it.',
-    numberedName: 'Route {{number}}',
+    numberedName: 'Option {{number}}',
   },
   posts: {
     title: 'Kilometre posts',

@@ -25,7 +25,7 @@ export const reportSettings = {
     label: 'Logo',
     add: 'Add logo',
     replace: 'Replace',
-    hint: 'Printed on every page. Changes are saved at once.',
+    hint: 'On every page. Saved as soon as you choose it.',
     offline: 'Changing the logo needs a connection.',
     removeTitle: 'Remove this logo?',
     removeMessage: 'New reports will not show it. Those already generated keep it.',

@@ -58,7 +58,7 @@ export const alignment: typeof english = {
   routes: {
     title: '¿Cuál es tu carretera?',
     caption: 'El archivo tiene ramales, dos cuerpos o caminos separados. Elige uno para revisarlo.',
-    numberedName: 'Ruta {{number}}',
+    numberedName: 'Opción {{number}}',
   },
   posts: {
     title: 'Postes de kilometraje',

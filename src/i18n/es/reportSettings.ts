@@ -27,7 +27,7 @@ export const reportSettings: typeof english = {
     label: 'Logotipo',
     add: 'Agregar logotipo',
     replace: 'Cambiar',
-    hint: 'Va en todas las páginas. Los cambios se guardan al momento.',
+    hint: 'Va en cada página. Se guarda en cuanto lo eliges.',
     offline: 'Para cambiar el logotipo necesitas conexión.',
     removeTitle: '¿Quitar este logotipo?',
     removeMessage: 'Los reportes nuevos no lo llevarán. Los que ya generaste lo conservan.',

@@ -7,7 +7,7 @@ import {AppText, Card, Row, Skeleton, Stack} from '../../../components/ui';
 import {getCompassDirection} from '../../../domain/alignmentSummary';
 import {formatKilometerPoint} from '../../../domain/kilometerPoint';
 import {useFormatters} from '../../../i18n';
-import {computeRegion, type MapMarker} from '../../../platform';
+import {computeRegion, type MapMarker, type MapRegion} from '../../../platform';
 import {useTheme} from '../../../theme';
 import type {AlignmentSummary, Position} from '../../../types/api';
 import {formatDistance} from '../formatDistance';
@@ -24,6 +24,19 @@ const MAP_HEIGHT = 220;
 /** Each marker is a native view, and a file can have thousands of posts. */
 const MAX_POST_MARKER_COUNT = 50;
 
+const SIGN_MARGIN_FACTOR = 1.3;
+
+/** Leaves room for the signs that stand above and beside the ends of the line. */
+function computeRegionWithSigns(outline: Position[]): MapRegion {
+  const {lat, lng, latDelta, lngDelta} = computeRegion(outline);
+  return {
+    lat: lat + (latDelta * (SIGN_MARGIN_FACTOR - 1)) / 3,
+    lng,
+    latDelta: latDelta * SIGN_MARGIN_FACTOR,
+    lngDelta: lngDelta * SIGN_MARGIN_FACTOR,
+  };
+}
+
 /** The line on a map, with its km range, length, direction and calibration. */
 export function AlignmentCard({summary, children}: AlignmentCardProps): ReactElement {
   const {outline, kmStart, kmEnd, posts} = summary;
@@ -35,7 +48,8 @@ export function AlignmentCard({summary, children}: AlignmentCardProps): ReactEle
 
   function createMarker(km: number, position: Position, content: ReactElement): MapMarker {
     const accessibilityLabel = t('common.kilometerPoint', {value: formatKilometerPoint(km)});
-    return {id: [km, position.lat, position.lng].join(), position, content, accessibilityLabel};
+    const id = [km, position.lat, position.lng, isDark].join();
+    return {id, position, content, accessibilityLabel};
   }
 
   const markers = [
@@ -45,9 +59,10 @@ export function AlignmentCard({summary, children}: AlignmentCardProps): ReactEle
       .filter(post => post.issue !== undefined)
       .slice(0, MAX_POST_MARKER_COUNT)
       .map(post => createMarker(post.km, post, <WarningSign />)),
-  ].map((marker, index) => ({...marker, id: [marker.id, index, isDark].join()}));
+    // The index keeps the ids of duplicated posts distinct.
+  ].map((marker, index) => ({...marker, id: `${index},${marker.id}`}));
   const polylines = [{id: 'alignment', positions: outline, color: tones.info.solid, width: 5}];
-  const region = computeRegion(outline);
+  const region = computeRegionWithSigns(outline);
   const usedPostCount = posts.filter(post => post.isUsed).length;
   const heading = (
     <Row wrap justify="space-between">

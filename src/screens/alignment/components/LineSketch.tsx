@@ -1,8 +1,9 @@
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Svg, {Polyline} from 'react-native-svg';
 import {getLongitudeScale} from '../../../domain/alignmentSummary';
 import type {MapMarker, MapPolyline, MapRegion, Position} from '../../../platform';
+import {createStylesHook} from '../../../theme';
 
 interface LineSketchProps {
   region: MapRegion;
@@ -16,6 +17,7 @@ const MARKER_SLOT_WIDTH = 240;
 
 /** Draws the content of a map without a base map, north up, filling its parent. */
 export function LineSketch({region, polylines, markers = []}: LineSketchProps): ReactElement {
+  const styles = useStyles();
   const [{width, height}, setSize] = useState({width: 0, height: 0});
   const longitudeScale = getLongitudeScale(region.lat);
   const scale = Math.min(width / (region.lngDelta * longitudeScale), height / region.latDelta);
@@ -25,7 +27,7 @@ export function LineSketch({region, polylines, markers = []}: LineSketchProps): 
   return (
     <View
       aria-hidden
-      style={StyleSheet.absoluteFill}
+      style={styles.sketch}
       onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}
     >
       <Svg width={width} height={height}>
@@ -56,6 +58,7 @@ export function LineSketch({region, polylines, markers = []}: LineSketchProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({colors}) => ({
+  sketch: {flex: 1, backgroundColor: colors.accentTint},
   markerSlot: {position: 'absolute', width: MARKER_SLOT_WIDTH, alignItems: 'center'},
-});
+}));

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ExpandableMap} from '../../../components/ExpandableMap';
-import {AppText, Banner} from '../../../components/ui';
+import {AppText, Banner, Card} from '../../../components/ui';
 import {formatPosition} from '../../../domain/coordinates';
 import {computeRegion, useAppConfig} from '../../../platform';
 import type {Rejection} from '../describeRejection';
@@ -14,23 +14,25 @@ export function RejectionNotice({rejection}: {rejection: Rejection}): ReactEleme
     <>
       <Banner tone="danger" title={title} message={message} />
       {position && hasMapsKey && (
-        <ExpandableMap
-          height={200}
-          title={title}
-          accessibilityLabel={title}
-          initialRegion={computeRegion([position])}
-          markers={[
-            {
-              id: 'cause',
-              position,
-              content: <WarningSign />,
-              accessibilityLabel: formatPosition(position),
-            },
-          ]}
-          unavailableContent={null}
-        >
-          <AppText variant="sectionTitle">{formatPosition(position)}</AppText>
-        </ExpandableMap>
+        <Card>
+          <ExpandableMap
+            height={200}
+            title={title}
+            accessibilityLabel={title}
+            initialRegion={computeRegion([position])}
+            markers={[
+              {
+                id: 'cause',
+                position,
+                content: <WarningSign />,
+                accessibilityLabel: formatPosition(position),
+              },
+            ]}
+            unavailableContent={null}
+          >
+            <AppText variant="sectionTitle">{formatPosition(position)}</AppText>
+          </ExpandableMap>
+        </Card>
       )}
     </>
   );

@@ -101,13 +101,12 @@ function RouteThumbnail({routes, highlightedIndex}: RouteThumbnailProps): ReactE
   );
 }
 
-const useStyles = createStylesHook(({colors, radii, spacing}) => ({
+const useStyles = createStylesHook(({radii, spacing}) => ({
   collapsedCard: {paddingVertical: spacing.xs},
   thumbnail: {
     width: 64,
     height: 64,
     overflow: 'hidden',
     borderRadius: radii.input,
-    backgroundColor: colors.accentTint,
   },
 }));

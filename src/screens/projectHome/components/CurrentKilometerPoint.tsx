@@ -45,8 +45,11 @@ function LocateButton({alignment}: {alignment: Alignment}): ReactElement {
   );
 
   async function locateUser(): Promise<void> {
-    if (isDenied.location && (await permissions.request('location')) !== 'granted') {
+    const status = isDenied.location ? await permissions.request('location') : 'granted';
+    if (status === 'blocked' || status === 'unavailable') {
       await permissions.openSettings();
+    }
+    if (status !== 'granted') {
       return;
     }
     const nextFix = await requestFix();
