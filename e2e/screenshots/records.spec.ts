@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {uploadFile} from '../../dev/seed/account';
 import {publishContractTemplates} from '../../dev/seed/contractTemplates';
 import {generatePhoto} from '../../dev/seed/photos';
@@ -7,7 +6,7 @@ import {createRoadGeoJson, getRoadPosition} from '../../dev/seed/road';
 import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {openProject, signIn} from '../support/navigation';
+import {openProject, scrollBy, signIn} from '../support/navigation';
 import {publishPotholeTemplate, submitRecord, takePhoto} from '../support/recordForm';
 import {
   approveRecord,
@@ -18,11 +17,6 @@ import {
 } from '../support/records';
 
 const CHANGES_URL = '**/projects/*/changes*';
-
-async function scrollBy(page: Page, distance: number): Promise<void> {
-  await page.mouse.move(195, 500);
-  await page.mouse.wheel(0, distance);
-}
 
 test('records list, filters and map', async ({contract, openProjectAs}) => {
   const page = await openProjectAs(contract.supervisor);

@@ -1,0 +1,274 @@
+import {randomUUID} from 'node:crypto';
+import {extractImages, extractTextItems} from 'unpdf';
+import {createOperationParams, getData} from '../dev/seed/account';
+import {generateDeliverable} from '../dev/seed/deliverables';
+import {generatePhoto} from '../dev/seed/photos';
+import {type RecordDefinition, reviewRecord} from '../dev/seed/records';
+import type {Team} from '../dev/seed/team';
+import type {DeliverableFormat, DeliverableJob, PublishResult} from '../src/types/api';
+import {pressButton} from './support/account';
+import {
+  chooseJobAction,
+  copyLink,
+  fetchSharedFile,
+  generateFile,
+  getJobCard,
+  openNewDeliverable,
+  pressGenerate,
+  readPlacemarks,
+  readSheetRows,
+  rewriteFeedJobs,
+} from './support/deliverables';
+import {expect, test} from './support/fixtures';
+import {openProject, openTab, signIn} from './support/navigation';
+import {getCount} from './support/queries';
+import {publishPotholeTemplate} from './support/recordForm';
+import {createPothole} from './support/records';
+
+const POSITION = {lat: 19.43, lng: -99.13};
+
+async function createApprovedPothole(
+  {agent, supervisor}: Team,
+  template: PublishResult,
+  definition?: RecordDefinition,
+): Promise<void> {
+  await reviewRecord(supervisor, await createPothole(agent, template, 'H', definition), 'approve');
+}
+
+/** Creates one approved record and a finished deliverable of it. */
+async function createJob(team: Team, format: DeliverableFormat): Promise<DeliverableJob> {
+  await createApprovedPothole(team, await publishPotholeTemplate(team));
+  const input = {id: randomUUID(), projectId: team.project.id, queryFilters: {}, format};
+  return generateDeliverable(team.supervisor, input);
+}
+
+test('acceptance 9: a PDF of 3 records has their 4 photos each in a grid, with captions', async ({
+  team,
+  openProjectAs,
+}) => {
+  const template = await publishPotholeTemplate(team);
+  expect(template.template.photosPerPage).toBe(4);
+  const images = await Promise.all([1, 2, 3, 4].map(seed => generatePhoto('pothole', seed)));
+  const takenAt = '2026-03-01T16:30:00Z';
+  const photos = images.map(bytes => ({fieldKey: 'photos', bytes, takenAt, ...POSITION}));
+  for (const km of [13, 14, 15]) {
+    await createApprovedPothole(team, template, {km, photos});
+  }
+  const page = await openProjectAs(team.supervisor);
+
+  const pdf = await fetchSharedFile(await copyLink(await generateFile(page, 'PDF')));
+
+  const {items: textByPage} = await extractTextItems(pdf.slice());
+  const gridSizes = [];
+  for (const [pageIndex, pageText] of textByPage.entries()) {
+    const frames = (await extractImages(pdf.slice(), pageIndex + 1)).map(image => image.bounds);
+    for (const {x, y, width} of frames) {
+      const caption = pageText
+        .filter(text => text.x >= x - 1 && text.x < x + width && text.y < y && text.y > y - 40)
+        .map(text => text.str)
+        .join(' ');
+      expect(caption).toMatch(/Photos.*10:30.*19\.43.*99\.13/);
+    }
+    const countDistinct = (values: number[]) => new Set(values.map(Math.round)).size;
+    gridSizes.push({
+      photoCount: frames.length,
+      columnCount: countDistinct(frames.map(frame => frame.x)),
+      rowCount: countDistinct(frames.map(frame => frame.y)),
+    });
+  }
+  expect(gridSizes.filter(size => size.photoCount > 0)).toEqual(
+    Array(3).fill({photoCount: 4, columnCount: 2, rowCount: 2}),
+  );
+});
+
+test('acceptance 10: a KML skips the record without coordinates, and the note says so', async ({
+  team,
+  openProjectAs,
+}) => {
+  const template = await publishPotholeTemplate(team);
+  await createApprovedPothole(team, template, {values: {location: {position: POSITION}}});
+  await createApprovedPothole(team, template, {values: {location: {position: POSITION}}});
+  await createApprovedPothole(team, template);
+  const page = await openProjectAs(team.supervisor);
+
+  const card = await generateFile(page, 'KML');
+
+  await expect(card).toContainText('1 record was skipped');
+  const placemarks = readPlacemarks(await fetchSharedFile(await copyLink(card)));
+  expect(placemarks.map(({Point}) => Point.coordinates.split(',', 2).map(Number))).toEqual([
+    [-99.13, 19.43],
+    [-99.13, 19.43],
+  ]);
+});
+
+test('a new selection holds approved records, and says what it lacks', async ({
+  team,
+  openProjectAs,
+}) => {
+  const {agent, supervisor, project} = team;
+  const template = await publishPotholeTemplate(team);
+  const bytes = await generatePhoto('pothole', 1);
+  await createApprovedPothole(team, template, {
+    photos: [{fieldKey: 'photos', bytes, isMissing: true}],
+  });
+  await createPothole(agent, template, 'L');
+  await createPothole(agent, template, 'L');
+  await reviewRecord(supervisor, await createPothole(agent, template, 'M'), 'return', 'Blurred');
+  const params = {path: {id: project.id}, query: {pendingCount: 5}};
+  await getData(agent.api.GET('/projects/{id}/changes', {params}));
+  const page = await openProjectAs(supervisor);
+
+  await openNewDeliverable(page);
+
+  await expect(getCount(page)).toHaveAccessibleName('1 record');
+  await expect(page.getByText('2 submitted records are left out.')).toBeVisible();
+  await expect(page.getByText('1 returned record is left out.')).toBeVisible();
+  await expect(page.getByText('1 photo has not arrived yet.')).toBeVisible();
+  await expect(page.getByText('5 unsent', {exact: true})).toBeVisible();
+});
+
+test('a saved query replaces the filters of a deliverable', async ({team, openProjectAs}) => {
+  const template = await publishPotholeTemplate(team);
+  await createApprovedPothole(team, template);
+  const {recordNumber} = await createPothole(team.agent, template, 'L');
+  const filters = {catalogValues: [{fieldKey: 'severity', codes: ['L']}]};
+  await getData(
+    team.admin.api.PUT('/saved-queries/{id}', {
+      params: createOperationParams(randomUUID()),
+      body: {projectId: team.project.id, name: 'Minor potholes', filters},
+    }),
+  );
+  const page = await openProjectAs(team.supervisor);
+  await openNewDeliverable(page);
+
+  await pressButton(page, 'Saved query');
+  await page.getByRole('radio', {name: 'Minor potholes'}).click();
+  await expect(page.getByText('also take records that are not approved')).toBeVisible();
+  const card = await pressGenerate(page, 'XLSX');
+
+  const {Pothole: rows} = await readSheetRows(await fetchSharedFile(await copyLink(card)));
+  expect(rows?.slice(1).map(([number]) => number)).toEqual([recordNumber]);
+});
+
+test('a selection without records cannot be generated', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.supervisor);
+
+  await openNewDeliverable(page);
+
+  await expect(page.getByRole('alert')).toContainText('No records match');
+  await expect(page.getByRole('button', {name: 'Generate PDF'})).toBeDisabled();
+});
+
+test('generating waits for a connection', async ({team, openProjectAs}) => {
+  await createApprovedPothole(team, await publishPotholeTemplate(team));
+  const page = await openProjectAs(team.supervisor);
+  await openNewDeliverable(page);
+  const generateButton = page.getByRole('button', {name: 'Generate PDF'});
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Connect to count the records and generate.')).toBeVisible();
+  await expect(generateButton).toBeDisabled();
+
+  await page.context().setOffline(false);
+  await expect(generateButton).toBeEnabled();
+});
+
+test('pressing Generate again after a lost response creates one job', async ({
+  team,
+  openProjectAs,
+}) => {
+  await createApprovedPothole(team, await publishPotholeTemplate(team));
+  const page = await openProjectAs(team.supervisor);
+  await openNewDeliverable(page);
+  await page.route('**/deliverables', route => route.fetch().then(() => route.abort()), {times: 1});
+
+  await pressButton(page, 'Generate PDF');
+  await expect(page.getByText('The server could not be reached.')).toBeVisible();
+  await pressGenerate(page, 'PDF');
+
+  await expect(page.getByRole('group', {name: /^PDF · /})).toHaveCount(1);
+});
+
+test('Open follows the share link, and Share hands over the file', async ({
+  team,
+  openProjectAs,
+}) => {
+  const {files} = await createJob(team, 'xlsx');
+  const page = await openProjectAs(team.supervisor);
+  await openTab(page, 'Deliverables');
+  const card = getJobCard(page, 'XLSX');
+  const url = await copyLink(card);
+  const readActivity = () => page.evaluate(() => window.fakeDevice.activity);
+
+  await pressButton(card, 'Share');
+  await expect.poll(async () => (await readActivity()).sharedFiles).toHaveLength(1);
+  await pressButton(card, 'Open');
+
+  await expect.poll(readActivity).toMatchObject({
+    openedUrls: [url],
+    sharedFiles: [{path: expect.stringContaining(files[0]!.name)}],
+  });
+});
+
+test('a revoked link stops working, and the team keeps the file', async ({team, openProjectAs}) => {
+  const {name} = await createJob(team, 'xlsx');
+  const page = await openProjectAs(team.supervisor);
+  await openTab(page, 'Deliverables');
+  const card = getJobCard(page, 'XLSX');
+  const url = await copyLink(card);
+
+  await chooseJobAction(card, 'Revoke link');
+  const dialog = page.getByRole('dialog', {name: 'Revoke the link?'});
+  await expect(dialog).toContainText(`The link to “${name}” will stop working`);
+  await expect(dialog).toContainText('photo links inside the file');
+  await pressButton(dialog, 'Revoke');
+
+  await expect(card).toContainText('Link revoked on');
+  await expect(card.getByRole('button')).toHaveText(['', 'Share']);
+  expect((await fetch(url)).status).toBe(410);
+});
+
+test('deleting a deliverable ends its link', async ({team, openProjectAs}) => {
+  await createJob(team, 'pdf');
+  const page = await openProjectAs(team.supervisor);
+  await openTab(page, 'Deliverables');
+  const card = getJobCard(page, 'PDF');
+  const url = await copyLink(card);
+
+  await chooseJobAction(card, 'Delete');
+  await pressButton(page.getByRole('dialog', {name: 'Delete this deliverable?'}), 'Delete');
+
+  await expect(page.getByText('No deliverables yet')).toBeVisible();
+  expect((await fetch(url)).ok).toBe(false);
+});
+
+const RECOVERABLE_STATES: {state: Partial<DeliverableJob>; text: string; button: string}[] = [
+  {state: {linkExpiresAt: '2020-01-01T12:00:00Z'}, text: 'Link expired', button: 'Extend link'},
+  {state: {status: 'failed', error: 'internal', files: []}, text: 'Failed', button: 'Retry'},
+];
+
+for (const {state, text, button} of RECOVERABLE_STATES) {
+  test(`a job that shows "${text}" recovers with ${button}`, async ({team, openDevice}) => {
+    await createJob(team, 'pdf');
+    const page = await openDevice();
+    await rewriteFeedJobs(page, jobs => jobs.map(job => ({...job, ...state})));
+    await signIn(page, team.supervisor);
+    await openProject(page, team.project.name);
+    await openTab(page, 'Deliverables');
+    const card = getJobCard(page, 'PDF');
+    await expect(card).toContainText(text);
+
+    await pressButton(card, button);
+
+    await expect(card).toContainText('Link works until');
+  });
+}
+
+test('an administrator reaches the report settings from the tab', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Deliverables');
+
+  await pressButton(page, 'Report settings');
+
+  await expect(page.getByRole('heading', {name: 'Report settings'})).toBeVisible();
+});

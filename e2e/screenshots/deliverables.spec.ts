@@ -1,0 +1,136 @@
+import {randomUUID} from 'node:crypto';
+import {getData} from '../../dev/seed/account';
+import {generateDeliverable} from '../../dev/seed/deliverables';
+import {seedContract} from '../../dev/seed/seedContract';
+import type {DeliverableJob, DeliverablePreview} from '../../src/types/api';
+import {pressButton, waitUntilSynced} from '../support/account';
+import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {
+  chooseJobAction,
+  generateFile,
+  getJobCard,
+  openNewDeliverable,
+  pressGenerate,
+  rewriteFeedJobs,
+} from '../support/deliverables';
+import {test} from '../support/fixtures';
+import {openProject, openTab, scrollBy, signIn, switchToSpanish} from '../support/navigation';
+import {publishPotholeTemplate} from '../support/recordForm';
+import {createPothole} from '../support/records';
+import {getCount} from '../support/queries';
+
+const PREVIEW_URL = '**/deliverables/preview';
+
+test('generating and sharing', async ({backend, logins, openProjectAs}) => {
+  const {admin, agent, secondAgent, project} = await seedContract(backend, logins);
+  for (const [account, pendingCount] of [[agent, 6] as const, [secondAgent, 0] as const]) {
+    const params = {path: {id: project.id}, query: {pendingCount}};
+    await getData(account.api.GET('/projects/{id}/changes', {params}));
+  }
+  const page = await openProjectAs(admin);
+  await waitUntilSynced(page);
+  await openTab(page, 'Deliverables');
+  await captureScreen(page, 'deliverables-empty');
+  await pressButton(page, 'New deliverable');
+  await getCount(page).waitFor();
+  await captureMainScreen(page, 'deliverable-new');
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'deliverable-new-team');
+  await pressButton(page, 'Saved query');
+  await page.getByRole('radio', {name: 'Severe potholes'}).click();
+  await page.getByText('not approved').waitFor();
+  await captureScreen(page, 'deliverable-new-saved-query');
+  await pressGenerate(page, 'XLSX');
+  await generateFile(page, 'KML');
+  await generateFile(page, 'PDF');
+  await captureMainScreen(page, 'deliverables');
+
+  await pressButton(getJobCard(page, 'KML'), 'More actions');
+  await captureScreen(page, 'deliverable-menu');
+  await page.getByRole('button', {name: 'Revoke link'}).click();
+  await captureScreen(page, 'deliverable-revoke');
+  await pressButton(page, 'Cancel');
+  await chooseJobAction(getJobCard(page, 'PDF'), 'Delete');
+  await captureScreen(page, 'deliverable-delete');
+  await pressButton(page, 'Cancel');
+
+  await page.setViewportSize({width: 360, height: 740});
+  await switchToSpanish(page);
+  await captureScreen(page, 'deliverables-es');
+  await pressButton(page, 'Nuevo entregable');
+  await page.getByText('Quedan fuera').first().waitFor();
+  await captureScreen(page, 'deliverable-new-es');
+});
+
+test('job states', async ({team, openDevice}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  const job = await generateDeliverable(team.supervisor, {
+    id: randomUUID(),
+    projectId: team.project.id,
+    queryFilters: {},
+    format: 'pdf',
+  });
+  const volumes = [98e6, 41e6].map(sizeBytes => ({key: `${sizeBytes}`, name: job.name, sizeBytes}));
+  const states: Partial<DeliverableJob>[] = [
+    {status: 'queued', progress: 0, files: [], format: 'xlsx'},
+    {status: 'running', progress: 0.62, files: []},
+    {status: 'failed', error: 'internal', files: []},
+    {recordCount: 1240, files: volumes, notes: [{code: 'missing_photos', count: 4}]},
+    {linkExpiresAt: '2026-03-01T18:00:00Z'},
+    {linkRevokedAt: job.createdAt, format: 'kml'},
+    {withdrawnAt: job.createdAt, linkRevokedAt: job.createdAt, files: []},
+  ];
+  const jobs = states.map((state, index) => ({
+    ...job,
+    ...state,
+    id: randomUUID(),
+    createdAt: new Date(Date.now() - index * 3_600_000).toISOString(),
+  }));
+  const page = await openDevice();
+  await rewriteFeedJobs(page, () => jobs);
+  for (const json of jobs) {
+    await page.route(`**/deliverables/${json.id}`, route =>
+      route.fulfill({json, headers: {'Access-Control-Allow-Origin': '*'}}),
+    );
+  }
+  await signIn(page, team.supervisor);
+  await openProject(page, team.project.name);
+  await waitUntilSynced(page);
+  await openTab(page, 'Deliverables');
+  await captureScreen(page, 'deliverables-progress');
+  await scrollBy(page, 540);
+  await captureScreen(page, 'deliverables-failed-volumes');
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'deliverables-links');
+  await scrollBy(page, -3000);
+  await page.context().setOffline(true);
+  await captureScreen(page, 'deliverables-offline');
+});
+
+test('selections that cannot be generated', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.supervisor);
+  let releaseRequests = () => {};
+  const release = new Promise<void>(resolve => (releaseRequests = resolve));
+  await page.route(PREVIEW_URL, route => release.then(() => route.abort()));
+  await waitUntilSynced(page);
+  await openNewDeliverable(page);
+  await captureScreen(page, 'deliverable-new-loading');
+  releaseRequests();
+  await page.getByText('Could not count the records').waitFor();
+  await captureScreen(page, 'deliverable-new-error');
+  await page.unroute(PREVIEW_URL);
+  await pressButton(page, 'Retry');
+  await getCount(page).waitFor();
+  await captureScreen(page, 'deliverable-new-no-match');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'deliverable-new-offline');
+
+  await page.route(PREVIEW_URL, async route => {
+    const response = await route.fetch();
+    const preview: DeliverablePreview = await response.json();
+    await route.fulfill({response, json: {...preview, recordCount: 2340}});
+  });
+  await page.context().setOffline(false);
+  await page.getByText('2,340 records match').waitFor();
+  await captureScreen(page, 'deliverable-new-too-many');
+});
