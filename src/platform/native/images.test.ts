@@ -87,3 +87,13 @@ test('an image that cannot be decoded rejects with invalidImage', async () => {
     code: 'invalidImage',
   });
 });
+
+test('an image that iOS cannot write rejects with storageFull', async () => {
+  jest
+    .mocked(ImageResizer.createResizedImage)
+    .mockRejectedValueOnce(new Error("Can't save the image. Check your compression format"));
+
+  await expect(images.resizeToJpeg(createPickedImage(), TARGET, 1920)).rejects.toMatchObject({
+    code: 'storageFull',
+  });
+});

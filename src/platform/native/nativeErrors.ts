@@ -1,9 +1,9 @@
 import {PlatformError, type PlatformErrorCode} from '../errors';
 
 // The libraries pass on each system's own errors: errno names and SQLite messages on Android,
-// NSError domains and codes on iOS.
+// NSError domains and codes on iOS. The iOS image resizer has only its own message.
 const STORAGE_FULL_PATTERN =
-  /ENOSPC|No space left|SQLITE_FULL|disk is full|NSCocoaErrorDomain:640\b|NSPOSIXErrorDomain:28\b/i;
+  /ENOSPC|No space left|SQLITE_FULL|disk is full|NSCocoaErrorDomain:640\b|NSPOSIXErrorDomain:28\b|Can't save the image/i;
 const FILE_NOT_FOUND_PATTERN = /ENOENT|File does not exist|NSCocoaErrorDomain:(4|260)\b/i;
 
 export function toPlatformError(
