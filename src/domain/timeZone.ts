@@ -1,6 +1,8 @@
 // Hermes has no reliable `timeZoneName: 'longOffset'`, on which @date-fns/tz depends, so offsets are
 // derived from the numeric parts of Intl.DateTimeFormat. Dates are "YYYY-MM-DD" strings.
 
+import {resolveTimeZone} from './timeZoneNames';
+
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
 // Creating a formatter takes milliseconds on a device.
@@ -60,7 +62,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formatters.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: resolveTimeZone(timeZone),
       hour12: false,
       year: 'numeric',
       month: '2-digit',

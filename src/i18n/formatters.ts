@@ -1,4 +1,5 @@
 import type {TFunction} from 'i18next';
+import {resolveTimeZone} from '../domain/timeZoneNames';
 import type {Language} from '../types/api';
 
 /** An RFC 3339 string, epoch milliseconds or a Date. */
@@ -41,16 +42,17 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
   const getNumberFormat = memoize(
     (maximumFractionDigits: number) => new Intl.NumberFormat(locale, {maximumFractionDigits}),
   );
-  const getDateFormat = memoize(
-    (timeZone?: string) => new Intl.DateTimeFormat(locale, {...DATE_OPTIONS, timeZone}),
-  );
-  const getDayFormat = memoize(
-    (timeZone: string) =>
-      new Intl.DateTimeFormat(locale, {day: 'numeric', month: 'short', timeZone}),
-  );
-  const getTimeFormat = memoize(
-    (timeZone?: string) => new Intl.DateTimeFormat(locale, {...TIME_OPTIONS, timeZone}),
-  );
+  const memoizeDateTimeFormat = (options: Intl.DateTimeFormatOptions) =>
+    memoize(
+      (timeZone?: string) =>
+        new Intl.DateTimeFormat(locale, {
+          ...options,
+          timeZone: timeZone && resolveTimeZone(timeZone),
+        }),
+    );
+  const getDateFormat = memoizeDateTimeFormat(DATE_OPTIONS);
+  const getDayFormat = memoizeDateTimeFormat({day: 'numeric', month: 'short'});
+  const getTimeFormat = memoizeDateTimeFormat(TIME_OPTIONS);
 
   const formatNumber = (value: number, maximumFractionDigits = 6) =>
     getNumberFormat(maximumFractionDigits).format(value);

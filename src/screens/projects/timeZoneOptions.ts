@@ -1,19 +1,9 @@
-// Hermes has no Intl.supportedValuesOf, so the zones come from a bundled table.
-import timeZones from '@vvo/tzdb/raw-time-zones.json';
 import type {Option} from '../../components/ui';
+import {findZone, TIME_ZONES} from '../../domain/timeZoneNames';
 
 /** Returns "Mexico City" for "America/Mexico_City". */
 export function getTimeZoneLabel(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
-}
-
-type Zone = (typeof timeZones)[number];
-
-function findZone(timeZone: string): Zone | undefined {
-  return (
-    timeZones.find(({name}) => name === timeZone) ??
-    timeZones.find(({group}) => group.includes(timeZone))
-  );
 }
 
 function toOption(timeZone: string): Option {
@@ -31,7 +21,7 @@ function toOption(timeZone: string): Option {
 /** Lists `preferredZones`, which may be aliases, then the zones of their countries, then the rest. */
 export function createTimeZoneOptions(preferredZones: string[]): Option[] {
   const countryCodes = preferredZones.map(timeZone => findZone(timeZone)?.countryCode);
-  const nearbyZones = timeZones.filter(({countryCode}) => countryCodes.includes(countryCode));
-  const names = [...nearbyZones, ...timeZones].map(({name}) => name);
+  const nearbyZones = TIME_ZONES.filter(({countryCode}) => countryCodes.includes(countryCode));
+  const names = [...nearbyZones, ...TIME_ZONES].map(({name}) => name);
   return [...new Set([...preferredZones, ...names])].map(toOption);
 }
