@@ -5,6 +5,7 @@ import {
   type NavigationContainerRef,
 } from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Fragment} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Provider} from 'react-redux';
@@ -13,6 +14,7 @@ import {createI18n} from '../../src/i18n';
 import {RootNavigator} from '../../src/navigation/RootNavigator';
 import {PlatformProvider} from '../../src/platform';
 import {publishTemplate, selectRecords} from '../../src/redux';
+import {ErrorBoundary} from '../../src/screens/startup/ErrorBoundary';
 import type {ProjectRecord} from '../../src/types/entities';
 import type {RootStackParamList} from '../../src/types/navigation';
 import {FakeDateTimePicker, FakeMapView, FakeSignaturePad} from '../fakes/memory/components';
@@ -29,8 +31,18 @@ export async function publishFields(app: TestApp, definitions: FieldDefinition[]
   await app.dispatch(publishTemplate({templateId: template.id, fields}));
 }
 
+interface RenderOptions {
+  hasMapsKey?: boolean;
+  /** Off by default, so that a render error fails the test with its own message. */
+  hasErrorBoundary?: boolean;
+}
+
 /** Renders the app's navigator at the project list. */
-export function renderNavigator(app: TestApp): NavigationContainerRef<RootStackParamList> {
+export function renderNavigator(
+  app: TestApp,
+  {hasMapsKey = true, hasErrorBoundary = false}: RenderOptions = {},
+): NavigationContainerRef<RootStackParamList> {
+  const Boundary = hasErrorBoundary ? ErrorBoundary : Fragment;
   const navigation = createNavigationContainerRef<RootStackParamList>();
   const services = {
     ...app.device,
@@ -39,15 +51,17 @@ export function renderNavigator(app: TestApp): NavigationContainerRef<RootStackP
     SignaturePad: FakeSignaturePad,
   };
   render(
-    <PlatformProvider services={services} config={fakeConfig}>
+    <PlatformProvider services={services} config={{...fakeConfig, hasMapsKey}}>
       <Provider store={app.store}>
         <I18nextProvider i18n={createI18n('en')}>
           <ToastProvider>
-            <NavigationContainer ref={navigation}>
-              <GestureHandlerRootView>
-                <RootNavigator isSignedIn />
-              </GestureHandlerRootView>
-            </NavigationContainer>
+            <Boundary>
+              <NavigationContainer ref={navigation}>
+                <GestureHandlerRootView>
+                  <RootNavigator isSignedIn />
+                </GestureHandlerRootView>
+              </NavigationContainer>
+            </Boundary>
           </ToastProvider>
         </I18nextProvider>
       </Provider>
@@ -61,15 +75,20 @@ export async function renderScreen<Name extends keyof RootStackParamList>(
   app: TestApp,
   name: Name,
   params: RootStackParamList[Name],
+  options?: RenderOptions,
 ): Promise<void> {
-  const navigation = renderNavigator(app);
+  const navigation = renderNavigator(app, options);
   await runAction(app, () => navigation.dispatch(StackActions.push(name, params)));
 }
 
 /** Renders the form of `recordId`, else of a new record. */
-export function renderRecordForm(app: TestApp, recordId?: string): Promise<void> {
+export function renderRecordForm(
+  app: TestApp,
+  recordId?: string,
+  options?: RenderOptions,
+): Promise<void> {
   const target = recordId ? {recordId} : {templateId: template.id};
-  return renderScreen(app, 'RecordForm', {projectId: project.id, ...target});
+  return renderScreen(app, 'RecordForm', {projectId: project.id, ...target}, options);
 }
 
 /** Runs `action` and everything that follows it without a timer. */

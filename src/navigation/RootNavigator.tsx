@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {OverlayHost} from '../components/ui';
 import {AlignmentScreen} from '../screens/alignment/AlignmentScreen';
 import {EnterCodeScreen} from '../screens/auth/EnterCodeScreen';
@@ -25,9 +25,15 @@ import type {RootStackParamList} from '../types/navigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // iOS 26 goes back on a swipe that starts anywhere, which competes with panning a map.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={renderScreenLayout}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
       {isSignedIn ? (
         <>
           <Stack.Screen name="ProjectList" component={ProjectListScreen} />
@@ -64,5 +70,15 @@ function renderScreenLayout({children}: {children: ReactElement}): ReactElement 
 
 /** Each screen hosts its own sheets and dialogs, so they stay with it when another is pushed. */
 function ScreenLayout({children}: {children: ReactElement}): ReactElement {
-  return <OverlayHost isFocused={useIsFocused()}>{children}</OverlayHost>;
+  const navigation = useNavigation();
+  // The iOS back swipe would close the screen under an overlay, and discard the overlay's input.
+  const updateBackSwipe = useCallback(
+    (hasOpenOverlay: boolean) => navigation.setOptions({gestureEnabled: !hasOpenOverlay}),
+    [navigation],
+  );
+  return (
+    <OverlayHost isFocused={useIsFocused()} onOpenChange={updateBackSwipe}>
+      {children}
+    </OverlayHost>
+  );
 }

@@ -49,8 +49,13 @@ export function PhotoGrid({
       })}
       {Array.from({length: processingCount}, (_, index) => (
         <View key={index} style={styles.cell}>
-          <View style={styles.tile}>
-            <ActivityIndicator aria-label={t('photos.processing')} color={colors.accent} />
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t('photos.processing')}
+            style={styles.tile}
+          >
+            <ActivityIndicator aria-hidden color={colors.accent} />
           </View>
         </View>
       ))}

@@ -4,6 +4,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {Field, type FieldProps} from './Field';
 import {IconButton} from './IconButton';
 import {TextBox, type TextBoxProps} from './TextBox';
@@ -18,9 +19,16 @@ export function TextField({
   error,
   ...boxProps
 }: TextFieldProps): ReactElement {
+  const {t} = useTranslation();
   return (
     <Field label={label} required={required} hint={hint} warning={warning} error={error}>
-      <TextBox aria-label={label} invalid={Boolean(error)} {...boxProps} />
+      <TextBox
+        aria-label={label}
+        invalid={Boolean(error)}
+        // An iOS keypad has no return key. Without a label, the button above it is absent or in English.
+        inputAccessoryViewButtonLabel={t('common.done')}
+        {...boxProps}
+      />
     </Field>
   );
 }
@@ -56,6 +64,15 @@ function toggleSign(text: string): string {
   return /^\s*[-−]/.test(text) ? text.trim().slice(1) : `-${text.trim()}`;
 }
 
+/**
+ * The iPhone keypad has only its region's decimal separator. A comma from it becomes a point,
+ * since "1,250" would be rejected as ambiguous and could not be typed in another way.
+ */
+function replaceKeypadComma(text: string, previousText: string): string {
+  const isIPhone = Platform.OS === 'ios' && !Platform.isPad;
+  return isIPhone && text.replace(',', '') === previousText ? text.replace(',', '.') : text;
+}
+
 /** A text field with the decimal keypad. `value` is the text as typed; the caller parses it. */
 export function NumberField({allowNegative, ...props}: NumberFieldProps): ReactElement {
   const {t} = useTranslation();
@@ -74,6 +91,7 @@ export function NumberField({allowNegative, ...props}: NumberFieldProps): ReactE
         )
       }
       {...props}
+      onChangeText={text => props.onChangeText(replaceKeypadComma(text, props.value))}
     />
   );
 }

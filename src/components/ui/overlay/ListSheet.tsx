@@ -32,6 +32,8 @@ export function ListSheet<Item>({
           keyExtractor={getKey}
           renderItem={({item}) => renderItem(item)}
           ItemSeparatorComponent={Separator}
+          // With it, a row that moves to the top would be above the visible area.
+          maintainVisibleContentPosition={{disabled: true}}
           contentContainerStyle={styles.list}
         />
       ) : (

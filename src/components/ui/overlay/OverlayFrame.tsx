@@ -1,5 +1,12 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
-import {Keyboard, Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -50,6 +57,11 @@ export function OverlayFrame({
       return () => clearTimeout(timer);
     }
   }, [isOpen, progress, onExited, entryKey]);
+
+  // Screen readers announce a native modal, but not a view that is added to the screen.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   const backdropStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
   const panelStyle = useAnimatedStyle(() =>

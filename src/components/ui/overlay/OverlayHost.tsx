@@ -44,6 +44,8 @@ interface OverlayHostProps {
   children: ReactNode;
   /** False while another screen covers this one, which then handles Android back itself. */
   isFocused?: boolean;
+  /** Called when the first overlay opens and when the last one closes. */
+  onOpenChange?: (hasOpenOverlay: boolean) => void;
 }
 
 /**
@@ -51,7 +53,11 @@ interface OverlayHostProps {
  * presented while another is closing; views can be stacked, chained or followed by a native picker
  * at any time.
  */
-export function OverlayHost({children, isFocused = true}: OverlayHostProps): ReactElement {
+export function OverlayHost({
+  children,
+  isFocused = true,
+  onOpenChange,
+}: OverlayHostProps): ReactElement {
   const [entries, setEntries] = useState<OverlayEntry[]>([]);
   const registry = useMemo<OverlayRegistry>(
     () => ({
@@ -72,6 +78,11 @@ export function OverlayHost({children, isFocused = true}: OverlayHostProps): Rea
 
   const topEntry = entries.filter(entry => entry.isOpen).at(-1);
   const closeTopEntry = topEntry?.content.onClose;
+  const hasOpenOverlay = topEntry !== undefined;
+
+  useEffect(() => {
+    onOpenChange?.(hasOpenOverlay);
+  }, [onOpenChange, hasOpenOverlay]);
 
   useEffect(() => {
     if (Platform.OS !== 'android' || !isFocused || !closeTopEntry) {
@@ -87,7 +98,7 @@ export function OverlayHost({children, isFocused = true}: OverlayHostProps): Rea
   return (
     <OverlayContext value={registry}>
       <View style={styles.fill}>
-        <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.fill}>
+        <View aria-hidden={hasOpenOverlay} collapsable={false} style={styles.fill}>
           {children}
         </View>
         {entries.map(entry => (
