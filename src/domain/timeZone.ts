@@ -1,7 +1,7 @@
 // Hermes has no reliable `timeZoneName: 'longOffset'`, on which @date-fns/tz depends, so offsets are
 // derived from the numeric parts of Intl.DateTimeFormat. Dates are "YYYY-MM-DD" strings.
 
-import {resolveTimeZone} from './timeZoneNames';
+import {resolveTimeZone} from '../i18n/timeZoneNames';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 

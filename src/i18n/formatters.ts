@@ -1,5 +1,5 @@
 import type {TFunction} from 'i18next';
-import {resolveTimeZone} from '../domain/timeZoneNames';
+import {resolveTimeZone} from './timeZoneNames';
 import type {Language} from '../types/api';
 
 /** An RFC 3339 string, epoch milliseconds or a Date. */

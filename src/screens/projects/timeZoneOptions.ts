@@ -1,5 +1,5 @@
 import type {Option} from '../../components/ui';
-import {findZone, TIME_ZONES} from '../../domain/timeZoneNames';
+import {findZone, TIME_ZONES} from '../../i18n/timeZoneNames';
 
 /** Returns "Mexico City" for "America/Mexico_City". */
 export function getTimeZoneLabel(timeZone: string): string {

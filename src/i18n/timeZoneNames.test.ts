@@ -1,4 +1,4 @@
-import {toWallClock} from './timeZone';
+import {toWallClock} from '../domain/timeZone';
 import {resolveTimeZone} from './timeZoneNames';
 
 const {DateTimeFormat} = Intl;
