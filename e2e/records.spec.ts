@@ -48,6 +48,20 @@ test('search finds records by their values, and "Clear filters" shows all again'
   await expect.poll(() => listSeverities(page)).toEqual(['Low', 'Medium', 'High']);
 });
 
+test('focusing the search field scrolls the summary away, which leaves room for the keyboard', async ({
+  team,
+  openProjectAs,
+}) => {
+  await createThreeRecords(team);
+  const page = await openProjectAs(team.supervisor);
+
+  await page.getByRole('searchbox').click();
+
+  await expect(page.getByText(team.project.roadName!, {exact: true})).not.toBeInViewport();
+  await expect(page.getByRole('searchbox')).toBeInViewport({ratio: 0.9});
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});
+
 test('the list sorts by km', async ({team, openProjectAs}) => {
   await createThreeRecords(team);
   const page = await openProjectAs(team.supervisor);

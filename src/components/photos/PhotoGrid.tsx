@@ -15,6 +15,8 @@ interface PhotoGridProps {
   processingCount?: number;
   /** Shows only the first photos. Defaults to all. */
   visibleCount?: number;
+  /** Gives the first photo both columns. */
+  isFirstWide?: boolean;
 }
 
 /** Thumbnails in two columns, which leaves each one wide enough for its watermark. */
@@ -24,6 +26,7 @@ export function PhotoGrid({
   timeZone,
   processingCount = 0,
   visibleCount,
+  isFirstWide = false,
 }: PhotoGridProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
@@ -31,16 +34,21 @@ export function PhotoGrid({
   return (
     <View style={styles.grid}>
       {photos.slice(0, visibleCount).map((photo, index) => {
+        const isWide = isFirstWide && index === 0;
         const label = t('photos.position', {number: index + 1, total: photos.length});
         return (
           <Touchable
             key={photo.id}
             aria-label={photo.caption ? `${label}: ${photo.caption}` : label}
             onPress={() => onPressPhoto(index)}
-            style={styles.cell}
+            style={[styles.cell, isWide && styles.wideCell]}
           >
-            <View style={styles.tile}>
-              <PhotoImage photo={photo} style={styles.image} />
+            <View style={[styles.tile, isWide && styles.wideTile]}>
+              <PhotoImage
+                photo={photo}
+                rendition={isWide ? 'full' : 'thumbnail'}
+                style={styles.image}
+              />
               <PhotoWatermark photo={photo} timeZone={timeZone} size="small" />
             </View>
             {Boolean(photo.caption) && <AppText numberOfLines={2}>{photo.caption}</AppText>}
@@ -73,5 +81,7 @@ const useStyles = createStylesHook(({colors, radii, spacing}) => ({
     borderRadius: radii.input,
     backgroundColor: colors.skeleton,
   },
+  wideCell: {width: '100%'},
+  wideTile: {aspectRatio: 2},
   image: {flex: 1},
 }));

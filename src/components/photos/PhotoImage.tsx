@@ -28,7 +28,11 @@ export function PhotoImage({
 }: PhotoImageProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {uri, status} = useImageUri(photo, rendition);
+  const image = useImageUri(photo, rendition);
+  // Offline, the thumbnail may be cached although the full image is not.
+  const needsFallback = rendition === 'full' && image.status === 'failed';
+  const fallback = useImageUri(needsFallback ? photo : undefined, 'thumbnail');
+  const {uri, status} = needsFallback ? fallback : image;
   return (
     <Stack gap="xs" align="center" justify="center" style={[styles.frame, style]}>
       {uri !== undefined && (

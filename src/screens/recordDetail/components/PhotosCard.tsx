@@ -56,6 +56,8 @@ export function PhotosCard({record, fields, timeZone}: SectionProps): ReactEleme
       <PhotoGrid
         photos={photos}
         visibleCount={visibleCount}
+        // An odd count would leave a gap in the last row.
+        isFirstWide={photos.length < COLLAPSED_PHOTO_COUNT && photos.length % 2 === 1}
         timeZone={timeZone}
         onPressPhoto={setViewedIndex}
       />

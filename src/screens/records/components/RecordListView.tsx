@@ -2,7 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {RecordCard} from '../../../components/records/RecordCard';
 import {AppText, Banner, SkeletonList, useListContentStyle} from '../../../components/ui';
 import {useSyncRefresh} from '../../../components/useSyncRefresh';
@@ -112,7 +112,7 @@ export function RecordListView({
         // With it, a record that arrives at the top would scroll the summary card away.
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         contentContainerStyle={contentStyle}
       />
     </View>
