@@ -95,3 +95,17 @@ func TestRemovedAgentCanResendAfterNewInvitation(t *testing.T) {
 
 	f.agent.Put(path, input, operation).RequireSuccess()
 }
+
+func TestReplayByRemovedSupervisorRevealsNoLaterChange(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.agent.CreateRecord(f.newInput())
+	path, operation := "/records/"+record.ID+"/review", apitest.WithOperationID(model.NewID())
+	input := model.ReviewInput{Decision: model.ReviewInputDecisionApprove, UpdatedAt: record.UpdatedAt}
+	original := f.supervisor.Post(path, input, operation).RequireSuccess()
+	sendRemoval(f.admin, f.supervisor).RequireSuccess()
+	f.admin.Exclude(record.ID, "Duplicate")
+
+	replay := f.supervisor.Post(path, input, operation)
+
+	assert.JSONEq(t, string(original.Body), string(replay.Body))
+}

@@ -78,18 +78,17 @@ func (s *Service) DeleteAccount(ctx context.Context, userID model.ID) error {
 	if err != nil || user.DeletionRequestedAt == nil || s.now().Sub(*user.DeletionRequestedAt) < deletionDelay {
 		return err
 	}
-	// This finds the user's reviews through the history, from which the next step removes them.
-	if err := s.store.DeleteUserOperations(ctx, user.User); err != nil {
-		return err
-	}
 	if err := s.removeUserRecords(ctx, userID); err != nil {
 		return err
 	}
 	if err := s.withdrawUserDeliverables(ctx, userID); err != nil {
 		return err
 	}
-	// A record can have been reviewed since the first pass.
+	// This finds the user's reviews through the history, from which the next step removes them.
 	if err := s.store.DeleteUserOperations(ctx, user.User); err != nil {
+		return err
+	}
+	if err := s.removeUserFromHistory(ctx, userID); err != nil {
 		return err
 	}
 	err = s.transact(ctx, func(tx *store.Tx) error { return deleteUserWithMemberships(ctx, tx, userID) })

@@ -10,20 +10,21 @@ import (
 
 const removalBatchSize = 200
 
-// removeUserRecords deletes the user's records with their photos, and removes the user's name from the
-// records of others. Its transactions are short, so that sync continues, and it can be repeated.
+// removeUserRecords deletes the user's records with their photos. Its transactions are short, so that
+// sync continues, and it can be repeated.
 func (s *Service) removeUserRecords(ctx context.Context, userID model.ID) error {
 	for {
 		recordCount, err := transactWithResult(ctx, s, func(tx *store.Tx) (int, error) {
 			return s.removeRecordBatch(ctx, tx, userID)
 		})
-		if err != nil {
+		if err != nil || recordCount == 0 {
 			return err
 		}
-		if recordCount == 0 {
-			break
-		}
 	}
+}
+
+// removeUserFromHistory removes the user's name from the records of others. It can be repeated.
+func (s *Service) removeUserFromHistory(ctx context.Context, userID model.ID) error {
 	recordIDs, err := s.store.ListRecordIDsByActor(ctx, userID)
 	if err != nil {
 		return err

@@ -125,7 +125,7 @@ func newRecord(actor model.Actor, recordID model.ID, input model.RecordInput, no
 // DeleteRecord deletes a draft of the actor, with its photos, unless it has changed since the copy
 // with updatedAt. Deleting it again succeeds.
 func (s *Service) DeleteRecord(ctx context.Context, actor model.Actor, operationID, recordID model.ID, updatedAt *time.Time) error {
-	_, err := applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (none struct{}, err error) {
+	_, err := applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (none model.EmptyOutcome, err error) {
 		record, err := tx.LockRecord(ctx, recordID)
 		if err != nil {
 			return none, ignoreIfDeleted(ctx, tx, err, model.TombstoneEntityRecord, recordID)

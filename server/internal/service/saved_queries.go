@@ -40,7 +40,7 @@ func (s *Service) SaveQuery(
 
 // DeleteSavedQuery deletes a saved query. Deleting it again succeeds.
 func (s *Service) DeleteSavedQuery(ctx context.Context, actor model.Actor, operationID, queryID model.ID) error {
-	_, err := applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (none struct{}, err error) {
+	_, err := applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (none model.EmptyOutcome, err error) {
 		query, err := tx.GetSavedQuery(ctx, queryID)
 		if err != nil {
 			return none, ignoreIfDeleted(ctx, tx, err, model.TombstoneEntitySavedQuery, queryID)

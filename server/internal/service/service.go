@@ -3,9 +3,6 @@ package service
 
 import (
 	"context"
-	"encoding/json"
-	"errors"
-	"fmt"
 	"log/slog"
 	"time"
 
@@ -105,69 +102,6 @@ func transactWithResult[T any](ctx context.Context, s *Service, run func(tx *sto
 	return result, err
 }
 
-// applyOperation runs write at most once per user and operationID, and returns the original outcome
-// to a replay. To keep a first attempt at one extra statement, a replay is detected afterwards: it
-// fails in write or on the key of the operation, and is rolled back.
-func applyOperation[T any](
-	ctx context.Context, s *Service, actor model.Actor, operationID model.ID, write func(tx *store.Tx) (T, error),
-) (T, error) {
-	outcome, writeErr := transactWithResult(ctx, s, func(tx *store.Tx) (T, error) {
-		outcome, err := write(tx)
-		if err != nil {
-			return outcome, err
-		}
-		return outcome, tx.InsertOperations(ctx, s.now(), store.Operation{UserID: actor.UserID, ID: operationID, Outcome: outcome})
-	})
-	if writeErr == nil {
-		return outcome, nil
-	}
-	return replayOperation[T](ctx, s, actor, operationID, writeErr)
-}
-
-// replayOperation returns the original outcome of an operation that failed with writeErr because it
-// was already applied, and writeErr for any other.
-func replayOperation[T any](ctx context.Context, s *Service, actor model.Actor, operationID model.ID, writeErr error) (T, error) {
-	var original T
-	encoded, err := s.store.GetOperationOutcome(ctx, actor.UserID, operationID)
-	if errors.Is(err, store.ErrNotFound) {
-		return original, writeErr
-	}
-	if err != nil {
-		return original, fmt.Errorf("read operation %s: %w", operationID, err)
-	}
-	return original, json.Unmarshal(encoded, &original)
-}
-
 func (s *Service) enqueueAfterCommit(tx *store.Tx, kind queue.Kind, id string) {
 	tx.AfterCommit(func() { s.queue.Enqueue(kind, id) })
-}
-
-// requireRole returns the actor's membership if it is active and has at least minimumRole. An unknown
-// project is forbidden too, so that the response does not reveal which ids exist.
-func requireRole(
-	ctx context.Context, queries *store.Queries, actor model.Actor, projectID model.ID, minimumRole model.Role,
-) (store.Membership, error) {
-	membership, err := queries.GetActiveMembership(ctx, projectID, actor.UserID)
-	switch {
-	case errors.Is(err, store.ErrNotFound):
-		return membership, model.NewError(model.ProblemCodeForbidden, "the user is not a member of the project")
-	case err != nil:
-		return membership, err
-	case !membership.Role.Includes(minimumRole):
-		return membership, model.NewError(model.ProblemCodeForbidden, "the role is %s, expected %s", membership.Role, minimumRole)
-	}
-	return membership, nil
-}
-
-// lockProjectAs locks the project and then checks the actor's role. Every change to the members takes
-// this lock, so the role cannot change before the commit.
-func lockProjectAs(
-	ctx context.Context, tx *store.Tx, actor model.Actor, projectID model.ID, minimumRole model.Role,
-) (model.ProjectAccess, error) {
-	project, err := tx.LockProject(ctx, projectID)
-	if err != nil && !errors.Is(err, store.ErrNotFound) {
-		return model.ProjectAccess{}, err
-	}
-	membership, err := requireRole(ctx, tx.Queries, actor, projectID, minimumRole)
-	return model.ProjectAccess{Project: project.Project, MembershipID: membership.ID, Role: membership.Role}, err
 }

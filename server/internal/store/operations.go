@@ -16,16 +16,16 @@ type Operation struct {
 	UserID model.ID
 	ID     model.ID
 	// Outcome is stored as JSON.
-	Outcome any
+	Outcome model.Outcome
 }
 
 // InsertOperations stores operations in the transaction that applies them.
 func (tx *Tx) InsertOperations(ctx context.Context, now time.Time, operations ...Operation) error {
 	rows := make([][]any, len(operations))
 	for index, operation := range operations {
-		rows[index] = []any{operation.UserID, operation.ID, JSON[any]{operation.Outcome}, now}
+		rows[index] = []any{operation.UserID, operation.ID, model.GetOutcomeProjectID(operation.Outcome), JSON[any]{operation.Outcome}, now}
 	}
-	err := tx.insertRows(ctx, `INSERT INTO operations (user_id, id, outcome, created_at) VALUES %s`, rows)
+	err := tx.insertRows(ctx, `INSERT INTO operations (user_id, id, project_id, outcome, created_at) VALUES %s`, rows)
 	if hasErrorNumber(err, errorNumberDuplicateKey) {
 		return ErrOperationApplied
 	}

@@ -1,0 +1,1 @@
+ALTER TABLE operations DROP FOREIGN KEY operations_project, DROP COLUMN project_id;
