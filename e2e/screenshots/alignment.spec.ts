@@ -1,0 +1,89 @@
+import type {Route} from '@playwright/test';
+import {createRoadGeoJson} from '../../dev/seed/road';
+import {pressButton, waitUntilSynced} from '../support/account';
+import {
+  chooseRoadFile,
+  createGapGeoJson,
+  createPostsCsv,
+  createTwoRoadsGeoJson,
+  enterPosts,
+  moveDeviceToKm,
+  openAlignmentScreen,
+  requestCurrentKm,
+  saveRoadFile,
+  uploadSeedRoad,
+} from '../support/alignment';
+import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {openProject} from '../support/navigation';
+
+test('road line import', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openAlignmentScreen(page);
+  await captureMainScreen(page, 'road-line-empty');
+
+  await chooseRoadFile(page, 'Choose a file', createGapGeoJson());
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'road-line-gap');
+
+  const heldRoutes: Route[] = [];
+  await page.route('**/alignment/preview', route => heldRoutes.push(route), {times: 1});
+  await chooseRoadFile(page, 'Choose another file', createTwoRoadsGeoJson());
+  await captureScreen(page, 'road-line-loading');
+  await heldRoutes[0]!.continue();
+
+  await page.getByRole('radio', {name: 'Quarry road'}).waitFor();
+  await captureScreen(page, 'road-line-routes');
+  await page.getByRole('radio', {name: 'Quarry road'}).click();
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'road-line-range-mismatch');
+
+  await pressButton(page, 'Close');
+  await chooseRoadFile(page, 'Choose a file', createRoadGeoJson());
+  await page.getByText('To the north-west').waitFor();
+  await captureMainScreen(page, 'road-line-preview');
+
+  await page.getByRole('button', {name: /^Kilometre posts/}).click();
+  await captureScreen(page, 'road-line-posts');
+  await pressButton(page, 'Apply');
+  await enterPosts(page, createPostsCsv([18, 24, 30, 40]));
+  await page.getByRole('button', {name: 'Show all 4'}).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'road-line-post-issues');
+
+  await saveRoadFile(page);
+  await page.getByText('Road line saved').waitFor({state: 'hidden'});
+  await captureMainScreen(page, 'road-line');
+  await pressButton(page, 'Open the map');
+  await captureScreen(page, 'road-line-map');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Remove');
+  await captureScreen(page, 'road-line-remove');
+});
+
+test('road line offline, in Spanish and without a map', async ({team, openProjectAs}) => {
+  await uploadSeedRoad(team);
+  const page = await openProjectAs(team.admin, {locale: 'es-MX'});
+  await page.getByRole('button', {name: '¿En qué km estoy?'}).waitFor();
+  await page.goto(`${page.url()}&hasMapsKey=false`);
+  await openProject(page, team.project.name);
+  await page.context().setOffline(true);
+  await pressButton(page, 'Menú del proyecto');
+  await pressButton(page, 'Trazo');
+  await captureScreen(page, 'road-line-offline-es');
+});
+
+test('current km', async ({team, openProjectAs}) => {
+  await uploadSeedRoad(team);
+  const page = await openProjectAs(team.agent);
+  await waitUntilSynced(page);
+  await page.getByRole('button', {name: 'Which km am I at?'}).waitFor();
+  await captureScreen(page, 'current-km-prompt');
+
+  await moveDeviceToKm(page, 12.345);
+  await requestCurrentKm(page);
+  await captureMainScreen(page, 'current-km');
+
+  await moveDeviceToKm(page, 12.345, 80);
+  await page.getByRole('button', {name: 'You are at km'}).click();
+  await captureScreen(page, 'current-km-inaccurate');
+});
