@@ -21,6 +21,7 @@ export interface MailInbox {
 
 interface MailInboxOptions {
   httpPort?: number;
+  smtpPort?: number;
   onMessage?: (message: MailMessage) => void;
 }
 
@@ -73,7 +74,7 @@ export async function startMailInbox(options: MailInboxOptions = {}): Promise<Ma
   });
 
   const httpPort = await listenOnLoopback(httpServer, options.httpPort);
-  const smtpPort = await listenOnLoopback(smtpServer.server);
+  const smtpPort = await listenOnLoopback(smtpServer.server, options.smtpPort);
   return {
     smtpUrl: `smtp://127.0.0.1:${smtpPort}`,
     inboxUrl: `http://127.0.0.1:${httpPort}`,

@@ -1,5 +1,5 @@
 import {once} from 'node:events';
-import {type AddressInfo, createServer, type Server} from 'node:net';
+import {type AddressInfo, connect, createServer, type Server} from 'node:net';
 
 /** Listens on the loopback interface and returns the bound port. Port 0 picks a free one. */
 export async function listenOnLoopback(server: Server, port = 0): Promise<number> {
@@ -12,6 +12,13 @@ export async function findFreePort(): Promise<number> {
   const port = await listenOnLoopback(server);
   await once(server.close(), 'close');
   return port;
+}
+
+export function isPortOpen(port: number): Promise<boolean> {
+  const socket = connect(port, '127.0.0.1');
+  return once(socket, 'connect')
+    .then(Boolean, () => false)
+    .finally(() => socket.destroy());
 }
 
 export function isUrlReady(url: string): Promise<boolean> {

@@ -40,7 +40,7 @@ export function spawnServer(args: string[], environment: ServerEnvironment): Chi
   });
 }
 
-function hasExited(child: ChildProcess): boolean {
+export function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 

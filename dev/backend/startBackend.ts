@@ -35,20 +35,34 @@ interface BackendOptions {
   environment?: ServerEnvironment;
 }
 
+/** Lets a test create many accounts quickly. */
+export const fastAuthEnvironment = {BCRYPT_COST: '4', AUTH_REQUESTS_PER_MINUTE: '100000'};
+
+/** Returns the settings of a local server, except DATABASE_URL and REDIS_URL. */
+export function createServerEnvironment(
+  port: number,
+  filesDirectory: string,
+  smtpUrl: string,
+): ServerEnvironment {
+  return {
+    LISTEN_ADDRESS: `127.0.0.1:${port}`,
+    PUBLIC_URL: `http://127.0.0.1:${port}`,
+    JWT_SECRET: 'development-only-jwt-secret-0123456789',
+    LINK_SECRET: 'development-only-link-secret-0123456789',
+    FILES_DIRECTORY: filesDirectory,
+    SMTP_URL: smtpUrl,
+    MAIL_FROM: 'Tramo <no-reply@tramo.example>',
+    LOG_LEVEL: 'warn',
+  };
+}
+
 /** Creates and migrates the database, then starts the server with its worker. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const apiUrl = `http://127.0.0.1:${options.port}`;
   const environment = {
     DATABASE_URL: getDatabaseUrl(options.databaseName),
     REDIS_URL: redisUrl,
-    LISTEN_ADDRESS: `127.0.0.1:${options.port}`,
-    PUBLIC_URL: apiUrl,
-    JWT_SECRET: 'development-only-jwt-secret-0123456789',
-    LINK_SECRET: 'development-only-link-secret-0123456789',
-    FILES_DIRECTORY: options.filesDirectory,
-    SMTP_URL: options.inbox.smtpUrl,
-    MAIL_FROM: 'Tramo <no-reply@tramo.example>',
-    LOG_LEVEL: 'warn',
+    ...createServerEnvironment(options.port, options.filesDirectory, options.inbox.smtpUrl),
     ...options.environment,
   };
 
@@ -80,7 +94,7 @@ export async function startTemporaryBackend(environment?: ServerEnvironment): Pr
       filesDirectory,
       port: await findFreePort(),
       inbox,
-      environment: {BCRYPT_COST: '4', AUTH_REQUESTS_PER_MINUTE: '100000', ...environment},
+      environment: {...fastAuthEnvironment, ...environment},
     });
     return {...backend, stop: () => backend.stop().then(releaseResources)};
   } catch (error) {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import createClient, {type Client} from 'openapi-fetch';
-import type {Language, User} from '../../src/types/api';
+import type {Language, Problem, User} from '../../src/types/api';
 import type {paths} from '../../src/types/api.gen';
 import {receiveSignInCode} from '../backend/mailInbox';
 import type {BackendUrls} from '../backend/startBackend';
@@ -40,12 +40,12 @@ export function createOperationParams(id: string): {
 }
 
 /** Sends `bytes` as the `file` part of a multipart request. */
-export async function uploadFile(
+export async function sendFile(
   account: Account,
   method: 'POST' | 'PUT',
   requestPath: string,
   bytes: Uint8Array,
-): Promise<void> {
+): Promise<{error?: Problem; response: Response}> {
   const body = new FormData();
   body.append('file', new Blob([new Uint8Array(bytes)]), 'upload');
   const response = await fetch(account.apiUrl + requestPath, {
@@ -54,9 +54,12 @@ export async function uploadFile(
     headers: {Authorization: `Bearer ${account.accessToken}`},
   });
   const responseText = await response.text();
-  if (!response.ok) {
-    throw new Error(`${requestPath} returned ${response.status}: ${responseText}`);
-  }
+  return {response, error: response.ok ? undefined : JSON.parse(responseText)};
+}
+
+/** Like `sendFile`, but throws on any status other than 2xx. */
+export async function uploadFile(...args: Parameters<typeof sendFile>): Promise<void> {
+  await getData(sendFile(...args));
 }
 
 export async function registerAccount(

@@ -30,6 +30,10 @@ export function toChoices(...codes: string[]): FieldValue {
   return {choices: codes.map(code => ({code, label: code}))};
 }
 
+export function computeSha256(bytes: Uint8Array): string {
+  return createHash('sha256').update(bytes).digest('hex');
+}
+
 /** Saves a record, submitted by default, then uploads its photos. */
 export async function createRecord(
   author: Account,
@@ -41,7 +45,7 @@ export async function createRecord(
   const uploads = await Promise.all(
     photos.map(async ({bytes, isMissing, ...properties}) => {
       const {width, height} = await sharp(bytes).metadata();
-      const sha256 = createHash('sha256').update(bytes).digest('hex');
+      const sha256 = computeSha256(bytes);
       const input = {id: randomUUID(), sha256, width, height, takenAt: createdAt, ...properties};
       return {bytes, isMissing, input};
     }),

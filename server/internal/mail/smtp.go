@@ -28,8 +28,10 @@ type Sender interface {
 
 // SMTPSender delivers messages to an SMTP server, with TLS unless the server is on loopback.
 type SMTPSender struct {
-	server *url.URL
-	from   *netmail.Address
+	server    *url.URL
+	from      *netmail.Address
+	tlsConfig *tls.Config
+	dial      func(ctx context.Context, network, address string) (net.Conn, error)
 }
 
 // NewSMTPSender takes smtp://[user:password@]host:port for STARTTLS, or smtps:// for implicit TLS.
@@ -45,7 +47,12 @@ func NewSMTPSender(smtpURL, from string) (*SMTPSender, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse MAIL_FROM: %w", err)
 	}
-	return &SMTPSender{server: server, from: fromAddress}, nil
+	tlsConfig := &tls.Config{ServerName: server.Hostname()}
+	dial := new(net.Dialer).DialContext
+	if server.Scheme == "smtps" {
+		dial = (&tls.Dialer{Config: tlsConfig}).DialContext
+	}
+	return &SMTPSender{server: server, from: fromAddress, tlsConfig: tlsConfig, dial: dial}, nil
 }
 
 // Send implements Sender. It returns when ctx ends, which net/smtp alone does not.
@@ -54,7 +61,7 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 	if err != nil {
 		return fmt.Errorf("encode mail: %w", err)
 	}
-	connection, err := s.dialServer(ctx)
+	connection, err := s.dial(ctx, "tcp", s.server.Host)
 	if err != nil {
 		return fmt.Errorf("connect to the mail server: %w", err)
 	}
@@ -92,17 +99,10 @@ func (s *SMTPSender) encodeMessage(message Message) ([]byte, error) {
 	}).Bytes()
 }
 
-func (s *SMTPSender) dialServer(ctx context.Context) (net.Conn, error) {
-	if s.server.Scheme == "smtps" {
-		return new(tls.Dialer).DialContext(ctx, "tcp", s.server.Host)
-	}
-	return new(net.Dialer).DialContext(ctx, "tcp", s.server.Host)
-}
-
 func (s *SMTPSender) secureSession(client *smtp.Client) error {
 	host := s.server.Hostname()
 	if s.server.Scheme == "smtp" && !isLoopbackHost(host) {
-		if err := client.StartTLS(&tls.Config{ServerName: host}); err != nil {
+		if err := client.StartTLS(s.tlsConfig); err != nil {
 			return fmt.Errorf("start TLS with %s: %w", host, err)
 		}
 	}
