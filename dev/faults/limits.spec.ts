@@ -16,7 +16,7 @@ import {
   listUnsentPhotos,
   waitUntilJobsEnd,
 } from './fixture';
-import {type MemoryCaps, runWithinMemory} from './memory';
+import {runWithinMemory} from './memory';
 import {mebibyte} from './services';
 
 const timeoutMs = 120_000;
@@ -29,7 +29,8 @@ interface Limit {
   send(size: number): Result;
   /** The properties that the problem has at `bound + 1`. */
   rejection: Partial<Problem>;
-  memoryCaps?: Partial<MemoryCaps>;
+  /** How many requests at the bound are sent at once. Defaults to 1. */
+  concurrency?: number;
 }
 
 let deployment: Deployment;
@@ -73,18 +74,18 @@ async function sendPhoto(bytes: Buffer): Result {
 
 function createImageLimit(
   name: string,
+  maxPixelCount: number,
   encode: (image: Sharp) => Sharp,
-  workerMiB?: number,
 ): Limit {
+  const width = 10_000;
   return {
-    name: `rows of a ${name} that is 10,000 pixels wide`,
-    bound: 5000,
+    name: `rows of 10,000 pixels in ${name}`,
+    bound: maxPixelCount / width,
     async send(height) {
-      const image = sharp({create: {width: 10_000, height, channels: 3, background: 'olive'}});
+      const image = sharp({create: {width, height, channels: 3, background: 'olive'}});
       return sendPhoto(await encode(image).toBuffer());
     },
-    rejection: {code: 'limit_exceeded', limit: 50_000_000},
-    memoryCaps: workerMiB ? {workerMiB} : {},
+    rejection: {code: 'limit_exceeded', limit: maxPixelCount},
   };
 }
 
@@ -143,6 +144,7 @@ const limits: Limit[] = [
     name: 'bytes of a JSON body',
     bound: 4 * mebibyte,
     send: sendJson,
+    concurrency: 6,
     rejection: {code: 'payload_too_large', limit: 4 * mebibyte},
   },
   {
@@ -151,11 +153,14 @@ const limits: Limit[] = [
     send: async byteCount => sendPhoto(Buffer.concat([await createPhoto()], byteCount)),
     rejection: {code: 'payload_too_large', limit: 15 * mebibyte},
   },
-  createImageLimit('JPEG', image => image.jpeg()),
-  createImageLimit('progressive JPEG', image =>
-    image.jpeg({progressive: true, chromaSubsampling: '4:4:4'}),
+  createImageLimit('a baseline JPEG', 50_000_000, image =>
+    image.jpeg({chromaSubsampling: '4:4:4'}),
   ),
-  createImageLimit('16-bit interlaced PNG', image =>
+  createImageLimit('an 8-bit PNG', 50_000_000, image => image.png()),
+  createImageLimit('a progressive CMYK JPEG', 13_000_000, image =>
+    image.toColourspace('cmyk').jpeg({progressive: true, chromaSubsampling: '4:4:4'}),
+  ),
+  createImageLimit('a 16-bit interlaced PNG', 13_000_000, image =>
     image.toColourspace('rgb16').png({progressive: true}),
   ),
   {
@@ -208,6 +213,7 @@ const limits: Limit[] = [
     name: 'bytes of a KML road line',
     bound: 20 * mebibyte,
     send: byteCount => sendRoadLine(createKml(200_000, byteCount)),
+    concurrency: 3,
     rejection: {alignmentError: {code: 'too_large'}},
   },
   {
@@ -234,18 +240,13 @@ describe('the server accepts the limit and rejects one more', () => {
   });
   after(() => deployment?.stop());
 
-  for (const {name, bound, send, rejection, memoryCaps} of limits) {
+  for (const {name, bound, send, rejection, concurrency = 1} of limits) {
     test(`${bound.toLocaleString('en')} ${name}`, {timeout: timeoutMs}, context =>
-      runWithinMemory(
-        context,
-        deployment,
-        async () => {
-          await getData(send(bound));
-          const {error} = await send(bound + 1);
-          assert.deepEqual(error, {...error, ...rejection});
-        },
-        memoryCaps,
-      ),
+      runWithinMemory(context, deployment, async () => {
+        await Promise.all(Array.from({length: concurrency}, () => getData(send(bound))));
+        const {error} = await send(bound + 1);
+        assert.deepEqual(error, {...error, ...rejection});
+      }),
     );
   }
 });

@@ -13,6 +13,7 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/go-chi/chi/v5"
 	"github.com/gorilla/websocket"
+	"golang.org/x/sync/semaphore"
 
 	"tramo/server/api"
 )
@@ -23,7 +24,13 @@ const (
 	// Anyone can send a body to a public operation, and none needs a large one.
 	maxPublicBodyBytes = 16 << 10
 	multipartOverhead  = 64 << 10
+	// A larger JSON body waits for validationBudget.
+	maxSmallBodyBytes = 128 << 10
 )
+
+// validationBudget bounds the total size of the large JSON bodies being validated, since the decoded
+// form of a body can take 40 times its size.
+var validationBudget = semaphore.NewWeighted(maxJSONBodyBytes)
 
 // maxUploadBytes bounds the content of each multipart operation. Its service checks the exact limits.
 var maxUploadBytes = map[string]int64{
@@ -110,6 +117,12 @@ func (h *handler) admitRequest(w http.ResponseWriter, r *http.Request) error {
 			return err
 		}
 		r.Body = io.NopCloser(bytes.NewReader(body))
+		if byteCount := int64(len(body)); byteCount > maxSmallBodyBytes {
+			if err := validationBudget.Acquire(ctx, byteCount); err != nil {
+				return err
+			}
+			defer validationBudget.Release(byteCount)
+		}
 	}
 	return validateRequest(r, operation)
 }

@@ -13,17 +13,11 @@ import (
 	"github.com/bep/imagemeta"
 )
 
-// Limits of an uploaded image.
-const (
-	MaxFileBytes  = 15 << 20
-	MaxPixelCount = 50_000_000
-)
+// MaxFileBytes is the size limit of an uploaded image.
+const MaxFileBytes = 15 << 20
 
-// Errors that the content of an image causes. Retrying does not resolve them.
-var (
-	ErrInvalidImage  = errors.New("file is not a valid JPEG or PNG image")
-	ErrTooManyPixels = errors.New("image exceeds the pixel limit")
-)
+// ErrInvalidImage is caused by the content of a file. Retrying does not resolve it.
+var ErrInvalidImage = errors.New("file is not a valid JPEG or PNG image")
 
 // Header describes an image without its pixels.
 type Header struct {
@@ -48,8 +42,8 @@ func ReadHeader(source io.ReadSeeker) (Header, error) {
 	if config.Width < 1 || config.Height < 1 {
 		return Header{}, fmt.Errorf("%w: size is %dx%d", ErrInvalidImage, config.Width, config.Height)
 	}
-	if config.Width > MaxPixelCount/config.Height {
-		return Header{}, fmt.Errorf("%w: %dx%d is over %d pixels", ErrTooManyPixels, config.Width, config.Height, MaxPixelCount)
+	if err := checkPixelCount(source, config, format); err != nil {
+		return Header{}, err
 	}
 
 	header := Header{ContentType: "image/" + format, Width: config.Width, Height: config.Height, orientation: upright}

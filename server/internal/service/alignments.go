@@ -4,10 +4,15 @@ import (
 	"context"
 	"errors"
 
+	"golang.org/x/sync/semaphore"
+
 	"tramo/server/internal/alignment"
 	"tramo/server/internal/model"
 	"tramo/server/internal/store"
 )
+
+// importSemaphore allows one import at a time, since a file at the limits takes over 100 MB to parse.
+var importSemaphore = semaphore.NewWeighted(1)
 
 // AlignmentReader reads an upload. It is called only once the actor is authorized.
 type AlignmentReader func() (alignment.Upload, error)
@@ -85,6 +90,10 @@ func (s *Service) importAlignment(
 		return alignment.Result{}, err
 	}
 	upload.KmStart, upload.KmEnd = project.KmStart, project.KmEnd
+	if err := importSemaphore.Acquire(ctx, 1); err != nil {
+		return alignment.Result{}, err
+	}
+	defer importSemaphore.Release(1)
 	result, err := alignment.Import(upload)
 	if cause, isRejected := errors.AsType[*alignment.Error](err); isRejected {
 		rejection := model.NewError(model.ProblemCodeInvalidAlignment, "%v", cause)

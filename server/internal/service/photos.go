@@ -102,16 +102,15 @@ func (s *Service) storeOriginal(photo store.Photo, content io.Reader) (contentTy
 }
 
 func convertImageError(err error) error {
-	switch {
-	case errors.Is(err, imaging.ErrTooManyPixels):
-		rejection := model.NewError(model.ProblemCodeLimitExceeded, "the image has more than %d pixels", imaging.MaxPixelCount)
-		rejection.Limit = new(imaging.MaxPixelCount)
+	if limitError, ok := errors.AsType[*imaging.PixelLimitError](err); ok {
+		rejection := model.NewError(model.ProblemCodeLimitExceeded, "%v", limitError)
+		rejection.Limit = &limitError.Limit
 		return rejection
-	case errors.Is(err, imaging.ErrInvalidImage):
-		return model.NewError(model.ProblemCodeInvalidImage, "the file is not a valid JPEG or PNG image")
-	default:
-		return err
 	}
+	if errors.Is(err, imaging.ErrInvalidImage) {
+		return model.NewError(model.ProblemCodeInvalidImage, "the file is not a valid JPEG or PNG image")
+	}
+	return err
 }
 
 // publishPhoto advances the change feed but not updatedAt, so that the arrival of a photo puts no edit
