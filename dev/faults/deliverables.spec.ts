@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {after, before, beforeEach, describe, test} from 'node:test';
 import pLimit from 'p-limit';
-import {getDocumentProxy} from 'unpdf';
 import type {DeliverableJob} from '../../src/types/api';
 import {createOperationParams, getData} from '../seed/account';
 import {downloadFile} from '../seed/deliverables';
@@ -47,8 +46,9 @@ function submitWithUnsentPhotos(fixture: Fixture, photoCount: number): Promise<u
 async function countPages({supervisor}: Fixture, {files}: DeliverableJob): Promise<number> {
   let pageCount = 0;
   for (const {key} of files) {
-    const document = await getDocumentProxy(new Uint8Array(await downloadFile(supervisor, key)));
-    pageCount += document.numPages;
+    const content = (await downloadFile(supervisor, key)).toString('latin1');
+    assert.match(content.slice(-20), /%%EOF/);
+    pageCount += content.match(/\/Type \/Page\n/g)?.length ?? 0;
   }
   return pageCount;
 }
@@ -74,6 +74,7 @@ describe('deliverables at their limits', () => {
     );
     const job = await waitForDeliverable(large, await queueDeliverable(large, 'pdf'));
     expectedPageCount = await countPages(large, job);
+    assert.ok(expectedPageCount > 0);
     await waitUntilJobsEnd(deployment);
   });
   beforeEach(() => deployment.recover());
