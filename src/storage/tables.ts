@@ -32,6 +32,8 @@ export interface Feed {
   isLoaded?: boolean;
   hasOlderRecords?: boolean;
   snapshot?: Snapshot;
+  /** Records that the last snapshot omitted, and that stay until the server says they are gone. */
+  unverifiedIds?: string[];
   /** Unanswered operations whose entity has been pulled since: their response may be stale. */
   overtakenOperationIds?: string[];
 }

@@ -1,6 +1,6 @@
 import {FakeApi} from '../../dev/testing/FakeApi';
 import {createUser, newRecord, project, withNote} from '../../dev/testing/fixtures';
-import {onRoute} from '../../dev/testing/http';
+import {dropRequest, onRoute} from '../../dev/testing/http';
 import {startApp} from '../../dev/testing/startApp';
 import type {OpenSocket, SocketListener} from '../api/eventSocket';
 import {
@@ -80,6 +80,37 @@ test.each([
     expect(selectRecords(app.state, project.id).map(record => record.id)).toEqual(expectedIds);
   },
 );
+
+describe("a snapshot that omits the user's record with a pending photo", () => {
+  async function startBeforeSnapshot() {
+    const {app, api} = await startApp();
+    app.intercept = onRoute(/photos$/, dropRequest);
+    const recordId = await app.saveForm(newRecord, {photos: [await app.capturePhoto()]}, 'draft');
+    await app.waitUntilIdle();
+    api.roles.set(createUser('ana').id, 'supervisor');
+    return {app, api, recordId};
+  }
+
+  test('keeps the photo when the record only changed during the request', async () => {
+    const {app, recordId} = await startBeforeSnapshot();
+    const dropPhotos = app.intercept!;
+    app.intercept = async (request, forward) => {
+      const {status, data} = await dropPhotos(request, forward);
+      return {status, data: {...JSON.parse(String(data)), records: []}};
+    };
+    await app.dispatch(syncNow());
+    expect(selectRecord(app.state, recordId)?.photos).toMatchObject([
+      {localUri: expect.any(String)},
+    ]);
+  });
+
+  test('removes the record when it was deleted', async () => {
+    const {app, api, recordId} = await startBeforeSnapshot();
+    api.records.clear();
+    await app.dispatch(syncNow());
+    expect(selectRecord(app.state, recordId)).toBeUndefined();
+  });
+});
 
 test('the alignment is downloaded once per alignmentId', async () => {
   const {app, api} = await startApp();

@@ -1,8 +1,10 @@
 import {toAppError} from '../api/errors';
 import {selectSyncSummary} from '../redux/queue/selectors';
+import {removeServerCopy, storeRecord} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
 import type {Operation} from '../storage/operations';
 import type {ChangePage} from '../types/api';
+import {ignoreNotFound} from './ignoreErrors';
 import {trimRecordWindow} from './recordWindow';
 import {storeChangePage} from './storeChangePage';
 
@@ -26,6 +28,28 @@ async function fetchPage(
     }
   }
   return {page: await api.listChanges(projectId, {pendingCount}), isSnapshotStart: true};
+}
+
+async function verifyRecords(
+  {api, commit, getState}: UserSession,
+  projectId: string,
+): Promise<void> {
+  for (const id of getState().entities.feeds[projectId]?.unverifiedIds ?? []) {
+    const record = await api.getRecord(id).catch(ignoreNotFound);
+    await commit(transaction => {
+      const feed = transaction.get('feeds', projectId);
+      if (!feed) {
+        return;
+      }
+      if (record) {
+        storeRecord(transaction, record);
+      } else {
+        removeServerCopy(transaction, id);
+      }
+      const unverifiedIds = feed.unverifiedIds?.filter(otherId => otherId !== id);
+      transaction.put('feeds', projectId, {...feed, unverifiedIds});
+    });
+  }
 }
 
 async function pullAlignment(
@@ -68,6 +92,7 @@ export async function pullChanges(
     hasRecords ||= page.records.length > 0;
     hasMore = page.hasMore && projectId in session.getState().entities.projects;
   }
+  await verifyRecords(session, projectId);
   if (hasRecords) {
     await session.commit(transaction => trimRecordWindow(transaction, projectId, session.userId));
   }

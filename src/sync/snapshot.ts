@@ -45,14 +45,18 @@ export function beginSnapshot(
   return {unconfirmedIds: rowIds.concat(partIds), isRestore};
 }
 
-/** Called after the last page is stored. Removes what the snapshot did not list. */
+/**
+ * Called after the last page is stored. Removes what the snapshot did not list, except the user's
+ * records with work or photo files on this device, whose ids it returns. The snapshot also omits a
+ * record that is older than its window, or that changed while its last page was read.
+ */
 export function finishSnapshot(
   transaction: Transaction,
   {device, userId}: UserSession,
   projectId: string,
   {unconfirmedIds, isRestore}: Snapshot,
-  hasOlderRecords: boolean,
-): void {
+): string[] {
+  const unverifiedIds: string[] = [];
   if (isRestore && canManageProject(transaction.get('projects', projectId)?.role ?? 'agent')) {
     const lostIds = new Set(unconfirmedIds);
     resendDefinitions(transaction, projectId, id => lostIds.has(id), device.clock.now());
@@ -64,10 +68,13 @@ export function finishSnapshot(
     if (isOwn && isRestore) {
       resendRecord(transaction, record, undefined, device.clock.now());
     }
-    // A record may be absent only because it is older than the snapshot's window.
-    const isKept = isOwn && hasOlderRecords && !isRestore && hasPendingWork(transaction.tables, id);
-    if (record && !isKept) {
+    const hasLocalState =
+      id in transaction.tables.localPhotos || hasPendingWork(transaction.tables, id);
+    if (isOwn && !isRestore && hasLocalState) {
+      unverifiedIds.push(id);
+    } else if (record) {
       removeServerCopy(transaction, id);
     }
   }
+  return unverifiedIds;
 }

@@ -128,9 +128,10 @@ export function storeChangePage(
     unconfirmedIds: snapshot.unconfirmedIds.filter(id => !pulledIds.has(id)),
   };
   const hasOlderRecords = page.hasOlderRecords ?? feed?.hasOlderRecords ?? false;
-  if (remaining && !page.hasMore) {
-    finishSnapshot(transaction, session, projectId, remaining, hasOlderRecords);
-  }
+  const unverifiedIds =
+    remaining && !page.hasMore
+      ? finishSnapshot(transaction, session, projectId, remaining)
+      : (feed?.unverifiedIds ?? []);
   const overtakenOperationIds = request.unansweredOperations
     .filter(
       ({id, entityId}) =>
@@ -143,6 +144,7 @@ export function storeChangePage(
     isLoaded: feed?.isLoaded === true || !page.hasMore,
     hasOlderRecords,
     overtakenOperationIds,
+    unverifiedIds,
     ...(remaining && page.hasMore && {snapshot: remaining}),
   });
 }
