@@ -5,7 +5,7 @@ export function defineField(key: string, properties: Partial<Field> = {}): Field
   return {key, label: key, type: 'number', required: false, order: 0, ...properties};
 }
 
-export function numberFields(fields: Field[]): Field[] {
+function numberFields(fields: Field[]): Field[] {
   return fields.map((field, order) => ({...field, order}));
 }
 

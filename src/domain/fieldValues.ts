@@ -14,7 +14,7 @@ export interface RecordContent {
   photos: readonly {fieldKey: string}[];
 }
 
-export function isEmptyValue(value: FieldValue | undefined): boolean {
+function isEmptyValue(value: FieldValue | undefined): boolean {
   return (
     value === undefined ||
     (isBlank(value.text) &&

@@ -15,7 +15,6 @@ export const MAX_KM = 100_000;
 
 export const DEFAULT_MAX_PHOTO_COUNT = 20;
 export const MAX_RECORD_PHOTO_COUNT = 200;
-export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 
 export const MAX_CATALOG_ITEM_COUNT = 10_000;
 export const MAX_CATALOG_CODE_LENGTH = 64;

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import type {FileInfo, FilePath, FileStore} from '../platform/services';
 import {getImageCacheDirectory} from './filePaths';
 
-export const MAX_IMAGE_CACHE_BYTES = 200 * 1024 * 1024;
+const MAX_IMAGE_CACHE_BYTES = 200 * 1024 * 1024;
 const DOWNLOAD_CONCURRENCY = 4;
 
 export type ImageSize = 'thumbnail' | 'full';

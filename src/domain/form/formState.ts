@@ -82,7 +82,7 @@ export function updateLinearReference(state: FormState): FormState {
 }
 
 /** Removes the errors on screen that no longer apply, and adds none. */
-export function refreshErrors(state: FormState): FormState {
+function refreshErrors(state: FormState): FormState {
   if (state.errors.length === 0) {
     return state;
   }

@@ -32,7 +32,6 @@ export const catalogs = {
     emptyMessage: 'Add them one by one, or import a whole list from a spreadsheet.',
     inactive: 'Inactive',
     inactiveFilter: 'Inactive ({{value}})',
-    showAll: 'Show all items',
   },
   item: {
     add: 'Add item',

@@ -1,5 +1,4 @@
 export const common = {
-  add: 'Add',
   all: 'All',
   apply: 'Apply',
   back: 'Back',
@@ -22,7 +21,6 @@ export const common = {
   save: 'Save',
   search: 'Search',
   select: 'Select',
-  share: 'Share',
   undo: 'Undo',
   yes: 'Yes',
   changeSign: 'Change sign: {{label}}',

@@ -35,7 +35,6 @@ export const catalogs: typeof english = {
     emptyMessage: 'Agrégalos uno por uno o importa la lista completa de una hoja de cálculo.',
     inactive: 'Inactivo',
     inactiveFilter: 'Inactivos ({{value}})',
-    showAll: 'Ver todos',
   },
   item: {
     add: 'Agregar elemento',

@@ -1,7 +1,6 @@
 import type {common as english} from '../en/common';
 
 export const common: typeof english = {
-  add: 'Agregar',
   all: 'Todos',
   apply: 'Aplicar',
   back: 'Atrás',
@@ -24,7 +23,6 @@ export const common: typeof english = {
   save: 'Guardar',
   search: 'Buscar',
   select: 'Seleccionar',
-  share: 'Compartir',
   undo: 'Deshacer',
   yes: 'Sí',
   changeSign: 'Cambiar signo: {{label}}',

@@ -3,7 +3,7 @@ import type {Transaction} from '../../storage/transaction';
 import type {ServerRecord} from '../../types/api';
 
 /** updatedAt decides first, because a database restore makes sequences incomparable. */
-export function isNewerCopy(record: ServerRecord, stored: ServerRecord | undefined): boolean {
+function isNewerCopy(record: ServerRecord, stored: ServerRecord | undefined): boolean {
   return (
     !stored ||
     (Date.parse(record.updatedAt) - Date.parse(stored.updatedAt) ||
