@@ -1,4 +1,5 @@
 import type {AlignmentSummary, Position, Project} from '../types/api';
+import {getLongitudeScale} from './coordinates';
 
 const COMPASS_DIRECTIONS = [
   'north',
@@ -15,11 +16,6 @@ export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 /** Half of the smallest step of a kilometre point. */
 const KM_TOLERANCE = 0.0005;
-
-/** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
-export function getLongitudeScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
-}
 
 export function getCompassDirection(start: Position, end: Position): CompassDirection {
   const eastward = (end.lng - start.lng) * getLongitudeScale((start.lat + end.lat) / 2);

@@ -122,3 +122,8 @@ export function formatCoordinate(degrees: number, decimals = DISPLAYED_DECIMALS)
 export function formatPosition({lat, lng}: Position, decimals?: number): string {
   return `${formatCoordinate(lat, decimals)}, ${formatCoordinate(lng, decimals)}`;
 }
+
+/** Returns the length of a degree of longitude at `lat`, relative to a degree of latitude. */
+export function getLongitudeScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}

@@ -20,8 +20,12 @@ export function canViewRecord(
   return canSupervise(role) || record.authorId === userId;
 }
 
+export function isEditableStatus(status: RecordStatus): boolean {
+  return status === 'draft' || status === 'returned';
+}
+
 export function canEditRecord(userId: string, record: RecordState): boolean {
-  return record.authorId === userId && getStatusAfterSave(record.status, 'draft') !== null;
+  return record.authorId === userId && isEditableStatus(record.status);
 }
 
 export function canDeleteRecord(userId: string, record: RecordState): boolean {
@@ -37,7 +41,7 @@ export function getStatusAfterSave(
   current: RecordStatus | undefined,
   requested: RecordInput['status'],
 ): RecordStatus | null {
-  if (current === 'submitted' || current === 'approved') {
+  if (current !== undefined && !isEditableStatus(current)) {
     return null;
   }
   return current === 'returned' && requested === 'draft' ? 'returned' : requested;

@@ -1,10 +1,5 @@
-import {
-  isConflictError,
-  hasSameContent,
-  isEditableStatus,
-  listSaves,
-  toContent,
-} from '../redux/records/content';
+import {isEditableStatus} from '../domain/permissions';
+import {isConflictError, hasSameContent, listSaves, toContent} from '../redux/records/content';
 import {enqueue} from '../redux/queue/operations';
 import {clearRejections} from '../redux/queue/thunks';
 import type {Transaction} from '../storage/transaction';

@@ -1,6 +1,7 @@
 import {toAppError} from '../api/errors';
 import type {UserApi} from '../api/userApi';
-import {hasSameContent, isEditableStatus} from '../redux/records/content';
+import {isEditableStatus} from '../domain/permissions';
+import {hasSameContent} from '../redux/records/content';
 import {removeServerCopy, storeRecord} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
 import type {OperationOf} from '../storage/operations';

@@ -1,6 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import type {CatalogFilter, Field, FieldError, QueryFilters} from '../../types/api';
 import {toFieldErrors} from '../fieldErrors';
+import {isEqualAsJson} from '../jsonEquality';
 import {parseKilometerPoint} from '../kilometerPoint';
 import {checkOptionalKm} from '../projectForm';
 
@@ -9,8 +10,7 @@ export type KilometerFilter = Pick<QueryFilters, 'kmFrom' | 'kmTo'>;
 export type KilometerFilterText = Record<keyof KilometerFilter, string>;
 
 export function isSameFilters(first: QueryFilters, second: QueryFilters): boolean {
-  // Compares what the server would receive, in which a cleared property is absent.
-  return isDeepEqual(JSON.parse(JSON.stringify(first)), JSON.parse(JSON.stringify(second)));
+  return isEqualAsJson(first, second);
 }
 
 export function hasFilters(filters: QueryFilters): boolean {

@@ -1,17 +1,11 @@
-import {getStatusAfterReview, getStatusAfterSave} from '../../domain/permissions';
+import {getStatusAfterReview, getStatusAfterSave, isEditableStatus} from '../../domain/permissions';
 import {buildRecordTitle, getRecordPosition} from '../../domain/recordSummary';
 import type {Operation} from '../../storage/operations';
 import type {LocalPhotos, StoredForm} from '../../storage/tables';
 import type {ServerRecord, TemplateVersion, User} from '../../types/api';
 import type {FormPhoto, ProjectRecord, RecordPhoto, SyncState} from '../../types/entities';
 import {isAccessError, listActiveOperations} from '../queue/operations';
-import {
-  isConflictError,
-  isEditableStatus,
-  listSaves,
-  toContent,
-  type RecordContent,
-} from './content';
+import {isConflictError, listSaves, toContent, type RecordContent} from './content';
 
 /** Everything that the device holds about one record. */
 export interface RecordSources {

@@ -1,14 +1,10 @@
-import isDeepEqual from 'fast-deep-equal';
+import {isEqualAsJson} from '../../domain/jsonEquality';
 import type {Operation, OperationOf} from '../../storage/operations';
-import type {PhotoInput, RecordInput, RecordStatus, ServerRecord} from '../../types/api';
+import type {PhotoInput, RecordInput, ServerRecord} from '../../types/api';
 import type {FormPhoto, RecordForm, SyncError} from '../../types/entities';
 import {listActiveOperations} from '../queue/operations';
 
 export type RecordContent = Omit<RecordInput, 'status' | 'updatedAt'>;
-
-export function isEditableStatus(status: RecordStatus): boolean {
-  return status === 'draft' || status === 'returned';
-}
 
 export function isConflictError(error: SyncError | undefined): boolean {
   return (
@@ -61,11 +57,6 @@ export function toForm(record: RecordContent & {id: string; photos: FormPhoto[]}
     remoteKey: photo.remoteKey,
   }));
   return {...toContent(record), recordId: record.id, photos, rawText: {}};
-}
-
-/** Ignores key order and undefined properties, as storage and the API do. */
-export function isEqualAsJson(left: object, right: object): boolean {
-  return isDeepEqual(JSON.parse(JSON.stringify(left)), JSON.parse(JSON.stringify(right)));
 }
 
 /** True when writing `input` would not change `record`. */

@@ -1,7 +1,8 @@
 import {v4 as createUuid} from 'uuid';
 import {AppError, createValidationError} from '../../api/errors';
 import {normalizeContent} from '../../domain/fieldValues';
-import {canDeleteRecord} from '../../domain/permissions';
+import {isEqualAsJson} from '../../domain/jsonEquality';
+import {canDeleteRecord, isEditableStatus} from '../../domain/permissions';
 import {validateRecord} from '../../domain/recordValidation';
 import type {StoredForm} from '../../storage/tables';
 import type {Field, RecordInput} from '../../types/api';
@@ -11,7 +12,7 @@ import type {RootState} from '../rootReducer';
 import {choicesUsed} from '../settings/slice';
 import {selectTemplateVersion} from '../templates/selectors';
 import {createSessionThunk, requireEntity, type AsyncThunk} from '../thunk';
-import {getBaseUpdatedAt, isEditableStatus, isEqualAsJson, listSaves, toForm} from './content';
+import {getBaseUpdatedAt, listSaves, toForm} from './content';
 import {queueSave} from './queueSave';
 import {selectRecord} from './selectors';
 import {getServerCopy, removeServerCopy, retainServerCopy} from './serverCopies';

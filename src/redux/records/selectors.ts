@@ -1,3 +1,4 @@
+import {isEditableStatus} from '../../domain/permissions';
 import type {Tables} from '../../storage/tables';
 import type {ProjectRecord, RecordConflict} from '../../types/entities';
 import {createKeyedSelector} from '../memoize';
@@ -5,7 +6,7 @@ import {listEntityIds, sortNewestFirst} from '../queue/overlay';
 import type {RootState} from '../rootReducer';
 import {selectTemplate, selectTemplateVersion} from '../templates/selectors';
 import {buildRecord, type RecordSources} from './buildRecord';
-import {isEditableStatus, listSaves} from './content';
+import {listSaves} from './content';
 import {getServerCopy} from './serverCopies';
 
 /** The template version of the local content. A server copy needs none to be shown. */

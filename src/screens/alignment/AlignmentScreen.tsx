@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EditorUnavailable, useCanManageProject} from '../../components/editors/EditorUnavailable';
+import {EditorUnavailable} from '../../components/editors/EditorUnavailable';
+import {useCanManageProject} from '../../components/useCanManageProject';
 import {selectProject, useAppSelector} from '../../redux';
 import type {ScreenProps} from '../../types/navigation';
 import {AlignmentImport} from './AlignmentImport';

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {describeItemCount} from '../../components/editors/describeCatalog';
-import {EditorUnavailable, useCanManageProject} from '../../components/editors/EditorUnavailable';
+import {EditorUnavailable} from '../../components/editors/EditorUnavailable';
 import {NameSheet} from '../../components/editors/NameSheet';
 import {
   Button,
@@ -18,6 +18,7 @@ import {
   TopBar,
   useToast,
 } from '../../components/ui';
+import {useCanManageProject} from '../../components/useCanManageProject';
 import {formatQuantity} from '../../domain/decimal';
 import {MAX_CATALOG_ITEM_COUNT} from '../../domain/limits';
 import {saveCatalog, selectCatalogs, useAppDispatch, useAppSelector} from '../../redux';

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EditorUnavailable, useCanManageProject} from '../../components/editors/EditorUnavailable';
+import {EditorUnavailable} from '../../components/editors/EditorUnavailable';
 import {useToast} from '../../components/ui';
+import {useCanManageProject} from '../../components/useCanManageProject';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {listImportWrites, type CatalogImportPlan} from '../../domain/catalogs/catalogImport';
 import {formatQuantity} from '../../domain/decimal';

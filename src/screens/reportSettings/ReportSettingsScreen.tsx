@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EditorUnavailable, useCanManageProject} from '../../components/editors/EditorUnavailable';
+import {EditorUnavailable} from '../../components/editors/EditorUnavailable';
 import {
   Banner,
   Button,
@@ -14,6 +14,7 @@ import {
   TopBar,
   useToast,
 } from '../../components/ui';
+import {useCanManageProject} from '../../components/useCanManageProject';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useValidatedForm} from '../../components/useValidatedForm';
 import {

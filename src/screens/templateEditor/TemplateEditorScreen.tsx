@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EditorUnavailable, useCanManageProject} from '../../components/editors/EditorUnavailable';
+import {EditorUnavailable} from '../../components/editors/EditorUnavailable';
 import {createFieldKey} from '../../components/editors/fieldTypes';
 import {FormPreview} from '../../components/form/FormPreview';
 import {
@@ -19,6 +19,7 @@ import {
   TopBar,
   useToast,
 } from '../../components/ui';
+import {useCanManageProject} from '../../components/useCanManageProject';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {createField, getFieldViolations} from '../../domain/templates/fieldForm';
 import {validateTemplateFields} from '../../domain/templateValidation';

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Svg, {Polyline} from 'react-native-svg';
-import {getLongitudeScale} from '../../../domain/alignmentSummary';
+import {getLongitudeScale} from '../../../domain/coordinates';
 import type {MapMarker, MapPolyline, MapRegion, Position} from '../../../platform';
 import {createStylesHook} from '../../../theme';
 

@@ -10,7 +10,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLeaveProject} from '../../../components/members/useLeaveProject';
 import {ActionSheet, IconButton} from '../../../components/ui';
-import {canManageProject} from '../../../domain/permissions';
+import {useCanManageProject} from '../../../components/useCanManageProject';
 import type {UserProject} from '../../../types/entities';
 import {DeleteProjectDialog} from './DeleteProjectDialog';
 
@@ -21,7 +21,7 @@ export function ProjectMenu({project}: {project: UserProject}): ReactElement {
   const leaveProject = useLeaveProject(projectId);
   const [isOpen, setIsOpen] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
-  const canManage = !project.isRemoved && canManageProject(project.role);
+  const canManage = useCanManageProject(projectId);
 
   return (
     <>

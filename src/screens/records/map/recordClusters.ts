@@ -1,4 +1,5 @@
 import Supercluster from 'supercluster';
+import {getLongitudeScale} from '../../../domain/coordinates';
 import type {MapRegion, Position} from '../../../platform';
 import type {ProjectRecord} from '../../../types/entities';
 
@@ -46,7 +47,7 @@ export function createClusterIndex(records: readonly LocatedRecord[]): ClusterIn
 
 /** Returns the highest whole zoom level at which a map of `size` shows all of `region`. */
 function computeZoom({lat, latDelta, lngDelta}: MapRegion, {width, height}: MapSize): number {
-  const mercatorLatDelta = latDelta / Math.cos((lat * Math.PI) / 180);
+  const mercatorLatDelta = latDelta / getLongitudeScale(lat);
   const degreesPerPoint = Math.max(lngDelta / width, mercatorLatDelta / height);
   return Math.floor(Math.log2(360 / (degreesPerPoint * TILE_SIZE)));
 }
