@@ -138,7 +138,7 @@ test('deleting a reopened draft returns to the list', async ({team, openProjectA
   await expect(page.getByText('No records yet')).toBeVisible();
 });
 
-test('a position on the map fills in the km from the road line', async ({team, openProjectAs}) => {
+test('a position on the map fills in the km from the alignment', async ({team, openProjectAs}) => {
   await publishPotholeTemplate(team);
   await uploadFile(
     team.admin,

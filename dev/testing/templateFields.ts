@@ -5,7 +5,7 @@ export function defineField(key: string, properties: Partial<Field> = {}): Field
   return {key, label: key, type: 'number', required: false, order: 0, ...properties};
 }
 
-function numberFields(fields: Field[]): Field[] {
+function assignFieldOrder(fields: Field[]): Field[] {
   return fields.map((field, order) => ({...field, order}));
 }
 
@@ -15,7 +15,7 @@ export function createKeySequence(prefix = 'new'): () => string {
 }
 
 /** `area` is calculated from `length` and `width`; `hazard` is shown when `severity` is "H". */
-export const patchFields = numberFields([
+export const patchFields = assignFieldOrder([
   defineField('severity', {type: 'list', catalogId: 'severities'}),
   defineField('length', {unit: 'm'}),
   defineField('width', {unit: 'm'}),

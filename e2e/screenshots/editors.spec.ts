@@ -204,7 +204,7 @@ test('catalogs', async ({team, openProjectAs}) => {
     '\tCorrugation\tm2',
   ];
   await pasteImport(page, rows.join('\n'));
-  await captureMainScreen(page, 'catalog-import-refused');
+  await captureMainScreen(page, 'catalog-import-rejected');
   await openTab(page, 'New: 2');
   await captureScreen(page, 'catalog-import-new');
   await openTab(page, 'Updated: 1');

@@ -20,7 +20,7 @@ const HEMISPHERES: Record<string, {axis: Axis; sign: number}> = {
 /** About 1 cm, which is finer than any receiver and removes the noise of dividing by 60. */
 const STORED_DECIMALS = 7;
 const DISPLAYED_DECIMALS = 6;
-const MAX_TEXT_LENGTH = 80;
+const MAX_PAIR_TEXT_LENGTH = 80;
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
 const ANGLE_PATTERN = new RegExp(
@@ -96,7 +96,7 @@ function toPosition(first: Angle | null, second: Angle | null): Position | null 
  */
 export function parseCoordinatePair(text: string): Position | null {
   const normalized = normalizeText(text);
-  if (normalized.length > MAX_TEXT_LENGTH || parseAngle(normalized)) {
+  if (normalized.length > MAX_PAIR_TEXT_LENGTH || parseAngle(normalized)) {
     return null;
   }
   const readings = new Map<string, Position>();

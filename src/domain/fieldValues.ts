@@ -9,7 +9,7 @@ export interface FieldEvaluation {
   hiddenKeys: Set<string>;
 }
 
-export interface RecordContent {
+export interface FieldContent {
   values: FieldValues;
   photos: readonly {fieldKey: string}[];
 }
@@ -51,7 +51,7 @@ export function evaluateFields(fields: readonly Field[], values: FieldValues): F
 }
 
 /** Returns `content` as it is stored: evaluated, and without the photos of hidden fields. */
-export function normalizeContent<T extends RecordContent>(fields: readonly Field[], content: T): T {
+export function normalizeContent<T extends FieldContent>(fields: readonly Field[], content: T): T {
   const {values, hiddenKeys} = evaluateFields(fields, content.values);
   const photos = content.photos.filter(photo => !hiddenKeys.has(photo.fieldKey));
   return {...content, values, photos};

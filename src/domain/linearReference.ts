@@ -76,7 +76,7 @@ function getMetersPerDegree(lat: number): Vector {
   };
 }
 
-function subtract(to: Coordinates, from: Coordinates, scale: Vector): Vector {
+function subtractCoordinates(to: Coordinates, from: Coordinates, scale: Vector): Vector {
   return {x: (to.lng - from.lng) * scale.x, y: (to.lat - from.lat) * scale.y};
 }
 
@@ -116,8 +116,8 @@ function findNearestProjection(
     if (!start) {
       continue;
     }
-    const origin = subtract(start, position, scale);
-    const segment = subtract(end, start, scale);
+    const origin = subtractCoordinates(start, position, scale);
+    const segment = subtractCoordinates(end, start, scale);
     const squaredLength = segment.x * segment.x + segment.y * segment.y;
     const along = -(origin.x * segment.x + origin.y * segment.y);
     const fraction = along <= 0 ? 0 : Math.min(along / squaredLength, 1);
@@ -138,7 +138,7 @@ function getTangent(
   scale: Vector,
 ): Vector {
   if (fraction > 0 && fraction < 1) {
-    return subtract(end, start, scale);
+    return subtractCoordinates(end, start, scale);
   }
   const index = fraction === 0 ? endIndex - 1 : endIndex;
   const forward = getDirection(vertices, index, 1, scale);
@@ -158,7 +158,7 @@ function getDirection(
   if (!from || !to) {
     return {x: 0, y: 0};
   }
-  const {x, y} = subtract(to, from, scale);
+  const {x, y} = subtractCoordinates(to, from, scale);
   const length = Math.hypot(x, y);
   return length > 0
     ? {x: x / length, y: y / length}

@@ -62,7 +62,7 @@ export function aggregateRecords(
     })).filter(({count}) => count > 0),
     catalogCounts: choiceGroups.map(toCatalogCount),
     numberSummaries: numberColumns.flatMap(summarizeNumbers),
-    quantityTotals: numberColumns.flatMap(column => totalQuantities(column, choiceGroups)),
+    quantityTotals: numberColumns.flatMap(column => computeQuantityTotals(column, choiceGroups)),
     weekCounts: countByWeek(
       records.map(record => Date.parse(record.createdAt)),
       timeZone,
@@ -141,7 +141,7 @@ function summarizeNumbers({templateId, field, records}: Column): NumberSummary[]
 }
 
 /** Multi-lists get no subtotals, which would count one quantity under several values. */
-function totalQuantities(column: Column, choiceGroups: ChoiceGroup[]): QuantityTotal[] {
+function computeQuantityTotals(column: Column, choiceGroups: ChoiceGroup[]): QuantityTotal[] {
   const {templateId, field} = column;
   if (!field.unit) {
     return [];

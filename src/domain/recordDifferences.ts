@@ -1,7 +1,7 @@
 import isDeepEqual from 'fast-deep-equal';
 import type {Field, Photo, ServerRecord} from '../types/api';
 
-type RecordContent = Pick<ServerRecord, 'values' | 'photos'>;
+type ComparedContent = Pick<ServerRecord, 'values' | 'photos'>;
 
 export type PhotoDifference = 'absent' | 'caption';
 
@@ -18,7 +18,7 @@ export function findPhotoDifference(
 }
 
 /** Keeps what the author entered: a catalog label or a GPS accuracy makes no difference. */
-function toComparable({key}: Field, {values, photos}: RecordContent): unknown {
+function toComparable({key}: Field, {values, photos}: ComparedContent): unknown {
   const {text, number, date, time, choices, position} = values[key] ?? {};
   return [
     [text, number, date, time, position?.lat, position?.lng],
@@ -27,6 +27,10 @@ function toComparable({key}: Field, {values, photos}: RecordContent): unknown {
   ];
 }
 
-export function isFieldDifferent(field: Field, left: RecordContent, right: RecordContent): boolean {
+export function isFieldDifferent(
+  field: Field,
+  left: ComparedContent,
+  right: ComparedContent,
+): boolean {
   return !isDeepEqual(toComparable(field, left), toComparable(field, right));
 }

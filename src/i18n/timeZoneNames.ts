@@ -16,7 +16,7 @@ export function findZone(timeZone: string): Zone | undefined {
 /**
  * Returns the name to pass to Intl.DateTimeFormat for `timeZone`, or undefined for the device's
  * zone. Hermes throws a RangeError for an alias on iOS, and for a zone that is newer than the
- * system, so a project's zone can be unknown on a teammate's phone.
+ * system, so a project's zone can be unknown on a teammate's device.
  */
 export function resolveTimeZone(timeZone: string): string | undefined {
   return isSupported(timeZone) ? timeZone : listEquivalentZones(timeZone).find(isSupported);

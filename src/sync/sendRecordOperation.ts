@@ -30,7 +30,7 @@ async function sendSave(api: UserApi, operation: OperationOf<'saveRecord'>): Pro
   }
 }
 
-function send(api: UserApi, operation: RecordOperation): Promise<ServerRecord> {
+function sendRequest(api: UserApi, operation: RecordOperation): Promise<ServerRecord> {
   switch (operation.type) {
     case 'saveRecord':
       return sendSave(api, operation);
@@ -65,7 +65,7 @@ export async function sendRecordOperation(
   mayBeStale: boolean,
 ): Promise<StoreOutcome> {
   const {entityId} = operation;
-  const record = await send(session.api, operation);
+  const record = await sendRequest(session.api, operation);
   const currentCopy = mayBeStale ? await fetchCurrentCopy(session, record) : record;
   return transaction => {
     if (currentCopy) {

@@ -1,6 +1,6 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 import {QueryFilterChips} from '../../components/filters/QueryFilterChips';
 import {TeamSyncList} from '../../components/members/TeamSyncList';
 import {useLiveSummary} from '../../components/records/useLiveSummary';
@@ -36,7 +36,7 @@ export function NewDeliverableScreen({
 
   const request = useMemo(() => ({projectId, queryFilters: filters}), [projectId, filters]);
   // The id lasts as long as the choices, so a retry after a lost response creates no second job.
-  const input = useMemo(() => ({...request, format, id: v4()}), [request, format]);
+  const input = useMemo(() => ({...request, format, id: createUuid()}), [request, format]);
   const preview = useLiveSummary(previewDeliverable, request);
   const canGenerate =
     !preview.isLoading && preview.result && !getRecordCountProblem(preview.result);

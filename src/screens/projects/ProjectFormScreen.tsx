@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as createId} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 import {
   Banner,
   Button,
@@ -36,7 +36,7 @@ export function ProjectFormScreen({navigation, route}: ScreenProps<'ProjectForm'
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const isNew = route.params === undefined;
-  const [projectId] = useState(() => route.params?.projectId ?? createId());
+  const [projectId] = useState(() => route.params?.projectId ?? createUuid());
   const project = useAppSelector(state => selectProject(state, projectId));
   const language = useAppSelector(selectLanguage);
 

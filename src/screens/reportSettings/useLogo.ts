@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4 as createId} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 import {useConfirm} from '../../components/ui';
 import {translateError} from '../../i18n';
 import {usePlatform} from '../../platform';
@@ -42,7 +42,7 @@ export function useLogo(projectId: string, party: LogoParty): LogoActions {
     if (!image) {
       return;
     }
-    const path = `cache/imports/${createId()}.png` as const;
+    const path = `cache/imports/${createUuid()}.png` as const;
     await images.resizeToPng(image, path, MAX_LOGO_SIDE_PIXELS);
     try {
       await dispatch(uploadLogo(projectId, party, path));

@@ -2,7 +2,7 @@ import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {v4} from 'uuid';
+import {v4 as createUuid} from 'uuid';
 import {ActionSheet, IconButton, useErrorToast, useToast} from '../../../components/ui';
 import {saveQuery, selectSavedQuery, useAppDispatch, useAppSelector} from '../../../redux';
 import type {DraftProps} from './draftProps';
@@ -52,7 +52,7 @@ export function SaveQueryButton({projectId, draft, onChange}: DraftProps): React
       {openSheet === 'name' && (
         <QueryNameSheet
           projectId={projectId}
-          onSubmit={name => saveDraft(v4(), name)}
+          onSubmit={name => saveDraft(createUuid(), name)}
           onClose={closeSheet}
         />
       )}

@@ -15,7 +15,7 @@ interface MiniMapProps {
   position: Position;
 }
 
-/** A map of the record and the road line. */
+/** A map of the record and the alignment. */
 export function MiniMap({record, position}: MiniMapProps): ReactElement {
   const {t} = useTranslation();
   const {isDark} = useTheme();

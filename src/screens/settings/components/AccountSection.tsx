@@ -4,7 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar, ListGroup, ListRow} from '../../../components/ui';
 import type {User} from '../../../types/api';
-import {NameSheet, PasswordSheet} from './AccountSheets';
+import {DisplayNameSheet, PasswordSheet} from './AccountSheets';
 
 export function AccountSection({user}: {user: User}): ReactElement {
   const {t} = useTranslation();
@@ -29,7 +29,9 @@ export function AccountSection({user}: {user: User}): ReactElement {
           onPress={() => setOpenSheet('password')}
         />
       </ListGroup>
-      {openSheet === 'name' && <NameSheet currentName={user.displayName} onClose={closeSheet} />}
+      {openSheet === 'name' && (
+        <DisplayNameSheet currentName={user.displayName} onClose={closeSheet} />
+      )}
       {openSheet === 'password' && <PasswordSheet onClose={closeSheet} />}
     </>
   );

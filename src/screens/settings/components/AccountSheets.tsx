@@ -19,12 +19,12 @@ import {
 } from '../../../domain/accountValidation';
 import {changePassword, updateProfile, useAppDispatch} from '../../../redux';
 
-interface NameSheetProps {
+interface DisplayNameSheetProps {
   currentName: string;
   onClose: () => void;
 }
 
-export function NameSheet({currentName, onClose}: NameSheetProps): ReactElement {
+export function DisplayNameSheet({currentName, onClose}: DisplayNameSheetProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
