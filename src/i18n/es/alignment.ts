@@ -3,9 +3,9 @@ import type {alignment as english} from '../en/alignment';
 export const alignment: typeof english = {
   title: 'Trazo',
   previewTitle: 'Revisa el trazo',
-  notSaved: 'Aún sin guardar',
+  notSaved: 'Sin guardar',
   unavailable: 'Solo los administradores del proyecto cambian el trazo.',
-  offline: 'Estás sin conexión. La necesitas para cambiar el trazo.',
+  offline: 'No tienes conexión. La necesitas para cambiar el trazo.',
   introduction: {
     title: 'Deja que el GPS llene el km',
     message: 'Sube el trazo de la carretera una vez y nadie tendrá que adivinar el cadenamiento.',
@@ -53,7 +53,7 @@ export const alignment: typeof english = {
     title: '¿Quitar el trazo?',
     message:
       'Los agentes tendrán que escribir el km de los registros nuevos. Los existentes conservan el suyo.',
-    done: 'Trazo quitado',
+    done: 'Se quitó el trazo',
   },
   routes: {
     title: '¿Cuál es tu carretera?',
@@ -110,7 +110,7 @@ export const alignment: typeof english = {
     },
     gap: {
       title: 'La línea tiene un hueco',
-      message: 'Hay {{distance}} entre dos partes de la carretera. Dibuja el pedazo que falta.',
+      message: 'Hay {{distance}} entre dos partes de la carretera. Dibuja la parte que falta.',
     },
     branch: {
       title: 'Las líneas forman una red',
@@ -128,7 +128,7 @@ export const alignment: typeof english = {
       title: 'No se pueden leer los postes',
       message: 'Pega hasta 5,000 filas, cada una con km, latitud y longitud.',
       lineMessage:
-        'La línea {{lineNumber}}, «{{text}}», no es un km con latitud y longitud en grados. Corrígela o bórrala.',
+        'La línea {{lineNumber}}, “{{text}}”, no es un km con latitud y longitud en grados. Corrígela o bórrala.',
     },
     posts_off_line: {
       title: 'Los postes no están sobre este trazo',
@@ -158,11 +158,11 @@ export const alignment: typeof english = {
     detail: '{{time}} · GPS ±{{meters}} m',
     too_far: {title: 'Estás fuera de esta carretera', detail: 'A más de {{meters}} m del trazo.'},
     inaccurate: {
-      title: 'El GPS no es lo bastante preciso',
+      title: 'El GPS no tiene suficiente precisión',
       detail: 'Su error supera los {{meters}} m. Toca para reintentar.',
     },
     noFix: {title: 'Sin señal de GPS', detail: 'Toca para reintentar a cielo abierto.'},
     switchedOff: {title: 'La ubicación está apagada', detail: 'Enciéndela y toca aquí.'},
-    denied: {title: 'Sin permiso de ubicación', detail: 'Toca para darlo.'},
+    denied: {title: 'Sin permiso de ubicación', detail: 'Toca para permitirla.'},
   },
 };

@@ -58,7 +58,8 @@ export const auth: typeof english = {
   },
   startup: {
     loadFailedTitle: 'No se pudieron abrir tus datos',
-    loadFailedMessage: 'No se borró nada. Revisa que el teléfono tenga espacio y reintenta.',
+    loadFailedMessage:
+      'No se borró nada. Revisa que el teléfono tenga espacio e inténtalo de nuevo.',
     crashTitle: 'Algo salió mal',
     crashMessage: 'Tu trabajo guardado sigue en este teléfono.',
     reload: 'Reabrir Tramo',

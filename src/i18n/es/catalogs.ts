@@ -82,7 +82,7 @@ export const catalogs: typeof english = {
     titleLines_one: 'La línea {{lines}} se omitió por ser un título.',
     titleLines_other: 'Las líneas {{lines}} se omitieron por ser títulos.',
     excess:
-      'Un catálogo admite hasta {{limit}} elementos y esta importación se pasa por {{value}}. Quita filas o usa otro catálogo.',
+      'Un catálogo admite hasta {{limit}} elementos y esta importación lo excede por {{value}}. Quita filas o usa otro catálogo.',
     groups: {
       label: 'Filas que se muestran',
       added: 'Nuevos',

@@ -65,7 +65,7 @@ export const queries: typeof english = {
     done: 'Consulta guardada',
     name: 'Nombre de la consulta',
     duplicateName: 'Ya hay otra consulta con este nombre.',
-    rename: 'Renombrar consulta',
+    rename: 'Cambiar nombre de la consulta',
     deleteTitle: '¿Eliminar “{{name}}”?',
     deleteMessage: 'Se elimina para todo el equipo. Los registros y los entregables se conservan.',
     emptyTitle: 'Aún no hay consultas guardadas',

@@ -5,7 +5,7 @@ export const reportSettings: typeof english = {
   unavailable: 'Solo los administradores del proyecto cambian los ajustes del reporte.',
   saved: 'Ajustes del reporte guardados',
   savedMessage: 'Se aplican a los entregables que generes desde ahora.',
-  preview: 'Boceto de la primera página del PDF',
+  preview: 'Vista previa de la primera página del PDF',
   reportTitle: 'Reporte fotográfico',
   contractor: {
     title: 'Contratista',

@@ -50,12 +50,12 @@ export const review: typeof english = {
   approve: {
     action: 'Aprobar',
     done: 'Registro aprobado',
-    anyway: 'Aprobar así',
+    anyway: 'Aprobar de todos modos',
     missingPhotosTitle: '¿Aprobar sin todas las fotos?',
   },
   return: {
     action: 'Devolver',
-    title: 'Devolver para corrección',
+    title: 'Devolver para corregir',
     label: 'Comentario',
     placeholder: '¿Qué hay que corregir?',
     hint: 'El autor lo ve y queda en el historial.',

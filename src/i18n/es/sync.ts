@@ -22,7 +22,7 @@ export const sync: typeof english = {
     sending: 'Enviando. Mantén Tramo abierto.',
     offline: 'Guardado aquí. Se envía al tener señal.',
     unreachable: 'El servidor no responde. Tramo seguirá intentando.',
-    wifi: 'Esperando wifi.',
+    wifi: 'Esperando una red wifi.',
     conflict: 'También cambió en otro dispositivo. Elige qué copia conservar.',
     removed: 'Ya no eres miembro. Tu trabajo sigue en este teléfono.',
   },

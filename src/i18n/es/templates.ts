@@ -8,7 +8,7 @@ export const templates: typeof english = {
   name: 'Nombre de la plantilla',
   nameTaken: 'Otra plantilla ya tiene este nombre.',
   blank: 'Plantilla en blanco',
-  emptyTitle: 'Sin plantillas: los administradores diseñan la primera',
+  emptyTitle: 'No hay plantillas: los administradores diseñan la primera',
   emptyMessage: 'Empieza con una en blanco, o agrega una de las siguientes y ajústala.',
   archived: 'Archivadas',
   fieldCount_one: '{{count}} campo',
@@ -112,11 +112,11 @@ export const templates: typeof english = {
     },
     date: {
       name: 'Fecha',
-      description: 'Inicia en hoy',
+      description: 'Propone la de hoy',
     },
     time: {
       name: 'Hora',
-      description: 'Inicia en la actual',
+      description: 'Propone la actual',
     },
     signature: {
       name: 'Firma',
@@ -202,9 +202,9 @@ export const templates: typeof english = {
       'Las condiciones y los cálculos solo pueden usar campos compatibles que estén más arriba.',
     condition: 'Se mostrará siempre',
     formula: 'Se capturará, ya no se calculará',
-    save: 'Guardar igual',
-    move: 'Mover igual',
-    delete: 'Eliminar igual',
+    save: 'Guardar de todos modos',
+    move: 'Mover de todos modos',
+    delete: 'Eliminar de todos modos',
   },
   pdf: {
     layout: 'Diseño de página',
