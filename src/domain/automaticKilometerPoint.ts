@@ -1,4 +1,5 @@
 import type {LinearReference, Position} from '../types/api';
+import {toMeters} from './kilometerPoint';
 import {computeLinearReference, type AlignmentVertex} from './linearReference';
 
 export const MAX_ACCURACY_METERS = 30;
@@ -38,7 +39,7 @@ export function applyPosition(
   }
   const offsetMeters = Math.round(location.offsetMeters * 10) / 10;
   return {
-    km: typedKm ?? Math.round(location.km * 1000) / 1000,
+    km: typedKm ?? toMeters(location.km) / 1000,
     linearReference: {
       isKmAutomatic: typedKm === undefined,
       offsetMeters,

@@ -1,4 +1,5 @@
 import type {KmBin, WeekCount} from '../types/api';
+import {toMeters} from './kilometerPoint';
 import {addDays, DAY_MS, getStartOfDay} from './timeZone';
 
 const FIRST_MONDAY = '1970-01-05';
@@ -30,7 +31,7 @@ export function countByWeek(instants: readonly number[], timeZone: string): Week
 
 /** Counts `kilometerPoints` in the narrowest round bins that fit the chart, empty bins included. */
 export function countByKm(kilometerPoints: readonly number[]): KmBin[] {
-  const meters = kilometerPoints.map(km => Math.round(km * 1000));
+  const meters = kilometerPoints.map(toMeters);
   const {min, max} = getExtent(meters);
   const width = KM_BIN_WIDTHS_METERS.find(
     candidate => Math.floor(max / candidate) - Math.floor(min / candidate) < MAX_KM_BIN_COUNT,

@@ -19,9 +19,14 @@ export function parseKilometerPoint(text: string): number | null {
   return Number.isFinite(km) ? km : null;
 }
 
+/** Rounds to whole meters, the precision of a kilometer point. */
+export function toMeters(km: number): number {
+  return Math.round(km * 1000);
+}
+
 /** Formats 12.345 as "12+345", to the nearest meter. */
 export function formatKilometerPoint(km: number): string {
-  const meters = Math.round(Math.abs(km) * 1000);
+  const meters = toMeters(Math.abs(km));
   const sign = km < 0 && meters > 0 ? '-' : '';
   return `${sign}${Math.floor(meters / 1000)}+${String(meters % 1000).padStart(3, '0')}`;
 }

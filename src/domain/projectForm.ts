@@ -1,14 +1,8 @@
 import type {FieldError, ProjectInput} from '../types/api';
-import {
-  checkLength,
-  checkRange,
-  checkRequiredText,
-  toFieldErrors,
-  type Violation,
-} from './fieldErrors';
-import {formatKilometerPoint, parseKilometerPoint} from './kilometerPoint';
-import {MAX_KM, MAX_LABEL_LENGTH} from './limits';
-import {isBlank} from './text';
+import {checkLength, checkRequiredText, toFieldErrors} from './fieldErrors';
+import {parseKilometerPoint} from './kilometerPoint';
+import {formatOptionalKm, validateKilometerRangeInput} from './kilometerRangeInput';
+import {MAX_LABEL_LENGTH} from './limits';
 
 const MAX_CONTRACT_NUMBER_LENGTH = 100;
 
@@ -17,10 +11,6 @@ export type ProjectFormValues = Record<
   'name' | 'contractNumber' | 'roadName' | 'kmStart' | 'kmEnd' | 'timeZone',
   string
 >;
-
-export function formatOptionalKm(km: number | undefined): string {
-  return km === undefined ? '' : formatKilometerPoint(km);
-}
 
 export function toProjectFormValues(project: ProjectInput): ProjectFormValues {
   return {
@@ -45,19 +35,8 @@ export function toProjectInput(values: ProjectFormValues): ProjectInput {
   };
 }
 
-export function checkOptionalKm(text: string): Violation | undefined {
-  return isBlank(text) ? undefined : checkRange(parseKilometerPoint(text) ?? NaN, 0, MAX_KM);
-}
-
 export function validateProjectForm(values: ProjectFormValues): FieldError[] {
-  const {
-    name,
-    contractNumber,
-    roadName = '',
-    kmStart = 0,
-    kmEnd = Infinity,
-  } = toProjectInput(values);
-  const orderViolation = kmStart > kmEnd ? ({code: 'min_above_max'} as const) : undefined;
+  const {name, contractNumber, roadName = ''} = toProjectInput(values);
   return [
     ...toFieldErrors('name', checkRequiredText(name, MAX_LABEL_LENGTH)),
     ...toFieldErrors(
@@ -65,7 +44,6 @@ export function validateProjectForm(values: ProjectFormValues): FieldError[] {
       checkRequiredText(contractNumber, MAX_CONTRACT_NUMBER_LENGTH),
     ),
     ...toFieldErrors('roadName', checkLength(roadName, MAX_LABEL_LENGTH)),
-    ...toFieldErrors('kmStart', checkOptionalKm(values.kmStart)),
-    ...toFieldErrors('kmEnd', checkOptionalKm(values.kmEnd) ?? orderViolation),
+    ...validateKilometerRangeInput(values, 'kmStart', 'kmEnd'),
   ];
 }

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatOptionalKm} from '../../domain/projectForm';
+import {formatOptionalKm} from '../../domain/kilometerRangeInput';
 import {
   parseKilometerFilter,
   validateKilometerFilter,

@@ -1,4 +1,5 @@
 import type {CatalogCount, KmBin} from '../../types/api';
+import {toMeters} from '../kilometerPoint';
 import type {KilometerFilter} from './queryFilters';
 
 export type CatalogBar = Pick<CatalogCount, 'code' | 'label' | 'count'>;
@@ -49,8 +50,4 @@ export function listKilometerTicks(bins: readonly KmBin[]): KilometerTick[] {
   return [firstBin.kmStart, ...bins.map(bin => bin.kmEnd)]
     .map((km, index) => ({km, position: index / bins.length}))
     .filter(({km}) => toMeters(km) % stepMeters === 0);
-}
-
-function toMeters(km: number): number {
-  return Math.round(km * 1000);
 }

@@ -1,9 +1,8 @@
 import isDeepEqual from 'fast-deep-equal';
 import type {CatalogFilter, Field, FieldError, QueryFilters} from '../../types/api';
-import {toFieldErrors} from '../fieldErrors';
 import {isEqualAsJson} from '../jsonEquality';
 import {parseKilometerPoint} from '../kilometerPoint';
-import {checkOptionalKm} from '../projectForm';
+import {validateKilometerRangeInput} from '../kilometerRangeInput';
 
 export type KilometerFilter = Pick<QueryFilters, 'kmFrom' | 'kmTo'>;
 /** A `KilometerFilter` as typed. */
@@ -62,10 +61,5 @@ export function parseKilometerFilter(text: KilometerFilterText): KilometerFilter
 }
 
 export function validateKilometerFilter(text: KilometerFilterText): FieldError[] {
-  const {kmFrom = 0, kmTo = Infinity} = parseKilometerFilter(text);
-  const orderViolation = kmFrom > kmTo ? ({code: 'min_above_max'} as const) : undefined;
-  return [
-    ...toFieldErrors('kmFrom', checkOptionalKm(text.kmFrom)),
-    ...toFieldErrors('kmTo', checkOptionalKm(text.kmTo) ?? orderViolation),
-  ];
+  return validateKilometerRangeInput(text, 'kmFrom', 'kmTo');
 }
