@@ -13,7 +13,7 @@ import {
   createRecordInput,
   type Fixture,
   getDeliverable,
-  listUnsentPhotos,
+  listPendingPhotos,
   queueDeliverable,
   queueInvitation,
   requestDeliverable,
@@ -34,11 +34,11 @@ async function repeatConcurrently(count: number, work: () => Promise<unknown>): 
   await Promise.all(Array.from({length: count}, () => limit(work)));
 }
 
-function submitWithUnsentPhotos(fixture: Fixture, photoCount: number): Promise<unknown> {
+function submitWithPendingPhotos(fixture: Fixture, photoCount: number): Promise<unknown> {
   return getData(
     fixture.agent.api.PUT('/records/{id}', {
       params: createOperationParams(randomUUID()),
-      body: createRecordInput(fixture, {photos: listUnsentPhotos(photoCount)}),
+      body: createRecordInput(fixture, {photos: listPendingPhotos(photoCount)}),
     }),
   );
 }
@@ -135,19 +135,19 @@ describe('deliverables at their limits', () => {
   }
 
   test('2,001 records are rejected', testOptions, async () => {
-    await submitWithUnsentPhotos(large, 0);
+    await submitWithPendingPhotos(large, 0);
     const {error} = await requestDeliverable(large, 'xlsx');
     assert.deepEqual([error?.code, error?.count, error?.limit], ['too_many_records', 2001, 2000]);
   });
 
   test('a PDF takes 40,000 listed photos and rejects one more', testOptions, async context => {
     const fixture = await createFixture(deployment);
-    await repeatConcurrently(200, () => submitWithUnsentPhotos(fixture, 200));
+    await repeatConcurrently(200, () => submitWithPendingPhotos(fixture, 200));
     await runWithinMemory(context, deployment, async () => {
       const job = await waitForDeliverable(fixture, await queueDeliverable(fixture, 'pdf'));
       assert.deepEqual(job.notes, [{code: 'missing_photos', count: 40_000}]);
 
-      await submitWithUnsentPhotos(fixture, 1);
+      await submitWithPendingPhotos(fixture, 1);
       const {error} = await requestDeliverable(fixture, 'pdf');
       assert.deepEqual(
         [error?.code, error?.count, error?.limit],

@@ -45,7 +45,7 @@ export async function createPhoto(paddingBytes = 16): Promise<Buffer> {
 }
 
 /** Photos that a record lists and whose files never arrive. */
-export function listUnsentPhotos(count: number): PhotoInput[] {
+export function listPendingPhotos(count: number): PhotoInput[] {
   return Array.from({length: count}, () => ({
     id: randomUUID(),
     fieldKey: 'photos',

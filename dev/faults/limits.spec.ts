@@ -13,7 +13,7 @@ import {
   createPhoto,
   createRecordInput,
   type Fixture,
-  listUnsentPhotos,
+  listPendingPhotos,
   waitUntilJobsEnd,
 } from './fixture';
 import {runWithinMemory} from './memory';
@@ -131,7 +131,7 @@ function createKml(vertexCount: number, byteCount = 0): Buffer {
   return Buffer.from(`<kml><Placemark>${line}</Placemark></kml>`.padEnd(byteCount));
 }
 
-function sendRoadLine(bytes: Uint8Array): Result {
+function sendAlignment(bytes: Uint8Array): Result {
   return sendFile(fixture.admin, 'PUT', `/projects/${fixture.project.id}/alignment`, bytes);
 }
 
@@ -172,7 +172,7 @@ const limits: Limit[] = [
   {
     name: 'photos of a record',
     bound: 200,
-    send: photoCount => saveRecord({photos: listUnsentPhotos(photoCount)}),
+    send: photoCount => saveRecord({photos: listPendingPhotos(photoCount)}),
     rejection: createLengthRejection('photos', 200),
   },
   {
@@ -212,20 +212,20 @@ const limits: Limit[] = [
   {
     name: 'bytes of a KML road line',
     bound: 20 * mebibyte,
-    send: byteCount => sendRoadLine(createKml(200_000, byteCount)),
+    send: byteCount => sendAlignment(createKml(200_000, byteCount)),
     concurrency: 3,
     rejection: {alignmentError: {code: 'too_large'}},
   },
   {
     name: 'uncompressed bytes of a KMZ road line',
     bound: 20 * mebibyte,
-    send: byteCount => sendRoadLine(zipSync({'doc.kml': createKml(1000, byteCount)})),
+    send: byteCount => sendAlignment(zipSync({'doc.kml': createKml(1000, byteCount)})),
     rejection: {alignmentError: {code: 'too_large'}},
   },
   {
     name: 'vertices of a road line',
     bound: 200_000,
-    send: vertexCount => sendRoadLine(createKml(vertexCount)),
+    send: vertexCount => sendAlignment(createKml(vertexCount)),
     rejection: {alignmentError: {code: 'too_many_vertices'}},
   },
 ];
