@@ -8,7 +8,7 @@ import {waitUntil} from './waitUntil';
 
 const runFile = promisify(execFile);
 
-const serverBinary = path.join(rootDirectory, '.data/bin/tramo');
+export const serverBinary = path.join(rootDirectory, '.data/bin/tramo');
 
 export type ServerEnvironment = Record<string, string>;
 
