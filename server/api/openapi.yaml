@@ -1181,6 +1181,8 @@ components:
           no_records,
           too_many_records,
           too_many_photos,
+          too_much_content,
+          records_changed,
           link_revoked,
           invalid_alignment,
           rate_limited,

@@ -197,3 +197,46 @@ func TestRecordDeletedBeforeRenderingIsCountedInTheJobNote(t *testing.T) {
 	assert.Equal(t, 1, job.RecordCount)
 	assert.Equal(t, []model.DeliverableNote{{Code: model.DeliverableNoteCodeRecordsDeleted, Count: 1}}, job.Notes)
 }
+
+func (f *recordFixture) requireJobFailure(t *testing.T, deliverableID model.ID, code model.ProblemCode) {
+	t.Helper()
+	require.Error(t, f.server.App.Worker.RunDueJobs(t.Context()))
+	require.Equal(t, &code, f.getDeliverable(deliverableID).Error)
+}
+
+func TestRecordExcludedBeforeRenderingFailsTheJob(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.supervisor.Approve(f.agent.CreateRecord(f.newInput()))
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatXlsx))
+
+	f.supervisor.Exclude(record.ID, "Duplicate")
+
+	f.requireJobFailure(t, job.ID, model.ProblemCodeRecordsChanged)
+}
+
+func TestRecordEditedOutOfTheFiltersBeforeRenderingFailsTheJob(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.supervisor.Return(f.agent.CreateRecord(f.newInput()), "Check the severity")
+	input := f.newDeliverableInput(model.DeliverableFormatXlsx)
+	input.QueryFilters.CatalogValues = &[]model.CatalogFilter{{FieldKey: "severity", Codes: []string{"high"}}}
+	job := f.queueDeliverable(input)
+
+	correction := f.newInput()
+	correction.Values["severity"] = apitest.Choose("low")
+	f.edit(record, correction).RequireSuccess()
+
+	f.requireJobFailure(t, job.ID, model.ProblemCodeRecordsChanged)
+}
+
+func TestRecordReviewedBeforeRenderingIsPrintedWithItsNewStatus(t *testing.T) {
+	f := newRecordFixture(t)
+	record := f.agent.CreateRecord(f.newInput())
+	input := f.newDeliverableInput(model.DeliverableFormatPdf)
+	input.QueryFilters.Statuses = &[]model.RecordStatus{model.RecordStatusSubmitted}
+	job := f.queueDeliverable(input)
+
+	f.supervisor.Return(record, "Measure it again")
+	f.server.RunDueJobs()
+
+	assert.Contains(t, reporttest.ParsePDF(t, f.download(f.getDeliverable(job.ID))).Text(), "Measure it again")
+}

@@ -225,3 +225,16 @@ func TestIDOfADeletedDeliverableCannotBeReused(t *testing.T) {
 
 	f.supervisor.Post("/deliverables", input).RequireProblem(model.ProblemCodeNotFound)
 }
+
+func TestRecordsTooLargeForOneJobAreRejected(t *testing.T) {
+	f := newRecordFixture(t)
+	for range 4 {
+		f.agent.CreateRecord(f.newInput())
+	}
+	// JSON ignores trailing spaces.
+	f.server.DB.MustExec(`UPDATE records SET document = CONCAT(document, SPACE(12000000))`)
+
+	response := f.supervisor.Post("/deliverables", f.newDeliverableInput(model.DeliverableFormatXlsx))
+
+	assert.Equal(t, new(48_000_000), response.RequireProblem(model.ProblemCodeTooMuchContent).Limit)
+}

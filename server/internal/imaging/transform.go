@@ -8,7 +8,8 @@ import (
 
 	"golang.org/x/image/draw"
 	"golang.org/x/image/math/f64"
-	"golang.org/x/sync/semaphore"
+
+	"tramo/server/internal/memory"
 )
 
 // orientation is the value of the EXIF Orientation tag, from 1 to 8.
@@ -18,10 +19,9 @@ const upright orientation = 1
 
 func (o orientation) swapsAxes() bool { return o >= 5 }
 
-// decodeBudget bounds the memory of concurrent decodes. A larger image decodes alone.
-const decodeBudgetPixels = 12_000_000
-
-var decodeBudget = semaphore.NewWeighted(decodeBudgetPixels)
+// reservedBytesPerPixel covers decoding and scaling a progressive JPEG, and makes an image above 12.5
+// megapixels take the whole memory budget.
+const reservedBytesPerPixel = 18
 
 // decodeUpright decodes source and scales it down to a longest side of at most maxSide.
 func decodeUpright(ctx context.Context, source io.ReadSeeker, maxSide int) (*image.RGBA, error) {
@@ -29,17 +29,16 @@ func decodeUpright(ctx context.Context, source io.ReadSeeker, maxSide int) (*ima
 	if err != nil {
 		return nil, err
 	}
-	weight := int64(min(header.Width*header.Height, decodeBudgetPixels))
-	if err := decodeBudget.Acquire(ctx, weight); err != nil {
-		return nil, fmt.Errorf("wait for the decode budget: %w", err)
-	}
-	defer decodeBudget.Release(weight)
-
-	decoded, _, err := image.Decode(source)
-	if err != nil {
-		return nil, fmt.Errorf("%w: %w", ErrInvalidImage, err)
-	}
-	return applyOrientation(scaleDown(decoded, maxSide), header.orientation), nil
+	var scaled *image.RGBA
+	err = memory.WithReservation(ctx, int64(header.Width*header.Height)*reservedBytesPerPixel, func(context.Context) error {
+		decoded, _, err := image.Decode(source)
+		if err != nil {
+			return fmt.Errorf("%w: %w", ErrInvalidImage, err)
+		}
+		scaled = applyOrientation(scaleDown(decoded, maxSide), header.orientation)
+		return nil
+	})
+	return scaled, err
 }
 
 // scaleDown returns a copy of source on a white background, within maxSide pixels.

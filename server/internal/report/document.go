@@ -51,6 +51,7 @@ func NewDocument(input Input) (*Document, error) {
 	if err != nil {
 		return nil, err
 	}
+	input = separateReusedKeys(input)
 	versionsByID := make(map[model.ID]model.TemplateVersion, len(input.Versions))
 	for _, version := range input.Versions {
 		versionsByID[version.ID] = version

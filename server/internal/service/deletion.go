@@ -184,11 +184,7 @@ func rejectSoleAdministrator(impacts []model.DeletionImpact) error {
 }
 
 func (s *Service) queueDeletionNotices(ctx context.Context, tx *store.Tx, user model.User, impact model.DeletionImpact) error {
-	project, err := tx.GetProject(ctx, impact.ProjectID)
-	if err != nil {
-		return err
-	}
-	location, err := time.LoadLocation(project.TimeZone)
+	project, location, err := getProjectWithLocation(ctx, tx.Queries, impact.ProjectID)
 	if err != nil {
 		return err
 	}

@@ -68,27 +68,6 @@ func (s *Service) renderDeliverable(ctx context.Context, job store.Deliverable, 
 	return result, errors.Join(err, commits.Wait())
 }
 
-func (s *Service) loadJobDocument(ctx context.Context, job store.Deliverable) (*report.Document, error) {
-	project, err := s.store.GetProject(ctx, job.ProjectID)
-	if err != nil {
-		return nil, err
-	}
-	recordIDs, err := s.store.GetDeliverableRecordIDs(ctx, job.ID)
-	if err != nil {
-		return nil, err
-	}
-	document, err := s.loadDocument(ctx, project.Project, job.QueryFilters, recordIDs)
-	if err != nil {
-		return nil, err
-	}
-	if len(document.Records) == 0 {
-		return nil, model.NewError(model.ProblemCodeNoRecords, "every record of deliverable %s was deleted", job.ID)
-	}
-	photoURLPrefix := s.buildShareURL(job.ID) + "/photos/"
-	document.BuildPhotoURL = func(photoID model.ID) string { return photoURLPrefix + photoID }
-	return document, nil
-}
-
 // renderPDF completes options with the images of the project, and returns the number of placeholders.
 func (s *Service) renderPDF(ctx context.Context, document *report.Document, options pdf.Options) (int, error) {
 	project := document.Project

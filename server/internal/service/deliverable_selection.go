@@ -2,7 +2,6 @@ package service
 
 import (
 	"context"
-	"maps"
 	"slices"
 	"time"
 
@@ -16,16 +15,25 @@ import (
 const (
 	maxDeliverableRecordCount = 2000
 	maxPDFPhotoCount          = 40_000
+	// maxDeliverableContentBytes bounds the stored size of the records, which a job holds in memory.
+	maxDeliverableContentBytes = 48_000_000
+)
+
+// Limits of a small job. Its photos are about 10 MB of print renditions, which render within a second.
+const (
+	maxSmallJobPhotoCount   = 80
+	maxSmallJobContentBytes = 8_000_000
 )
 
 // recordSelection is what the filters of a deliverable match.
 type recordSelection struct {
-	location   *time.Location
-	membership store.Membership
+	location  *time.Location
+	projectID model.ID
 	// filters has days in place of a date preset, so that it means the same on a later day.
-	filters     model.QueryFilters
-	recordCount int
-	// recordIDs is empty, and document has no records, when recordCount is over the limit.
+	filters      model.QueryFilters
+	recordCount  int
+	contentBytes int
+	// recordIDs is empty, and document has no records, when recordCount or contentBytes is over its limit.
 	recordIDs []model.ID
 	document  *report.Document
 }
@@ -56,7 +64,7 @@ func (s *Service) countOmittedRecords(ctx context.Context, selection recordSelec
 		return 0, nil
 	}
 	filters.Statuses = &[]model.RecordStatus{status}
-	query, err := s.newRecordQuery(selection.membership, selection.location, filters)
+	query, err := s.newRecordQuery(selection.projectID, selection.location, filters)
 	if err != nil {
 		return 0, err
 	}
@@ -64,15 +72,10 @@ func (s *Service) countOmittedRecords(ctx context.Context, selection recordSelec
 }
 
 func (s *Service) selectRecords(ctx context.Context, actor model.Actor, projectID model.ID, filters model.QueryFilters) (recordSelection, error) {
-	membership, err := requireRole(ctx, s.store.Queries, actor, projectID, model.RoleSupervisor)
-	if err != nil {
+	if _, err := requireRole(ctx, s.store.Queries, actor, projectID, model.RoleSupervisor); err != nil {
 		return recordSelection{}, err
 	}
-	project, err := s.store.GetProject(ctx, projectID)
-	if err != nil {
-		return recordSelection{}, err
-	}
-	location, err := time.LoadLocation(project.TimeZone)
+	project, location, err := getProjectWithLocation(ctx, s.store.Queries, projectID)
 	if err != nil {
 		return recordSelection{}, err
 	}
@@ -80,8 +83,8 @@ func (s *Service) selectRecords(ctx context.Context, actor model.Actor, projectI
 		from, to := rules.ResolveDateRange(*date, s.now(), location)
 		filters.Date = &model.DateFilter{Basis: date.Basis, From: &from, To: &to}
 	}
-	selection := recordSelection{location: location, membership: membership, filters: filters}
-	query, err := s.newRecordQuery(membership, location, filters)
+	selection := recordSelection{location: location, projectID: projectID, filters: filters}
+	query, err := s.newRecordQuery(projectID, location, filters)
 	if err != nil {
 		return selection, err
 	}
@@ -94,7 +97,13 @@ func (s *Service) selectRecords(ctx context.Context, actor model.Actor, projectI
 			return selection, err
 		}
 	}
-	selection.document, err = s.loadDocument(ctx, project.Project, filters, selection.recordIDs)
+	if selection.contentBytes, err = s.store.MeasureRecords(ctx, selection.recordIDs); err != nil {
+		return selection, err
+	}
+	if selection.contentBytes > maxDeliverableContentBytes {
+		selection.recordIDs = nil
+	}
+	selection.document, err = s.loadDocument(ctx, project, filters, selection.recordIDs)
 	return selection, err
 }
 
@@ -108,6 +117,8 @@ func (selection recordSelection) checkLimits(format model.DeliverableFormat) err
 	switch {
 	case selection.recordCount > maxDeliverableRecordCount:
 		return newLimitError(model.ProblemCodeTooManyRecords, "records", selection.recordCount, maxDeliverableRecordCount)
+	case selection.contentBytes > maxDeliverableContentBytes:
+		return newLimitError(model.ProblemCodeTooMuchContent, "bytes of records", selection.contentBytes, maxDeliverableContentBytes)
 	case len(selection.document.Records) == 0:
 		rejection := model.NewError(model.ProblemCodeNoRecords, "the filters match no records")
 		rejection.Count = new(0)
@@ -119,56 +130,34 @@ func (selection recordSelection) checkLimits(format model.DeliverableFormat) err
 	}
 }
 
-// loadDocument reads the records first, so that every template version that they use is listed.
-func (s *Service) loadDocument(ctx context.Context, project model.Project, filters model.QueryFilters, recordIDs []model.ID) (*report.Document, error) {
-	input := report.Input{Project: project, Filters: filters, GeneratedAt: s.now()}
-	var err error
-	if input.Records, err = s.store.ListRecordsByID(ctx, project.ID, recordIDs); err != nil {
-		return nil, err
-	}
-	if input.Templates, err = s.store.ListTemplates(ctx, project.ID); err != nil {
-		return nil, err
-	}
-	if input.Versions, err = s.store.ListTemplateVersions(ctx, project.ID); err != nil {
-		return nil, err
-	}
-	if err := s.loadFilterNames(ctx, &input); err != nil {
-		return nil, err
-	}
-	return report.NewDocument(input)
+// isLarge selects the queue whose jobs run one at a time.
+func (selection recordSelection) isLarge(format model.DeliverableFormat) bool {
+	hasManyPhotos := format == model.DeliverableFormatPdf && report.Count(selection.document.Sections...).Photos > maxSmallJobPhotoCount
+	return hasManyPhotos || selection.contentBytes > maxSmallJobContentBytes
 }
 
-// loadFilterNames reads the names of the agents and catalog items that the filters refer to.
-func (s *Service) loadFilterNames(ctx context.Context, input *report.Input) error {
-	if input.Filters.AuthorIds != nil {
-		memberships, err := s.store.ListProjectMemberships(ctx, input.Project.ID)
-		if err != nil {
-			return err
-		}
-		input.MemberNames = map[model.ID]string{}
-		for _, membership := range memberships {
-			if membership.UserID != nil && membership.DisplayName != nil {
-				input.MemberNames[*membership.UserID] = *membership.DisplayName
-			}
+// requireRecordsStillMatch keeps a record that was excluded or edited since the job was created from
+// counting under filters that it no longer satisfies. A new status is accepted, since the files print
+// the status of each record and total the approved ones apart.
+func (s *Service) requireRecordsStillMatch(ctx context.Context, job store.Deliverable, document *report.Document) error {
+	query, err := s.newRecordQuery(job.ProjectID, document.Locale.Location, job.QueryFilters)
+	if err != nil {
+		return err
+	}
+	query.Statuses = nil
+	for _, record := range document.Records {
+		// An exclusion keeps updatedAt.
+		if isExcluded := record.ExclusionReason != nil; isExcluded != query.IsExcluded || !record.UpdatedAt.Before(job.CreatedAt) {
+			query.RecordIDs = append(query.RecordIDs, record.ID)
 		}
 	}
-	items, err := s.store.FindCatalogItems(ctx, listFilteredCatalogItems(input))
-	input.CatalogItems = slices.Collect(maps.Values(items))
+	if len(query.RecordIDs) == 0 {
+		return nil
+	}
+	matchCount, err := s.store.CountRecords(ctx, query)
+	if err == nil && matchCount < len(query.RecordIDs) {
+		return model.NewError(model.ProblemCodeRecordsChanged,
+			"%d records of deliverable %s no longer match its filters", len(query.RecordIDs)-matchCount, job.ID)
+	}
 	return err
-}
-
-func listFilteredCatalogItems(input *report.Input) []store.CatalogItemKey {
-	keys := map[store.CatalogItemKey]bool{}
-	for _, filter := range getValue(input.Filters.CatalogValues) {
-		for _, version := range input.Versions {
-			index := slices.IndexFunc(version.Fields, func(field model.Field) bool { return field.Key == filter.FieldKey })
-			if index < 0 || version.Fields[index].CatalogID == nil {
-				continue
-			}
-			for _, code := range filter.Codes {
-				keys[store.CatalogItemKey{CatalogID: *version.Fields[index].CatalogID, Code: code}] = true
-			}
-		}
-	}
-	return slices.Collect(maps.Keys(keys))
 }

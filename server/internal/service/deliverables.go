@@ -8,18 +8,16 @@ import (
 	"tramo/server/internal/filestore"
 	"tramo/server/internal/model"
 	"tramo/server/internal/queue"
-	"tramo/server/internal/report"
 	"tramo/server/internal/store"
 )
-
-// maxSmallJobPhotoCount is about 10 MB of print renditions, which render within a second.
-const maxSmallJobPhotoCount = 80
 
 // CreateDeliverable queues a job for the records that match now. Repeating an id returns its job.
 func (s *Service) CreateDeliverable(ctx context.Context, actor model.Actor, input model.DeliverableInput) (model.DeliverableJob, error) {
 	if job, err := s.GetDeliverable(ctx, actor, input.ID); !errors.Is(err, store.ErrNotFound) {
 		return job, err
 	}
+	// Read before the selection, so that any later edit has a later updatedAt.
+	now := s.now()
 	selection, err := s.selectRecords(ctx, actor, input.ProjectID, input.QueryFilters)
 	if err != nil {
 		return model.DeliverableJob{}, err
@@ -28,7 +26,6 @@ func (s *Service) CreateDeliverable(ctx context.Context, actor model.Actor, inpu
 		return model.DeliverableJob{}, err
 	}
 
-	now := s.now()
 	job := store.Deliverable{
 		DeliverableJob: model.DeliverableJob{
 			ID:            input.ID,
@@ -41,7 +38,7 @@ func (s *Service) CreateDeliverable(ctx context.Context, actor model.Actor, inpu
 			CreatedAt:     now,
 			LinkExpiresAt: getLinkExpiry(now),
 		},
-		IsLarge: input.Format == model.DeliverableFormatPdf && report.Count(selection.document.Sections...).Photos > maxSmallJobPhotoCount,
+		IsLarge: selection.isLarge(input.Format),
 		DueAt:   &now,
 	}
 	return transactWithResult(ctx, s, func(tx *store.Tx) (model.DeliverableJob, error) {
@@ -49,7 +46,8 @@ func (s *Service) CreateDeliverable(ctx context.Context, actor model.Actor, inpu
 		if stored, err := getDeliverableAs(ctx, tx.Queries, actor, job.ID); !errors.Is(err, store.ErrNotFound) {
 			return stored.DeliverableJob, err
 		}
-		if err := rejectDeletedDeliverable(ctx, tx, job.ID); err != nil {
+		// The links of a deleted job must not open a new job with its id.
+		if err := requireNotDeleted(ctx, tx, model.TombstoneEntityDeliverableJob, job.ID); err != nil {
 			return model.DeliverableJob{}, err
 		}
 		if err := tx.InsertDeliverable(ctx, job, actor.UserID, selection.recordIDs); err != nil {
@@ -59,15 +57,6 @@ func (s *Service) CreateDeliverable(ctx context.Context, actor model.Actor, inpu
 		stored, err := tx.GetDeliverable(ctx, job.ID)
 		return stored.DeliverableJob, err
 	})
-}
-
-// rejectDeletedDeliverable keeps the links of a deleted job from opening a new job with its id.
-func rejectDeletedDeliverable(ctx context.Context, tx *store.Tx, deliverableID model.ID) error {
-	isDeleted, err := tx.HasTombstone(ctx, model.TombstoneEntityDeliverableJob, deliverableID)
-	if err == nil && isDeleted {
-		return model.NewError(model.ProblemCodeNotFound, "deliverable %s was deleted", deliverableID)
-	}
-	return err
 }
 
 // GetDeliverable returns a job with its progress.

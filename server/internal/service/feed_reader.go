@@ -149,7 +149,7 @@ func (r *feedReader) readProject(ctx context.Context, changes store.ChangeRange)
 }
 
 func (r *feedReader) readMemberships(ctx context.Context, changes store.ChangeRange) error {
-	memberships, err := r.queries.ListChangedMemberships(ctx, changes.ProjectID, changes.After, changes.UpTo)
+	memberships, err := r.queries.ListChangedMemberships(ctx, changes)
 	for _, membership := range memberships {
 		if r.canSupervise() || membership.ID == r.membership.ID {
 			r.page.Memberships = append(r.page.Memberships, membership.Membership)

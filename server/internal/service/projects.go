@@ -164,8 +164,15 @@ func normalizeProjectInput(input model.ProjectInput) (model.ProjectInput, error)
 	if _, err := time.LoadLocation(input.TimeZone); err != nil || input.TimeZone == "Local" {
 		fieldErrors = append(fieldErrors, model.FieldError{Field: "timeZone", Code: model.FieldErrorCodeInvalid})
 	}
-	if len(fieldErrors) > 0 {
-		return input, model.NewValidationError(fieldErrors...)
+	return input, rejectFieldErrors(fieldErrors)
+}
+
+// getProjectWithLocation returns a project and its time zone.
+func getProjectWithLocation(ctx context.Context, queries *store.Queries, projectID model.ID) (model.Project, *time.Location, error) {
+	project, err := queries.GetProject(ctx, projectID)
+	if err != nil {
+		return model.Project{}, nil, err
 	}
-	return input, nil
+	location, err := time.LoadLocation(project.TimeZone)
+	return project.Project, location, err
 }

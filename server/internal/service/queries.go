@@ -28,18 +28,15 @@ func (s *Service) RunQuery(ctx context.Context, actor model.Actor, request model
 	if err != nil {
 		return result, err
 	}
-	project, err := s.store.GetProject(ctx, request.ProjectID)
+	_, location, err := getProjectWithLocation(ctx, s.store.Queries, request.ProjectID)
 	if err != nil {
 		return result, err
 	}
-	location, err := time.LoadLocation(project.TimeZone)
+	query, err := s.newRecordQuery(request.ProjectID, location, request.Filters)
 	if err != nil {
 		return result, err
 	}
-	query, err := s.newRecordQuery(membership, location, request.Filters)
-	if err != nil {
-		return result, err
-	}
+	query.VisibleAuthorID = getVisibleAuthorID(membership)
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() (err error) {
@@ -58,19 +55,18 @@ func (s *Service) RunQuery(ctx context.Context, actor model.Actor, request model
 	return result, err
 }
 
-// newRecordQuery resolves filters for a member, with dates in location, the project's time zone.
-func (s *Service) newRecordQuery(membership store.Membership, location *time.Location, filters model.QueryFilters) (store.RecordQuery, error) {
+// newRecordQuery resolves filters over the records of every author, with dates in location, the project's time zone.
+func (s *Service) newRecordQuery(projectID model.ID, location *time.Location, filters model.QueryFilters) (store.RecordQuery, error) {
 	query := store.RecordQuery{
-		ProjectID:       membership.ProjectID,
-		IsExcluded:      getValue(filters.Excluded),
-		VisibleAuthorID: getVisibleAuthorID(membership),
-		AuthorIDs:       getValue(filters.AuthorIds),
-		TemplateIDs:     getValue(filters.TemplateIds),
-		Statuses:        getValue(filters.Statuses),
-		KmFrom:          filters.KmFrom,
-		KmTo:            filters.KmTo,
-		CatalogValues:   getValue(filters.CatalogValues),
-		SearchWords:     rules.SplitSearchWords(getValue(filters.Text)),
+		ProjectID:     projectID,
+		IsExcluded:    getValue(filters.Excluded),
+		AuthorIDs:     getValue(filters.AuthorIds),
+		TemplateIDs:   getValue(filters.TemplateIds),
+		Statuses:      getValue(filters.Statuses),
+		KmFrom:        filters.KmFrom,
+		KmTo:          filters.KmTo,
+		CatalogValues: getValue(filters.CatalogValues),
+		SearchWords:   rules.SplitSearchWords(getValue(filters.Text)),
 	}
 	if len(query.Statuses) == 0 {
 		query.Statuses = defaultQueryStatuses

@@ -8,7 +8,7 @@ import (
 	"tramo/server/internal/store"
 )
 
-// requireNotDeleted keeps a queued edit from creating a deleted entity again.
+// requireNotDeleted keeps a repeated request from creating a deleted entity again.
 func requireNotDeleted(ctx context.Context, tx *store.Tx, entity model.TombstoneEntity, entityID model.ID) error {
 	isDeleted, err := tx.HasTombstone(ctx, entity, entityID)
 	if isDeleted {

@@ -40,15 +40,6 @@ func (q *Queries) LimitChangeRange(ctx context.Context, changes ChangeRange, lim
 	return changes, nil
 }
 
-// ListChangedTombstones returns the tombstones in changes; with an ownerID, only those of that agent.
-func (q *Queries) ListChangedTombstones(ctx context.Context, changes ChangeRange, ownerID *model.ID) ([]model.Tombstone, error) {
-	var tombstones []model.Tombstone
-	err := q.list(ctx, &tombstones,
-		`SELECT entity, entity_id AS id FROM tombstones `+whereChanged+`AND (? IS NULL OR owner_id = ?)`,
-		append(changes.args(), ownerID, ownerID)...)
-	return tombstones, err
-}
-
 // DocumentPage is a page of records as JSON.
 type DocumentPage struct {
 	Documents [][]byte

@@ -58,10 +58,9 @@ func (q *Queries) ListMembershipsByEmail(ctx context.Context, email string) ([]M
 	return q.listMemberships(ctx, `WHERE m.invited_email = ? ORDER BY m.project_id`, email)
 }
 
-// ListChangedMemberships returns the memberships with a sequence in (after, upTo], in feed order.
-func (q *Queries) ListChangedMemberships(ctx context.Context, projectID model.ID, after, upTo int64) ([]Membership, error) {
-	return q.listMemberships(ctx,
-		`WHERE m.project_id = ? AND m.sequence > ? AND m.sequence <= ? ORDER BY m.sequence`, projectID, after, upTo)
+// ListChangedMemberships returns the memberships in changes, in feed order.
+func (q *Queries) ListChangedMemberships(ctx context.Context, changes ChangeRange) ([]Membership, error) {
+	return q.listMemberships(ctx, whereChanged+`ORDER BY sequence`, changes.args()...)
 }
 
 // ListActiveUserIDs returns the users who are active members of the project.

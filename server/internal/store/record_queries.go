@@ -15,6 +15,7 @@ type RecordQuery struct {
 	IsExcluded bool
 	// VisibleAuthorID restricts an agent to their own records, whatever AuthorIDs holds.
 	VisibleAuthorID *model.ID
+	RecordIDs       []model.ID
 	AuthorIDs       []model.ID
 	TemplateIDs     []model.ID
 	Statuses        []model.RecordStatus
@@ -60,6 +61,7 @@ func (query RecordQuery) buildConditions() conditions {
 	if query.VisibleAuthorID != nil {
 		where.add(`f.author_id = ?`, *query.VisibleAuthorID)
 	}
+	addIn(&where, "f.record_id", query.RecordIDs)
 	addIn(&where, "f.author_id", query.AuthorIDs)
 	addIn(&where, "f.template_id", query.TemplateIDs)
 	addIn(&where, "f.status", query.Statuses)

@@ -45,6 +45,18 @@ func (q *Queries) ListRecordsByID(ctx context.Context, projectID model.ID, recor
 	return records, err
 }
 
+// MeasureRecords returns the total size in bytes of the records as JSON, without transferring them.
+func (q *Queries) MeasureRecords(ctx context.Context, recordIDs []model.ID) (int, error) {
+	if len(recordIDs) == 0 {
+		return 0, nil
+	}
+	var sizes []int
+	if err := q.listIn(ctx, &sizes, `SELECT COALESCE(SUM(LENGTH(document)), 0) FROM records WHERE id IN (?)`, recordIDs); err != nil {
+		return 0, err
+	}
+	return sizes[0], nil
+}
+
 func (q *Queries) findRecords(ctx context.Context, query string, recordIDs []model.ID) (map[model.ID]*model.Record, error) {
 	var documents []JSON[*model.Record]
 	if err := q.listIn(ctx, &documents, query, recordIDs); err != nil {

@@ -2,15 +2,10 @@ package store
 
 import (
 	"context"
-	"slices"
 	"time"
-
-	"github.com/jmoiron/sqlx"
 
 	"tramo/server/internal/model"
 )
-
-const tombstoneBatchSize = 1000
 
 // FeedPosition is the end of a project's change feed.
 type FeedPosition struct {
@@ -68,43 +63,4 @@ func (q *Queries) GetEpoch(ctx context.Context) (Epoch, error) {
 func (q *Queries) ResetEpoch(ctx context.Context, now time.Time) error {
 	_, err := q.exec(ctx, `UPDATE database_epoch SET epoch = ?, restored_at = ?`, model.NewID(), now)
 	return err
-}
-
-type tombstoneRow struct {
-	ProjectID model.ID
-	Sequence  int64
-	Entity    model.TombstoneEntity
-	EntityID  model.ID
-	OwnerID   *model.ID
-}
-
-// InsertTombstones publishes the deletion of entities in the change feed. Of the agents, only
-// ownerID receives them.
-func (tx *Tx) InsertTombstones(
-	ctx context.Context, projectID model.ID, entity model.TombstoneEntity, ownerID *model.ID, entityIDs ...model.ID,
-) error {
-	for batch := range slices.Chunk(entityIDs, tombstoneBatchSize) {
-		firstSequence, err := tx.ReserveSequences(ctx, projectID, len(batch))
-		if err != nil {
-			return err
-		}
-		rows := make([]tombstoneRow, len(batch))
-		for index, entityID := range batch {
-			rows[index] = tombstoneRow{projectID, firstSequence + int64(index), entity, entityID, ownerID}
-		}
-		_, err = sqlx.NamedExecContext(ctx, tx.db, `
-			INSERT INTO tombstones (project_id, sequence, entity, entity_id, owner_id)
-			VALUES (:project_id, :sequence, :entity, :entity_id, :owner_id)`, rows)
-		if err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// HasTombstone reports whether the entity was deleted.
-func (q *Queries) HasTombstone(ctx context.Context, entity model.TombstoneEntity, entityID model.ID) (bool, error) {
-	var exists bool
-	err := q.get(ctx, &exists, `SELECT EXISTS (SELECT 1 FROM tombstones WHERE entity_id = ? AND entity = ?)`, entityID, entity)
-	return exists, err
 }

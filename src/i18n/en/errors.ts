@@ -29,6 +29,10 @@ export const errors = {
   no_records: 'No records match. Change the filters and try again.',
   too_many_records: 'A deliverable holds up to 2,000 records. Narrow the filters.',
   too_many_photos: 'A PDF holds up to 40,000 photos. Narrow the filters.',
+  too_much_content:
+    'These records hold too much text or too many photos for one deliverable. Narrow the filters.',
+  records_changed:
+    'A record was excluded or edited and no longer matches the filters. Generate a new deliverable.',
   link_revoked: 'This link has been revoked.',
   invalid_alignment: 'The road line could not be read from this file.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',

@@ -29,6 +29,10 @@ export const errors: typeof english.errors = {
   no_records: 'Ningún registro coincide. Cambia los filtros e inténtalo de nuevo.',
   too_many_records: 'Un entregable admite hasta 2,000 registros. Ajusta los filtros.',
   too_many_photos: 'Un PDF admite hasta 40,000 fotos. Ajusta los filtros.',
+  too_much_content:
+    'Estos registros tienen demasiado texto o demasiadas fotos para un entregable. Ajusta los filtros.',
+  records_changed:
+    'Un registro se excluyó o se editó y ya no coincide con los filtros. Genera un entregable nuevo.',
   link_revoked: 'Este enlace fue revocado.',
   invalid_alignment: 'No se pudo leer el trazo de este archivo.',
   rate_limited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',

@@ -36,8 +36,19 @@ type style struct {
 }
 
 type folder struct {
-	Name       string      `xml:"name"`
-	Placemarks []placemark `xml:"Placemark"`
+	Name       string            `xml:"name"`
+	Placemarks []recordPlacemark `xml:"Placemark"`
+}
+
+// recordPlacemark builds its placemark when it is encoded, so that one description is in memory at a time.
+type recordPlacemark struct {
+	document *report.Document
+	record   report.Record
+}
+
+// MarshalXML implements xml.Marshaler.
+func (p recordPlacemark) MarshalXML(encoder *xml.Encoder, start xml.StartElement) error {
+	return encoder.EncodeElement(buildPlacemark(p.document, p.record), start)
 }
 
 type placemark struct {
@@ -76,7 +87,7 @@ func Render(output io.Writer, document *report.Document) error {
 		group := folder{Name: section.Template.Name}
 		for _, record := range section.Records {
 			if record.HasCoordinates() {
-				group.Placemarks = append(group.Placemarks, buildPlacemark(document, record))
+				group.Placemarks = append(group.Placemarks, recordPlacemark{document, record})
 			}
 		}
 		if len(group.Placemarks) > 0 {

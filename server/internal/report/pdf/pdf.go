@@ -9,8 +9,8 @@ import (
 	"slices"
 
 	"github.com/signintech/gopdf"
-	"golang.org/x/sync/semaphore"
 
+	"tramo/server/internal/memory"
 	"tramo/server/internal/model"
 	"tramo/server/internal/report"
 )
@@ -21,11 +21,8 @@ const ContentType = "application/pdf"
 // MaxVolumeBytes is the size above which a report is split.
 const MaxVolumeBytes = 100_000_000
 
-// gopdf keeps two copies of every image until the file is written. This budget bounds the total
-// size of the volumes that the process paints at once; a job waits for at most one full volume.
-const paintBudgetBytes = MaxVolumeBytes + MaxVolumeBytes/10
-
-var paintBudget = semaphore.NewWeighted(paintBudgetBytes)
+// imageCopyCount is how many copies of every image gopdf keeps until the file is written.
+const imageCopyCount = 2
 
 // inspectionShare is the part of the progress that preparing the photos stands for.
 const inspectionShare = 0.5
@@ -73,7 +70,11 @@ func Render(ctx context.Context, document *report.Document, options Options) (Re
 		return Result{}, err
 	}
 	for index := range r.volumes {
-		write := func(output io.Writer) error { return r.writeVolume(ctx, output, index, options.OpenPhoto) }
+		write := func(output io.Writer) error {
+			return memory.WithReservation(ctx, imageCopyCount*r.volumes[index].sizeBytes, func(ctx context.Context) error {
+				return r.writeVolume(ctx, output, index, options.OpenPhoto)
+			})
+		}
 		if err := options.SaveVolume(index+1, len(r.volumes), write); err != nil {
 			return Result{}, fmt.Errorf("save volume %d of %d: %w", index+1, len(r.volumes), err)
 		}
@@ -113,12 +114,6 @@ func newRenderer(ctx context.Context, document *report.Document, options Options
 }
 
 func (r *renderer) writeVolume(ctx context.Context, output io.Writer, volumeIndex int, openPhoto OpenPhotoFunc) error {
-	weight := min(r.volumes[volumeIndex].sizeBytes, paintBudgetBytes)
-	if err := paintBudget.Acquire(ctx, weight); err != nil {
-		return fmt.Errorf("wait for the paint budget: %w", err)
-	}
-	defer paintBudget.Release(weight)
-
 	project := r.document.Project
 	info := gopdf.PdfInfo{
 		Title:        report.Join(r.locale.Title, project.Name, r.formatVolume(volumeIndex)),

@@ -81,6 +81,7 @@ func (b *recordSheetBuilder) addReviewColumns() {
 		}
 		return newInstantCell(*r.ReviewedAt, locale.Location)
 	})
+	b.addUnlessEmpty(locale.ExclusionReason, 0, func(r report.Record) cell { return convertOptional(r.ExclusionReason, newTextCell) })
 	b.addUnlessEmpty(locale.Side, 0, func(r report.Record) cell {
 		if r.LinearReference == nil || r.LinearReference.Side == nil {
 			return cell{}

@@ -215,3 +215,25 @@ func BenchmarkRender2000Records(b *testing.B) {
 		require.NoError(b, xlsx.Render(b.Context(), io.Discard, document))
 	}
 }
+
+func TestKeyReusedWithAnotherUnitGetsItsOwnColumn(t *testing.T) {
+	builder := reporttest.NewBuilder()
+	meters := reporttest.NewField("Depth", model.FieldTypeNumber)
+	centimeters := meters
+	meters.Unit, centimeters.Unit = new("m"), new("cm")
+	first := builder.AddTemplate("Pothole", meters)
+	builder.AddRecord(first, model.FieldValues{"Depth": {Number: new(2.0)}})
+	builder.AddRecord(builder.AddVersion(first, centimeters), model.FieldValues{"Depth": {Number: new(30.0)}})
+
+	file := openWorkbook(t, builder)
+
+	assert.Equal(t, "2", getCell(t, file, "Depth (m)", 0).text)
+	assert.Equal(t, "30", getCell(t, file, "Depth (cm)", 1).text)
+}
+
+func TestExcludedRecordShowsItsReason(t *testing.T) {
+	builder := reporttest.NewBuilder()
+	builder.AddRecord(builder.AddTemplate("Pothole"), nil).ExclusionReason = new("Duplicate")
+
+	assert.Equal(t, "Duplicate", getCell(t, openWorkbook(t, builder), "Reason for exclusion", 0).text)
+}

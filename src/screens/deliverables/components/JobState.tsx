@@ -56,12 +56,14 @@ export function JobState({job, linkState, timeZone, actions}: JobStateProps): Re
     return (
       <>
         <Note tone="danger" icon={FileX} text={translateError(t, {code: job.error})} />
-        <Button
-          {...buttonProps}
-          icon={RotateCw}
-          label={t('common.retry')}
-          onPress={actions.retryJob}
-        />
+        {job.error !== 'records_changed' && (
+          <Button
+            {...buttonProps}
+            icon={RotateCw}
+            label={t('common.retry')}
+            onPress={actions.retryJob}
+          />
+        )}
       </>
     );
   }
