@@ -20,10 +20,10 @@ const headerWidth = 10_000
 func createJPEGHeader(t *testing.T, frameMarker byte, height uint16) []byte {
 	t.Helper()
 	data := imagingtest.AddOrientation(createWhiteJPEG(t, 8, 8), 1)
-	frame := data[bytes.Index(data, []byte{0xFF, 0xC0}):]
-	frame[1] = frameMarker
-	binary.BigEndian.PutUint16(frame[5:], height)
-	binary.BigEndian.PutUint16(frame[7:], headerWidth)
+	frameOffset := bytes.Index(data, []byte{0xFF, 0xC0})
+	data[frameOffset+1] = frameMarker
+	binary.BigEndian.PutUint16(data[frameOffset+5:], height)
+	binary.BigEndian.PutUint16(data[frameOffset+7:], headerWidth)
 	return data
 }
 
