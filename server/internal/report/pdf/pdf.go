@@ -21,9 +21,6 @@ const ContentType = "application/pdf"
 // MaxVolumeBytes is the size above which a report is split.
 const MaxVolumeBytes = 100_000_000
 
-// imageCopyCount is how many copies of every image gopdf keeps until the file is written.
-const imageCopyCount = 2
-
 // inspectionShare is the part of the progress that preparing the photos stands for.
 const inspectionShare = 0.5
 
@@ -71,7 +68,7 @@ func Render(ctx context.Context, document *report.Document, options Options) (Re
 	}
 	for index := range r.volumes {
 		write := func(output io.Writer) error {
-			return memory.WithReservation(ctx, imageCopyCount*r.volumes[index].sizeBytes, func(ctx context.Context) error {
+			return memory.WithReservation(ctx, r.volumes[index].memoryBytes, func(ctx context.Context) error {
 				return r.writeVolume(ctx, output, index, options.OpenPhoto)
 			})
 		}

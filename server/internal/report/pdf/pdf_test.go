@@ -177,6 +177,19 @@ func TestLargeReportIsSplitBetweenRecordsIntoVolumesUnderTheLimit(t *testing.T) 
 	}
 }
 
+func TestLongTextIsSplitIntoVolumesThatFitTheMemoryBudget(t *testing.T) {
+	f := newFixture(t)
+	version := f.AddTemplate("Pothole", reporttest.NewField("Notes", model.FieldTypeText))
+	for range 300 {
+		f.AddRecord(version, model.FieldValues{"Notes": {Text: new(strings.Repeat("a\n", 1000))}})
+	}
+
+	r, err := newRenderer(t.Context(), f.Build(t), f.options)
+
+	require.NoError(t, err)
+	assert.Len(t, r.volumes, 2)
+}
+
 func TestProgressRisesToOne(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(2, 2)
