@@ -1,9 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {getMemberName} from '../../domain/memberships';
 import {selectMembers, useAppSelector} from '../../redux';
 import {createStylesHook} from '../../theme';
-import {Row} from '../ui';
 import {CatalogFilterChips} from './CatalogFilterChips';
 import {DateFilterChip} from './DateFilterChip';
 import {
@@ -21,7 +21,7 @@ export function QueryFilterChips({
 }: FilterChipProps & {children?: ReactNode}): ReactElement {
   const styles = useStyles();
   return (
-    <Row wrap style={styles.chips}>
+    <View style={styles.chips}>
       <TemplateFilterChip {...chipProps} />
       <StatusFilterChip {...chipProps} />
       <DateFilterChip {...chipProps} hasBasisChoice />
@@ -29,7 +29,7 @@ export function QueryFilterChips({
       <AuthorFilterChip {...chipProps} />
       <CatalogFilterChips {...chipProps} />
       {children}
-    </Row>
+    </View>
   );
 }
 
@@ -58,5 +58,5 @@ function AuthorFilterChip({projectId, filters, onChange}: FilterChipProps): Reac
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  chips: {columnGap: spacing.sm, rowGap: 0},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
 }));

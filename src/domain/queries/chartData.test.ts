@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 import {countByKm} from '../histograms';
-import {listCatalogBars, listHotspots, listKilometerTicks, toKilometerFilter} from './chartData';
+import {
+  listCatalogBars,
+  listHotspots,
+  listKilometerTicks,
+  rankChartFields,
+  toKilometerFilter,
+} from './chartData';
 
 test('a bar adds up the templates that share its field key', () => {
   const high = {templateId: 'a', fieldKey: 'severity', code: 'H', label: 'High', count: 2};
@@ -14,6 +20,27 @@ test('a bar adds up the templates that share its field key', () => {
     {code: 'H', label: 'High', count: 4},
     {code: 'L', label: 'Low', count: 3},
   ]);
+});
+
+test('the chart starts with the single-choice list that has the most records', () => {
+  const countsByKey = {lane: 2, work: 9, severity: 5, unused: 0};
+  const fields = Object.keys(countsByKey).map((key, order) => ({
+    key,
+    order,
+    label: key,
+    type: key === 'work' ? ('multiList' as const) : ('list' as const),
+    required: false,
+    templateId: 'a',
+    templateName: 'Patch',
+  }));
+  const counts = Object.entries(countsByKey).map(([fieldKey, count]) => ({
+    templateId: 'a',
+    fieldKey,
+    code: 'X',
+    label: 'X',
+    count,
+  }));
+  expect(rankChartFields(fields, counts).map(({key}) => key)).toEqual(['severity', 'lane', 'work']);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import type {CatalogCount, KmBin} from '../../types/api';
 import {toMeters} from '../kilometerPoint';
+import {removeRepeatedKeys, type QueryField} from './queryFields';
 import type {KilometerFilter} from './queryFilters';
 
 export type CatalogBar = Pick<CatalogCount, 'code' | 'label' | 'count'>;
@@ -21,6 +22,26 @@ export function listCatalogBars(counts: readonly CatalogCount[], fieldKey: strin
     barsByCode.set(code, {code, label, count: count + (barsByCode.get(code)?.count ?? 0)});
   }
   return [...barsByCode.values()].sort((a, b) => b.count - a.count);
+}
+
+/** The fields that have counts. Single-choice lists come first, those with more records earlier. */
+export function rankChartFields(
+  fields: readonly QueryField[],
+  counts: readonly CatalogCount[],
+): QueryField[] {
+  const ranked = fields
+    .map(field => ({
+      field,
+      total: counts
+        .filter(
+          ({templateId, fieldKey}) => templateId === field.templateId && fieldKey === field.key,
+        )
+        .reduce((sum, {count}) => sum + count, 0),
+    }))
+    .filter(({total}) => total > 0)
+    .sort((a, b) => b.total - a.total)
+    .map(({field}) => field);
+  return removeRepeatedKeys([...ranked.filter(field => field.type === 'list'), ...ranked]);
 }
 
 /** The fullest bins, fullest first. A bin that ties with an unlisted one does not stand out. */

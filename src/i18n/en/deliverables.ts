@@ -1,5 +1,5 @@
 export const deliverables = {
-  caption: 'Files for the client, who opens them without an account.',
+  caption: 'Files to hand to the client',
   new: 'New deliverable',
   offline: 'Generating, opening and sharing files needs a connection.',
   volume: 'Volume {{number}} of {{total}}',

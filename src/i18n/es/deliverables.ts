@@ -1,7 +1,7 @@
 import type {deliverables as english} from '../en/deliverables';
 
 export const deliverables: typeof english = {
-  caption: 'Archivos para el cliente, que los abre sin cuenta.',
+  caption: 'Archivos para el cliente',
   new: 'Nuevo entregable',
   offline: 'Para generar, abrir y compartir archivos necesitas conexión.',
   volume: 'Tomo {{number}} de {{total}}',

@@ -8,10 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {FirstSyncState} from '../../components/sync/FirstSyncState';
 import {
   Banner,
+  Button,
   CardSeparator,
   EmptyState,
   FloatingButton,
-  IconButton,
   SectionHeader,
   Stack,
   useListContentStyle,
@@ -49,9 +49,11 @@ export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElem
           action={
             role &&
             canManageProject(role) && (
-              <IconButton
+              <Button
+                variant="text"
                 icon={FileSliders}
-                label={t('reportSettings.title')}
+                label={t('settings.title')}
+                aria-label={t('reportSettings.title')}
                 onPress={() => navigation.navigate('ReportSettings', {projectId})}
               />
             )

@@ -87,7 +87,7 @@ export function FileActions({file, format, volumeLabel, hasLink}: FileActionsPro
           <AppText color="textSecondary">{formatBytes(file.sizeBytes)}</AppText>
         </Row>
       )}
-      <Row wrap style={styles.buttons}>
+      <Row wrap gap="xxs" style={styles.buttons}>
         {availableActions.map(action => {
           const label = t(`deliverables.file.${action}`);
           return (
@@ -120,6 +120,6 @@ const useStyles = createStylesHook(({colors, spacing}) => ({
     borderTopColor: colors.divider,
   },
   volume: {paddingTop: spacing.sm},
-  buttons: {gap: 0, marginHorizontal: -spacing.sm},
-  button: {flexGrow: 1},
+  buttons: {marginHorizontal: -spacing.sm},
+  button: {flexGrow: 1, minWidth: '30%', flexDirection: 'column', gap: spacing.xxs},
 }));

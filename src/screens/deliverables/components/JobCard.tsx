@@ -43,8 +43,9 @@ export function JobCard({job}: {job: DeliverableJob}): ReactElement {
   const actions = useJobActions(job, linkState, timeZone);
   const {format, status, recordCount, files} = job;
   const title = `${t(`deliverables.format.${format}.name`)} · ${t(`deliverables.format.${format}.content`)}`;
-  const figures = [
-    t('records.count', {count: recordCount, value: formatNumber(recordCount)}),
+  const details = [
+    formatDateTime(job.createdAt, timeZone),
+    job.createdByName,
     files.length > 0 && formatBytes(files.reduce((total, file) => total + file.sizeBytes, 0)),
   ];
 
@@ -58,7 +59,9 @@ export function JobCard({job}: {job: DeliverableJob}): ReactElement {
           </AppText>
           <Row wrap>
             <Badge label={t(`deliverables.status.${status}`)} {...STATUS_BADGES[status]} />
-            <AppText variant="bodyStrong">{figures.filter(Boolean).join(' · ')}</AppText>
+            <AppText variant="bodyStrong">
+              {t('records.count', {count: recordCount, value: formatNumber(recordCount)})}
+            </AppText>
           </Row>
         </Stack>
         <Stack style={styles.menu}>
@@ -73,8 +76,7 @@ export function JobCard({job}: {job: DeliverableJob}): ReactElement {
           {describeFilters(job.queryFilters)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {formatDateTime(job.createdAt, timeZone)}
-          {job.createdByName !== '' && ` · ${job.createdByName}`}
+          {details.filter(Boolean).join(' · ')}
         </AppText>
       </Stack>
       <JobState job={job} linkState={linkState} timeZone={timeZone} actions={actions} />

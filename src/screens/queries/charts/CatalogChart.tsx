@@ -13,8 +13,7 @@ import {
   SectionHeader,
   Touchable,
 } from '../../../components/ui';
-import {listCatalogBars, type CatalogBar} from '../../../domain/queries/chartData';
-import {removeRepeatedKeys} from '../../../domain/queries/queryFields';
+import {listCatalogBars, rankChartFields, type CatalogBar} from '../../../domain/queries/chartData';
 import {isNarrowedToCode, toggleCatalogCode} from '../../../domain/queries/queryFilters';
 import {useFormatters} from '../../../i18n';
 import {createStylesHook} from '../../../theme';
@@ -33,12 +32,7 @@ export function CatalogChart({
   const {t} = useTranslation();
   const [chosenKey, setChosenKey] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
-  const countedKeys = new Set(counts.map(({templateId, fieldKey}) => `${templateId}/${fieldKey}`));
-  const fields = removeRepeatedKeys(
-    useQueryFields(projectId).filter(({templateId, key}) =>
-      countedKeys.has(`${templateId}/${key}`),
-    ),
-  );
+  const fields = rankChartFields(useQueryFields(projectId), counts);
   const preferredKey = chosenKey ?? filters.catalogValues?.at(-1)?.fieldKey;
   const field = fields.find(({key}) => key === preferredKey) ?? fields[0];
   if (!field) {

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {STATUS_APPEARANCE} from '../../../components/StatusChip';
 import {AppText, Row, Stack} from '../../../components/ui';
 import {useFormatters} from '../../../i18n';
@@ -18,7 +19,7 @@ export function StatusChart({counts}: {counts: readonly StatusCount[]}): ReactEl
   return (
     <Stack gap="sm">
       <StackedBar parts={parts} height={8} />
-      <Row wrap style={styles.legend}>
+      <View style={styles.legend}>
         {parts.map(({status, tone, value}) => (
           <Row key={status} gap="xs">
             <Swatch tone={tone} />
@@ -27,11 +28,11 @@ export function StatusChart({counts}: {counts: readonly StatusCount[]}): ReactEl
             </AppText>
           </Row>
         ))}
-      </Row>
+      </View>
     </Stack>
   );
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  legend: {columnGap: spacing.md, rowGap: spacing.xs},
+  legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs},
 }));

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import FileDown from 'lucide-react-native/icons/file-down';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -88,7 +88,7 @@ export function QueryResults({
           <Row>
             {saveButton}
             <Button
-              icon={FileOutput}
+              icon={FileDown}
               label={t('queries.export')}
               disabled={count === 0 || result.isLocal}
               onPress={() => navigation.navigate('NewDeliverable', {projectId, filters})}

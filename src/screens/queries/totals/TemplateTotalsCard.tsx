@@ -1,5 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Card, Chip, Row, SectionHeader, Stack} from '../../../components/ui';
 import {formatMean, formatTotal, type FieldTotals} from '../../../domain/queries/fieldTotals';
 import {useFormatters} from '../../../i18n';
@@ -50,7 +51,7 @@ export function TemplateTotalsCard({
           })}
         />
         {fieldTotals.length > 1 && (
-          <Row wrap style={styles.chips}>
+          <View style={styles.chips}>
             {fieldTotals.map(({field: {key, label}}) => (
               <Chip
                 key={key}
@@ -59,7 +60,7 @@ export function TemplateTotalsCard({
                 onPress={() => setChosenKey(key)}
               />
             ))}
-          </Row>
+          </View>
         )}
       </Stack>
       {total && (
@@ -96,5 +97,5 @@ export function TemplateTotalsCard({
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  chips: {columnGap: 6, rowGap: 0, marginBottom: -spacing.xs},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginBottom: -spacing.xs},
 }));

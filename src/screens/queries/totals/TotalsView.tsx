@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useQueryFields} from '../../../components/filters/useQueryFields';
 import {EmptyState} from '../../../components/ui';
-import {listFieldTotals} from '../../../domain/queries/fieldTotals';
+import {listFieldTotals, type FieldTotals} from '../../../domain/queries/fieldTotals';
 import {selectTemplates, useAppSelector} from '../../../redux';
 import type {QueryAggregates} from '../../../types/api';
 import {TemplateTotalsCard} from './TemplateTotalsCard';
@@ -13,7 +13,11 @@ interface TotalsViewProps {
   aggregates: QueryAggregates;
 }
 
-/** A card per template. Nothing is added across templates, fields or units. */
+function getRecordCount(fieldTotals: FieldTotals[]): number {
+  return Math.max(...fieldTotals.map(({summary}) => summary.count));
+}
+
+/** A card per template, the most used first. Nothing is added across templates, fields or units. */
 export function TotalsView({projectId, aggregates}: TotalsViewProps): ReactElement {
   const {t} = useTranslation();
   const fields = useQueryFields(projectId);
@@ -25,7 +29,8 @@ export function TotalsView({projectId, aggregates}: TotalsViewProps): ReactEleme
         fields.filter(field => field.templateId === template.id),
       ),
     }))
-    .filter(({fieldTotals}) => fieldTotals.length > 0);
+    .filter(({fieldTotals}) => fieldTotals.length > 0)
+    .sort((a, b) => getRecordCount(b.fieldTotals) - getRecordCount(a.fieldTotals));
 
   if (sections.length === 0) {
     return (
