@@ -1,5 +1,4 @@
 import {FlashList} from '@shopify/flash-list';
-import FunnelX from 'lucide-react-native/icons/funnel-x';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -8,10 +7,9 @@ import {RecordCard} from '../../components/records/RecordCard';
 import {useOpenRecord} from '../../components/records/useOpenRecord';
 import type {QueryPages} from '../../components/records/useQueryPages';
 import {FirstSyncState} from '../../components/sync/FirstSyncState';
-import {Banner, Button, SkeletonList, Stack, useListContentStyle} from '../../components/ui';
+import {Banner, SkeletonList, Stack, useListContentStyle} from '../../components/ui';
 import {useSyncRefresh} from '../../components/useSyncRefresh';
 import {useTimeZone} from '../../components/useTimeZone';
-import {hasFilters} from '../../domain/queries/queryFilters';
 import {translateError} from '../../i18n';
 import {selectHasLoadedProject, useAppSelector} from '../../redux';
 import {createStylesHook} from '../../theme';
@@ -29,7 +27,6 @@ export function QueriesTab({
   onQueryDraftChange,
 }: ProjectTabProps): ReactElement {
   const styles = useStyles();
-  const {t} = useTranslation();
   const timeZone = useTimeZone(projectId);
   const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, projectId));
   const [view, setView] = useState<ResultView>('overview');
@@ -54,18 +51,8 @@ export function QueriesTab({
   const query = (
     <Stack gap="md" style={styles.row}>
       <View>
-        <QueryHeading {...draftProps} />
-        <QueryFilterChips {...chipProps}>
-          {hasFilters(filters) && (
-            <Button
-              variant="text"
-              icon={FunnelX}
-              label={t('common.clear')}
-              aria-label={t('queries.clear')}
-              onPress={clearQuery}
-            />
-          )}
-        </QueryFilterChips>
+        <QueryHeading {...draftProps} onClear={clearQuery} />
+        <QueryFilterChips {...chipProps} />
       </View>
       <QueryResults
         {...chipProps}

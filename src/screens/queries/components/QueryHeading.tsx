@@ -1,14 +1,20 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, SectionHeader} from '../../../components/ui';
-import {isSameFilters} from '../../../domain/queries/queryFilters';
+import {Button, IconButton, Row, SectionHeader} from '../../../components/ui';
+import {hasFilters, isSameFilters} from '../../../domain/queries/queryFilters';
 import {selectSavedQueries, useAppSelector} from '../../../redux';
 import type {DraftProps} from './draftProps';
 import {SavedQuerySheet} from './SavedQuerySheet';
 
 /** Names the query on screen, and opens the saved ones. */
-export function QueryHeading({projectId, draft, onChange}: DraftProps): ReactElement {
+export function QueryHeading({
+  projectId,
+  draft,
+  onChange,
+  onClear,
+}: DraftProps & {onClear: () => void}): ReactElement {
   const {t} = useTranslation();
   const queries = useAppSelector(state => selectSavedQueries(state, projectId));
   const [isOpen, setIsOpen] = useState(false);
@@ -20,12 +26,23 @@ export function QueryHeading({projectId, draft, onChange}: DraftProps): ReactEle
         title={savedQuery?.name ?? t('queries.new')}
         caption={isChanged ? t('queries.saved.changed') : undefined}
         action={
-          <Button
-            variant="text"
-            icon={Bookmark}
-            label={t('queries.saved.open', {count: queries.length})}
-            onPress={() => setIsOpen(true)}
-          />
+          <Row gap="xxs">
+            {(savedQuery || hasFilters(draft.filters)) && (
+              <IconButton
+                variant="plain"
+                tone="info"
+                icon={FunnelX}
+                label={t('queries.clear')}
+                onPress={onClear}
+              />
+            )}
+            <Button
+              variant="text"
+              icon={Bookmark}
+              label={t('queries.saved.open', {count: queries.length})}
+              onPress={() => setIsOpen(true)}
+            />
+          </Row>
         }
       />
       {isOpen && (
