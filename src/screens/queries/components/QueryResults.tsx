@@ -83,15 +83,18 @@ export function QueryResults({
     <>
       {localBanner}
       <Card style={styles.countCard}>
-        <Row wrap justify="space-between">
-          <RecordCount count={count} isStale={result.isStale} />
-          <Row>
+        <Row wrap>
+          <View style={styles.count}>
+            <RecordCount count={count} isStale={result.isStale} />
+          </View>
+          <Row style={styles.grow}>
             {saveButton}
             <Button
               icon={FileDown}
               label={t('queries.export')}
               disabled={count === 0 || result.isLocal}
               onPress={() => navigation.navigate('NewDeliverable', {projectId, filters})}
+              style={styles.grow}
             />
           </Row>
         </Row>
@@ -176,6 +179,9 @@ function ResultsSkeleton(): ReactElement {
 
 const useStyles = createStylesHook(({spacing}) => ({
   countCard: {gap: spacing.md},
+  // The count takes the free space. The buttons grow only when they wrap to their own line.
+  count: {flexGrow: 100},
+  grow: {flexGrow: 1},
   // Cancels the margins that the control has for its usual place below a TopBar.
   tabs: {marginHorizontal: -spacing.gutter, marginBottom: -spacing.sm},
 }));
