@@ -20,30 +20,34 @@ export function QueryHeading({
   const [isOpen, setIsOpen] = useState(false);
   const savedQuery = queries.find(({id}) => id === draft.savedQueryId);
   const isChanged = savedQuery && !isSameFilters(savedQuery.filters, draft.filters);
+  const openProps = {
+    icon: Bookmark,
+    label: t('queries.saved.open', {count: queries.length}),
+    onPress: () => setIsOpen(true),
+  };
+  // Beside the clear button, the label would leave no room for a long name.
+  const actions =
+    savedQuery || hasFilters(draft.filters) ? (
+      <Row gap="xxs">
+        <IconButton
+          variant="plain"
+          tone="info"
+          icon={FunnelX}
+          label={t('queries.clear')}
+          onPress={onClear}
+        />
+        <IconButton variant="plain" tone="info" {...openProps} />
+      </Row>
+    ) : (
+      <Button variant="text" {...openProps} />
+    );
+
   return (
     <>
       <SectionHeader
         title={savedQuery?.name ?? t('queries.new')}
         caption={isChanged ? t('queries.saved.changed') : undefined}
-        action={
-          <Row gap="xxs">
-            {(savedQuery || hasFilters(draft.filters)) && (
-              <IconButton
-                variant="plain"
-                tone="info"
-                icon={FunnelX}
-                label={t('queries.clear')}
-                onPress={onClear}
-              />
-            )}
-            <Button
-              variant="text"
-              icon={Bookmark}
-              label={t('queries.saved.open', {count: queries.length})}
-              onPress={() => setIsOpen(true)}
-            />
-          </Row>
-        }
+        action={actions}
       />
       {isOpen && (
         <SavedQuerySheet
