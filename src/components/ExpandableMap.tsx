@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppConfig, usePlatform, type MapViewProps} from '../platform';
 import {createStylesHook} from '../theme';
+import {MapLoadNotice} from './MapLoadNotice';
 import {Footer, IconButton, Overlay, Screen, TopBar} from './ui';
 
 interface ExpandableMapProps extends Omit<MapViewProps, 'ref' | 'style' | 'isInteractive'> {
@@ -32,7 +33,13 @@ export function ExpandableMap({
 
   return (
     <View style={[styles.frame, {height}]}>
-      <MapView key={regionKey} isInteractive={false} style={styles.map} {...mapProps} />
+      <MapView
+        key={regionKey}
+        isInteractive={false}
+        loadTimeoutContent={<MapLoadNotice />}
+        style={styles.map}
+        {...mapProps}
+      />
       {hasMapsKey && (
         <View style={styles.expandButton}>
           <IconButton
@@ -45,7 +52,7 @@ export function ExpandableMap({
       <Overlay visible={isExpanded} placement="fullScreen" label={title} onClose={collapse}>
         <Screen footer={<Footer>{children}</Footer>}>
           <TopBar title={title} onClose={collapse} />
-          <MapView style={styles.map} {...mapProps} />
+          <MapView loadTimeoutContent={<MapLoadNotice />} style={styles.map} {...mapProps} />
         </Screen>
       </Overlay>
     </View>

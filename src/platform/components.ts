@@ -67,6 +67,8 @@ export interface MapViewProps {
   onPress?: (position: Position) => void;
   /** Rendered instead of the map when the build has no Maps key. */
   unavailableContent: ReactNode;
+  /** Rendered over the map from the load timeout until its first tiles load. */
+  loadTimeoutContent?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 

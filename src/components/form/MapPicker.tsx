@@ -11,6 +11,7 @@ import {computeRegion, useAppConfig, usePlatform, type MapViewHandle} from '../.
 import {selectRecords, useAppSelector} from '../../redux';
 import {createStylesHook, useTheme} from '../../theme';
 import type {Position, ServerRecord} from '../../types/api';
+import {MapLoadNotice} from '../MapLoadNotice';
 import {KilometerBadge} from '../KilometerBadge';
 import {
   AppText,
@@ -127,6 +128,7 @@ function PickerContent({
           polylines={polylines}
           onRegionChange={setRegion}
           style={StyleSheet.absoluteFill}
+          loadTimeoutContent={<MapLoadNotice />}
           unavailableContent={
             <EmptyState
               icon={MapPinOff}

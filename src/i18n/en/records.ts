@@ -64,6 +64,7 @@ export const records = {
     olderHidden: 'Some older records are not on the map yet.',
     loadOlder: 'Load more records',
     offline: 'Without signal the map may be blank. The pins are still in their right place.',
+    noTiles: 'The map could not load. Pins and typed coordinates still work.',
     unavailableTitle: 'The map is not available',
     unavailableMessage:
       'This version of Tramo was set up without a map key. Records still keep their coordinates.',

@@ -67,6 +67,7 @@ export const records: typeof english = {
     olderHidden: 'Aún faltan registros antiguos en el mapa.',
     loadOlder: 'Cargar más registros',
     offline: 'Sin señal el mapa puede verse vacío. Los marcadores siguen en su lugar.',
+    noTiles: 'El mapa no cargó. Los marcadores y las coordenadas escritas sí funcionan.',
     unavailableTitle: 'El mapa no está disponible',
     unavailableMessage:
       'Esta versión de Tramo se configuró sin clave de mapas. Los registros conservan sus coordenadas.',

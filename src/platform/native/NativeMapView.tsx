@@ -15,6 +15,7 @@ import type {Position} from '../services';
 
 const MOVE_DURATION_MS = 300;
 const MARKER_RENDER_MS = 500;
+const LOAD_TIMEOUT_MS = 8000;
 const ANCHORS = {bottom: {x: 0.5, y: 1}, center: {x: 0.5, y: 0.5}};
 
 export function NativeMapView({
@@ -29,6 +30,15 @@ export function NativeMapView({
   const isReady = useRef(false);
   // The SDK drops camera moves until it is ready.
   const pendingRegion = useRef<MapRegion | null>(null);
+  const [loadState, setLoadState] = useState<'loading' | 'timedOut' | 'loaded'>('loading');
+
+  // The SDK has no event for tiles that fail to load.
+  useEffect(() => {
+    if (loadState === 'loading') {
+      const timer = setTimeout(() => setLoadState('timedOut'), LOAD_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [loadState]);
 
   function moveToRegion(region: MapRegion) {
     if (isReady.current) {
@@ -78,6 +88,7 @@ export function NativeMapView({
         rotateEnabled={false}
         toolbarEnabled={false}
         onMapReady={handleReady}
+        onMapLoaded={() => setLoadState('loaded')}
         onPress={handlePress}
         onRegionChangeComplete={region => onRegionChange?.(fromNativeRegion(region))}
       >
@@ -88,6 +99,7 @@ export function NativeMapView({
           <NativeMarker key={marker.id} {...marker} />
         ))}
       </GoogleMap>
+      {loadState === 'timedOut' && props.loadTimeoutContent}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import '../../../dev/jest/nativeModules';
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createRef, type ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {Platform, Text} from 'react-native';
@@ -96,6 +96,45 @@ describe('MapView', () => {
 
     expect(screen.UNSAFE_queryByType(GoogleMap)).toBeNull();
     expect(screen.getByText('No map')).toBeOnTheScreen();
+  });
+
+  describe('tile loading', () => {
+    const notice = 'No tiles';
+    const exceedTimeout = () => act(() => jest.advanceTimersByTime(10_000));
+    const loadTiles = () => fireEvent(screen.UNSAFE_getByType(GoogleMap), 'mapLoaded');
+
+    beforeEach(() => {
+      jest.useFakeTimers();
+      renderWithProviders(
+        <services.MapView {...props} loadTimeoutContent={<Text>{notice}</Text>} />,
+      );
+    });
+
+    afterEach(() => jest.useRealTimers());
+
+    test('a notice appears when no tiles load before the timeout', () => {
+      expect(screen.queryByText(notice)).toBeNull();
+
+      exceedTimeout();
+
+      expect(screen.getByText(notice)).toBeOnTheScreen();
+    });
+
+    test('tiles that load late remove the notice', () => {
+      exceedTimeout();
+
+      loadTiles();
+
+      expect(screen.queryByText(notice)).toBeNull();
+    });
+
+    test('tiles that load in time prevent the notice', () => {
+      loadTiles();
+
+      exceedTimeout();
+
+      expect(screen.queryByText(notice)).toBeNull();
+    });
   });
 
   test('a move requested before the map is ready runs when it is', () => {

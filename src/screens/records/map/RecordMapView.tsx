@@ -11,6 +11,7 @@ import {
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
+import {MapLoadNotice} from '../../../components/MapLoadNotice';
 import {describeRecord} from '../../../components/records/describeRecord';
 import {RecordCard} from '../../../components/records/RecordCard';
 import {StatusPin} from '../../../components/records/StatusPin';
@@ -145,6 +146,7 @@ export function RecordMapView({
             markers={clusters.map(buildMarker)}
             polylines={polylines}
             onRegionChange={setRegion}
+            loadTimeoutContent={<MapLoadNotice />}
             unavailableContent={
               <ScrollContent>
                 <EmptyState

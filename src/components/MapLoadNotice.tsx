@@ -1,0 +1,28 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Banner} from './ui';
+import {createStylesHook} from '../theme';
+
+/** Explains a map without tiles. Its pins and lines stay usable, so it does not replace the map. */
+export function MapLoadNotice(): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  return (
+    <View style={styles.notice}>
+      <Banner tone="warning" icon={MapIcon} message={t('records.map.noTiles')} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({sizes, spacing}) => ({
+  notice: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    // Screens put a button in the top right corner of a map.
+    right: sizes.touchTarget + spacing.lg,
+    pointerEvents: 'none',
+  },
+}));
