@@ -1,8 +1,12 @@
 import {createRoot} from 'react-dom/client';
+import {AccessibilityInfo} from 'react-native';
 import {version} from '../app.json';
 import App from '../src/App';
 import type {AppConfig} from '../src/platform';
 import {createBrowserServices} from './fakes/browser/services';
+
+// React Native Web lacks this method. Its other screen reader methods do nothing either.
+AccessibilityInfo.sendAccessibilityEvent = () => {};
 
 /** Reads a query parameter and keeps it for reloads, since navigation can rewrite the URL. */
 function readParameter(name: string, defaultValue: string): string {

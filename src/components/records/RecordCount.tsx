@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {useFormatters} from '../../i18n';
 import {useTheme} from '../../theme';
-import {AppText, Row} from '../ui';
+import {AppText, Row, useChangeAnnouncement} from '../ui';
 
 interface RecordCountProps {
   count: number;
@@ -17,14 +17,10 @@ export function RecordCount({count, isStale}: RecordCountProps): ReactElement {
   const {formatNumber} = useFormatters();
   const {colors} = useTheme();
   const value = formatNumber(count);
+  const label = t('records.count', {count, value});
+  useChangeAnnouncement(label);
   return (
-    <Row
-      accessible
-      role="heading"
-      aria-label={t('records.count', {count, value})}
-      aria-live="polite"
-      aria-busy={isStale}
-    >
+    <Row accessible role="heading" aria-label={label} aria-busy={isStale}>
       <Row wrap align="baseline">
         <AppText variant="display" color={isStale ? 'textSecondary' : 'heading'}>
           {value}

@@ -1,8 +1,9 @@
-import type {ReactElement} from 'react';
+import type {ComponentRef, ReactElement, Ref} from 'react';
 import {Text, type TextProps} from 'react-native';
 import {useTheme, type ColorName, type TextVariant, type Tone} from '../../theme';
 
 export interface AppTextProps extends TextProps {
+  ref?: Ref<ComponentRef<typeof Text>>;
   variant?: TextVariant;
   color?: ColorName;
   /** Takes precedence over `color`. */

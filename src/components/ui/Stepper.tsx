@@ -6,6 +6,7 @@ import {createStylesHook} from '../../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Stack';
+import {useChangeAnnouncement} from './useChangeAnnouncement';
 
 interface StepperProps {
   label: string;
@@ -19,6 +20,7 @@ interface StepperProps {
 export function Stepper({label, value, min, max, onChange}: StepperProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
+  useChangeAnnouncement(String(value));
   return (
     <Row role="group" aria-label={label}>
       <AppText variant="label" color="heading" style={styles.label}>
@@ -33,7 +35,7 @@ export function Stepper({label, value, min, max, onChange}: StepperProps): React
           disabled={value <= min}
           onPress={() => onChange(value - 1)}
         />
-        <AppText variant="sectionTitle" align="center" aria-live="polite" style={styles.value}>
+        <AppText variant="sectionTitle" align="center" style={styles.value}>
           {value}
         </AppText>
         <IconButton

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {createStylesHook} from '../../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {OverlayTitle} from './overlay/OverlayTitle';
 import {Row, Stack} from './Stack';
 
 interface TopBarProps {
@@ -27,9 +28,9 @@ export function TopBar({title, subtitle, onBack, onClose, actions}: TopBarProps)
       {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
       <Stack fill>
         {title !== undefined && (
-          <AppText role="heading" variant="barTitle" numberOfLines={subtitle ? 1 : 2}>
+          <OverlayTitle variant="barTitle" numberOfLines={subtitle ? 1 : 2}>
             {title}
-          </AppText>
+          </OverlayTitle>
         )}
         {typeof subtitle === 'string' ? (
           <AppText color="textSecondary" numberOfLines={1}>

@@ -41,3 +41,4 @@ export {ToastProvider, useErrorToast, useToast} from './Toast';
 export {CheckboxRow, CheckMark, RadioRow, SwitchRow} from './ToggleRows';
 export {TopBar} from './TopBar';
 export {Touchable} from './Touchable';
+export {useChangeAnnouncement} from './useChangeAnnouncement';

@@ -9,6 +9,7 @@ import type {IconComponent} from '../Icon';
 import {IconTile} from '../IconTile';
 import {Stack} from '../Stack';
 import {Overlay} from './Overlay';
+import {OverlayTitle} from './OverlayTitle';
 
 export interface DialogOptions {
   title: string;
@@ -65,9 +66,7 @@ export function DialogPanel({
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <IconTile icon={icon ?? TONE_ICONS[tone]} tone={tone} size={48} />
         <Stack gap="sm">
-          <AppText role="heading" variant="barTitle">
-            {title}
-          </AppText>
+          <OverlayTitle variant="barTitle">{title}</OverlayTitle>
           {message !== undefined && (
             <AppText variant="bodyLarge" color="textSecondary">
               {message}

@@ -1,4 +1,4 @@
-import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useRef, type ComponentRef, type ReactElement, type ReactNode} from 'react';
 import {
   AccessibilityInfo,
   Keyboard,
@@ -6,6 +6,7 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
+  type Text,
 } from 'react-native';
 import Animated, {
   Easing,
@@ -16,6 +17,7 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStylesHook} from '../../../theme';
 import {KeyboardAvoider} from '../KeyboardAvoider';
+import {OverlayTitleRefContext} from './OverlayTitle';
 
 export interface OverlayContent {
   placement: 'bottom' | 'center' | 'fullScreen';
@@ -48,6 +50,7 @@ export function OverlayFrame({
   const insets = useSafeAreaInsets();
   const {height} = useWindowDimensions();
   const progress = useSharedValue(0);
+  const titleRef = useRef<ComponentRef<typeof Text>>(null);
 
   useEffect(() => {
     const easing = Easing.out(Easing.cubic);
@@ -58,10 +61,21 @@ export function OverlayFrame({
     }
   }, [isOpen, progress, onExited, entryKey]);
 
-  // Screen readers announce a native modal, but not a view that is added to the screen.
+  // Screen readers move to a native modal, but not to a view that is added to the screen. They
+  // cannot focus a view that is still off the screen, so this waits for the transition.
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(label);
-  }, [label]);
+    if (!isOnTop) {
+      return;
+    }
+    const timer = setTimeout(() => {
+      if (titleRef.current) {
+        AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+      } else {
+        AccessibilityInfo.announceForAccessibility(label);
+      }
+    }, TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, [isOnTop, label]);
 
   const backdropStyle = useAnimatedStyle(() => ({opacity: progress.get()}));
   const panelStyle = useAnimatedStyle(() =>
@@ -94,7 +108,7 @@ export function OverlayFrame({
           aria-label={label}
           style={[styles.container, styles[placement], panelStyle]}
         >
-          {children}
+          <OverlayTitleRefContext value={titleRef}>{children}</OverlayTitleRefContext>
         </Animated.View>
       </KeyboardAvoider>
     </View>

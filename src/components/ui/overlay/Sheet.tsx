@@ -10,6 +10,7 @@ import {HasBottomBarContext} from '../bottomInset';
 import {IconButton} from '../IconButton';
 import {ScrollContent} from '../ScrollContent';
 import {Overlay} from './Overlay';
+import {OverlayTitle} from './OverlayTitle';
 
 export interface SheetProps {
   visible: boolean;
@@ -72,9 +73,9 @@ function SheetPanel({
     >
       <View style={styles.header} {...dragResponder.panHandlers}>
         <View style={styles.handle} />
-        <AppText role="heading" variant="sectionTitle" align="center" numberOfLines={2}>
+        <OverlayTitle variant="sectionTitle" align="center" numberOfLines={2}>
           {title}
-        </AppText>
+        </OverlayTitle>
         {subtitle !== undefined && (
           <AppText color="textSecondary" align="center" numberOfLines={2}>
             {subtitle}

@@ -1,7 +1,7 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Button, Row} from '../../../components/ui';
+import {AppText, Button, Row, useChangeAnnouncement} from '../../../components/ui';
 import {useFormatters} from '../../../i18n';
 import {createStylesHook} from '../../../theme';
 import type {RecordList} from '../useRecordList';
@@ -17,13 +17,18 @@ export function RecordCountLine({list, onStartBatch}: RecordCountLineProps): Rea
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const count = list.matches.length;
+  const label = t('records.count', {
+    count,
+    value: formatNumber(count) + (list.isPartial ? '+' : ''),
+  });
+  useChangeAnnouncement(label);
   if (count === 0) {
     return null;
   }
   return (
     <Row wrap justify="space-between" style={styles.line}>
-      <AppText variant="label" color="heading" aria-live="polite">
-        {t('records.count', {count, value: formatNumber(count) + (list.isPartial ? '+' : '')})}
+      <AppText variant="label" color="heading">
+        {label}
       </AppText>
       {onStartBatch && (
         <Button

@@ -5,7 +5,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {STATUS_APPEARANCE} from '../../../components/StatusChip';
-import {AppText, Button, Icon, Row, Stack, type IconComponent} from '../../../components/ui';
+import {
+  AppText,
+  Button,
+  Icon,
+  Row,
+  Stack,
+  useChangeAnnouncement,
+  type IconComponent,
+} from '../../../components/ui';
 import {countByStatus, RECORD_STATUSES} from '../../../domain/recordList';
 import {useFormatters} from '../../../i18n';
 import {selectIsOnline, useAppSelector} from '../../../redux';
@@ -23,6 +31,11 @@ export function MapSummary({list, locatedRecords}: MapSummaryProps): ReactElemen
   const styles = useStyles();
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
+  const headline = t('records.map.located', {
+    count: locatedRecords.length,
+    value: formatNumber(locatedRecords.length),
+  });
+  useChangeAnnouncement(headline);
   const isOnline = useAppSelector(selectIsOnline);
   const counts = countByStatus(locatedRecords);
   const unlocatedCount = list.matches.length - locatedRecords.length;
@@ -39,12 +52,7 @@ export function MapSummary({list, locatedRecords}: MapSummaryProps): ReactElemen
     <Stack gap="sm" style={styles.summary}>
       {locatedRecords.length > 0 && (
         <>
-          <AppText variant="cardTitle" aria-live="polite">
-            {t('records.map.located', {
-              count: locatedRecords.length,
-              value: formatNumber(locatedRecords.length),
-            })}
-          </AppText>
+          <AppText variant="cardTitle">{headline}</AppText>
           <Row wrap justify="space-between">
             {RECORD_STATUSES.map(status => (
               <Stack key={status} accessible>
