@@ -4,7 +4,9 @@ import {getRoadPosition} from '../dev/seed/road';
 import type {Team} from '../dev/seed/team';
 import {toWallClock} from '../src/domain/timeZone';
 import {pressButton} from './support/account';
+import {rewriteChanges} from './support/changeFeed';
 import {expect, test} from './support/fixtures';
+import {openProject, signIn} from './support/navigation';
 import {publishPotholeTemplate} from './support/recordForm';
 import {createPothole, getRecordCard, openRecord} from './support/records';
 
@@ -129,4 +131,22 @@ test('deleting a draft in its form returns to the list', async ({team, openProje
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
 
   await expect(page.getByRole('heading', {name: 'No records yet'})).toBeVisible();
+});
+
+test('records that the change feed leaves out are paged in from the server', async ({
+  team,
+  openDevice,
+}) => {
+  await createThreeRecords(team);
+  const page = await openDevice();
+  const windowStart = Date.now() - DAY_MS;
+  await rewriteChanges(page, ({records}) => ({
+    records: records.filter(record => Date.parse(record.createdAt) > windowStart),
+    hasOlderRecords: true,
+  }));
+
+  await signIn(page, team.supervisor);
+  await openProject(page, team.project.name);
+
+  await expect.poll(() => listSeverities(page)).toEqual(['Low', 'Medium', 'High']);
 });

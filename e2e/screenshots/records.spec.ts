@@ -5,6 +5,7 @@ import {createRecord, reviewRecord, toChoices} from '../../dev/seed/records';
 import {createRoadGeoJson, getRoadPosition} from '../../dev/seed/road';
 import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {CHANGES_URL} from '../support/changeFeed';
 import {test} from '../support/fixtures';
 import {openProject, scrollBy, signIn} from '../support/navigation';
 import {publishPotholeTemplate, submitRecord, takePhoto} from '../support/recordForm';
@@ -15,8 +16,6 @@ import {
   openRecord,
   updateRecord,
 } from '../support/records';
-
-const CHANGES_URL = '**/projects/*/changes*';
 
 test('records list, filters and map', async ({contract, openProjectAs}) => {
   const page = await openProjectAs(contract.supervisor);
