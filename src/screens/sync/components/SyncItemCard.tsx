@@ -64,13 +64,15 @@ export function SyncItemCard({item}: {item: SyncItem}): ReactElement {
   const reason = useReason(item);
   const tone = STATE_TONES[item.state];
   const kindLabel = t(`sync.kind.${item.kind}`);
+  // An item has no title once its record has left the device.
+  const titledItem = {...item, title: item.title || kindLabel};
   return (
     <Card style={styles.card}>
       <Row gap="md" align="flex-start">
         <IconTile icon={KIND_ICONS[item.kind]} tone={tone === 'neutral' ? 'info' : tone} />
         <Stack fill gap="xs">
           <AppText variant="cardTitle" numberOfLines={2}>
-            {item.title || kindLabel}
+            {titledItem.title}
           </AppText>
           <Row wrap>
             <Badge tone={tone} label={t(`sync.state.${item.state}`)} />
@@ -80,13 +82,13 @@ export function SyncItemCard({item}: {item: SyncItem}): ReactElement {
             </AppText>
           </Row>
         </Stack>
-        <DiscardButton item={item} />
+        <DiscardButton item={titledItem} />
       </Row>
       {reason !== undefined && (
         <AppText tone={tone === 'danger' ? tone : undefined}>{reason}</AppText>
       )}
       {item.pendingPhotoCount > 0 && <PhotoProgress item={item} />}
-      {tone !== 'neutral' && <RecoveryActions item={item} />}
+      {tone !== 'neutral' && <RecoveryActions item={titledItem} />}
     </Card>
   );
 }
