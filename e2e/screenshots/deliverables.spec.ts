@@ -62,6 +62,25 @@ test('generating and sharing', async ({backend, logins, openProjectAs}) => {
   await captureScreen(page, 'deliverable-new-es');
 });
 
+test('a job that failed because its records changed', async ({team, openDevice}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  const job = await generateDeliverable(team.supervisor, {
+    id: randomUUID(),
+    projectId: team.project.id,
+    queryFilters: {},
+    format: 'pdf',
+  });
+  const page = await openDevice();
+  await rewriteFeedJobs(page, () => [
+    {...job, status: 'failed', error: 'records_changed', files: []},
+  ]);
+  await signIn(page, team.supervisor);
+  await openProject(page, team.project.name);
+  await waitUntilSynced(page);
+  await openTab(page, 'Deliverables');
+  await captureScreen(page, 'deliverables-records-changed');
+});
+
 test('job states', async ({team, openDevice}) => {
   await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
   const job = await generateDeliverable(team.supervisor, {

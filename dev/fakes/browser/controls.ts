@@ -4,6 +4,8 @@ export interface BrowserSettings extends FakeSettings {
   connectionType: 'wifi' | 'cellular' | 'none';
   /** Rejects every write to storage and files. */
   isStorageFull: boolean;
+  /** Rejects every read from storage. */
+  isStorageUnreadable: boolean;
 }
 
 /** What Playwright and the browser console use to drive the fakes, as `window.fakeDevice`. */

@@ -88,6 +88,7 @@ function installControls(device: FakeDevice): void {
   }
 
   device.storage.failWrite = device.files.failWrite = () => overrides.isStorageFull === true;
+  device.storage.failRead = () => overrides.isStorageUnreadable === true;
   configure(JSON.parse(localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}'));
   publishNetworkStatus();
   window.addEventListener('online', publishNetworkStatus);

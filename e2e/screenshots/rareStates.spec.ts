@@ -1,0 +1,119 @@
+import {createOperationParams, getData} from '../../dev/seed/account';
+import {publishTemplate} from '../../dev/seed/projects';
+import type {ProjectList, Role} from '../../src/types/api';
+import {getSyncBanner, pressButton, waitUntilSynced} from '../support/account';
+import {captureScreen} from '../support/captureScreen';
+import {CHANGES_URL, rewriteChanges} from '../support/changeFeed';
+import {getFieldButton, openTemplate} from '../support/editors';
+import {test} from '../support/fixtures';
+import {openProject, openTab, restartApp, scrollBy, signIn} from '../support/navigation';
+import {publishPotholeTemplate} from '../support/recordForm';
+import {approveRecord, createPothole, openRecord} from '../support/records';
+
+test('unreadable storage at start-up', async ({openDevice}) => {
+  const page = await openDevice();
+  await page.getByRole('button', {name: 'Sign in'}).waitFor();
+  await page.evaluate(() => window.fakeDevice.configure({isStorageUnreadable: true}));
+  await page.reload();
+  await page.getByText('Your data could not be opened').waitFor();
+  await captureScreen(page, 'startup-storage-failure');
+});
+
+test('a render error', async ({team, openDevice}) => {
+  const page = await openDevice();
+  await page.route(CHANGES_URL, route => route.abort());
+  await page.route('**/projects', async route => {
+    const response = await route.fetch();
+    const list: ProjectList = await response.json();
+    // React cannot render an object as text.
+    const projects = list.projects.map(access => ({
+      ...access,
+      project: {...access.project, name: {}},
+    }));
+    await route.fulfill({response, json: {...list, projects}});
+  });
+  await signIn(page, team.agent);
+  await page.getByText('Your saved work is still on this phone.').waitFor();
+  await captureScreen(page, 'crash');
+});
+
+test('templates and catalogs before the first sync', async ({team, openDevice}) => {
+  const page = await openDevice();
+  await page.route(CHANGES_URL, () => {});
+  await signIn(page, team.admin);
+  await openProject(page, team.project.name);
+  await openTab(page, 'Templates');
+  await captureScreen(page, 'templates-loading');
+  await openTab(page, 'Catalogs');
+  await captureScreen(page, 'catalogs-loading');
+});
+
+test('an administrator who loses the role while editing', async ({team, openProjectAs}) => {
+  const {admin, supervisor} = team;
+  await publishPotholeTemplate(team);
+  const {projects} = await getData(supervisor.api.GET('/projects'));
+  const changeRole = (previousRole: Role, role: Role) =>
+    getData(
+      admin.api.PUT('/memberships/{id}/role', {
+        params: createOperationParams(projects[0]!.membershipId),
+        body: {previousRole, role},
+      }),
+    );
+  await changeRole('supervisor', 'admin');
+  const page = await openProjectAs(supervisor);
+  await openTemplate(page, 'Pothole');
+  await changeRole('admin', 'supervisor');
+  await page.getByText('This cannot be edited').waitFor();
+  await captureScreen(page, 'editor-no-permission');
+});
+
+test('a template with 200 fields', async ({team, openProjectAs}) => {
+  await publishTemplate(team.admin, team.project.id, {
+    name: 'Bridge inspection',
+    fields: Array.from({length: 200}, (_, index) => ({
+      key: `element_${index + 1}`,
+      label: `Element ${index + 1}`,
+      type: index % 2 === 0 ? 'number' : 'text',
+    })),
+  });
+  const page = await openProjectAs(team.admin);
+  await openTemplate(page, 'Bridge inspection');
+  await getFieldButton(page, 'Element 1').first().waitFor();
+  await captureScreen(page, 'template-editor-200-fields');
+  await scrollBy(page, 50_000);
+  await getFieldButton(page, 'Element 200').waitFor();
+  await captureScreen(page, 'template-editor-200-fields-end');
+});
+
+test('a record that is not on the device', async ({team, openProjectAs}) => {
+  const {id} = await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  const page = await openProjectAs(team.supervisor);
+  await waitUntilSynced(page);
+  await openRecord(page, 'No. 1,');
+  const notFound = {
+    status: 404,
+    json: {status: 404, code: 'not_found', title: 'Not Found'},
+    headers: {'Access-Control-Allow-Origin': '*'},
+  };
+  await page.route(`**/records/${id}/*`, route => route.fulfill(notFound));
+  await rewriteChanges(page, () => ({tombstones: [{entity: 'record', id}]}));
+  await approveRecord(page);
+  await page.getByText('Not accepted').first().waitFor();
+  await restartApp(page);
+  await openProject(page, team.project.name);
+  await page.getByText('No records yet').waitFor();
+
+  let releaseRequest = () => {};
+  const release = new Promise<void>(resolve => (releaseRequest = resolve));
+  await page.route(`**/records/${id}`, route => release.then(() => route.abort()));
+  await getSyncBanner(page).click();
+  await page.getByRole('button', {name: 'Open: Review'}).click();
+  await captureScreen(page, 'record-loading');
+  releaseRequest();
+  await page.getByText('This record cannot be opened').waitFor();
+  await captureScreen(page, 'record-fetch-error');
+  await page.route(`**/records/${id}`, route => route.fulfill(notFound));
+  await pressButton(page, 'Retry');
+  await page.getByRole('button', {name: 'Go back'}).waitFor();
+  await captureScreen(page, 'record-not-found');
+});
