@@ -3,6 +3,7 @@ package store
 import (
 	"cmp"
 	"context"
+	"fmt"
 	"time"
 
 	"tramo/server/internal/model"
@@ -75,14 +76,15 @@ func (query RecordQuery) buildConditions() conditions {
 		// Each alternative is one range of record_facts_by_km_range.
 		where.add(`((f.km_end IS NULL AND f.km BETWEEN ? AND ?) OR (f.km_end >= ? AND f.km <= ?))`, from, to, from, to)
 	}
-	for _, filter := range query.CatalogValues {
+	for index, filter := range query.CatalogValues {
 		if len(filter.Codes) == 0 {
 			continue
 		}
 		var choice conditions
 		choice.add(`c.project_id = ? AND c.field_key = ?`, query.ProjectID, filter.FieldKey)
 		addIn(&choice, "c.code", filter.Codes)
-		where.add(`(f.created_at, f.record_id) IN (SELECT c.created_at, c.record_id FROM record_choices c WHERE `+choice.String()+`)`,
+		where.add(fmt.Sprintf(`(f.created_at, f.record_id) IN (
+			SELECT /*+ QB_NAME(choice%d) */ c.created_at, c.record_id FROM record_choices c WHERE %s)`, index, choice.String()),
 			choice.args...)
 	}
 	if len(query.SearchWords) > 0 {
@@ -97,11 +99,23 @@ func (query RecordQuery) buildConditions() conditions {
 	return where
 }
 
+// getJoinHint makes a statement that reads every match start from record_choices when no other index
+// applies. That table's key covers the creation date too, but MySQL misjudges the status filter and
+// would scan all facts of the date range. MariaDB ignores the hint.
+func (query RecordQuery) getJoinHint() string {
+	hasOtherIndex := query.VisibleAuthorID != nil || len(query.AuthorIDs)+len(query.TemplateIDs)+len(query.RecordIDs) > 0 ||
+		query.IsExcluded || len(query.Statuses) == 1 || query.Approved != nil || query.KmFrom != nil || query.KmTo != nil
+	if len(query.CatalogValues) != 1 || hasOtherIndex {
+		return ""
+	}
+	return `/*+ JOIN_PREFIX(c@choice0) */`
+}
+
 // CountRecords counts the matches of query.
 func (q *Queries) CountRecords(ctx context.Context, query RecordQuery) (int, error) {
 	where := query.buildConditions()
 	var recordCount int
-	err := q.get(ctx, &recordCount, `SELECT COUNT(*) FROM record_facts f WHERE `+where.String(), where.args...)
+	err := q.get(ctx, &recordCount, `SELECT `+query.getJoinHint()+` COUNT(*) FROM record_facts f WHERE `+where.String(), where.args...)
 	return recordCount, err
 }
 
@@ -173,7 +187,7 @@ func (q *Queries) ListRecordPositions(
 func (q *Queries) ScanRecordFacts(ctx context.Context, query RecordQuery, visit func(*model.Record)) error {
 	where := query.buildConditions()
 	rows, err := q.db.QueryContext(ctx, `
-		SELECT f.template_version_id, f.status, f.km, f.created_at, f.aggregated_values
+		SELECT `+query.getJoinHint()+` f.template_version_id, f.status, f.km, f.created_at, f.aggregated_values
 		FROM record_facts f WHERE `+where.String(), where.args...)
 	if err != nil {
 		return err
