@@ -96,6 +96,7 @@ test('editing a published template', async ({team, openProjectAs}) => {
   await pressButton(page, 'Create template');
   await captureScreen(page, 'template-name-error');
   await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
 
   await openCard(page, 'Pothole repair');
   await captureMainScreen(page, 'template-editor');

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {validateName} from '../../domain/names';
 import {Banner, Button, Sheet, TextField} from '../ui';
+import {useGuardedClose} from '../useDiscardGuard';
 import {useTextField, useValidatedForm} from '../useValidatedForm';
 
 interface NameSheetProps {
@@ -36,11 +37,12 @@ export function NameSheet({
     },
   });
   const nameField = useTextField(form.control, 'name');
+  const requestClose = useGuardedClose(form.isDirty, onClose);
   return (
     <Sheet
       visible
       title={title}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <Button
           size="large"

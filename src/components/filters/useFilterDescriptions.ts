@@ -4,11 +4,12 @@ import {getMemberName} from '../../domain/memberships';
 import type {KilometerFilter} from '../../domain/queries/queryFilters';
 import {useFormatters} from '../../i18n';
 import {selectCatalogsById, selectMembers, selectTemplates, useAppSelector} from '../../redux';
-import type {CatalogFilter, QueryFilters} from '../../types/api';
-import {describeDateFilter} from './DateFilterChip';
+import type {CatalogFilter, DateFilter, QueryFilters} from '../../types/api';
 import {useQueryFields} from './useQueryFields';
 
 interface FilterDescriptions {
+  /** "Approved: Last month". */
+  describeDateFilter: (filter: DateFilter) => string;
   /** "km 12+000 – 15+000". Undefined when the range is open at both ends. */
   describeKilometerFilter: (filter: KilometerFilter) => string | undefined;
   /** "Severity: High, Medium". */
@@ -24,6 +25,26 @@ export function useFilterDescriptions(projectId: string): FilterDescriptions {
   const catalogsById = useAppSelector(selectCatalogsById);
   const templates = useAppSelector(state => selectTemplates(state, projectId));
   const members = useAppSelector(state => selectMembers(state, projectId));
+
+  function describeDateRange({preset, from, to}: DateFilter): string {
+    if (preset) {
+      return t(`filters.date.preset.${preset}`);
+    }
+    if (from && to) {
+      return from === to
+        ? formatCalendarDate(from)
+        : `${formatCalendarDate(from)} – ${formatCalendarDate(to)}`;
+    }
+    if (from) {
+      return t('filters.date.since', {date: formatCalendarDate(from)});
+    }
+    return to ? t('filters.date.until', {date: formatCalendarDate(to)}) : t('filters.date.any');
+  }
+
+  function describeDateFilter(filter: DateFilter): string {
+    const range = describeDateRange(filter);
+    return filter.basis === 'approved' ? t('filters.date.approvedRange', {range}) : range;
+  }
 
   function describeKilometerFilter({kmFrom, kmTo}: KilometerFilter): string | undefined {
     if (kmFrom === undefined) {
@@ -54,7 +75,7 @@ export function useFilterDescriptions(projectId: string): FilterDescriptions {
         .map(({name}) => name)
         .join(', '),
       statuses.map(status => t(`common.recordStatus.${status}`)).join(', '),
-      date && describeDateFilter(t, formatCalendarDate, date),
+      date && describeDateFilter(date),
       describeKilometerFilter(filters),
       authorIds.map(describeAuthor).join(', '),
       ...catalogValues.map(describeCatalogFilter),
@@ -62,5 +83,5 @@ export function useFilterDescriptions(projectId: string): FilterDescriptions {
     return parts.filter(Boolean).join(' · ') || t('filters.none');
   }
 
-  return {describeKilometerFilter, describeCatalogFilter, describeFilters};
+  return {describeDateFilter, describeKilometerFilter, describeCatalogFilter, describeFilters};
 }

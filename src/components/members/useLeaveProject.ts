@@ -11,19 +11,7 @@ import {
   useAppSelector,
 } from '../../redux';
 import {useConfirm, useErrorToast, useToast} from '../ui';
-
-/** Returns a function that explains why the last administrator cannot give up the role. */
-export function useLastAdministratorAlert(): () => Promise<unknown> {
-  const {t} = useTranslation();
-  const confirm = useConfirm();
-  return () =>
-    confirm({
-      title: t('members.lastAdministratorTitle'),
-      message: t('errors.last_administrator'),
-      confirmLabel: t('common.close'),
-      cancelLabel: null,
-    });
-}
+import {useLastAdministratorAlert} from './useLastAdministratorAlert';
 
 /** Returns a function that ends the user's own membership, after a confirmation. */
 export function useLeaveProject(projectId: string): () => Promise<void> {

@@ -17,7 +17,7 @@ interface PreviewResult {
   error?: AppError;
 }
 
-export interface AlignmentPreviewState extends PreviewResult {
+interface AlignmentPreviewState extends PreviewResult {
   /** While true, the other properties describe the previous request. */
   isLoading: boolean;
   retry: () => void;

@@ -2,7 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import {useTranslation} from 'react-i18next';
 import {MemberSyncStatus} from '../../components/members/MemberSyncStatus';
-import {useLastAdministratorAlert} from '../../components/members/useLeaveProject';
+import {useLastAdministratorAlert} from '../../components/members/useLastAdministratorAlert';
 import {Banner, ListRow, useConfirm, useErrorToast, useToast} from '../../components/ui';
 import {getMemberName, isLastAdministrator} from '../../domain/memberships';
 import {

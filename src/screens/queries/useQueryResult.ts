@@ -16,7 +16,7 @@ import {
 import type {QueryAggregates} from '../../types/api';
 import type {ProjectRecord, RecordScope} from '../../types/entities';
 
-export interface QuerySummary {
+interface QuerySummary {
   count: number;
   aggregates: QueryAggregates;
 }

@@ -204,3 +204,33 @@ test('a supervisor gets no editor', async () => {
 
   expect(screen.getByText('This cannot be edited')).toBeTruthy();
 });
+
+test('closing the calculation sheet asks before it discards a typed constant', async () => {
+  const app = await openEditor([defineField('Run'), defineField('Depth')]);
+  await pressControl(app, /^Depth,/);
+  await pressControl(app, /^Calculation/);
+  await runAction(app, () => typeText('Then multiply by', '2.4'));
+  await pressControl(app, 'Close');
+  await pressControl(app, 'Keep editing');
+  expect(screen.getByDisplayValue('2.4')).toBeTruthy();
+});
+
+test('closing the condition sheet asks before it discards a typed value', async () => {
+  const app = await openEditor([defineField('Run'), defineField('Depth')]);
+  await pressControl(app, /^Depth,/);
+  await pressControl(app, /^When to show it/);
+  await runAction(app, () => typeText('Value', '15'));
+  await pressControl(app, 'Close');
+  await pressControl(app, 'Keep editing');
+  expect(screen.getByDisplayValue('15')).toBeTruthy();
+});
+
+test('closing the rename sheet asks before it discards a typed name', async () => {
+  const app = await openEditor();
+  await pressControl(app, 'Template menu');
+  await pressControl(app, 'Rename');
+  await runAction(app, () => typeText('Template name', 'Patch'));
+  await pressControl(app, 'Close');
+  await pressControl(app, 'Keep editing');
+  expect(screen.getByDisplayValue('Patch')).toBeTruthy();
+});

@@ -2,9 +2,10 @@ import Milestone from 'lucide-react-native/icons/milestone';
 import Route from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, ListGroup, ListRow} from '../../../components/ui';
+import {ListGroup, ListRow} from '../../../components/ui';
 import {useFormatters} from '../../../i18n';
 import type {PickedDocument} from '../../../platform';
+import {ActionLabel} from './ActionLabel';
 
 interface ImportSourcesProps {
   document: PickedDocument;
@@ -41,13 +42,5 @@ export function ImportSources({
         onPress={onEditPosts}
       />
     </ListGroup>
-  );
-}
-
-function ActionLabel({text}: {text: string}): ReactElement {
-  return (
-    <AppText variant="label" color="accent">
-      {text}
-    </AppText>
   );
 }

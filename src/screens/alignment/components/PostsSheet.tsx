@@ -1,18 +1,9 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Button,
-  ButtonRow,
-  Sheet,
-  TextField,
-  useErrorToast,
-  useToast,
-} from '../../../components/ui';
+import {PasteButton} from '../../../components/editors/PasteButton';
+import {AppText, Button, ButtonRow, Sheet, TextField} from '../../../components/ui';
 import {useGuardedClose} from '../../../components/useDiscardGuard';
 import {isBlank} from '../../../domain/text';
-import {usePlatform} from '../../../platform';
 
 interface PostsSheetProps {
   initialText: string;
@@ -23,24 +14,12 @@ interface PostsSheetProps {
 
 export function PostsSheet({initialText, onApply, onClose}: PostsSheetProps): ReactElement {
   const {t} = useTranslation();
-  const {clipboard} = usePlatform();
-  const showToast = useToast();
-  const showError = useErrorToast();
   const [text, setText] = useState(initialText);
   const closeAfterConfirmation = useGuardedClose(text !== initialText, onClose);
 
   function applyText(postsCsv: string): void {
     onApply(isBlank(postsCsv) ? '' : postsCsv);
     onClose();
-  }
-
-  async function pasteText(): Promise<void> {
-    const pastedText = await clipboard.getText();
-    if (isBlank(pastedText)) {
-      showToast({tone: 'warning', title: t('catalogs.import.clipboardEmpty')});
-    } else {
-      applyText(pastedText);
-    }
   }
 
   return (
@@ -58,12 +37,7 @@ export function PostsSheet({initialText, onApply, onClose}: PostsSheetProps): Re
       }
     >
       <AppText color="textSecondary">{t('alignment.posts.instructions')}</AppText>
-      <Button
-        variant="tinted"
-        icon={ClipboardPaste}
-        label={t('catalogs.import.paste')}
-        onPress={() => pasteText().catch(showError)}
-      />
+      <PasteButton onPaste={applyText} />
       <TextField
         label={t('alignment.posts.columns')}
         hint={t('alignment.posts.hint')}

@@ -1,12 +1,13 @@
 import {Fragment, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText, Card, Divider, ListRow, RadioRow, SectionHeader} from '../../../components/ui';
+import {Card, Divider, ListRow, RadioRow, SectionHeader} from '../../../components/ui';
 import {useFormatters} from '../../../i18n';
 import {computeRegion} from '../../../platform';
 import {createStylesHook, useTheme} from '../../../theme';
 import type {AlignmentRoute} from '../../../types/api';
 import {formatDistance} from '../formatDistance';
+import {ActionLabel} from './ActionLabel';
 import {LineSketch} from './LineSketch';
 
 interface RouteChoiceProps {
@@ -39,11 +40,7 @@ export function RouteChoice({routes, selectedIndex, onSelect}: RouteChoiceProps)
       <Card style={styles.collapsedCard}>
         <ListRow
           {...getRowProps(selectedIndex)}
-          trailing={
-            <AppText variant="label" color="accent">
-              {t('alignment.change')}
-            </AppText>
-          }
+          trailing={<ActionLabel text={t('alignment.change')} />}
           onPress={() => setIsChanging(true)}
         />
       </Card>

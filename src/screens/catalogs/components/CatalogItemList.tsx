@@ -14,7 +14,8 @@ import {
 import {formatQuantity} from '../../../domain/decimal';
 import {createStylesHook} from '../../../theme';
 import type {CatalogItem} from '../../../types/api';
-import {CatalogItemRow, GroupedRow} from './CatalogItemRow';
+import {CatalogItemRow} from './CatalogItemRow';
+import {GroupedRow} from './GroupedRow';
 
 interface CatalogItemListProps {
   items: readonly CatalogItem[];

@@ -1,28 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {AppText, Badge, Icon, Row, Stack, Touchable} from '../../../components/ui';
 import type {ImportedItem} from '../../../domain/catalogs/catalogImport';
 import {createStylesHook} from '../../../theme';
-
-interface GroupedRowProps {
-  index: number;
-  rowCount: number;
-  children: ReactNode;
-}
-
-/** One slice of a card that holds a virtualized list. */
-export function GroupedRow({index, rowCount, children}: GroupedRowProps): ReactElement {
-  const styles = useStyles();
-  return (
-    <View
-      style={[styles.slice, index === 0 && styles.first, index === rowCount - 1 && styles.last]}
-    >
-      <View style={index > 0 && styles.divided}>{children}</View>
-    </View>
-  );
-}
 
 interface CatalogItemRowProps {
   item: ImportedItem;
@@ -68,11 +50,7 @@ export function CatalogItemRow({item, onPress}: CatalogItemRowProps): ReactEleme
   );
 }
 
-const useStyles = createStylesHook(({colors, radii, sizes, spacing, tones}) => ({
-  slice: {paddingHorizontal: spacing.lg, backgroundColor: colors.card},
-  first: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
-  last: {borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card},
-  divided: {borderTopWidth: 1, borderTopColor: colors.divider},
+const useStyles = createStylesHook(({radii, sizes, spacing, tones}) => ({
   row: {minHeight: sizes.mainButton, paddingVertical: spacing.md},
   code: {
     minWidth: 44,

@@ -25,7 +25,8 @@ import {formatQuantity} from '../../../domain/decimal';
 import {MAX_CATALOG_ITEM_COUNT} from '../../../domain/limits';
 import {createStylesHook} from '../../../theme';
 import type {CatalogWithItems} from '../../../types/entities';
-import {CatalogItemRow, GroupedRow} from './CatalogItemRow';
+import {CatalogItemRow} from './CatalogItemRow';
+import {GroupedRow} from './GroupedRow';
 import {ImportGroupTabs, type ImportGroup} from './ImportGroupTabs';
 import {ImportOptions, type ImportChoices} from './ImportOptions';
 

@@ -1,7 +1,7 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {PasteButton} from '../../../components/editors/PasteButton';
 import {
   AppText,
   Button,
@@ -13,11 +13,8 @@ import {
   SectionHeader,
   TextField,
   TopBar,
-  useErrorToast,
-  useToast,
 } from '../../../components/ui';
 import {isBlank} from '../../../domain/text';
-import {usePlatform} from '../../../platform';
 import {createStylesHook} from '../../../theme';
 
 interface ImportTextStepProps {
@@ -36,20 +33,11 @@ export function ImportTextStep({
   onClose,
 }: ImportTextStepProps): ReactElement {
   const {t} = useTranslation();
-  const {clipboard} = usePlatform();
-  const showToast = useToast();
-  const showError = useErrorToast();
   const [isErrorShown, setIsErrorShown] = useState(false);
 
-  // Goes straight to the preview, since a native text input is slow to lay out thousands of lines.
-  async function pasteText() {
-    const pastedText = await clipboard.getText();
-    if (isBlank(pastedText)) {
-      showToast({tone: 'warning', title: t('catalogs.import.clipboardEmpty')});
-    } else {
-      onChangeText(pastedText);
-      onPreview();
-    }
+  function previewPastedText(pastedText: string) {
+    onChangeText(pastedText);
+    onPreview();
   }
 
   return (
@@ -72,12 +60,7 @@ export function ImportTextStep({
             caption={t('catalogs.import.instructions')}
           />
           <ExampleTable />
-          <Button
-            variant="tinted"
-            icon={ClipboardPaste}
-            label={t('catalogs.import.paste')}
-            onPress={() => pasteText().catch(showError)}
-          />
+          <PasteButton onPaste={previewPastedText} />
         </Card>
         <Card>
           <TextField

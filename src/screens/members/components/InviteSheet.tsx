@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {EmailField} from '../../../components/EmailField';
 import {Banner, Button, Field, RadioRow, Sheet, useToast} from '../../../components/ui';
+import {useGuardedClose} from '../../../components/useDiscardGuard';
 import {useTextField, useValidatedForm} from '../../../components/useValidatedForm';
 import {validateEmail} from '../../../domain/accountValidation';
 import {inviteMember, selectIsOnline, useAppDispatch, useAppSelector} from '../../../redux';
@@ -36,12 +37,13 @@ export function InviteSheet({projectId, onClose}: InviteSheetProps): ReactElemen
     },
   });
   const emailField = useTextField(form.control, 'email');
+  const requestClose = useGuardedClose(form.isDirty, onClose);
 
   return (
     <Sheet
       visible
       title={t('members.invite.title')}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <>
           {!isOnline && (

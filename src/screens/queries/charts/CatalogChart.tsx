@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FilterChipProps} from '../../../components/filters/FilterChips';
 import {useQueryFields} from '../../../components/filters/useQueryFields';
+import {TruncatedList} from '../../../components/TruncatedList';
 import {
   AppText,
   Card,
@@ -18,7 +19,6 @@ import {isNarrowedToCode, toggleCatalogCode} from '../../../domain/queries/query
 import {useFormatters} from '../../../i18n';
 import {createStylesHook} from '../../../theme';
 import type {CatalogCount} from '../../../types/api';
-import {TruncatedList} from '../components/TruncatedList';
 import {StackedBar} from './StackedBar';
 
 /** Records per value of one list field. Pressing a bar narrows the query to that value. */

@@ -16,7 +16,7 @@ import {useFormatters} from '../../../i18n';
 import {createStylesHook} from '../../../theme';
 import type {KmBin} from '../../../types/api';
 import {ColumnChart, type Column} from './ColumnChart';
-import {Swatch} from './StackedBar';
+import {Swatch} from './Swatch';
 
 interface KilometerChartProps extends FilterChipProps {
   bins: readonly KmBin[];

@@ -30,14 +30,7 @@ export function StackedBar({parts, maxValue = 0, height = 10}: StackedBarProps):
   );
 }
 
-/** The legend mark of a bar or column. */
-export function Swatch({tone}: {tone: Tone}): ReactElement {
-  const backgroundColor = useTheme().tones[tone].solid;
-  return <View aria-hidden style={[useStyles().swatch, {backgroundColor}]} />;
-}
-
 const useStyles = createStylesHook(({colors, spacing}) => ({
   track: {flexDirection: 'row', gap: spacing.xxs, borderRadius: 4, backgroundColor: colors.divider},
   part: {minWidth: 3, borderRadius: 4},
-  swatch: {width: 10, height: 10, borderRadius: 3},
 }));

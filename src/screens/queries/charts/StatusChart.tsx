@@ -6,7 +6,8 @@ import {AppText, Row, Stack} from '../../../components/ui';
 import {useFormatters} from '../../../i18n';
 import {createStylesHook} from '../../../theme';
 import type {StatusCount} from '../../../types/api';
-import {StackedBar, Swatch} from './StackedBar';
+import {StackedBar} from './StackedBar';
+import {Swatch} from './Swatch';
 
 export function StatusChart({counts}: {counts: readonly StatusCount[]}): ReactElement {
   const styles = useStyles();

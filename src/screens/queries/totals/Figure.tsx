@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {AppText, Row, Stack} from '../../../components/ui';
 import {createStylesHook, useTheme, type Tone} from '../../../theme';
-import {Swatch} from '../charts/StackedBar';
+import {Swatch} from '../charts/Swatch';
 
 interface FigureProps {
   label: string;

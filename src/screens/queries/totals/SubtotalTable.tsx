@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {TruncatedList} from '../../../components/TruncatedList';
 import {AppText, Row, Stack} from '../../../components/ui';
 import {formatTotal, type SubtotalGroup} from '../../../domain/queries/fieldTotals';
 import {createStylesHook} from '../../../theme';
 import type {Field, QuantityTotal} from '../../../types/api';
 import {StackedBar} from '../charts/StackedBar';
-import {TruncatedList} from '../components/TruncatedList';
 
 interface SubtotalTableProps {
   /** The quantity. */

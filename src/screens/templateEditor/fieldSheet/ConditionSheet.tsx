@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FIELD_TYPE_ICONS} from '../../../components/editors/fieldTypes';
@@ -15,7 +16,7 @@ import {useFormatters} from '../../../i18n';
 import {selectCatalog, useAppSelector} from '../../../redux';
 import type {Condition, Field} from '../../../types/api';
 import {RuleSheet} from './RuleSheet';
-import {translateNumberError} from './useFieldForm';
+import {translateNumberError} from './translateNumberError';
 
 interface ConditionSheetProps {
   field: Field;
@@ -34,12 +35,13 @@ export function ConditionSheet({
   const {t} = useTranslation();
   const {locale} = useFormatters();
   const {condition} = field;
-  const [form, setForm] = useState({
+  const [initialForm] = useState({
     fieldKey: condition?.fieldKey ?? (sources.length === 1 ? sources[0]?.key : undefined),
     operator: condition?.operator ?? 'is',
     code: condition?.code,
     numberText: formatOptionalNumber(condition?.number),
   });
+  const [form, setForm] = useState(initialForm);
   const [openPicker, setOpenPicker] = useState<'source' | 'code' | null>(null);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   const source = sources.find(({key}) => key === form.fieldKey);
@@ -78,6 +80,7 @@ export function ConditionSheet({
         rule="condition"
         field={field}
         hasCandidates={sources.length > 0}
+        isDirty={!isDeepEqual(form, initialForm)}
         onApply={applyCondition}
         onRemove={() => submitCondition(undefined)}
         onClose={onClose}

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -20,7 +21,7 @@ import {createStylesHook} from '../../../theme';
 import type {Field, Formula} from '../../../types/api';
 import {RuleSheet} from './RuleSheet';
 import {UnitNotice} from './UnitNotice';
-import {translateNumberError} from './useFieldForm';
+import {translateNumberError} from './translateNumberError';
 
 interface FormulaSheetProps {
   field: Field;
@@ -30,8 +31,28 @@ interface FormulaSheetProps {
   onClose: () => void;
 }
 
+interface FormulaForm {
+  operator: Formula['operator'];
+  selectedKeys: string[];
+  constantText: string;
+  decimals: number;
+}
+
 const OPERATORS = ['product', 'sum'] as const;
 const DEFAULT_DECIMALS = 2;
+
+function toFormulaForm(field: Field, operands: readonly Field[]): FormulaForm {
+  const {
+    operator = 'product',
+    fieldKeys = [],
+    constant,
+    decimals = DEFAULT_DECIMALS,
+  } = field.formula ?? {};
+  // A conversion factor is not shown as typed, so that it follows the chosen fields.
+  const isConversionFactor = constant === getConversionFactor(field, operands);
+  const constantText = isConversionFactor ? '' : formatOptionalNumber(constant);
+  return {operator, selectedKeys: fieldKeys, constantText, decimals};
+}
 
 export function FormulaSheet({
   field,
@@ -42,16 +63,10 @@ export function FormulaSheet({
   const styles = useStyles();
   const {t} = useTranslation();
   const {locale} = useFormatters();
-  const [operator, setOperator] = useState(field.formula?.operator ?? 'product');
-  const [selectedKeys, setSelectedKeys] = useState(field.formula?.fieldKeys ?? []);
-  const [constantText, setConstantText] = useState(() => {
-    const initialConstant = field.formula?.constant;
-    // A conversion factor is not shown as typed, so that it follows the chosen fields.
-    return initialConstant === getConversionFactor(field, operands)
-      ? ''
-      : formatOptionalNumber(initialConstant);
-  });
-  const [decimals, setDecimals] = useState(field.formula?.decimals ?? DEFAULT_DECIMALS);
+  const [initialForm] = useState(() => toFormulaForm(field, operands));
+  const [form, setForm] = useState(initialForm);
+  const update = (changes: Partial<FormulaForm>) => setForm({...form, ...changes});
+  const {operator, selectedKeys, constantText, decimals} = form;
   const [areErrorsShown, setAreErrorsShown] = useState(false);
 
   const {number: constant, violation} = parseOptionalNumber(constantText, locale);
@@ -84,6 +99,7 @@ export function FormulaSheet({
       rule="formula"
       field={field}
       hasCandidates={operands.length > 0}
+      isDirty={!isDeepEqual(form, initialForm)}
       onApply={applyFormula}
       onRemove={() => submitFormula(undefined)}
       onClose={onClose}
@@ -105,7 +121,7 @@ export function FormulaSheet({
           label: t(`templates.formula.operators.${value}`),
         }))}
         value={operator}
-        onSelect={setOperator}
+        onSelect={value => update({operator: value})}
       />
       <LabeledControl
         label={t('templates.formula.operands')}
@@ -118,9 +134,11 @@ export function FormulaSheet({
                 title={unit ? `${label} (${unit})` : label}
                 checked={fieldKeys.includes(key)}
                 onChange={isChecked =>
-                  setSelectedKeys(
-                    isChecked ? [...fieldKeys, key] : fieldKeys.filter(other => other !== key),
-                  )
+                  update({
+                    selectedKeys: isChecked
+                      ? [...fieldKeys, key]
+                      : fieldKeys.filter(other => other !== key),
+                  })
                 }
               />
               <Divider />
@@ -135,14 +153,14 @@ export function FormulaSheet({
         allowNegative
         value={constantText}
         error={areErrorsShown && violation ? translateNumberError(t, violation) : undefined}
-        onChangeText={setConstantText}
+        onChangeText={text => update({constantText: text})}
       />
       <Stepper
         label={t('templates.formula.decimals')}
         value={decimals}
         min={0}
         max={MAX_FORMULA_DECIMALS}
-        onChange={setDecimals}
+        onChange={value => update({decimals: value})}
       />
     </RuleSheet>
   );

@@ -1,8 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Eye from 'lucide-react-native/icons/eye';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, EmptyState, Sheet} from '../../../components/ui';
+import {useGuardedClose} from '../../../components/useDiscardGuard';
 import type {Field} from '../../../types/api';
 
 interface RuleSheetProps {
@@ -10,6 +11,7 @@ interface RuleSheetProps {
   field: Field;
   /** False when no earlier field can take part in the rule. */
   hasCandidates: boolean;
+  isDirty: boolean;
   onApply: () => void;
   onRemove: () => void;
   onClose: () => void;
@@ -21,19 +23,21 @@ export function RuleSheet({
   rule,
   field,
   hasCandidates,
+  isDirty,
   onApply,
   onRemove,
   onClose,
   children,
 }: RuleSheetProps): ReactElement {
   const {t} = useTranslation();
+  const requestClose = useGuardedClose(isDirty, onClose);
   const hasRule = field[rule] !== undefined;
   return (
     <Sheet
       visible
       title={t(`templates.field.${rule}`)}
       subtitle={field.label || undefined}
-      onClose={onClose}
+      onClose={requestClose}
       footer={
         <ButtonRow>
           <Button

@@ -1,8 +1,6 @@
-import type {TFunction} from 'i18next';
 import {useRef, useState, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
-import type {Violation} from '../../../domain/fieldErrors';
 import {listChangedProperties} from '../../../domain/templates/fieldChanges';
 import {
   buildField,
@@ -11,8 +9,9 @@ import {
   type FieldForm,
 } from '../../../domain/templates/fieldForm';
 import {applyConversionFactor} from '../../../domain/templates/units';
-import {translateFieldError, useFormatters} from '../../../i18n';
+import {useFormatters} from '../../../i18n';
 import type {Field, Formula} from '../../../types/api';
+import {translateNumberError} from './translateNumberError';
 
 const TEXT_INPUTS = ['label', 'unit', 'min', 'max'] as const;
 
@@ -27,13 +26,6 @@ export interface FieldFormState {
   isDirty: boolean;
   /** Shows the errors, and focuses the first invalid text input. Returns true when there is none. */
   validate: () => boolean;
-}
-
-/** Says how to write a number, where the generic message only says that it is invalid. */
-export function translateNumberError(t: TFunction, violation: Violation): string {
-  return violation.code === 'invalid'
-    ? t('form.invalid.number')
-    : translateFieldError(t, violation);
 }
 
 export function useFieldForm(

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, ListSheet} from '../../../components/ui';
+import {Button, ListSheet} from './ui';
 
 interface TruncatedListProps<Item> {
   /** The heading of the sheet. */
