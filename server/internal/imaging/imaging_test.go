@@ -68,13 +68,16 @@ func TestSmallPhotoIsNotEnlarged(t *testing.T) {
 }
 
 func TestOnePixelCrackSurvivesScaling(t *testing.T) {
-	for crackX := 1000; crackX < 1004; crackX++ {
-		source := imagingtest.NewImage(3840, 64, color.White)
-		draw.Draw(source, image.Rect(crackX, 0, crackX+1, 64), image.Black, image.Point{}, draw.Src)
+	for _, width := range []int{1280, 1920, 3840} {
+		for crackX := 1000; crackX < 1004; crackX++ {
+			source := imagingtest.NewImage(width, 64, color.White)
+			draw.Draw(source, image.Rect(crackX, 0, crackX+1, 64), image.Black, image.Point{}, draw.Src)
 
-		scaled := imagingtest.Decode(t, createRenditions(t, imagingtest.EncodeJPEG(t, source)).Print)
+			scaled := imagingtest.Decode(t, createRenditions(t, imagingtest.EncodeJPEG(t, source)).Print)
 
-		assert.Less(t, imagingtest.GetLuminance(scaled, 250, 8), 215, "crack at x=%d", crackX)
+			scaledX := (2*crackX + 1) * imaging.PrintSide / (2 * width)
+			assert.Less(t, imagingtest.GetLuminance(scaled, scaledX, 8), 215, "crack at x=%d of %d", crackX, width)
+		}
 	}
 }
 

@@ -61,7 +61,7 @@ func NormalizeLogo(ctx context.Context, source io.ReadSeeker) ([]byte, error) {
 		return nil, err
 	}
 	var output bytes.Buffer
-	if err := png.Encode(&output, logo); err != nil {
+	if err := png.Encode(&output, convertToRGBA(logo)); err != nil {
 		return nil, fmt.Errorf("encode PNG: %w", err)
 	}
 	return output.Bytes(), nil

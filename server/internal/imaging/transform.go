@@ -24,12 +24,12 @@ func (o orientation) swapsAxes() bool { return o >= 5 }
 const reservedBytesPerPixel = 18
 
 // decodeUpright decodes source and scales it down to a longest side of at most maxSide.
-func decodeUpright(ctx context.Context, source io.ReadSeeker, maxSide int) (*image.RGBA, error) {
+func decodeUpright(ctx context.Context, source io.ReadSeeker, maxSide int) (image.Image, error) {
 	header, err := ReadHeader(source)
 	if err != nil {
 		return nil, err
 	}
-	var scaled *image.RGBA
+	var scaled image.Image
 	err = memory.WithReservation(ctx, int64(header.Width*header.Height)*reservedBytesPerPixel, func(context.Context) error {
 		decoded, _, err := image.Decode(source)
 		if err != nil {
@@ -41,11 +41,8 @@ func decodeUpright(ctx context.Context, source io.ReadSeeker, maxSide int) (*ima
 	return scaled, err
 }
 
-// scaleDown returns a copy of source on a white background, within maxSide pixels.
-//
-// It halves the image until the last step is at most 2:1. Bilinear sampling reads every pixel up
-// to that ratio, so thin cracks stay continuous at a fraction of the cost of a filtering kernel.
-func scaleDown(source image.Image, maxSide int) *image.RGBA {
+// scaleDown returns an opaque copy of source, within maxSide pixels.
+func scaleDown(source image.Image, maxSide int) image.Image {
 	size := source.Bounds().Size()
 	longestSide := max(size.X, size.Y)
 	target := size
@@ -53,25 +50,29 @@ func scaleDown(source image.Image, maxSide int) *image.RGBA {
 		target.X = max(1, (size.X*maxSide+longestSide/2)/longestSide)
 		target.Y = max(1, (size.Y*maxSide+longestSide/2)/longestSide)
 	}
+	if photo, ok := source.(*image.YCbCr); ok {
+		return scalePlanes(photo, target)
+	}
+	// Bilinear sampling reads every pixel only up to a ratio of 2:1.
 	for max(size.X, size.Y) > 2*maxSide {
 		size = image.Pt((size.X+1)/2, (size.Y+1)/2)
-		source = resample(source, size)
+		source = resampleOnWhite(source, size)
 	}
-	return resample(source, target)
+	return resampleOnWhite(source, target)
 }
 
-func resample(source image.Image, size image.Point) *image.RGBA {
+func resampleOnWhite(source image.Image, size image.Point) *image.RGBA {
 	result := image.NewRGBA(image.Rectangle{Max: size})
 	draw.Draw(result, result.Rect, image.White, image.Point{}, draw.Src)
 	draw.ApproxBiLinear.Scale(result, result.Rect, source, source.Bounds(), draw.Over, nil)
 	return result
 }
 
-func applyOrientation(source *image.RGBA, value orientation) *image.RGBA {
+func applyOrientation(source image.Image, value orientation) image.Image {
 	if value == upright {
 		return source
 	}
-	size := source.Rect.Size()
+	size := source.Bounds().Size()
 	width, height := float64(size.X), float64(size.Y)
 	matrices := map[orientation]f64.Aff3{
 		2: {-1, 0, width, 0, 1, 0},
@@ -86,6 +87,12 @@ func applyOrientation(source *image.RGBA, value orientation) *image.RGBA {
 		size.X, size.Y = size.Y, size.X
 	}
 	result := image.NewRGBA(image.Rectangle{Max: size})
-	draw.NearestNeighbor.Transform(result, matrices[value], source, source.Rect, draw.Src, nil)
+	draw.NearestNeighbor.Transform(result, matrices[value], source, source.Bounds(), draw.Src, nil)
+	return result
+}
+
+func convertToRGBA(source image.Image) *image.RGBA {
+	result := image.NewRGBA(source.Bounds())
+	draw.Draw(result, result.Rect, source, image.Point{}, draw.Src)
 	return result
 }

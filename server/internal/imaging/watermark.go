@@ -26,13 +26,11 @@ var loadWatermarkFont = sync.OnceValues(func() (*opentype.Font, error) {
 
 // DrawWatermark returns source as a JPEG file with lines drawn on a band along its bottom edge.
 func DrawWatermark(ctx context.Context, source io.ReadSeeker, lines []string) ([]byte, error) {
-	photo, err := decodeUpright(ctx, source, watermarkedSide)
+	decoded, err := decodeUpright(ctx, source, watermarkedSide)
 	if err != nil {
 		return nil, err
 	}
-	if len(lines) == 0 {
-		return encodeJPEG(photo)
-	}
+	photo := convertToRGBA(decoded)
 	bounds := photo.Rect
 	fontSize := float64(max(bounds.Dx(), bounds.Dy())) / 50
 	padding := int(fontSize * 0.7)
