@@ -82,10 +82,10 @@ type Messages struct {
 	UnknownTime, UnknownPosition, ClockError                  string
 
 	// Summary.
-	Title, Summary, Contract, Contractor, Client, Road, Period, Filters                             string
+	Title, Summary, Contract, Contractor, Client, Road, Filters                                     string
 	Records, Template, Approved, Unapproved, Page, Volume, Volumes, Contents                        string
 	Quantities, Quantity, Unit, Breakdown, Value, Total, TotalApproved, TotalUnapproved, StripChart string
-	PageFormat, VolumeFormat, Generated, TimeZoneFormat                                             string
+	PageFormat, VolumeFormat, BreakdownPageFormat, Generated, TimeZoneFormat                        string
 	RecordCount, PhotoCount, MissingPhotosNote, NoKmNote                                            Plural
 
 	// Filters.

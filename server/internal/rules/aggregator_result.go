@@ -73,8 +73,8 @@ func (c *numberColumn) buildSummary() model.NumberSummary {
 		Count:      c.total.count,
 		Sum:        sum.String(),
 		Mean:       sum.DivRound(decimal.NewFromInt(int64(c.total.count)), meanDecimals).String(),
-		Min:        formatDecimal(c.minimum),
-		Max:        formatDecimal(c.maximum),
+		Min:        convertToDecimal(c.minimum),
+		Max:        convertToDecimal(c.maximum),
 	}
 }
 

@@ -20,26 +20,32 @@ const (
 // FormatNumber formats a value for display, as English and Mexican Spanish both do: "1,234.50".
 // A calculated field shows the decimals of its formula.
 func FormatNumber(field model.Field, value float64) string {
-	return FormatQuantity(field, formatDecimal(value))
+	return FormatQuantity(field, convertToDecimal(value))
 }
 
 // FormatQuantity formats a total of the aggregates like FormatNumber. It never drops a digit.
 func FormatQuantity(field model.Field, total model.Decimal) string {
-	whole, fraction, _ := strings.Cut(total, ".")
+	if field.Formula == nil {
+		return FormatDecimal(total, 0)
+	}
+	return FormatDecimal(total, field.Formula.Decimals)
+}
+
+// FormatDecimal adds thousands separators to value, and pads it with zeros to minDecimalCount decimals.
+func FormatDecimal(value model.Decimal, minDecimalCount int) string {
+	whole, fraction, _ := strings.Cut(value, ".")
 	firstDigitIndex := strings.LastIndex(whole, "-") + 1
 	for index := len(whole) - 3; index > firstDigitIndex; index -= 3 {
 		whole = whole[:index] + "," + whole[index:]
 	}
-	if field.Formula != nil {
-		fraction += strings.Repeat("0", max(field.Formula.Decimals-len(fraction), 0))
-	}
+	fraction += strings.Repeat("0", max(minDecimalCount-len(fraction), 0))
 	if fraction == "" {
 		return whole
 	}
 	return whole + "." + fraction
 }
 
-func formatDecimal(value float64) model.Decimal {
+func convertToDecimal(value float64) model.Decimal {
 	if value == 0 { // Negative zero has no sign.
 		return "0"
 	}

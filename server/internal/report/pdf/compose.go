@@ -12,8 +12,12 @@ type drawRecordFunc func(record report.Record, photosPerPage int)
 func (l *layout) composePages(records []report.Record, photosPerPage int, drawPageHeading func(), draw drawRecordFunc) {
 	for len(records) > 0 {
 		count := countPageCandidates(records, photosPerPage)
-		for count > 1 && !l.sharePage(records[:count], photosPerPage, draw) {
-			count--
+		for count > 1 {
+			maxCount := l.sharePage(records[:count], photosPerPage, draw)
+			if maxCount == count {
+				break
+			}
+			count = maxCount
 		}
 		if count == 1 {
 			// The page belongs to this record, so fewer photos than photosPerPage are printed larger.
@@ -38,9 +42,9 @@ func countPageCandidates(records []report.Record, photosPerPage int) int {
 	return max(1, count)
 }
 
-// sharePage divides the rest of the page among records in proportion to their rows. When one does
-// not fit in its part, it draws nothing and returns false.
-func (l *layout) sharePage(records []report.Record, photosPerPage int, draw drawRecordFunc) bool {
+// sharePage divides the rest of the page among records in proportion to their rows, and returns their
+// count. When one does not fit in its part, it draws nothing and returns a lower count to try.
+func (l *layout) sharePage(records []report.Record, photosPerPage int, draw drawRecordFunc) int {
 	start := l.save()
 	rowCount := 0
 	for _, record := range records {
@@ -50,13 +54,17 @@ func (l *layout) sharePage(records []report.Record, photosPerPage int, draw draw
 
 	l.isPageShared = true
 	nextTop := l.y
-	for _, record := range records {
+	for index, record := range records {
 		nextTop += rowHeight * float64(countRows(record, photosPerPage))
 		l.bottom = nextTop - gapLarge
 		draw(record, photosPerPage)
-		if l.page != start.layout.page {
+		if addedPageCount := len(l.pages) - len(start.layout.pages); addedPageCount > 0 {
 			l.restore(start)
-			return false
+			if addedPageCount > 1 {
+				// No part of a page holds this record.
+				return max(1, index)
+			}
+			return len(records) - 1
 		}
 		// Records without photos follow each other like the items of a list.
 		if record.CountPhotos() == 0 {
@@ -65,12 +73,12 @@ func (l *layout) sharePage(records []report.Record, photosPerPage int, draw draw
 			l.y = nextTop
 		}
 	}
-	return true
+	return len(records)
 }
 
 // countRows estimates the height of record: a row for its text, and the rows of its photos.
 func countRows(record report.Record, photosPerPage int) int {
-	grid := newPhotoGrid(record, photosPerPage, false)
+	grid := newPhotoGrid(record, photosPerPage)
 	columnCounts := grid.listColumnCounts()
 	return 1 + len(grid.peekRows(columnCounts[len(columnCounts)-1], photosPerPage))
 }

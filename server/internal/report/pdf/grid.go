@@ -2,6 +2,7 @@ package pdf
 
 import (
 	"math"
+	"slices"
 
 	"tramo/server/internal/model"
 	"tramo/server/internal/report"
@@ -14,7 +15,7 @@ const (
 	// To avoid a page break, frames shrink to a height of these ratios of their width. They shrink
 	// further to keep one record on its page than to share a page.
 	minOwnPageRatio    = 0.4
-	minSharedPageRatio = 0.62
+	minSharedPageRatio = 0.55
 	// legibleFrameHeight is enough for a frame of any width.
 	legibleFrameHeight = 160.0
 )
@@ -25,35 +26,37 @@ var columnCountsByPhotosPerPage = map[int][]int{1: {1}, 2: {1, 2}, 3: {1, 2}, 4:
 // photoGrid holds the photos that remain to be drawn.
 type photoGrid struct {
 	photosPerPage int
-	// Either photos fills rows from left to right, or fieldColumns holds one column per field.
-	photos       []gridPhoto
-	fieldColumns [][]gridPhoto
+	// Either photos fills rows from left to right, or columns holds one column per field or record.
+	photos  []gridPhoto
+	columns [][]gridPhoto
 	// trailerHeight is kept free below the last row, for signatures.
 	trailerHeight float64
 }
 
 // newPhotoGrid gives each photo field a column, in field order, where photosPerPage allows.
-func newPhotoGrid(record report.Record, photosPerPage int, namesRecord bool) photoGrid {
-	grid := photoGrid{photosPerPage: photosPerPage}
-	groups := record.GroupPhotos(model.FieldTypePhoto)
-	hasFieldColumns := len(groups) > 1 && len(groups) <= min(photosPerPage, maxFieldColumnCount)
-	for _, group := range groups {
-		photos := make([]gridPhoto, len(group.Photos))
-		for index := range group.Photos {
-			photos[index] = gridPhoto{record: record, group: group, index: index, namesRecord: namesRecord}
-		}
-		if hasFieldColumns {
-			grid.fieldColumns = append(grid.fieldColumns, photos)
-		} else {
-			grid.photos = append(grid.photos, photos...)
-		}
+func newPhotoGrid(record report.Record, photosPerPage int) photoGrid {
+	photosByField := listPhotosByField(record)
+	if count := len(photosByField); count > 1 && count <= min(photosPerPage, maxFieldColumnCount) {
+		return photoGrid{photosPerPage: photosPerPage, columns: photosByField}
 	}
-	return grid
+	return photoGrid{photosPerPage: photosPerPage, photos: slices.Concat(photosByField...)}
+}
+
+func listPhotosByField(record report.Record) [][]gridPhoto {
+	var photosByField [][]gridPhoto
+	for _, group := range record.GroupPhotos(model.FieldTypePhoto) {
+		photos := make([]gridPhoto, len(group.Photos))
+		for index := range photos {
+			photos[index] = gridPhoto{record: record, group: group, index: index}
+		}
+		photosByField = append(photosByField, photos)
+	}
+	return photosByField
 }
 
 func (g *photoGrid) count() int {
 	count := len(g.photos)
-	for _, column := range g.fieldColumns {
+	for _, column := range g.columns {
 		count += len(column)
 	}
 	return count
@@ -61,8 +64,8 @@ func (g *photoGrid) count() int {
 
 // listColumnCounts returns the grids to choose from, in ascending order.
 func (g *photoGrid) listColumnCounts() []int {
-	if g.fieldColumns != nil {
-		return []int{len(g.fieldColumns)}
+	if g.columns != nil {
+		return []int{len(g.columns)}
 	}
 	return columnCountsByPhotosPerPage[g.photosPerPage]
 }
@@ -75,8 +78,8 @@ func (g *photoGrid) peekRows(columnCount, maxPhotoCount int) [][]*gridPhoto {
 		countBefore := photoCount
 		for column := range row {
 			switch {
-			case g.fieldColumns != nil && len(rows) < len(g.fieldColumns[column]):
-				row[column] = &g.fieldColumns[column][len(rows)]
+			case g.columns != nil && len(rows) < len(g.columns[column]):
+				row[column] = &g.columns[column][len(rows)]
 				photoCount++
 			case photoCount < min(len(g.photos), maxPhotoCount):
 				row[column] = &g.photos[photoCount]
@@ -92,8 +95,8 @@ func (g *photoGrid) peekRows(columnCount, maxPhotoCount int) [][]*gridPhoto {
 
 func (g *photoGrid) remove(drawn arrangement) {
 	g.photos = g.photos[min(drawn.photoCount, len(g.photos)):]
-	for index, column := range g.fieldColumns {
-		g.fieldColumns[index] = column[min(len(drawn.rows), len(column)):]
+	for index, column := range g.columns {
+		g.columns[index] = column[min(len(drawn.rows), len(column)):]
 	}
 }
 

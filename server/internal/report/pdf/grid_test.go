@@ -73,22 +73,27 @@ func TestPhotoLinksToItsFullSize(t *testing.T) {
 	assert.Equal(t, []string{reporttest.PhotoURLPrefix + f.Records[0].Photos[0].ID}, f.render(t).Pages[1].Links)
 }
 
+var repairLabels = []string{"Before", "During", "After"}
+
+func newRepairFields() []model.Field {
+	var fields []model.Field
+	for _, label := range repairLabels {
+		fields = append(fields, reporttest.NewField(label, model.FieldTypePhoto))
+	}
+	return fields
+}
+
 func TestEachPhotoFieldGetsAColumnInFieldOrder(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
 		f := newFixture(t)
-		labels := []string{"Before", "During", "After"}
-		var fields []model.Field
-		for _, label := range labels {
-			fields = append(fields, reporttest.NewField(label, model.FieldTypePhoto))
-		}
-		record := f.AddRecord(f.AddTemplate("Pothole", fields...), nil)
+		record := f.AddRecord(f.AddTemplate("Pothole", newRepairFields()...), nil)
 		f.SetLayout(layout, 6)
-		for _, label := range slices.Backward(labels) {
+		for _, label := range slices.Backward(repairLabels) {
 			f.AddPhotos(record, label, 2)
 		}
 		// The pixel height of a photo identifies its field.
 		for _, photo := range record.Photos {
-			f.photos[photo.ID] = createJPEG(t, 64, 40+slices.Index(labels, photo.FieldKey))
+			f.photos[photo.ID] = createJPEG(t, 64, 40+slices.Index(repairLabels, photo.FieldKey))
 		}
 
 		pages := f.render(t).Pages
@@ -100,6 +105,36 @@ func TestEachPhotoFieldGetsAColumnInFieldOrder(t *testing.T) {
 			assert.Equal(t, 40+columnIndex, image.PixelHeight)
 		}
 	})
+}
+
+// addRepairRecords adds records in the table layout with one photo in each of three fields.
+func (f *fixture) addRepairRecords(recordCount int, image []byte) {
+	version := f.AddTemplate("Pothole", newRepairFields()...)
+	f.SetLayout(model.PdfLayoutTable, 6)
+	for range recordCount {
+		record := f.AddRecord(version, nil)
+		for index, label := range repairLabels {
+			f.AddPhotos(record, label, 1)
+			f.photos[record.Photos[index].ID] = image
+		}
+	}
+}
+
+func TestAnnexStacksThreeLandscapePhotosInAColumnPerRecord(t *testing.T) {
+	f := newFixture(t)
+	f.addRepairRecords(3, createJPEG(t, 64, 48))
+
+	file := f.render(t)
+
+	assert.Equal(t, []int{0, 0, 6, 3}, file.CountImagesByPage())
+	assert.Regexp(t, "No. 1 .* Before .* No. 2 .* Before .* No. 1 .* During .* No. 2 .* During", file.Pages[2].Text)
+}
+
+func TestAnnexKeepsThreePortraitPhotosInARowPerRecord(t *testing.T) {
+	f := newFixture(t)
+	f.addRepairRecords(2, createJPEG(t, 48, 64))
+
+	assert.Regexp(t, "No. 1 .* Before .* During .* After .* No. 2", f.render(t).Pages[2].Text)
 }
 
 func TestPrintRenditionsAreUncroppedAt150DotsPerInchOrMore(t *testing.T) {

@@ -68,12 +68,22 @@ func (l *layout) restore(saved checkpoint) {
 	*l.page = saved.page
 }
 
-// keepTogether runs draw, and runs it again on a new page if it did not fit on this one.
-func (l *layout) keepTogether(draw func()) {
+// drawIfFitting runs draw, and undoes it if it did not fit on this page.
+func (l *layout) drawIfFitting(draw func()) (hasDrawn bool) {
 	start := l.save()
 	draw()
-	if l.page != start.layout.page && !start.layout.isPageEmpty {
-		l.restore(start)
+	if l.page == start.layout.page {
+		return true
+	}
+	l.restore(start)
+	return false
+}
+
+// keepTogether runs draw, and runs it again on a new page if it did not fit on this one.
+func (l *layout) keepTogether(draw func()) {
+	if l.isPageEmpty {
+		draw()
+	} else if !l.drawIfFitting(draw) {
 		l.startPage()
 		draw()
 	}

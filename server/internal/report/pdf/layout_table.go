@@ -163,33 +163,3 @@ func (r register) drawDetails(record report.Record) {
 	}
 	r.drawSignatures(signatures, alignRight)
 }
-
-// drawPhotoAnnex runs the photos of all records together, so that every page is full. When records
-// have one column per field, each gets a heading and a part of the page instead.
-func (l *layout) drawPhotoAnnex(section report.Section) {
-	records := slices.DeleteFunc(slices.Clone(section.Records), func(record report.Record) bool { return record.CountPhotos() == 0 })
-	if len(records) == 0 {
-		return
-	}
-	drawPageHeading := func() { l.drawSectionHeading(section.Template.Name, l.locale.Photos) }
-	l.repeatHeading = drawPageHeading
-	l.startPage()
-	l.add(bookmarkElement{title: l.locale.Photos, y: l.top, isNested: true})
-
-	allPhotos := photoGrid{photosPerPage: section.Template.PhotosPerPage}
-	for _, record := range records {
-		grid := newPhotoGrid(record, allPhotos.photosPerPage, true)
-		if grid.fieldColumns != nil {
-			l.composePages(records, allPhotos.photosPerPage, drawPageHeading, l.drawAnnexRecord)
-			return
-		}
-		allPhotos.photos = append(allPhotos.photos, grid.photos...)
-	}
-	l.drawPhotoGrid(allPhotos)
-}
-
-func (l *layout) drawAnnexRecord(record report.Record, photosPerPage int) {
-	l.drawRecordHeading(record)
-	l.y += gapSmall
-	l.drawPhotoGrid(newPhotoGrid(record, photosPerPage, false))
-}

@@ -125,21 +125,23 @@ func (r *renderer) writeVolume(ctx context.Context, output io.Writer, volumeInde
 
 func (r *renderer) layOutVolume(volumeIndex int) []*page {
 	header, top := r.layOutHeader()
+	// The summary cites page numbers that follow its own pages, so a first pass counts those.
+	references := pageReferences{sections: map[model.ID]int{}}
+	summary := r.newLayout(top)
+	isBreakdownPending := summary.drawSummary(volumeIndex, references)
+
 	body := r.newLayout(top)
-	firstPages := map[model.ID]int{}
+	getNextPageNumber := func() int { return len(summary.pages) + len(body.pages) + 1 }
 	for _, section := range r.volumes[volumeIndex].sections {
-		firstPages[section.Template.ID] = len(body.pages) + 1
+		references.sections[section.Template.ID] = getNextPageNumber()
 		body.drawSection(section)
 	}
-
-	// The summary cites page numbers that follow its own pages, so a first pass counts those.
-	summary := r.newLayout(top)
-	summary.drawSummary(volumeIndex, firstPages)
-	for templateID := range firstPages {
-		firstPages[templateID] += len(summary.pages)
+	if isBreakdownPending {
+		references.breakdown = getNextPageNumber()
+		body.drawBreakdownAnnex()
 	}
 	summary = r.newLayout(top)
-	summary.drawSummary(volumeIndex, firstPages)
+	summary.drawSummary(volumeIndex, references)
 
 	pages := slices.Concat(summary.pages, body.pages)
 	for index, content := range pages {

@@ -88,7 +88,23 @@ func TestSummaryTotalsQuantitiesExactlyWithUnapprovedRecordsApart(t *testing.T) 
 	f.Records[2].Status = model.RecordStatusSubmitted
 
 	assert.Contains(t, f.render(t).Pages[0].Text,
-		"Volume (m³) Total approved 0.3 Severity: High 0.3 Total not approved 4 Severity: High 4")
+		"Volume (m³) Total approved 0.3 Severity High 0.3 Total not approved 4.0 Severity High 4.0")
+}
+
+func TestBreakdownThatExceedsTheFirstPageEndsTheReport(t *testing.T) {
+	f := newFixture(t)
+	length := reporttest.NewField("Length", model.FieldTypeNumber)
+	length.Unit = new("m")
+	version := f.AddTemplate("Pothole", reporttest.NewField("Cause", model.FieldTypeList), length)
+	for index := range 20 {
+		f.AddRecord(version, model.FieldValues{"Cause": reporttest.NewChoice(fmt.Sprint(index), "Rain"), "Length": {Number: new(1.0)}})
+	}
+
+	pages := f.render(t).Pages
+
+	assert.Contains(t, pages[0].Text, fmt.Sprintf("Breakdown on page %d", len(pages)))
+	assert.Contains(t, pages[1].Text, "Pothole 20 records")
+	assert.Contains(t, pages[len(pages)-1].Text, "Breakdown · Pothole")
 }
 
 func TestFirstPageListsACalculatedQuantityButNotItsDimensions(t *testing.T) {

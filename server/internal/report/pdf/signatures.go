@@ -66,7 +66,7 @@ func (l *layout) drawSignatures(signatures []signature, align alignment) {
 // drawPhotosAndSignatures keeps the signatures on the page of the last photos.
 func (l *layout) drawPhotosAndSignatures(record report.Record, photosPerPage int) {
 	signatures := l.listSignatures(record, signatureHeight)
-	grid := newPhotoGrid(record, photosPerPage, false)
+	grid := newPhotoGrid(record, photosPerPage)
 	if len(signatures) > 0 {
 		grid.trailerHeight = gridGap + measureSignatureRow(signatures)
 	}

@@ -9,23 +9,33 @@ import (
 	"tramo/server/internal/rules"
 )
 
-// drawSummary opens a volume. firstPages holds the page of each template in this volume.
-// Only the first volume has the counts and totals, which cover the whole report.
-func (l *layout) drawSummary(volumeIndex int, firstPages map[model.ID]int) {
+// pageReferences holds the page numbers that the summary cites.
+type pageReferences struct {
+	// sections holds the first page of each template in this volume.
+	sections map[model.ID]int
+	// breakdown is the first page of the breakdown annex, or 0 when there is none.
+	breakdown int
+}
+
+// drawSummary opens a volume. Only the first has the counts and totals, which cover the whole report.
+// It leaves out a breakdown that would need another page, and reports that.
+func (l *layout) drawSummary(volumeIndex int, references pageReferences) (isBreakdownPending bool) {
 	l.startPage()
 	l.add(bookmarkElement{title: l.locale.Summary, y: l.y})
 	l.drawSignOffs()
 	l.drawTitle(volumeIndex)
 	l.drawFacts()
-	if volumeIndex == 0 {
-		l.drawFigures()
-		l.drawWarnings()
-		l.drawContents(firstPages)
-		l.drawTotals()
-		l.drawStripChart()
-		l.drawBreakdowns()
+	if volumeIndex > 0 {
+		l.drawVolumes(volumeIndex)
+		return false
 	}
+	l.drawFigures()
+	l.drawWarnings()
+	l.drawContents(references.sections)
+	l.drawTotals(references.breakdown)
+	l.drawStripChart()
 	l.drawVolumes(volumeIndex)
+	return !l.drawIfFitting(l.drawBreakdowns)
 }
 
 func (l *layout) drawTitle(volumeIndex int) {

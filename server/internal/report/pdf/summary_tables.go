@@ -16,8 +16,8 @@ const (
 )
 
 // startSummaryTable draws a heading and a table header that repeats on later pages.
-func (l *layout) startSummaryTable(title string, columns []tableColumn, flexibleIndex int) table {
-	l.drawSummaryHeading(title, "", minTableHeight)
+func (l *layout) startSummaryTable(title, note string, columns []tableColumn, flexibleIndex int) table {
+	l.drawSummaryHeading(title, note, minTableHeight)
 	result := l.newTable(columns, flexibleIndex)
 	drawHeader := func() { result.drawHeader(colorSurface, colorSecondary) }
 	drawHeader()
@@ -25,9 +25,13 @@ func (l *layout) startSummaryTable(title string, columns []tableColumn, flexible
 	return result
 }
 
+// drawContents draws nothing for one template, whose row would repeat the figures above it.
 func (l *layout) drawContents(firstPages map[model.ID]int) {
+	if len(l.document.Sections) == 1 {
+		return
+	}
 	locale := l.locale
-	contents := l.startSummaryTable(locale.Contents, []tableColumn{
+	contents := l.startSummaryTable(locale.Contents, "", []tableColumn{
 		{heading: locale.Template},
 		{locale.Records, countColumnWidth, alignRight},
 		{locale.Approved, countColumnWidth, alignRight},
@@ -65,7 +69,7 @@ func (l *layout) drawVolumes(currentIndex int) {
 		return
 	}
 	locale := l.locale
-	volumes := l.startSummaryTable(locale.Volumes, []tableColumn{
+	volumes := l.startSummaryTable(locale.Volumes, "", []tableColumn{
 		{heading: locale.Volume, width: 48},
 		{heading: locale.Contents},
 		{locale.Records, countColumnWidth, alignRight},
