@@ -4,7 +4,6 @@ import {
   getStatusAfterSave,
 } from '../../src/domain/permissions';
 import type {
-  ChangePage,
   DeliverableJob,
   RecordInput,
   ReviewInput,
@@ -13,7 +12,14 @@ import type {
   Session,
   User,
 } from '../../src/types/api';
-import {createServerRecord, createUser, project, template, templateVersion} from './fixtures';
+import {
+  createChangePage,
+  createServerRecord,
+  createUser,
+  project,
+  template,
+  templateVersion,
+} from './fixtures';
 import {createProblem, getOperationId, getRoute, type HttpRequest, type HttpResponse} from './http';
 
 const toResponse = (data: unknown): HttpResponse => ({status: 200, data: JSON.stringify(data)});
@@ -139,22 +145,18 @@ export class FakeApi {
     if (cursorScope !== scope) {
       return createProblem(410, 'cursor_expired');
     }
-    const page: ChangePage = {
+    const page = createChangePage({
       cursor: `${scope}:${this.sequence}`,
-      hasMore: false,
       epoch: this.epoch,
       records: [...this.records.values()].filter(
         record => record.sequence > Number(afterSequence) && canViewRecord(role, user.id, record),
       ),
-      templates: since ? [] : [template],
-      templateVersions: since ? [] : [templateVersion],
-      deliverableJobs: since ? [] : [...this.jobs.values()],
-      memberships: [],
-      catalogs: [],
-      catalogItems: [],
-      savedQueries: [],
-      tombstones: [],
-    };
+      ...(!since && {
+        templates: [template],
+        templateVersions: [templateVersion],
+        deliverableJobs: [...this.jobs.values()],
+      }),
+    });
     return toResponse(page);
   }
 }

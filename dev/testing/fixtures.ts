@@ -1,4 +1,5 @@
 import type {
+  ChangePage,
   Field,
   FieldValues,
   Project,
@@ -83,6 +84,23 @@ export function createServerRecord(properties: Partial<ServerRecord> & {id: stri
     receivedAt: CREATED_AT,
     updatedAt: CREATED_AT,
     sequence: 1,
+    ...properties,
+  };
+}
+
+export function createChangePage(properties: Partial<ChangePage> & {cursor: string}): ChangePage {
+  return {
+    hasMore: false,
+    epoch: 'first',
+    records: [],
+    templates: [],
+    templateVersions: [],
+    deliverableJobs: [],
+    memberships: [],
+    catalogs: [],
+    catalogItems: [],
+    savedQueries: [],
+    tombstones: [],
     ...properties,
   };
 }
