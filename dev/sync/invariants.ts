@@ -23,7 +23,7 @@ type ServerState = Pick<
 /** Holds after every step. */
 export function checkDevice({ledger, projectId}: World, {name, app, isOnlyDevice}: Actor): void {
   assert.equal(selectSignOutReason(app.state), null, `${name} was signed out by a fault`);
-  for (const {id, type, error} of Object.values(app.state.entities.operations).flat()) {
+  for (const {id, type, error} of app.state.entities.operations.values().flat()) {
     assert.ok(
       !(error && ledger.appliedOperationIds.has(id)),
       `${name} shows an applied ${type} as rejected (${error?.code})`,
@@ -77,10 +77,13 @@ export function checkAgreement(
     },
     savedQueries: indexById(canSupervise(role) ? server.savedQueries : []),
   };
-  const actual = {...entities, role: selectProject(app.state, projectId)?.role};
+  const getActual = (key: keyof typeof expected) =>
+    key === 'role'
+      ? selectProject(app.state, projectId)?.role
+      : Object.fromEntries<unknown>(entities[key].entries());
   for (const key of Object.keys(expected) as (keyof typeof expected)[]) {
     // The name is part of both values, so that the diff shows it.
-    assert.deepEqual({name, [key]: actual[key]}, {name, [key]: expected[key]});
+    assert.deepEqual({name, [key]: getActual(key)}, {name, [key]: expected[key]});
   }
   const stuckItems = selectSyncItems(app.state).filter(
     ({state}) => state !== 'conflict' && state !== 'rejected',

@@ -114,7 +114,7 @@ export const review: Action = async (world, actor) => {
   if (record) {
     const decision = world.random.pickItem(['approve', 'return', 'return'] as const);
     await actor.app.dispatch(reviewRecord(record, {decision, comment: 'Checked'}));
-    const operation = actor.app.state.entities.operations[record.id]?.at(-1);
+    const operation = actor.app.state.entities.operations.get(record.id)?.at(-1);
     world.ledger.seenNotes.set(operation?.id ?? '', getNote(record));
   }
   return record !== undefined;

@@ -1,8 +1,8 @@
 import {shallowEqual} from 'react-redux';
 import type {RootState} from './rootReducer';
 
-interface CacheEntry<Result> {
-  dependencies: unknown[];
+export interface Selection<Dependencies, Result> {
+  dependencies: Dependencies;
   result: Result;
 }
 
@@ -19,15 +19,20 @@ function isShallowEqual(left: unknown, right: unknown): boolean {
 /**
  * Memoizes `select` per key, such as a project id, until one of its dependencies changes. Unlike
  * `createSelector`, it then keeps the previous result of that key when the new one is equal, so
- * that a list keeps its reference when a row of another project changes.
+ * that a list keeps its reference when a row of another project changes. `select` also receives the
+ * previous selection, from which it can derive the next.
  */
-export function createKeyedSelector<Key extends string | void, Result>(
-  selectDependencies: (state: RootState, key: Key) => unknown[],
-  select: (state: RootState, key: Key) => Result,
+export function createKeyedSelector<
+  Key extends string | void,
+  Result,
+  Dependencies extends unknown[] = unknown[],
+>(
+  selectDependencies: (state: RootState, key: Key) => Dependencies,
+  select: (state: RootState, key: Key, previous?: Selection<Dependencies, Result>) => Result,
   isEqual: (previous: Result, next: Result) => boolean = isShallowEqual,
 ): (state: RootState, key: Key) => Result {
   // Keyed by the auth state, so that no result outlives its sign-in or is shared between stores.
-  const caches = new WeakMap<object, Map<Key, CacheEntry<Result>>>();
+  const caches = new WeakMap<object, Map<Key, Selection<Dependencies, Result>>>();
   return (state, key) => {
     let cache = caches.get(state.auth);
     if (!cache) {
@@ -39,7 +44,7 @@ export function createKeyedSelector<Key extends string | void, Result>(
     if (cached && areListsEqual(dependencies, cached.dependencies)) {
       return cached.result;
     }
-    const selected = select(state, key);
+    const selected = select(state, key, cached);
     const result = cached && isEqual(cached.result, selected) ? cached.result : selected;
     cache.set(key, {dependencies, result});
     return result;

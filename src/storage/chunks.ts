@@ -9,6 +9,11 @@ export function isChunkKey(key: string): boolean {
   return key.includes(CHUNK_MARKER);
 }
 
+/** True when the stored `value` of a row holds a chunk count in place of JSON. */
+export function isChunked(value: string): boolean {
+  return value.startsWith(CHUNK_MARKER);
+}
+
 function isHighSurrogate(codeUnit: number): boolean {
   return codeUnit >= 0xd800 && codeUnit <= 0xdbff;
 }
@@ -35,6 +40,6 @@ export function splitValue(key: string, json: string): Entries {
 
 /** The keys of the chunks that the stored `value` of `key` refers to. */
 export function listChunkKeys(key: string, value: string): string[] {
-  const chunkCount = value.startsWith(CHUNK_MARKER) ? Number(value.slice(1)) : 0;
+  const chunkCount = isChunked(value) ? Number(value.slice(1)) : 0;
   return Array.from({length: chunkCount}, (_, index) => `${key}${CHUNK_MARKER}${index}`);
 }

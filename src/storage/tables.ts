@@ -12,6 +12,7 @@ import type {
 } from '../types/api';
 import type {LocalPhotoPath, PublishNotice, RecordForm, SyncError} from '../types/entities';
 import type {Operation} from './operations';
+import {Table, type TableChange} from './table';
 
 export interface StoredProject extends ProjectAccess {
   isRemoved?: boolean;
@@ -82,49 +83,44 @@ export interface Rows {
 }
 
 export type TableName = keyof Rows;
-export type Table<Row> = Readonly<Record<string, Row>>;
 export type Tables = {readonly [Name in TableName]: Table<Rows[Name]>};
 
-/** Stores a row, or removes it when `row` is undefined. */
-export interface RowChange {
+export interface RowChange extends TableChange<unknown> {
   table: TableName;
-  id: string;
-  row: unknown;
 }
 
 /** Tables that last only as long as the sign-in and the process. */
 export const MEMORY_TABLES: readonly TableName[] = ['fetchedRecords', 'openForms'];
 
 export const emptyTables: Tables = {
-  projects: {},
-  memberships: {},
-  catalogs: {},
-  catalogItems: {},
-  templates: {},
-  templateVersions: {},
-  records: {},
-  savedQueries: {},
-  deliverableJobs: {},
-  alignments: {},
-  feeds: {},
-  operations: {},
-  forms: {},
-  localPhotos: {},
-  publishNotices: {},
-  fetchedRecords: {},
-  openForms: {},
+  projects: Table.empty,
+  memberships: Table.empty,
+  catalogs: Table.empty,
+  catalogItems: Table.empty,
+  templates: Table.empty,
+  templateVersions: Table.empty,
+  records: Table.empty,
+  savedQueries: Table.empty,
+  deliverableJobs: Table.empty,
+  alignments: Table.empty,
+  feeds: Table.empty,
+  operations: Table.empty,
+  forms: Table.empty,
+  localPhotos: Table.empty,
+  publishNotices: Table.empty,
+  fetchedRecords: Table.empty,
+  openForms: Table.empty,
 };
 
-/** Copies each changed table once, and keeps the reference of every other table and row. */
+export function isTableName(name: string): name is TableName {
+  return name in emptyTables;
+}
+
+/** Keeps the reference of every table and row that `changes` do not name. */
 export function applyChanges(tables: Tables, changes: RowChange[]): Tables {
-  const changedTables: Partial<Record<TableName, Record<string, unknown>>> = {};
-  for (const {table, id, row} of changes) {
-    const rows = (changedTables[table] ??= {...tables[table]});
-    if (row === undefined) {
-      delete rows[id];
-    } else {
-      rows[id] = row;
-    }
+  const result: Record<TableName, Table<unknown>> = {...tables};
+  for (const name of new Set(changes.map(change => change.table))) {
+    result[name] = result[name].withChanges(changes.filter(change => change.table === name));
   }
-  return {...tables, ...changedTables} as Tables;
+  return result as Tables;
 }

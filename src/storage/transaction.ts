@@ -9,7 +9,7 @@ export class Transaction {
 
   get<Name extends TableName>(table: Name, id: string): Rows[Name] | undefined {
     const change = this.changes.get(`${table}/${id}`);
-    return change ? (change.row as Rows[Name] | undefined) : this.tables[table][id];
+    return change ? (change.row as Rows[Name] | undefined) : this.tables[table].get(id);
   }
 
   put<Name extends TableName>(table: Name, id: string, row: Rows[Name]): void {

@@ -25,7 +25,7 @@ test('a row larger than the read limit is loaded whole', async () => {
   const {database, reload} = setUp();
   const title = 'ሰ🚧'.repeat(1_000_000);
   await database.write([putRecord('large', title)]);
-  expect((await reload()).tables.records.large?.title === title).toBe(true);
+  expect((await reload()).tables.records.get('large')?.title === title).toBe(true);
 });
 
 test('every chunk is valid UTF-8 of at most 1 MB', () => {
@@ -56,32 +56,33 @@ test('a removal holds when the process ends before the key is deleted', async ()
   let writeCount = 0;
   storage.failWrite = () => ++writeCount > 1;
   await database.write([removeRecord('a'), putRecord('b')]);
-  expect(Object.keys((await reload()).tables.records)).toEqual(['b']);
+  expect((await reload()).tables.records.keys()).toEqual(['b']);
 });
 
 test("one user's rows are not loaded for another", async () => {
   const {storage, database} = setUp();
   await database.write([putRecord('a')]);
-  expect((await createUserDatabase(storage, 'an').load()).tables.records).toEqual({});
+  expect((await createUserDatabase(storage, 'an').load()).tables.records.size).toBe(0);
 });
 
 test('a corrupt row stays in storage and does not stop the others from loading', async () => {
   const {storage, database, reload} = setUp();
   await database.write([putRecord('a')]);
   storage.entries.set('tramo/users/ana/operations/b', '[{"id":');
-  expect(await reload()).toMatchObject({hasCorruptRows: true, tables: {records: {a: {id: 'a'}}}});
+  const {hasCorruptRows, tables} = await reload();
+  expect({hasCorruptRows, ids: tables.records.keys()}).toEqual({hasCorruptRows: true, ids: ['a']});
   expect(storage.entries.has('tramo/users/ana/operations/b')).toBe(true);
 });
 
 describe('schema version', () => {
   const appendToTitles: Migration = ({records}) =>
-    Object.values(records).map(({id, title}) => putRecord(id, `${title}!`));
+    records.values().map(({id, title}) => putRecord(id, `${title}!`));
 
   test('a migration runs once', async () => {
     const {database, reload} = setUp();
     await database.write([putRecord('a')]);
     await reload([appendToTitles]);
-    expect((await reload([appendToTitles])).tables.records.a?.title).toBe('a!');
+    expect((await reload([appendToTitles])).tables.records.get('a')?.title).toBe('a!');
   });
 
   test('a migration whose write fails changes nothing', async () => {
@@ -89,7 +90,7 @@ describe('schema version', () => {
     await database.write([putRecord('a')]);
     storage.failWrite = () => true;
     await expect(reload([appendToTitles])).rejects.toThrow();
-    expect((await reload()).tables.records.a?.title).toBe('a');
+    expect((await reload()).tables.records.get('a')?.title).toBe('a');
   });
 
   test('data from a newer app version is not loaded', async () => {

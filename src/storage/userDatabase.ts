@@ -1,8 +1,8 @@
 import type {KeyValueStorage} from '../platform/services';
-import {isChunkKey, listChunkKeys, splitValue, type Entries} from './chunks';
+import {isChunked, isChunkKey, listChunkKeys, splitValue, type Entries} from './chunks';
 import {migrations as currentMigrations, type Migration} from './migrations';
-import {applyChanges, emptyTables, MEMORY_TABLES} from './tables';
-import type {RowChange, TableName, Tables} from './tables';
+import {applyChanges, emptyTables, isTableName, MEMORY_TABLES} from './tables';
+import type {RowChange, Tables} from './tables';
 
 const READ_BATCH_SIZE = 500;
 /** Marks a removed row, because setMany is the only atomic call and cannot delete. */
@@ -38,12 +38,14 @@ export function createUserDatabase(
     return (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
   }
 
-  async function readEntries(keys: string[]): Promise<Record<string, string | null>> {
-    const entries: Record<string, string | null> = {};
+  async function readValues(keys: string[]): Promise<Map<string, string | null | undefined>> {
+    const values = new Map<string, string | null | undefined>();
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-      Object.assign(entries, await storage.getMany(keys.slice(start, start + READ_BATCH_SIZE)));
+      const batchKeys = keys.slice(start, start + READ_BATCH_SIZE);
+      const batch = await storage.getMany(batchKeys);
+      batchKeys.forEach(key => values.set(key, batch[key]));
     }
-    return entries;
+    return values;
   }
 
   /** A failure leaves only keys that no row refers to, which the next load removes. */
@@ -105,8 +107,9 @@ export function createUserDatabase(
 
   async function load(): Promise<LoadResult> {
     const keys = await listKeys();
-    const entries = await readEntries(keys);
-    storedVersion = entries[versionKey] ? Number(entries[versionKey]) : undefined;
+    const values = await readValues(keys);
+    const storedText = values.get(versionKey);
+    storedVersion = storedText ? Number(storedText) : undefined;
     const version = storedVersion ?? schemaVersion;
     if (!(version <= schemaVersion)) {
       throw new Error(`Stored schema version ${version} is newer than ${schemaVersion}`);
@@ -116,10 +119,11 @@ export function createUserDatabase(
     const unusedKeys = new Set(keys.filter(isChunkKey));
     let hasCorruptRows = false;
     for (const key of keys) {
-      const value = entries[key];
-      if (key === versionKey || isChunkKey(key)) {
+      const [table = '', id = ''] = key.slice(prefix.length).split('/');
+      if (!isTableName(table) || isChunkKey(key)) {
         continue;
       }
+      const value = values.get(key);
       if (value === REMOVED_VALUE) {
         unusedKeys.add(key);
         continue;
@@ -127,10 +131,12 @@ export function createUserDatabase(
       if (!value) {
         throw new Error(`Storage lists ${key} but returned no value`);
       }
-      const chunkKeys = trackChunks(key, value);
-      chunkKeys.forEach(chunkKey => unusedKeys.delete(chunkKey));
-      const json = chunkKeys.length > 0 ? chunkKeys.map(chunk => entries[chunk]).join('') : value;
-      const [table, id] = key.slice(prefix.length).split('/') as [TableName, string];
+      let json = value;
+      if (isChunked(value)) {
+        const chunkKeys = trackChunks(key, value);
+        chunkKeys.forEach(chunkKey => unusedKeys.delete(chunkKey));
+        json = chunkKeys.map(chunkKey => values.get(chunkKey)).join('');
+      }
       try {
         rows.push({table, id, row: JSON.parse(json)});
       } catch {

@@ -127,7 +127,7 @@ describe('two users on one device', () => {
     await app.setOnline(true);
     await app.waitUntil(state => state.auth.user?.id === 'beto-id');
     await app.advance(1_000);
-    expect(app.state.entities.records).toEqual({});
+    expect(app.state.entities.records.size).toBe(0);
   });
 });
 

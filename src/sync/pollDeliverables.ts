@@ -3,7 +3,8 @@ import type {UserSession} from '../redux/thunk';
 import {ignoreAccessError} from './ignoreErrors';
 
 export function listActiveJobIds({getState}: UserSession): string[] {
-  return Object.values(getState().entities.deliverableJobs)
+  return getState()
+    .entities.deliverableJobs.values()
     .filter(job => job.status === 'queued' || job.status === 'running')
     .map(job => job.id);
 }

@@ -14,7 +14,7 @@ async function fetchPage(
 ): Promise<{page: ChangePage; isSnapshotStart: boolean}> {
   const {pendingRecordCount, pendingPhotoCount} = selectSyncSummary(getState(), projectId);
   const pendingCount = pendingRecordCount + pendingPhotoCount;
-  const since = getState().entities.feeds[projectId]?.cursor;
+  const since = getState().entities.feeds.get(projectId)?.cursor;
   if (since !== undefined) {
     try {
       return {
@@ -34,7 +34,7 @@ async function verifyRecords(
   {api, commit, getState}: UserSession,
   projectId: string,
 ): Promise<void> {
-  for (const id of getState().entities.feeds[projectId]?.unverifiedIds ?? []) {
+  for (const id of getState().entities.feeds.get(projectId)?.unverifiedIds ?? []) {
     const record = await api.getRecord(id).catch(ignoreNotFound);
     await commit(transaction => {
       const feed = transaction.get('feeds', projectId);
@@ -57,8 +57,8 @@ async function pullAlignment(
   projectId: string,
 ): Promise<void> {
   const {projects, alignments} = getState().entities;
-  const alignmentId = projects[projectId]?.project.alignmentId;
-  if (alignmentId !== alignments[projectId]?.id) {
+  const alignmentId = projects.get(projectId)?.project.alignmentId;
+  if (alignmentId !== alignments.get(projectId)?.id) {
     const alignment = alignmentId ? await api.getAlignment(projectId) : undefined;
     await commit(transaction =>
       alignment
@@ -74,7 +74,6 @@ export async function pullChanges(
   projectId: string,
   unansweredOperations: Operation[],
 ): Promise<void> {
-  let hasRecords = false;
   let hasMore = true;
   while (hasMore) {
     const {page, isSnapshotStart} = await fetchPage(session, projectId);
@@ -89,12 +88,11 @@ export async function pullChanges(
         );
       }
     });
-    hasRecords ||= page.records.length > 0;
-    hasMore = page.hasMore && projectId in session.getState().entities.projects;
+    if (page.records.length > 0) {
+      await session.commit(transaction => trimRecordWindow(transaction, projectId, session.userId));
+    }
+    hasMore = page.hasMore && session.getState().entities.projects.has(projectId);
   }
   await verifyRecords(session, projectId);
-  if (hasRecords) {
-    await session.commit(transaction => trimRecordWindow(transaction, projectId, session.userId));
-  }
   await pullAlignment(session, projectId);
 }

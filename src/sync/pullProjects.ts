@@ -22,7 +22,7 @@ function revokeAccess(
 ): void {
   const {tables} = transaction;
   const projectId = stored.project.id;
-  const isRestore = (tables.feeds[projectId]?.epoch ?? epoch) !== epoch;
+  const isRestore = (tables.feeds.get(projectId)?.epoch ?? epoch) !== epoch;
   const isLostByOwner = isRestore && stored.project.ownerId === userId;
   const records = listProjectRows(tables.records, projectId);
   const ownRecords = records.filter(record => record.authorId === userId);
@@ -66,7 +66,7 @@ export async function pullProjects(session: UserSession): Promise<string[]> {
     for (const access of projects) {
       putChanged(transaction, 'projects', access.project.id, access);
     }
-    for (const [projectId, stored] of Object.entries(transaction.tables.projects)) {
+    for (const [projectId, stored] of transaction.tables.projects.entries()) {
       if (!projectIds.includes(projectId)) {
         revokeAccess(transaction, session, stored, epoch);
       }

@@ -37,7 +37,9 @@ export function createPuller(
   let areAllStale = true;
 
   function listUnansweredOperations(projectId: string): Operation[] {
-    return Object.values(session.getState().entities.operations)
+    return session
+      .getState()
+      .entities.operations.values()
       .flatMap(queue => listActiveOperations(queue)[0] ?? [])
       .filter(operation => operation.projectId === projectId && mayBeSent(operation));
   }
@@ -51,7 +53,11 @@ export function createPuller(
     });
     const {projects, feeds} = session.getState().entities;
     for (const id of projectIds) {
-      if (areAllStale || !feeds[id]?.isLoaded || projects[id] !== previousProjects[id]) {
+      if (
+        areAllStale ||
+        !feeds.get(id)?.isLoaded ||
+        projects.get(id) !== previousProjects.get(id)
+      ) {
         staleProjectIds.add(id);
       }
     }
@@ -60,7 +66,7 @@ export function createPuller(
 
   async function pullProject(projectId: string): Promise<void> {
     staleProjectIds.delete(projectId);
-    const stored = session.getState().entities.projects[projectId];
+    const stored = session.getState().entities.projects.get(projectId);
     if (!stored || stored.isRemoved) {
       return;
     }
@@ -96,7 +102,7 @@ export function createPuller(
 
   return {
     markProjectStale(projectId) {
-      const stored = session.getState().entities.projects[projectId];
+      const stored = session.getState().entities.projects.get(projectId);
       staleProjectIds.add(projectId);
       isListStale ||= !stored || stored.isRemoved === true;
     },

@@ -22,7 +22,7 @@ import {sendOperation} from './sendOperation';
 /** The operation of the entity that can be sent now, if any. */
 function getReadyOperation(session: UserSession, entityId: string): Operation | undefined {
   const state = session.getState();
-  const [head] = listActiveOperations(state.entities.operations[entityId]);
+  const [head] = listActiveOperations(state.entities.operations.get(entityId));
   const isReady =
     head && !head.error && isDue(session, head.id) && listBlockingIds(state, head).length === 0;
   return isReady ? head : undefined;
@@ -30,7 +30,9 @@ function getReadyOperation(session: UserSession, entityId: string): Operation | 
 
 /** Oldest first, so that the server numbers records in the order of their submission. */
 export function listReadyOperations(session: UserSession): Operation[] {
-  const operations = Object.keys(session.getState().entities.operations)
+  const operations = session
+    .getState()
+    .entities.operations.keys()
     .flatMap(entityId => getReadyOperation(session, entityId) ?? [])
     .sort((left, right) => Date.parse(left.queuedAt) - Date.parse(right.queuedAt));
   return sortByFailureCount(session, operations, operation => operation.id);

@@ -1,7 +1,7 @@
 import {canEditRecord, canReviewRecord} from '../domain/permissions';
 import {listProjectRows} from '../redux/entities/projectRows';
 import {hasPendingWork} from '../redux/photos/pendingPhotos';
-import {sortNewestFirst} from '../redux/queue/overlay';
+import {sortNewestFirst} from '../redux/lists';
 import {removeServerCopy} from '../redux/records/serverCopies';
 import type {Transaction} from '../storage/transaction';
 
@@ -15,9 +15,10 @@ export function trimRecordWindow(
 ): void {
   const {tables} = transaction;
   const records = listProjectRows(tables.records, projectId);
-  const role = tables.projects[projectId]?.role;
-  const feed = tables.feeds[projectId];
-  if (records.length <= RECORD_WINDOW_SIZE || !role || !feed) {
+  const role = tables.projects.get(projectId)?.role;
+  const feed = tables.feeds.get(projectId);
+  // A snapshot still needs the records that it has not listed, to find those that a restore lost.
+  if (records.length <= RECORD_WINDOW_SIZE || !role || !feed || feed.snapshot) {
     return;
   }
   for (const record of sortNewestFirst(records).slice(RECORD_WINDOW_SIZE)) {

@@ -13,15 +13,16 @@ export function getCatalogItemId({catalogId, code}: CatalogItem): string {
 }
 
 function listVersions(tables: Tables, projectId: string): TemplateVersion[] {
-  return Object.values(tables.templateVersions)
-    .filter(version => tables.templates[version.templateId]?.projectId === projectId)
+  return tables.templateVersions
+    .values()
+    .filter(version => tables.templates.get(version.templateId)?.projectId === projectId)
     .sort((left, right) => left.version - right.version);
 }
 
 /** The ids of the stored template versions and catalog items of the project. */
 export function listDefinitionPartIds(tables: Tables, projectId: string): string[] {
   const items = listProjectRows(tables.catalogs, projectId).flatMap(
-    ({id}) => tables.catalogItems[id] ?? [],
+    ({id}) => tables.catalogItems.get(id) ?? [],
   );
   return listVersions(tables, projectId)
     .map(({id}) => id)

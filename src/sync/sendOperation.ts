@@ -34,7 +34,7 @@ export async function sendOperation(
 ): Promise<StoreOutcome> {
   const {api, getState} = session;
   const {entityId, projectId} = operation;
-  const feed = getState().entities.feeds[projectId];
+  const feed = getState().entities.feeds.get(projectId);
   const mayBeStale = feed?.overtakenOperationIds?.includes(operation.id) === true;
 
   function putRow<Name extends TableName>(transaction: Transaction, table: Name, row: Rows[Name]) {

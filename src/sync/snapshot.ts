@@ -29,14 +29,14 @@ export function beginSnapshot(
   // A new membership or role always starts a snapshot, and may allow what was forbidden.
   for (const id of [
     ...listEditedIds(tables, projectId),
-    ...Object.keys(tables.localPhotos).filter(
-      key => tables.localPhotos[key]?.projectId === projectId,
-    ),
+    ...tables.localPhotos
+      .keys()
+      .filter(key => tables.localPhotos.get(key)?.projectId === projectId),
   ]) {
     clearRejections(transaction, id, isAccessError);
   }
   removeProjectRows(transaction, 'fetchedRecords', projectId);
-  const feed = tables.feeds[projectId];
+  const feed = tables.feeds.get(projectId);
   const isRestore = (feed?.epoch ?? epoch) !== epoch || feed?.snapshot?.isRestore === true;
   const rowIds = [...REPLACED_TABLES, 'records' as const].flatMap(table =>
     listProjectRows<{id: string; projectId: string}>(tables[table], projectId).map(row => row.id),
@@ -69,7 +69,7 @@ export function finishSnapshot(
       resendRecord(transaction, record, undefined, device.clock.now());
     }
     const hasLocalState =
-      id in transaction.tables.localPhotos || hasPendingWork(transaction.tables, id);
+      transaction.tables.localPhotos.has(id) || hasPendingWork(transaction.tables, id);
     if (isOwn && !isRestore && hasLocalState) {
       unverifiedIds.push(id);
     } else if (record) {

@@ -32,7 +32,8 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
   const {device, dispatch, getState, signal} = session;
   // An earlier process may have sent any operation that is already queued.
   const sentIds = new Set(
-    Object.values(getState().entities.operations)
+    getState()
+      .entities.operations.values()
       .flat()
       .map(({id}) => id),
   );

@@ -25,10 +25,10 @@ export interface Upload extends PhotoFile {
 
 function listRecordUploads(session: UserSession, recordId: string): Upload[] {
   const tables = session.getState().entities;
-  const row = tables.localPhotos[recordId];
+  const row = tables.localPhotos.get(recordId);
   if (
     !row ||
-    listActiveOperations(tables.operations[recordId]).some(({type}) => type === 'deleteRecord')
+    listActiveOperations(tables.operations.get(recordId)).some(({type}) => type === 'deleteRecord')
   ) {
     return [];
   }
@@ -41,9 +41,10 @@ function listRecordUploads(session: UserSession, recordId: string): Upload[] {
 
 /** Uploads are derived from the server copies, so none can start before its record has synced. */
 export function listReadyUploads(session: UserSession): Upload[] {
-  const uploads = Object.keys(session.getState().entities.localPhotos).flatMap(recordId =>
-    listRecordUploads(session, recordId),
-  );
+  const uploads = session
+    .getState()
+    .entities.localPhotos.keys()
+    .flatMap(recordId => listRecordUploads(session, recordId));
   return sortByFailureCount(session, uploads, upload => upload.photoId);
 }
 
@@ -103,7 +104,7 @@ function createProgressReporter({dispatch, getState, signal}: UserSession) {
       dispatch(queueActions.uploadProgressed({recordId}));
       return;
     }
-    const photos = entities.records[recordId]?.photos ?? [];
+    const photos = entities.records.get(recordId)?.photos ?? [];
     const sentCount = activeEntries.reduce(
       (total, [, fraction]) => total + fraction,
       photos.filter(photo => photo.remoteKey).length,

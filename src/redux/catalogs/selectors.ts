@@ -2,7 +2,8 @@ import type {Operation} from '../../storage/operations';
 import type {CatalogItem} from '../../types/api';
 import type {CatalogWithItems} from '../../types/entities';
 import {createKeyedSelector} from '../memoize';
-import {applyQueue, compareNames, isDefined, listEntityIds} from '../queue/overlay';
+import {applyQueue, listEntityIds} from '../queue/overlay';
+import {compareNames, isDefined} from '../lists';
 import type {RootState} from '../rootReducer';
 import {mergeCatalogItems} from './catalogItems';
 
@@ -22,14 +23,14 @@ function applyOperation(
 
 export const selectCatalog = createKeyedSelector(
   ({entities}, id: string) => [
-    entities.catalogs[id],
-    entities.catalogItems[id],
-    entities.operations[id],
+    entities.catalogs.get(id),
+    entities.catalogItems.get(id),
+    entities.operations.get(id),
   ],
   ({entities}, id): CatalogWithItems | undefined => {
-    const catalog = entities.catalogs[id];
-    const serverCopy = catalog && {...catalog, items: entities.catalogItems[id] ?? NO_ITEMS};
-    return applyQueue(serverCopy, entities.operations[id], applyOperation);
+    const catalog = entities.catalogs.get(id);
+    const serverCopy = catalog && {...catalog, items: entities.catalogItems.get(id) ?? NO_ITEMS};
+    return applyQueue(serverCopy, entities.operations.get(id), applyOperation);
   },
 );
 

@@ -1,7 +1,7 @@
 import type {DeliverableJob} from '../../types/api';
 import {listProjectRows} from '../entities/projectRows';
 import {createKeyedSelector} from '../memoize';
-import {sortNewestFirst} from '../queue/overlay';
+import {sortNewestFirst} from '../lists';
 
 export const selectDeliverables = createKeyedSelector(
   ({entities}) => [entities.deliverableJobs],

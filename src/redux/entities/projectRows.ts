@@ -1,4 +1,5 @@
 import isDeepEqual from 'fast-deep-equal';
+import type {Table} from '../../storage/table';
 import type {Rows, TableName, Tables} from '../../storage/tables';
 import type {Transaction} from '../../storage/transaction';
 import type {Membership, Project} from '../../types/api';
@@ -50,20 +51,19 @@ export function storeMembership(transaction: Transaction, membership: Membership
 }
 
 export function listProjectRows<Row extends {projectId: string}>(
-  table: Readonly<Record<string, Row>>,
+  table: Table<Row>,
   projectId: string,
 ): Row[] {
-  return Object.values(table).filter(row => row.projectId === projectId);
+  return table.values().filter(row => row.projectId === projectId);
 }
 
 export function removeProjectRows(
   transaction: Transaction,
   table: (typeof PROJECT_ROW_TABLES)[number],
   projectId: string,
-  isKept: (id: string) => boolean = () => false,
 ): void {
-  for (const [id, row] of Object.entries<{projectId: string}>(transaction.tables[table])) {
-    if (row.projectId === projectId && !isKept(id)) {
+  for (const [id, row] of transaction.tables[table].entries()) {
+    if (row.projectId === projectId) {
       transaction.remove(table, id);
     }
   }
@@ -72,8 +72,8 @@ export function removeProjectRows(
 /** The entities of the project that have a queued operation or an autosaved form. */
 export function listEditedIds({operations, forms}: Tables, projectId: string): string[] {
   return [
-    ...Object.keys(operations).filter(id => operations[id]?.[0]?.projectId === projectId),
-    ...Object.keys(forms).filter(id => forms[id]?.form.projectId === projectId),
+    ...operations.keys().filter(id => operations.get(id)?.[0]?.projectId === projectId),
+    ...forms.keys().filter(id => forms.get(id)?.form.projectId === projectId),
   ];
 }
 
@@ -87,8 +87,8 @@ export function removeProject(transaction: Transaction, projectId: string): void
   for (const catalog of listProjectRows(tables.catalogs, projectId)) {
     transaction.remove('catalogItems', catalog.id);
   }
-  for (const version of Object.values(tables.templateVersions)) {
-    if (tables.templates[version.templateId]?.projectId === projectId) {
+  for (const version of tables.templateVersions.values()) {
+    if (tables.templates.get(version.templateId)?.projectId === projectId) {
       transaction.remove('templateVersions', version.id);
     }
   }

@@ -2,7 +2,8 @@ import type {Operation} from '../../storage/operations';
 import type {Membership} from '../../types/api';
 import {listProjectRows} from '../entities/projectRows';
 import {createKeyedSelector} from '../memoize';
-import {applyQueue, isDefined} from '../queue/overlay';
+import {applyQueue} from '../queue/overlay';
+import {isDefined} from '../lists';
 
 function applyOperation(
   member: Membership | undefined,
@@ -22,8 +23,9 @@ function applyOperation(
 const getSortName = (member: Membership) => member.displayName ?? member.invitedEmail;
 
 export const selectMember = createKeyedSelector(
-  ({entities}, id: string) => [entities.memberships[id], entities.operations[id]],
-  ({entities}, id) => applyQueue(entities.memberships[id], entities.operations[id], applyOperation),
+  ({entities}, id: string) => [entities.memberships.get(id), entities.operations.get(id)],
+  ({entities}, id) =>
+    applyQueue(entities.memberships.get(id), entities.operations.get(id), applyOperation),
 );
 
 /** Includes invited and removed members. */

@@ -15,22 +15,22 @@ function collectPaths(
   tables: Tables,
   isIncluded: (recordId: string) => boolean,
 ): Set<FilePath | undefined> {
-  const forms = [...Object.values(tables.forms), ...Object.values(tables.openForms)];
+  const forms = [...tables.forms.values(), ...tables.openForms.values()];
   return new Set([
     ...forms.flatMap(({form}) => form.photos.map(photo => photo.localUri)),
-    ...Object.entries(tables.localPhotos).flatMap(([recordId, {paths}]) =>
-      isIncluded(recordId) ? Object.values(paths) : [],
-    ),
+    ...tables.localPhotos
+      .entries()
+      .flatMap(([recordId, {paths}]) => (isIncluded(recordId) ? Object.values(paths) : [])),
   ]);
 }
 
 /** The files that may be the only copy of a photo that a record needs. */
 export function collectPendingPaths(tables: Tables): Set<FilePath | undefined> {
   const paths = collectPaths(tables, recordId => hasPendingWork(tables, recordId));
-  for (const [recordId, row] of Object.entries(tables.localPhotos)) {
+  for (const [recordId, row] of tables.localPhotos.entries()) {
     // A removed photo may never have been uploaded. Until the approval, "Keep mine" on another
     // device can list it again.
-    const record = tables.records[recordId];
+    const record = tables.records.get(recordId);
     for (const [photoId, path] of Object.entries(row.paths)) {
       if (record && record.status !== 'approved' && !record.photos.some(({id}) => id === photoId)) {
         paths.add(path);
@@ -75,7 +75,7 @@ export async function evictUploadedPhotos(
     const {tables} = transaction;
     const excessFiles = listExcessFiles(filterUploadedFiles(tables, storedFiles), maxBytes);
     const excessPaths = new Set(excessFiles.map(file => file.path));
-    for (const [recordId, row] of Object.entries(tables.localPhotos)) {
+    for (const [recordId, row] of tables.localPhotos.entries()) {
       const entries = Object.entries(row.paths);
       const keptEntries = entries.filter(([, path]) => !excessPaths.has(path));
       if (keptEntries.length === 0) {

@@ -3,7 +3,8 @@ import type {Alignment, ReportSettings} from '../../types/api';
 import type {UserProject} from '../../types/entities';
 import {selectMember} from '../members/selectors';
 import {createKeyedSelector} from '../memoize';
-import {applyQueue, compareNames, isDefined, listEntityIds} from '../queue/overlay';
+import {applyQueue, listEntityIds} from '../queue/overlay';
+import {compareNames, isDefined} from '../lists';
 import type {RootState} from '../rootReducer';
 
 const DEFAULT_REPORT_SETTINGS: ReportSettings = {
@@ -47,16 +48,16 @@ function applyOperation(
 
 export const selectProject = createKeyedSelector(
   ({entities: {projects, operations}}, id: string) => [
-    projects[id],
-    operations[id],
-    operations[projects[id]?.membershipId ?? ''],
+    projects.get(id),
+    operations.get(id),
+    operations.get(projects.get(id)?.membershipId ?? ''),
   ],
   (state, id): UserProject | undefined => {
     const {projects, operations} = state.entities;
-    const stored = projects[id];
+    const stored = projects.get(id);
     // A queued change of the user's own membership applies at once.
     const membership =
-      stored && stored.membershipId in operations
+      stored && operations.has(stored.membershipId)
         ? selectMember(state, stored.membershipId)
         : undefined;
     const serverCopy: UserProject | undefined = stored && {
@@ -65,7 +66,7 @@ export const selectProject = createKeyedSelector(
       role: membership?.role ?? stored.role,
       isRemoved: stored.isRemoved === true || membership?.status === 'removed',
     };
-    return applyQueue(serverCopy, operations[id], (project, operation) =>
+    return applyQueue(serverCopy, operations.get(id), (project, operation) =>
       applyOperation(state.auth.user?.id ?? '', project, operation),
     );
   },
@@ -86,14 +87,14 @@ export const selectHasLoadedProjects = (state: RootState): boolean =>
 
 /** False while the content of a project is still downloading for the first time. */
 export function selectHasLoadedProject({entities}: RootState, id: string): boolean {
-  const stored = entities.projects[id];
-  return !stored || stored.isRemoved === true || entities.feeds[id]?.isLoaded === true;
+  const stored = entities.projects.get(id);
+  return !stored || stored.isRemoved === true || entities.feeds.get(id)?.isLoaded === true;
 }
 
 /** Undefined while the alignment of the project is absent or not downloaded yet. */
 export function selectAlignment({entities}: RootState, projectId: string): Alignment | undefined {
-  const alignment = entities.alignments[projectId];
-  return alignment?.id === entities.projects[projectId]?.project.alignmentId
+  const alignment = entities.alignments.get(projectId);
+  return alignment?.id === entities.projects.get(projectId)?.project.alignmentId
     ? alignment
     : undefined;
 }

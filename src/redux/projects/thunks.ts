@@ -47,7 +47,7 @@ export function deleteLogo(projectId: string, party: LogoParty): AsyncThunk {
 
 /** The server calibrates an alignment with the project's km range, which can still be queued. */
 async function sendProjectEdits({getState, sync}: ActiveSession, projectId: string): Promise<void> {
-  if (projectId in getState().entities.operations) {
+  if (getState().entities.operations.has(projectId)) {
     await sync.syncNow();
   }
 }

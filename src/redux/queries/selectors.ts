@@ -1,11 +1,12 @@
 import type {SavedQuery} from '../../types/api';
 import {createKeyedSelector} from '../memoize';
-import {applyQueue, compareNames, isDefined, listEntityIds} from '../queue/overlay';
+import {applyQueue, listEntityIds} from '../queue/overlay';
+import {compareNames, isDefined} from '../lists';
 
 export const selectSavedQuery = createKeyedSelector(
-  ({entities}, id: string) => [entities.savedQueries[id], entities.operations[id]],
+  ({entities}, id: string) => [entities.savedQueries.get(id), entities.operations.get(id)],
   ({auth, entities}, id): SavedQuery | undefined =>
-    applyQueue(entities.savedQueries[id], entities.operations[id], (query, operation) =>
+    applyQueue(entities.savedQueries.get(id), entities.operations.get(id), (query, operation) =>
       operation.type === 'saveQuery'
         ? {...operation.input, id, createdBy: query?.createdBy ?? auth.user?.id ?? ''}
         : undefined,

@@ -12,12 +12,12 @@ function listCatalogBlockers(
   catalogId: string | undefined,
   codes: string[],
 ): string[] {
-  if (!catalogId || !tables.operations[catalogId]) {
+  if (!catalogId || !tables.operations.get(catalogId)) {
     return [];
   }
-  const items = tables.catalogItems[catalogId] ?? [];
+  const items = tables.catalogItems.get(catalogId) ?? [];
   const isStored =
-    tables.catalogs[catalogId] && codes.every(code => items.some(item => item.code === code));
+    tables.catalogs.get(catalogId) && codes.every(code => items.some(item => item.code === code));
   return isStored ? [] : [catalogId];
 }
 
@@ -32,11 +32,12 @@ function listFieldBlockers(tables: Tables, fields: Field[]): string[] {
 
 /** The entities of the project with work that can still be sent, other than `exceptId`. */
 function listSendableIds(tables: Tables, projectId: string, exceptId: string): string[] {
-  const queuedIds = Object.keys(tables.operations).filter(id => {
-    const [head] = listActiveOperations(tables.operations[id]);
+  const queuedIds = tables.operations.keys().filter(id => {
+    const [head] = listActiveOperations(tables.operations.get(id));
     return id !== exceptId && head?.projectId === projectId && !head.error;
   });
-  const uploadingIds = Object.entries(tables.localPhotos)
+  const uploadingIds = tables.localPhotos
+    .entries()
     .filter(
       ([id, row]) =>
         row.projectId === projectId &&
@@ -50,7 +51,11 @@ function listSendableIds(tables: Tables, projectId: string, exceptId: string): s
 export function listBlockingIds(state: RootState, operation: Operation): string[] {
   const tables = state.entities;
   const {projectId, entityId} = operation;
-  if (entityId !== projectId && !tables.projects[projectId] && tables.operations[projectId]) {
+  if (
+    entityId !== projectId &&
+    !tables.projects.get(projectId) &&
+    tables.operations.get(projectId)
+  ) {
     return [projectId];
   }
   switch (operation.type) {
@@ -61,7 +66,7 @@ export function listBlockingIds(state: RootState, operation: Operation): string[
     case 'saveRecord': {
       const {templateVersionId, values} = operation.input;
       const version = selectTemplateVersion(state, templateVersionId);
-      if (version && !tables.templateVersions[templateVersionId]) {
+      if (version && !tables.templateVersions.get(templateVersionId)) {
         return [version.templateId];
       }
       return (version?.fields ?? []).flatMap(({key, catalogId}) => {
@@ -72,7 +77,7 @@ export function listBlockingIds(state: RootState, operation: Operation): string[
     case 'changeRole':
     case 'removeMember':
       // Leaving or stepping down ends the access that the user's other work needs.
-      return entityId === tables.projects[projectId]?.membershipId
+      return entityId === tables.projects.get(projectId)?.membershipId
         ? listSendableIds(tables, projectId, entityId)
         : [];
     default:

@@ -1,5 +1,5 @@
 import type {Operation, OperationType} from '../../storage/operations';
-import type {Table} from '../../storage/tables';
+import type {Table} from '../../storage/table';
 import {listActiveOperations} from './operations';
 
 /** Applies the queue of an entity to its server copy. Undefined stands for no entity. */
@@ -17,26 +17,10 @@ export function listEntityIds(
   queues: Table<Operation[]>,
   type: OperationType,
 ): string[] {
-  const createdIds = Object.keys(queues).filter(
-    id => !(id in serverCopies) && queues[id]?.some(operation => operation.type === type),
-  );
-  return Object.keys(serverCopies).concat(createdIds);
-}
-
-export function isDefined<Value>(value: Value | undefined): value is Value {
-  return value !== undefined;
-}
-
-export function compareNames(left: {name: string}, right: {name: string}): number {
-  return left.name.localeCompare(right.name);
-}
-
-/** Compares parsed instants, because the server omits trailing zeros of the seconds. */
-export function sortNewestFirst<Entity extends {id: string; createdAt: string}>(
-  entities: Entity[],
-): Entity[] {
-  return entities
-    .map(entity => ({entity, time: Date.parse(entity.createdAt)}))
-    .sort((left, right) => right.time - left.time || (left.entity.id < right.entity.id ? 1 : -1))
-    .map(({entity}) => entity);
+  const createdIds = queues
+    .keys()
+    .filter(
+      id => !serverCopies.has(id) && queues.get(id)?.some(operation => operation.type === type),
+    );
+  return serverCopies.keys().concat(createdIds);
 }

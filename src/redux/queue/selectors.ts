@@ -3,7 +3,7 @@ import type {Operation, OperationType} from '../../storage/operations';
 import type {SyncItem, SyncItemState, SyncSummary} from '../../types/entities';
 import {createKeyedSelector} from '../memoize';
 import type {RootState} from '../rootReducer';
-import {isDefined} from './overlay';
+import {isDefined} from '../lists';
 import {PULL_RETRY_KEY} from './slice';
 import {buildSyncItem} from './syncItems';
 
@@ -39,21 +39,21 @@ export const selectUploadProgress = (state: RootState, recordId: string): number
 const selectDefinitionQueues = createKeyedSelector<void, Operation[][]>(
   ({entities}) => [entities.operations],
   ({entities}) =>
-    Object.values(entities.operations).filter(queue => DEFINITION_TYPES.includes(queue[0]?.type)),
+    entities.operations.values().filter(queue => DEFINITION_TYPES.includes(queue[0]?.type)),
 );
 
 const selectSyncItem = createKeyedSelector(
   (state, id: string) => {
     const {entities, queue} = state;
     return [
-      entities.operations[id],
-      entities.records[id],
-      entities.forms[id],
-      entities.localPhotos[id],
+      entities.operations.get(id),
+      entities.records.get(id),
+      entities.forms.get(id),
+      entities.localPhotos.get(id),
       entities.templates,
       queue.retries,
       // A change of the user's own membership waits for all other work.
-      id in entities.memberships ? entities : selectDefinitionQueues(state),
+      entities.memberships.has(id) ? entities : selectDefinitionQueues(state),
     ];
   },
   buildSyncItem,
@@ -64,7 +64,7 @@ const selectAllSyncItems = createKeyedSelector<void, SyncItem[]>(
   ({entities, queue}) => [entities, queue.retries],
   state => {
     const {operations, localPhotos, forms} = state.entities;
-    const ids = new Set([operations, localPhotos, forms].flatMap(Object.keys));
+    const ids = new Set([operations, localPhotos, forms].flatMap(table => table.keys()));
     return [...ids]
       .map(id => selectSyncItem(state, id))
       .filter(isDefined)
@@ -99,9 +99,9 @@ export const selectSyncSummary = createKeyedSelector(
       pendingItemCount: items.length,
       pendingRecordCount: countItems(item => item.kind === 'record'),
       pendingPhotoCount: items.reduce((total, item) => total + item.pendingPhotoCount, 0),
-      localRecordCount: Object.values(entities.forms).filter(
-        ({form}) => !projectId || form.projectId === projectId,
-      ).length,
+      localRecordCount: entities.forms
+        .values()
+        .filter(({form}) => !projectId || form.projectId === projectId).length,
       conflictCount: countItems(item => item.state === 'conflict'),
       rejectedCount: countItems(item => item.state === 'rejected'),
       errorCode:

@@ -40,21 +40,21 @@ function getTitle(state: RootState, id: string, kind: SyncItemKind): string | un
     case 'project':
       return selectProject(state, id)?.name;
     case 'membership':
-      return memberships[id]?.displayName ?? memberships[id]?.invitedEmail;
+      return memberships.get(id)?.displayName ?? memberships.get(id)?.invitedEmail;
     case 'catalog':
       return selectCatalog(state, id)?.name;
     case 'template':
       return selectTemplate(state, id)?.name;
     case 'savedQuery':
-      return (selectSavedQuery(state, id) ?? savedQueries[id])?.name;
+      return (selectSavedQuery(state, id) ?? savedQueries.get(id))?.name;
     default:
-      return (selectRecord(state, id) ?? records[id])?.title;
+      return (selectRecord(state, id) ?? records.get(id))?.title;
   }
 }
 
 /** The keys under which the retry schedule holds the pending work of an entity. */
 export function listRetryKeys({entities}: RootState, id: string): string[] {
-  const operationIds = entities.operations[id]?.map(operation => operation.id) ?? [];
+  const operationIds = entities.operations.get(id)?.map(operation => operation.id) ?? [];
   return operationIds.concat(listMissingPhotoIds(entities, id));
 }
 
@@ -66,7 +66,7 @@ function getProgress(
   if (rejection) {
     return {state: 'rejected', error: rejection};
   }
-  const [head] = listActiveOperations(state.entities.operations[id]);
+  const [head] = listActiveOperations(state.entities.operations.get(id));
   if (head && listBlockingIds(state, head).length > 0) {
     return {state: 'blocked'};
   }
@@ -80,7 +80,7 @@ function getProgress(
 
 /** Undefined when the entity has nothing queued, nothing to upload and no conflict. */
 export function buildSyncItem(state: RootState, id: string): SyncItem | undefined {
-  const queue = state.entities.operations[id] ?? [];
+  const queue = state.entities.operations.get(id) ?? [];
   const kind = getKind(queue);
   const record = selectRecord(state, id);
   const projectId = queue[0]?.projectId ?? record?.projectId;

@@ -32,7 +32,7 @@ export function createOnlineThunk<Result>(
   return createSessionThunk(async session => {
     const isQueued = () => {
       const {projects, operations} = session.getState().entities;
-      return !projects[projectId] && projectId in operations;
+      return !projects.get(projectId) && operations.has(projectId);
     };
     if (isQueued()) {
       await session.sync.syncNow();
@@ -75,7 +75,8 @@ export function retrySyncItem(id: string): AsyncThunk {
 
 function hasDependents(state: RootState, id: string): boolean {
   const {operations, forms, projects, templateVersions} = state.entities;
-  const isBlocked = Object.values(operations)
+  const isBlocked = operations
+    .values()
     .flat()
     .some(
       operation =>
@@ -83,17 +84,20 @@ function hasDependents(state: RootState, id: string): boolean {
         operation.type !== 'removeMember' &&
         listBlockingIds(state, operation).includes(id),
     );
-  const versionIds = (operations[id] ?? []).flatMap(operation =>
-    operation.type === 'publishTemplate' && !templateVersions[operation.versionId]
+  const versionIds = (operations.get(id) ?? []).flatMap(operation =>
+    operation.type === 'publishTemplate' && !templateVersions.get(operation.versionId)
       ? [operation.versionId]
       : [],
   );
   return (
     isBlocked ||
-    Object.values(forms).some(
-      ({form}) =>
-        versionIds.includes(form.templateVersionId) || (form.projectId === id && !projects[id]),
-    )
+    forms
+      .values()
+      .some(
+        ({form}) =>
+          versionIds.includes(form.templateVersionId) ||
+          (form.projectId === id && !projects.get(id)),
+      )
   );
 }
 

@@ -55,7 +55,7 @@ function keepContent(
   now: number,
 ): void {
   const {forms, operations} = transaction.tables;
-  const autosave = forms[mine.id];
+  const autosave = forms.get(mine.id);
   const baseUpdatedAt = isServerLocked ? undefined : server.updatedAt;
   if (autosave) {
     transaction.put('forms', form.recordId, {
@@ -63,7 +63,7 @@ function keepContent(
       baseUpdatedAt,
     });
   } else {
-    const requestedStatus = listSaves(operations[mine.id]).pop()?.input.status ?? 'draft';
+    const requestedStatus = listSaves(operations.get(mine.id)).pop()?.input.status ?? 'draft';
     queueSave(
       transaction,
       {form, baseUpdatedAt, status: isServerLocked ? 'draft' : requestedStatus},

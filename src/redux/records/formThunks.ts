@@ -24,10 +24,10 @@ function readForm(state: RootState, recordId: string): StoredForm {
   const serverUpdatedAt = getServerCopy(entities, recordId)?.updatedAt;
 
   const form = toForm(requireEntity(selectRecord(state, recordId), recordId));
-  const autosave = entities.forms[recordId];
+  const autosave = entities.forms.get(recordId);
   return autosave
     ? {...autosave, form: {...form, rawText: autosave.form.rawText}}
-    : {form, baseUpdatedAt: getBaseUpdatedAt(entities.operations[recordId], serverUpdatedAt)};
+    : {form, baseUpdatedAt: getBaseUpdatedAt(entities.operations.get(recordId), serverUpdatedAt)};
 }
 
 /**

@@ -1,18 +1,29 @@
 import {isEditableStatus} from '../../domain/permissions';
-import type {Tables} from '../../storage/tables';
+import type {Table} from '../../storage/table';
+import {emptyTables, type Tables} from '../../storage/tables';
+import type {Template, TemplateVersion} from '../../types/api';
 import type {ProjectRecord, RecordConflict} from '../../types/entities';
+import {listEditedIds} from '../entities/projectRows';
 import {createKeyedSelector} from '../memoize';
-import {listEntityIds, sortNewestFirst} from '../queue/overlay';
+import {insertNewestFirst, isDefined} from '../lists';
 import type {RootState} from '../rootReducer';
-import {selectTemplate, selectTemplateVersion} from '../templates/selectors';
+import {
+  selectTemplate,
+  selectTemplates,
+  selectTemplateVersion,
+  selectTemplateVersions,
+} from '../templates/selectors';
 import {buildRecord, type RecordSources} from './buildRecord';
 import {listSaves} from './content';
 import {getServerCopy} from './serverCopies';
 
+/** The tables that are keyed by record id. */
+const RECORD_TABLES = ['records', 'fetchedRecords', 'operations', 'forms', 'localPhotos'] as const;
+
 /** The template version of the local content. A server copy needs none to be shown. */
 function getEditedVersionId({forms, operations}: Tables, id: string): string | undefined {
-  const queue = operations[id];
-  return (forms[id]?.form ?? (queue && listSaves(queue)[0]?.input))?.templateVersionId;
+  const queue = operations.get(id);
+  return (forms.get(id)?.form ?? (queue && listSaves(queue)[0]?.input))?.templateVersionId;
 }
 
 function selectSources(state: RootState, id: string): Omit<RecordSources, 'id' | 'user'> {
@@ -21,9 +32,9 @@ function selectSources(state: RootState, id: string): Omit<RecordSources, 'id' |
   const version = versionId ? selectTemplateVersion(state, versionId) : undefined;
   return {
     serverCopy: getServerCopy(entities, id),
-    queue: entities.operations[id],
-    autosave: entities.forms[id],
-    localPhotos: entities.localPhotos[id],
+    queue: entities.operations.get(id),
+    autosave: entities.forms.get(id),
+    localPhotos: entities.localPhotos.get(id),
     version,
     templateName: version && selectTemplate(state, version.templateId)?.name,
   };
@@ -33,10 +44,10 @@ function selectSources(state: RootState, id: string): Omit<RecordSources, 'id' |
 export const selectRecord = createKeyedSelector(
   (state, id: string) => {
     const {operations, forms, localPhotos} = state.entities;
-    // Runs for every record of a list, and few of them have local content.
-    return id in operations || id in forms
+    // A start runs this for every record, and few of them have local content.
+    return operations.has(id) || forms.has(id)
       ? Object.values(selectSources(state, id))
-      : [getServerCopy(state.entities, id), localPhotos[id]];
+      : [getServerCopy(state.entities, id), localPhotos.get(id)];
   },
   (state, id): ProjectRecord | undefined => {
     const {user} = state.auth;
@@ -44,35 +55,56 @@ export const selectRecord = createKeyedSelector(
   },
 );
 
-/** The records of the project on this device, newest first. */
-export const selectRecords = createKeyedSelector(
-  ({entities}) => [
-    entities.records,
-    entities.operations,
-    entities.forms,
-    entities.localPhotos,
-    entities.templates,
+/** Omits a record that was only read online. */
+function selectListedRecord(
+  state: RootState,
+  id: string,
+  projectId: string,
+): ProjectRecord | undefined {
+  const {records, forms, operations} = state.entities;
+  const stored = records.get(id);
+  const isListed = stored
+    ? stored.projectId === projectId
+    : forms.has(id) || listSaves(operations.get(id)).length > 0;
+  const record = isListed ? selectRecord(state, id) : undefined;
+  return record?.projectId === projectId ? record : undefined;
+}
+
+/** Local content takes its title from its template, so a change of one can affect any record. */
+type ListDependencies = [Tables, Template[], TemplateVersion[]];
+
+/** The records of the project on this device, newest first. Only changed ones are built again. */
+export const selectRecords = createKeyedSelector<string, ProjectRecord[], ListDependencies>(
+  (state, projectId) => [
+    state.entities,
+    selectTemplates(state, projectId),
+    selectTemplateVersions(state, projectId),
   ],
-  (state, projectId: string): ProjectRecord[] => {
-    const {records, operations, forms} = state.entities;
-    const ids = new Set(
-      listEntityIds(records, operations, 'saveRecord').concat(Object.keys(forms)),
+  (state, projectId, previous) => {
+    const [previousTables = emptyTables, templates, versions] = previous?.dependencies ?? [];
+    const changedIds = new Set(
+      RECORD_TABLES.flatMap(name =>
+        (state.entities[name] as Table<unknown>).listChangedIds(previousTables[name]),
+      ),
     );
-    const projectRecords: ProjectRecord[] = [];
-    for (const id of ids) {
-      const isInOtherProject = (records[id]?.projectId ?? projectId) !== projectId;
-      const record = isInOtherProject ? undefined : selectRecord(state, id);
-      if (record?.projectId === projectId) {
-        projectRecords.push(record);
-      }
+    if (
+      templates !== selectTemplates(state, projectId) ||
+      versions !== selectTemplateVersions(state, projectId)
+    ) {
+      listEditedIds(state.entities, projectId).forEach(id => changedIds.add(id));
     }
-    return sortNewestFirst(projectRecords);
+    if (previous && changedIds.size === 0) {
+      return previous.result;
+    }
+    const unchanged = previous?.result.filter(record => !changedIds.has(record.id)) ?? [];
+    const changed = [...changedIds].map(id => selectListedRecord(state, id, projectId));
+    return insertNewestFirst(unchanged, changed.filter(isDefined));
   },
 );
 
 /** True when the server has records that are older than those on this device. */
 export const selectHasOlderRecords = (state: RootState, projectId: string): boolean =>
-  state.entities.feeds[projectId]?.hasOlderRecords === true;
+  state.entities.feeds.get(projectId)?.hasOlderRecords === true;
 
 export const selectConflict = createKeyedSelector(
   (state, id: string) => [selectRecord(state, id)],

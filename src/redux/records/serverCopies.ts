@@ -12,7 +12,7 @@ function isNewerCopy(record: ServerRecord, stored: ServerRecord | undefined): bo
 }
 
 export function getServerCopy(tables: Tables, id: string): ServerRecord | undefined {
-  return tables.records[id] ?? tables.fetchedRecords[id];
+  return tables.records.get(id) ?? tables.fetchedRecords.get(id);
 }
 
 /** Stores `record` unless the device has a copy that is at least as new. */

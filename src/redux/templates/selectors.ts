@@ -4,7 +4,8 @@ import type {Template, TemplateVersion} from '../../types/api';
 import type {PublishNotice} from '../../types/entities';
 import {listProjectRows} from '../entities/projectRows';
 import {createKeyedSelector} from '../memoize';
-import {applyQueue, compareNames, isDefined, listEntityIds} from '../queue/overlay';
+import {applyQueue, listEntityIds} from '../queue/overlay';
+import {compareNames, isDefined} from '../lists';
 import type {RootState} from '../rootReducer';
 
 function applyOperation(
@@ -30,8 +31,9 @@ function applyOperation(
 }
 
 export const selectTemplate = createKeyedSelector(
-  ({entities}, id: string) => [entities.templates[id], entities.operations[id]],
-  ({entities}, id) => applyQueue(entities.templates[id], entities.operations[id], applyOperation),
+  ({entities}, id: string) => [entities.templates.get(id), entities.operations.get(id)],
+  ({entities}, id) =>
+    applyQueue(entities.templates.get(id), entities.operations.get(id), applyOperation),
 );
 
 const selectTemplateTables = ({entities}: RootState) => [entities.templates, entities.operations];
@@ -52,8 +54,8 @@ const selectQueuedVersions = createKeyedSelector<void, Record<string, TemplateVe
   selectTemplateTables,
   ({entities}) => {
     const versions: Record<string, TemplateVersion> = {};
-    for (const [templateId, queue] of Object.entries(entities.operations)) {
-      let template = entities.templates[templateId];
+    for (const [templateId, queue] of entities.operations.entries()) {
+      let template = entities.templates.get(templateId);
       for (const operation of queue) {
         template = applyOperation(template, operation);
         if (operation.type === 'publishTemplate') {
@@ -76,7 +78,7 @@ export const selectTemplateVersion = (
   state: RootState,
   versionId: string,
 ): TemplateVersion | undefined =>
-  state.entities.templateVersions[versionId] ?? selectQueuedVersions(state)[versionId];
+  state.entities.templateVersions.get(versionId) ?? selectQueuedVersions(state)[versionId];
 
 /** Every version of every template of the project, oldest first. */
 export const selectTemplateVersions = createKeyedSelector(
@@ -85,10 +87,14 @@ export const selectTemplateVersions = createKeyedSelector(
     selectQueuedVersions(state),
     selectTemplates(state, projectId),
   ],
-  (state, projectId): TemplateVersion[] =>
-    Object.values({...selectQueuedVersions(state), ...state.entities.templateVersions})
+  (state, projectId): TemplateVersion[] => {
+    const {templateVersions} = state.entities;
+    return Object.values(selectQueuedVersions(state))
+      .filter(version => !templateVersions.has(version.id))
+      .concat(templateVersions.values())
       .filter(version => selectTemplate(state, version.templateId)?.projectId === projectId)
-      .sort((left, right) => left.version - right.version),
+      .sort((left, right) => left.version - right.version);
+  },
 );
 
 export const selectPublishNotices = createKeyedSelector(
