@@ -1,27 +1,34 @@
 import type {Option} from '../../components/ui';
+import {normalizeSearchText} from '../../domain/searchText';
+import {translatePlaceName} from '../../i18n/placeNames';
 import {findZone, TIME_ZONES} from '../../i18n/timeZoneNames';
 
-/** Returns "Mexico City" for "America/Mexico_City". */
-export function getTimeZoneLabel(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+/** Returns "Mexico City", or "Ciudad de México", for "America/Mexico_City". */
+export function getTimeZoneLabel(timeZone: string, language: string): string {
+  const city = timeZone.slice(timeZone.lastIndexOf('/') + 1).replace(/_/g, ' ');
+  return translatePlaceName(city, language);
 }
 
-function toOption(timeZone: string): Option {
+function toOption(timeZone: string, language: string): Option {
   const zone = findZone(timeZone);
-  const label = getTimeZoneLabel(timeZone);
+  const label = getTimeZoneLabel(timeZone, language);
   if (!zone) {
     return {value: timeZone, label};
   }
   const standardOffset = `UTC${zone.rawFormat.slice(0, '+00:00'.length)}`;
-  const cities = zone.mainCities.filter(city => city !== label).join(', ');
-  const description = [standardOffset, zone.countryName, cities].filter(Boolean).join(' · ');
+  const country = translatePlaceName(zone.countryName, language);
+  const cities = zone.mainCities
+    .map(city => translatePlaceName(city, language))
+    .filter(city => normalizeSearchText(city) !== normalizeSearchText(label))
+    .join(', ');
+  const description = [standardOffset, country, cities].filter(Boolean).join(' · ');
   return {value: timeZone, label, description};
 }
 
 /** Lists `preferredZones`, which may be aliases, then the zones of their countries, then the rest. */
-export function createTimeZoneOptions(preferredZones: string[]): Option[] {
+export function createTimeZoneOptions(preferredZones: string[], language: string): Option[] {
   const countryCodes = preferredZones.map(timeZone => findZone(timeZone)?.countryCode);
   const nearbyZones = TIME_ZONES.filter(({countryCode}) => countryCodes.includes(countryCode));
   const names = [...nearbyZones, ...TIME_ZONES].map(({name}) => name);
-  return [...new Set([...preferredZones, ...names])].map(toOption);
+  return [...new Set([...preferredZones, ...names])].map(name => toOption(name, language));
 }

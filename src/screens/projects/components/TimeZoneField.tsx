@@ -11,12 +11,12 @@ interface TimeZoneFieldProps {
 }
 
 export function TimeZoneField({value, onChange}: TimeZoneFieldProps): ReactElement {
-  const {t} = useTranslation();
+  const {t, i18n} = useTranslation();
   const {locale} = usePlatform();
   const [isOpen, setIsOpen] = useState(false);
   const options = useMemo(
-    () => (isOpen ? createTimeZoneOptions([value, locale.getTimeZone()]) : []),
-    [isOpen, locale, value],
+    () => (isOpen ? createTimeZoneOptions([value, locale.getTimeZone()], i18n.language) : []),
+    [isOpen, locale, value, i18n.language],
   );
   return (
     <>
@@ -24,7 +24,7 @@ export function TimeZoneField({value, onChange}: TimeZoneFieldProps): ReactEleme
         label={t('projects.form.timeZone')}
         hint={t('projects.form.timeZoneHint')}
         icon={Globe}
-        value={getTimeZoneLabel(value)}
+        value={getTimeZoneLabel(value, i18n.language)}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
