@@ -1,5 +1,6 @@
 // Library mocks for every test. The modules behind src/platform/native are in nativeModules.js.
 require('react-native-gesture-handler/jestSetup');
+require('react-native-gesture-handler/jest-setup/disableRootViewCheck');
 require('@shopify/flash-list/jestSetup');
 
 jest.mock(

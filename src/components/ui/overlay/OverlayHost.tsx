@@ -10,7 +10,7 @@ import {
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {OverlayFrame, type OverlayContent} from './OverlayFrame';
 
-export interface OverlayRegistry {
+interface OverlayRegistry {
   /** Adds an overlay on top of the others, or updates the one that has `key`. */
   show(key: number, content: OverlayContent): void;
   /** Starts the exit animation. The overlay keeps its last content until that ends. */

@@ -1,14 +1,17 @@
 import X from 'lucide-react-native/icons/x';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PanResponder, View} from 'react-native';
+import {View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {scheduleOnRN} from 'react-native-worklets';
 import {createStylesHook} from '../../../theme';
 import {AppText} from '../AppText';
 import {HasBottomBarContext} from '../bottomInset';
-import {IconButton} from '../IconButton';
+import {Icon} from '../Icon';
 import {ScrollContent} from '../ScrollContent';
+import {Touchable} from '../Touchable';
 import {Overlay} from './Overlay';
 import {OverlayTitle} from './OverlayTitle';
 
@@ -25,6 +28,8 @@ export interface SheetProps {
 }
 
 const DISMISS_DISTANCE = 96;
+/** A release counts as far as its velocity carries it in this time, so that a flick dismisses. */
+const PROJECTION_SECONDS = 0.1;
 
 export function Sheet({visible, ...panelProps}: SheetProps): ReactElement {
   return (
@@ -52,39 +57,43 @@ function SheetPanel({
   const {bottom} = useSafeAreaInsets();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: dragOffset.get()}]}));
-  const dragResponder = useMemo(
-    () =>
-      PanResponder.create({
-        onStartShouldSetPanResponder: () => true,
-        onPanResponderMove: (_, {dy}) => dragOffset.set(Math.max(dy, 0)),
-        onPanResponderEnd: (_, {dy}) => {
-          dragOffset.set(withTiming(0));
-          if (dy > DISMISS_DISTANCE) {
-            onClose();
-          }
-        },
-      }),
-    [dragOffset, onClose],
-  );
+  const pan = usePanGesture({
+    onUpdate: ({translationY}) => {
+      'worklet';
+      dragOffset.set(Math.max(translationY, 0));
+    },
+    onDeactivate: ({translationY, velocityY, canceled}) => {
+      'worklet';
+      // Also after a dismissal: `onClose` may ask first, and leave the sheet open.
+      dragOffset.set(withTiming(0));
+      if (!canceled && translationY + velocityY * PROJECTION_SECONDS > DISMISS_DISTANCE) {
+        scheduleOnRN(onClose);
+      }
+    },
+  });
 
   return (
     <Animated.View
       style={[styles.panel, fullHeight && styles.fill, {paddingBottom: bottom}, dragStyle]}
     >
-      <View style={styles.header} {...dragResponder.panHandlers}>
-        <View style={styles.handle} />
-        <OverlayTitle variant="sectionTitle" align="center" numberOfLines={2}>
-          {title}
-        </OverlayTitle>
-        {subtitle !== undefined && (
-          <AppText color="textSecondary" align="center" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        )}
-      </View>
-      <View style={styles.closeButton}>
-        <IconButton variant="plain" icon={X} label={t('common.close')} onPress={onClose} />
-      </View>
+      <GestureDetector gesture={pan}>
+        <View collapsable={false} style={styles.header}>
+          <View style={styles.handle} />
+          <OverlayTitle variant="sectionTitle" align="center" numberOfLines={2}>
+            {title}
+          </OverlayTitle>
+          {subtitle !== undefined && (
+            <AppText color="textSecondary" align="center" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+      </GestureDetector>
+      <Touchable aria-label={t('common.close')} onPress={onClose} style={styles.closeButton}>
+        <View style={styles.closeCircle}>
+          <Icon icon={X} size={16} tone="neutral" />
+        </View>
+      </Touchable>
       <HasBottomBarContext value>
         {fullHeight ? (
           <View style={styles.fill}>{children}</View>
@@ -120,7 +129,12 @@ const useStyles = createStylesHook(({colors, radii, sizes, spacing, tones}) => (
     borderRadius: radii.pill,
     backgroundColor: tones.neutral.border,
   },
-  closeButton: {position: 'absolute', top: spacing.lg, right: spacing.xs},
+  closeButton: {position: 'absolute', top: spacing.lg, right: spacing.sm, padding: spacing.sm},
+  closeCircle: {
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: tones.neutral.background,
+  },
   scroll: {flexGrow: 0},
   scrollContent: {paddingBottom: spacing.lg},
   footer: {
