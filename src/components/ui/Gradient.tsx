@@ -42,11 +42,25 @@ export function Gradient({
   );
 }
 
+/**
+ * react-native-svg draws on the CPU into a bitmap of the view's size, about 10 MB for a screen, and
+ * Android redraws it whenever the screen reappears. So this draws a tenth of each side, which the
+ * GPU enlarges.
+ */
 export function PageBackground(): ReactElement {
   const {colors, gradients} = useTheme();
-  return <Gradient stops={gradients.background} glowColor={colors.backgroundGlow} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.container, styles.centered]}>
+      <View style={styles.enlarged}>
+        <Gradient stops={gradients.background} glowColor={colors.backgroundGlow} />
+      </View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   container: {overflow: 'hidden', pointerEvents: 'none'},
+  centered: {alignItems: 'center', justifyContent: 'center'},
+  // The scale exceeds 10, because it also multiplies the rounding of the size to whole pixels.
+  enlarged: {width: '10%', height: '10%', transform: [{scale: 10.4}]},
 });
