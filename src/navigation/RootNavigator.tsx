@@ -1,6 +1,7 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useCallback, type ReactElement} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 import {OverlayHost} from '../components/ui';
 import {AlignmentScreen} from '../screens/alignment/AlignmentScreen';
 import {EnterCodeScreen} from '../screens/auth/EnterCodeScreen';
@@ -32,8 +33,13 @@ const SCREEN_OPTIONS = {
 };
 
 export function RootNavigator({isSignedIn}: {isSignedIn: boolean}): ReactElement {
+  // Reduce Motion alone does not stop the slide of an iOS navigation controller.
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      screenOptions={{...SCREEN_OPTIONS, animation}}
+      screenLayout={renderScreenLayout}
+    >
       {isSignedIn ? (
         <>
           <Stack.Screen name="ProjectList" component={ProjectListScreen} />

@@ -7,7 +7,7 @@ import {Touchable} from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'text' | 'destructive' | 'dangerTinted';
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

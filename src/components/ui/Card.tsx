@@ -8,15 +8,14 @@ import {Touchable} from './Touchable';
 interface CardProps extends ViewProps {
   /** Makes the whole card one button. It must then contain no other control. */
   onPress?: () => void;
-  onLongPress?: () => void;
   selected?: boolean;
 }
 
-export function Card({onPress, onLongPress, selected, style, ...props}: CardProps): ReactElement {
+export function Card({onPress, selected, style, ...props}: CardProps): ReactElement {
   const styles = useStyles();
   const cardStyle = [styles.card, selected && styles.selected, style];
   return onPress ? (
-    <Touchable onPress={onPress} onLongPress={onLongPress} style={cardStyle} {...props} />
+    <Touchable onPress={onPress} style={cardStyle} {...props} />
   ) : (
     <View style={cardStyle} {...props} />
   );

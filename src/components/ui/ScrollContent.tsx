@@ -1,5 +1,13 @@
-import {useEffect, useImperativeHandle, useRef, type ReactElement, type Ref} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {ScrollView, TextInput, type ScrollViewProps} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {createStylesHook} from '../../theme';
 import {useListContentStyle} from './bottomInset';
 import {useIsKeyboardShown} from './useIsKeyboardShown';
@@ -26,13 +34,17 @@ export function ScrollContent({
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const isKeyboardShown = useIsKeyboardShown();
+  const isMotionReduced = useReducedMotion();
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollViewRef.current, []);
 
-  useEffect(() => {
-    if (isKeyboardShown) {
-      revealFocusedInput(scrollViewRef.current, scrollOffset.current);
+  const revealFocusedInput = useCallback(() => {
+    const overflow = isKeyboardShown ? measureInputOverflow(scrollViewRef.current) : 0;
+    if (overflow > 0) {
+      const y = scrollOffset.current + overflow;
+      scrollViewRef.current?.scrollTo({y, animated: !isMotionReduced});
     }
-  }, [isKeyboardShown]);
+  }, [isKeyboardShown, isMotionReduced]);
+  useEffect(revealFocusedInput, [revealFocusedInput]);
 
   return (
     <ScrollView
@@ -48,9 +60,7 @@ export function ScrollContent({
       }}
       // Android shrinks the view after keyboardDidShow; iOS does so before.
       onLayout={event => {
-        if (isKeyboardShown) {
-          revealFocusedInput(scrollViewRef.current, scrollOffset.current);
-        }
+        revealFocusedInput();
         onLayout?.(event);
       }}
       {...scrollViewProps}
@@ -58,19 +68,16 @@ export function ScrollContent({
   );
 }
 
-function revealFocusedInput(scrollView: ScrollView | null, scrollOffset: number): void {
+/** Returns how far the focused input and its clearance extend below `scrollView`. */
+function measureInputOverflow(scrollView: ScrollView | null): number {
   const viewport = scrollView?.getNativeScrollRef();
   const input = TextInput.State.currentlyFocusedInput();
   if (!viewport || !input || !viewport.contains(input)) {
-    return;
+    return 0;
   }
-  const overflow =
-    input.getBoundingClientRect().bottom +
-    INPUT_CLEARANCE -
-    viewport.getBoundingClientRect().bottom;
-  if (overflow > 0) {
-    scrollView?.scrollTo({y: scrollOffset + overflow});
-  }
+  return (
+    input.getBoundingClientRect().bottom + INPUT_CLEARANCE - viewport.getBoundingClientRect().bottom
+  );
 }
 
 const useStyles = createStylesHook(({spacing}) => ({

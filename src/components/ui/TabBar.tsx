@@ -87,6 +87,7 @@ const useStyles = createStylesHook(({colors, radii, shadows, sizes, spacing}) =>
     flexShrink: 1,
     minWidth: sizes.touchTarget,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.xxs,
     paddingTop: 10,
     paddingBottom: spacing.sm,

@@ -20,7 +20,7 @@ import type {IconComponent} from './Icon';
 import {IconTile} from './IconTile';
 import {Stack} from './Stack';
 
-export interface ToastOptions {
+interface ToastOptions {
   title: string;
   message?: string;
   /** Defaults to `success`. */

@@ -9,6 +9,7 @@ import {
   useAnimatedScrollHandler,
   useDerivedValue,
   useFrameCallback,
+  useReducedMotion,
   useSharedValue,
   type AnimatedRef,
   type DerivedValue,
@@ -85,6 +86,7 @@ export function useListDrag(
   const dragOrigin = useSharedValue(0);
   const translation = useSharedValue(0);
   const [isDragging, setIsDragging] = useState(false);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => order.set(keys), [order, keys]);
 
@@ -137,9 +139,12 @@ export function useListDrag(
   const revealRow = useCallback(
     (key: string) => {
       const y = (layout.get().tops[key] ?? layout.get().height) - viewportHeight.get() / 2;
-      scrollViewRef.current?.scrollTo({y: Math.max(y + headerHeight.get(), 0)});
+      scrollViewRef.current?.scrollTo({
+        y: Math.max(y + headerHeight.get(), 0),
+        animated: !isMotionReduced,
+      });
     },
-    [layout, viewportHeight, headerHeight, scrollViewRef],
+    [layout, viewportHeight, headerHeight, scrollViewRef, isMotionReduced],
   );
 
   return {
