@@ -64,7 +64,6 @@ export interface MapViewProps {
   isInteractive?: boolean;
   /** Called when the map is ready and after every pan, zoom or move. */
   onRegionChange?: (region: MapRegion) => void;
-  onPress?: (position: Position) => void;
   /** Rendered instead of the map when the build has no Maps key. */
   unavailableContent: ReactNode;
   /** Rendered over the map from the load timeout until its first tiles load. */

@@ -40,7 +40,7 @@ export interface Clock {
   setTimer(callback: () => void, delayMs: number): () => void;
 }
 
-export interface DeviceLocale {
+interface DeviceLocale {
   /** BCP 47 tag, such as `es-MX`. */
   getLanguageTag(): string;
   /** IANA name, such as `America/Mexico_City`. */
@@ -79,8 +79,6 @@ export interface FileStore {
   list(directory: FilePath): Promise<FileInfo[]>;
   readBytes(path: FilePath): Promise<Uint8Array>;
   writeBase64(path: FilePath, base64: string): Promise<void>;
-  writeText(path: FilePath, text: string): Promise<void>;
-  copy(source: FilePath, target: FilePath): Promise<void>;
   /** Removes a file, or a directory with its content. A missing path is not an error. */
   remove(path: FilePath): Promise<void>;
   /** The URI for `<Image source>`. It is valid in this process only and must not be stored. */
@@ -168,11 +166,10 @@ export interface SharedFile {
 /** Cancelling the share sheet is not an error. */
 export interface SharingService {
   shareFiles(files: SharedFile[]): Promise<void>;
-  shareText(text: string): Promise<void>;
   openUrl(url: string): Promise<void>;
 }
 
-export interface ClipboardService {
+interface ClipboardService {
   getText(): Promise<string>;
   setText(text: string): Promise<void>;
 }
@@ -189,7 +186,7 @@ export interface DocumentPicker {
   pickDocument(): Promise<PickedDocument | null>;
 }
 
-export interface KeepAwakeService {
+interface KeepAwakeService {
   setEnabled(isEnabled: boolean): void;
 }
 

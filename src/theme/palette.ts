@@ -1,6 +1,6 @@
 export type Tone = 'neutral' | 'info' | 'warning' | 'danger' | 'success';
 
-export interface ToneColors {
+interface ToneColors {
   /** Text and icons, on `background` or on a card. */
   foreground: string;
   background: string;
@@ -58,7 +58,7 @@ const lightColors = {
 
 export type ColorName = keyof typeof lightColors;
 
-export interface Palette {
+interface Palette {
   colors: Record<ColorName, string>;
   tones: Record<Tone, ToneColors>;
   gradients: Record<'background' | 'summary', GradientStop[]>;

@@ -9,7 +9,7 @@ export interface BrowserSettings extends FakeSettings {
 }
 
 /** What Playwright and the browser console use to drive the fakes, as `window.fakeDevice`. */
-export interface BrowserControls {
+interface BrowserControls {
   /** Applies `changes` at once and keeps them across reloads. */
   configure(changes: Partial<BrowserSettings>): void;
   setForeground(isForeground: boolean): void;

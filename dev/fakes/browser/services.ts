@@ -50,7 +50,6 @@ function createObjectUrlCache(files: FakeFileStore): (path: FilePath) => string 
 /** Records each action, then downloads a shared file or opens a URL in a new tab. */
 function createBrowserSharing(recorder: SharingService, files: FakeFileStore): SharingService {
   return {
-    shareText: recorder.shareText,
     async shareFiles(sharedFiles) {
       await recorder.shareFiles(sharedFiles);
       for (const {path} of sharedFiles) {

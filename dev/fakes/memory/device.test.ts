@@ -23,7 +23,7 @@ test('an injected write failure leaves every entry unchanged', async () => {
 
 test('computeSha256 returns the digest of the content', async () => {
   const {files} = createFakeDevice();
-  await files.writeText('documents/abc.txt', 'abc');
+  await files.writeBytes('documents/abc.txt', Buffer.from('abc'));
 
   expect(await files.computeSha256('documents/abc.txt')).toBe(
     'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
@@ -36,7 +36,7 @@ test('axios uploads a stored file as a multipart part', async () => {
   });
   await new Promise<void>(resolve => server.listen(0, '127.0.0.1', resolve));
   const {files} = createFakeDevice();
-  await files.writeText('documents/photos/1.jpg', 'content');
+  await files.writeBytes('documents/photos/1.jpg', Buffer.from('content'));
   const formData = new FormData();
   await files.appendToFormData(formData, 'file', 'documents/photos/1.jpg', 'image/jpeg');
 

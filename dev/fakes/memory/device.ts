@@ -24,12 +24,12 @@ import {
 } from './state';
 import {createFakeStorage, type FakeStorage, type Persistence} from './storage';
 
-export interface FakeNetwork extends NetworkMonitor {
+interface FakeNetwork extends NetworkMonitor {
   /** Changes what the monitor reports. It does not block requests. */
   setStatus(status: Partial<NetworkStatus>): void;
 }
 
-export interface FakeLifecycle extends AppLifecycle {
+interface FakeLifecycle extends AppLifecycle {
   setForeground(isForeground: boolean): void;
 }
 
@@ -78,9 +78,6 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
     sharing: {
       async shareFiles(sharedFiles) {
         activity.sharedFiles.push(...sharedFiles);
-      },
-      async shareText(text) {
-        activity.sharedTexts.push(text);
       },
       async openUrl(url) {
         activity.openedUrls.push(url);

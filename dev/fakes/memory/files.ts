@@ -19,7 +19,7 @@ export interface FakeFileStore extends FileStore {
   writeBytes(path: FilePath, bytes: Uint8Array): Promise<void>;
 }
 
-export interface FakeFileStoreOptions {
+interface FakeFileStoreOptions {
   getTimestamp: () => number;
   getFreeBytes: () => number;
   persistence?: Persistence<FakeFile>;
@@ -61,8 +61,6 @@ export function createFakeFileStore(options: FakeFileStoreOptions): FakeFileStor
     getFreeBytes: async () => options.getFreeBytes(),
     readBytes: async path => getFile(path).bytes.slice(),
     writeBase64: async (path, base64) => writeBytes(path, toByteArray(base64)),
-    writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
-    copy: async (source, target) => writeBytes(target, getFile(source).bytes),
     getDisplayUri: path => `file:///fake/${path}`,
     async list(directory) {
       return listDescendants(directory)

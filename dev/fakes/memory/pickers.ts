@@ -9,7 +9,7 @@ import type {
 import type {FakeFileStore} from './files';
 import type {FakeSettings} from './state';
 
-export interface FakeImage {
+interface FakeImage {
   /** Defaults to bytes that differ for each image. Set a real JPEG when a server will decode it. */
   bytes?: Uint8Array;
   captureMetadata?: CaptureMetadata;
@@ -59,7 +59,7 @@ export function createFakeImages(files: FakeFileStore, settings: FakeSettings): 
   return images;
 }
 
-export interface FakeDocument {
+interface FakeDocument {
   fileName: string;
   bytes: Uint8Array;
 }

@@ -1,7 +1,7 @@
 import type {PermissionStatus, Position, SharedFile} from '../../../src/platform/services';
 
 /** `undetermined` is a permission that was never requested and that the user will grant. */
-export type FakePermission = PermissionStatus | 'undetermined';
+type FakePermission = PermissionStatus | 'undetermined';
 
 /** What a test sets up. The fakes read these values on each call. */
 export interface FakeSettings {
@@ -9,6 +9,8 @@ export interface FakeSettings {
   locationPermission: FakePermission;
   /** The next fix, the error to reject with, or `pending` to wait until the timeout or an abort. */
   position: (Position & {accuracyMeters?: number}) | 'timeout' | 'unavailable' | 'pending';
+  /** When false, the preview's maps have no terrain and show their load notice. */
+  hasMapTiles: boolean;
   freeBytes: number;
   clipboardText: string;
   languageTag: string;
@@ -18,7 +20,6 @@ export interface FakeSettings {
 /** What the app did, for a test to assert on. */
 export interface FakeActivity {
   sharedFiles: SharedFile[];
-  sharedTexts: string[];
   openedUrls: string[];
   settingsOpenCount: number;
   isKeptAwake: boolean;
@@ -29,6 +30,7 @@ export function createDefaultSettings(): FakeSettings {
     cameraPermission: 'granted',
     locationPermission: 'granted',
     position: {lat: 19.4326, lng: -99.1332},
+    hasMapTiles: true,
     freeBytes: 8 * 1024 ** 3,
     clipboardText: '',
     languageTag: 'en-US',
@@ -39,7 +41,6 @@ export function createDefaultSettings(): FakeSettings {
 export function createEmptyActivity(): FakeActivity {
   return {
     sharedFiles: [],
-    sharedTexts: [],
     openedUrls: [],
     settingsOpenCount: 0,
     isKeptAwake: false,

@@ -1,16 +1,17 @@
 import {useEffect, useImperativeHandle, useMemo, useRef, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import GoogleMap, {
   Marker,
   Polyline,
   PROVIDER_GOOGLE,
   type LatLng,
-  type MapPressEvent,
   type Region,
 } from 'react-native-maps';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useTheme} from '../../theme';
 import type {MapMarker, MapPolyline, MapRegion, MapViewProps} from '../components';
 import {computeRegion} from '../mapRegion';
-import {useAppConfig} from '../PlatformContext';
+import {useAppConfig, usePlatform} from '../PlatformContext';
 import type {Position} from '../services';
 
 const MOVE_DURATION_MS = 300;
@@ -22,27 +23,20 @@ export function NativeMapView({
   ref,
   isInteractive = true,
   onRegionChange,
-  onPress,
   ...props
 }: MapViewProps): ReactElement {
   const {hasMapsKey} = useAppConfig();
+  const {isDark} = useTheme();
+  const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const mapRef = useRef<GoogleMap>(null);
   const isReady = useRef(false);
   // The SDK drops camera moves until it is ready.
   const pendingRegion = useRef<MapRegion | null>(null);
-  const [loadState, setLoadState] = useState<'loading' | 'timedOut' | 'loaded'>('loading');
-
-  // The SDK has no event for tiles that fail to load.
-  useEffect(() => {
-    if (loadState === 'loading') {
-      const timer = setTimeout(() => setLoadState('timedOut'), LOAD_TIMEOUT_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [loadState]);
+  const {hasTimedOut, handleLoaded} = useTileLoading();
 
   function moveToRegion(region: MapRegion) {
     if (isReady.current) {
-      mapRef.current?.animateToRegion(toNativeRegion(region), MOVE_DURATION_MS);
+      mapRef.current?.animateToRegion(toNativeRegion(region), moveDurationMs);
     } else {
       pendingRegion.current = region;
     }
@@ -58,12 +52,6 @@ export function NativeMapView({
       moveToRegion(pendingRegion.current);
     }
     onRegionChange?.(pendingRegion.current ?? props.initialRegion);
-  }
-
-  function handlePress({nativeEvent: {action, coordinate}}: MapPressEvent) {
-    if (action !== 'marker-press') {
-      onPress?.({lat: coordinate.latitude, lng: coordinate.longitude});
-    }
   }
 
   useImperativeHandle(ref, () => ({
@@ -87,9 +75,10 @@ export function NativeMapView({
         pitchEnabled={false}
         rotateEnabled={false}
         toolbarEnabled={false}
+        // The library does not pass its default, `system`, on to the iOS SDK.
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
         onMapReady={handleReady}
-        onMapLoaded={() => setLoadState('loaded')}
-        onPress={handlePress}
+        onMapLoaded={handleLoaded}
         onRegionChangeComplete={region => onRegionChange?.(fromNativeRegion(region))}
       >
         {props.polylines?.map(polyline => (
@@ -99,9 +88,31 @@ export function NativeMapView({
           <NativeMarker key={marker.id} {...marker} />
         ))}
       </GoogleMap>
-      {loadState === 'timedOut' && props.loadTimeoutContent}
+      {hasTimedOut && props.loadTimeoutContent}
     </View>
   );
+}
+
+/** Neither SDK has an event for tiles that fail to load, so a timeout detects them. */
+function useTileLoading(): {hasTimedOut: boolean; handleLoaded: () => Promise<void>} {
+  const {network} = usePlatform();
+  const [state, setState] = useState<'loading' | 'timedOut' | 'loaded'>('loading');
+
+  useEffect(() => {
+    if (state === 'loading') {
+      const timer = setTimeout(() => setState('timedOut'), LOAD_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [state]);
+
+  async function handleLoaded() {
+    // On iOS the event is mapViewDidFinishTileRendering, which also follows tiles that failed.
+    if (Platform.OS !== 'ios' || (await network.getStatus()).isConnected) {
+      setState('loaded');
+    }
+  }
+
+  return {hasTimedOut: state === 'timedOut', handleLoaded};
 }
 
 function NativePolyline({positions, color, width}: MapPolyline): ReactElement {

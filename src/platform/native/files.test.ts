@@ -1,8 +1,13 @@
 import '../../../dev/jest/nativeModules';
 import * as fs from '@dr.pogodin/react-native-fs';
+import type {FilePath} from '../services';
 import {files} from './files';
 
 const PATH = 'documents/photos/1.jpg';
+
+function writeText(path: FilePath, text: string): Promise<void> {
+  return files.writeBase64(path, Buffer.from(text).toString('base64'));
+}
 
 async function readText(): Promise<string> {
   return Buffer.from(await files.readBytes(PATH)).toString();
@@ -24,8 +29,8 @@ const waitForever = () => new Promise<number>(() => {});
 afterEach(() => files.remove('documents/photos'));
 
 test('a write replaces an existing file', async () => {
-  await files.writeText(PATH, 'first');
-  await files.writeText(PATH, 'señal');
+  await writeText(PATH, 'first');
+  await writeText(PATH, 'señal');
 
   expect(await readText()).toBe('señal');
 });
@@ -34,16 +39,16 @@ test.each([
   ['Android', 'RNFS', 'write failed: ENOSPC (No space left on device)'],
   ['iOS', 'NSCocoaErrorDomain:640', 'No hay espacio suficiente en el volumen.'],
 ])('a full disk on %s rejects with storageFull and keeps the file', async (_os, code, message) => {
-  await files.writeText(PATH, 'first');
+  await writeText(PATH, 'first');
   jest.mocked(fs.writeFile).mockRejectedValueOnce({code, message});
 
-  await expect(files.writeText(PATH, 'second')).rejects.toMatchObject({code: 'storageFull'});
+  await expect(writeText(PATH, 'second')).rejects.toMatchObject({code: 'storageFull'});
   expect(await readText()).toBe('first');
 });
 
 test('list returns relative paths and omits directories', async () => {
-  await files.writeText(PATH, 'abc');
-  await files.writeText('documents/photos/nested/2.jpg', 'abc');
+  await writeText(PATH, 'abc');
+  await writeText('documents/photos/nested/2.jpg', 'abc');
 
   expect(await files.list('documents/photos')).toMatchObject([{path: PATH, sizeBytes: 3}]);
 });
@@ -63,7 +68,7 @@ test('a display URI escapes the file name', () => {
 });
 
 test('a multipart part has the fields that React Native requires', async () => {
-  await files.writeText(PATH, 'abc');
+  await writeText(PATH, 'abc');
   const formData = new FormData();
   const append = jest.spyOn(formData, 'append');
 

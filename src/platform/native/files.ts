@@ -25,10 +25,6 @@ export const files: FileStore = {
     fs.readFile(toAbsolutePath(path), 'base64').then(toByteArray, throwPlatformError),
   writeBase64: (path, base64) =>
     writeAtomically(path, temporaryPath => fs.writeFile(temporaryPath, base64, 'base64')),
-  writeText: (path, text) =>
-    writeAtomically(path, temporaryPath => fs.writeFile(temporaryPath, text, 'utf8')),
-  copy: (source, target) =>
-    writeAtomically(target, temporaryPath => fs.copyFile(toAbsolutePath(source), temporaryPath)),
   remove: path => removeIfPresent(toAbsolutePath(path)).catch(throwPlatformError),
   getDisplayUri: toFileUri,
   download: request =>

@@ -1,5 +1,6 @@
 import {createTemporaryFile} from '../../../dev/jest/nativeModules';
 import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import sharp from 'sharp';
 import {EMPTY_CAPTURE_METADATA} from '../captureMetadata';
@@ -39,6 +40,17 @@ test('a gallery image carries its own EXIF time', async () => {
   expect(await images.pickFromGallery(1)).toEqual([
     {uri, captureMetadata: {takenAt: '2026-03-01T06:00:00.000Z', position: null}},
   ]);
+});
+
+test('on Android, a HEIC image is not converted, since that drops its EXIF data', async () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  await images.pickFromGallery(1);
+  platform.restore();
+
+  expect(jest.mocked(launchImageLibrary).mock.lastCall?.[0].assetRepresentationMode).toBe(
+    'current',
+  );
 });
 
 test('a gallery that ignores the selection limit returns only maxCount images', async () => {

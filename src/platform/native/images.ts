@@ -1,6 +1,7 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import * as fs from '@dr.pogodin/react-native-fs';
 import {toByteArray} from 'base64-js';
+import {Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -41,7 +42,8 @@ export const images: ImageService = {
     const response = await launchImageLibrary({
       mediaType: 'photo',
       selectionLimit: Math.min(maxCount, MAX_SELECTION_COUNT),
-      assetRepresentationMode: 'compatible',
+      // With `compatible`, iOS converts HEIC to JPEG and keeps the EXIF data; Android drops it.
+      assetRepresentationMode: Platform.OS === 'ios' ? 'compatible' : 'current',
     });
     const pickedImages: PickedImage[] = [];
     // Android versions without the photo picker ignore the selection limit.

@@ -25,7 +25,7 @@ test('files of different types are shared with a wildcard type', async () => {
 });
 
 test('the library is told not to reject when the user cancels', async () => {
-  await sharing.shareText('text');
+  await sharing.shareFiles([report]);
 
   expect(jest.mocked(Share.open).mock.lastCall?.[0].failOnCancel).toBe(false);
 });

@@ -21,7 +21,6 @@ import {
   fitCamera,
   getVisibleRegion,
   panCamera,
-  unprojectPoint,
   zoomCamera,
   type Camera,
   type Point,
@@ -77,6 +76,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
           onCameraChange={setViewport}
         />
       )}
+      {!window.fakeDevice.settings.hasMapTiles && props.loadTimeoutContent}
     </View>
   );
 }
@@ -132,8 +132,6 @@ function MapSurface({
     setDragCamera(null);
     if (finalCamera) {
       onCameraChange(finalCamera);
-    } else {
-      props.onPress?.(unprojectPoint(getLocalPoint(event), camera, size));
     }
   }
 

@@ -24,7 +24,9 @@ export function TerrainLayer({
     context.canvas.width = size.width * devicePixelRatio;
     context.canvas.height = size.height * devicePixelRatio;
     context.scale(devicePixelRatio, devicePixelRatio);
-    drawTerrain(context, camera, size, colorScheme);
+    if (window.fakeDevice.settings.hasMapTiles) {
+      drawTerrain(context, camera, size, colorScheme);
+    }
     for (const {positions, color, width} of polylines ?? []) {
       context.beginPath();
       for (const position of positions) {

@@ -37,7 +37,7 @@ export function projectPosition(position: Position, camera: Camera, size: Size):
   };
 }
 
-export function unprojectPoint(point: Point, camera: Camera, size: Size): Position {
+function unprojectPoint(point: Point, camera: Camera, size: Size): Position {
   const x = camera.x + (point.x - size.width / 2) / camera.scale;
   const y = camera.y + (point.y - size.height / 2) / camera.scale;
   return {
