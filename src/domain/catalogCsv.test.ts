@@ -25,6 +25,11 @@ describe('parseCatalogCsv', () => {
     ['blank rows', '\n\n01,Bache\n,\n\n1,Señal dañada\n  \n007,Grieta'],
     ['a title row', 'Daños, 2026\n\nClave;Nombre\n01;Bache\n1;Señal dañada\n007;Grieta'],
     ['a title row and no header', 'Tipos de daño,\n01,Bache\n1,Señal dañada\n007,Grieta'],
+    ['a title that is a header word', 'Valores,\n01,Bache\n1,Señal dañada\n007,Grieta'],
+    [
+      'a row above the header',
+      'Daños,Valores\nclave_daño,nombre_daño\n01,Bache\n1,Señal dañada\n007,Grieta',
+    ],
     ['a delimiter hint', 'sep=;\n01;Bache\n1;Señal dañada\n007;Grieta'],
     ['the label first', 'Bache,01\nSeñal dañada,1\nGrieta,007'],
     ['more columns', 'No.,Label,Code\n1,Bache,01\n2,Señal dañada,1\n3,Grieta,007'],

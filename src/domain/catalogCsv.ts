@@ -59,7 +59,7 @@ export interface CatalogCsvResult {
 const CODE_WORDS = /^(code|c[oó]d(igo)?|clave|cve|id|key|ref|sku)s?$/;
 const ROW_NUMBER_WORDS = /^(#|n[oº°]?|n[uú]m(ero|ber)?|item|partida)$/;
 const LABEL_WORDS =
-  /^(label|name|nom(bre)?|desc(ription|ripci[oó]n|ripciones)?|etiqueta|concepto|title|t[ií]tulo|text|texto|val(ue|or)?)s?$/;
+  /^(label|name|nom(bre)?|desc(ription|ripci[oó]n|ripciones)?|etiqueta|concepto|title|t[ií]tulo|text|texto|val(ue|or|ores)?)s?$/;
 const MAX_TITLE_ROW_COUNT = 10;
 
 function splitWords(cell: string): string[] {
@@ -80,6 +80,14 @@ function isHeaderWord(cell: string): boolean {
   return CODE_WORDS.test(word) || LABEL_WORDS.test(word);
 }
 
+function namesCodeAndLabel({cells}: CsvRow): boolean {
+  const codeIndex = cells.findIndex(cell => hasHeaderWord(cell, CODE_WORDS));
+  return (
+    codeIndex >= 0 &&
+    cells.some((cell, index) => index !== codeIndex && hasHeaderWord(cell, LABEL_WORDS))
+  );
+}
+
 function isHeaderRow(row: CsvRow, nextRows: CsvRow[]): boolean {
   const {cells} = row;
   const hasDigit = (cell = '') => /\d/.test(cell);
@@ -89,10 +97,6 @@ function isHeaderRow(row: CsvRow, nextRows: CsvRow[]): boolean {
   if (cells.some(cell => /^[\d.,-]+$/.test(cell))) {
     return false;
   }
-  const codeIndex = cells.findIndex(cell => hasHeaderWord(cell, CODE_WORDS));
-  const hasBothNames =
-    codeIndex >= 0 &&
-    cells.some((cell, index) => index !== codeIndex && hasHeaderWord(cell, LABEL_WORDS));
   // A word above a column of numbers is a header in any language. A short upper-case one, such as
   // "NA", is a code.
   const isAboveNumbers = (cell: string, index: number) =>
@@ -101,7 +105,7 @@ function isHeaderRow(row: CsvRow, nextRows: CsvRow[]): boolean {
     nextRows.every(next => /^-?\d[\d.,-]*$|^$/.test(next.cells[index] ?? '')) &&
     nextRows.some(next => hasDigit(next.cells[index]));
   return (
-    hasBothNames ||
+    namesCodeAndLabel(row) ||
     (!cells.some(hasDigit) && (cells.some(isHeaderWord) || cells.some(isAboveNumbers)))
   );
 }
@@ -122,15 +126,22 @@ function findTableStart(rows: CsvRow[]): number {
   }
   const firstIndex = candidates.findIndex(row => countFilledCells(row) > 1);
   const firstRow = rows[firstIndex];
-  if (!firstRow || isHeaderRow(firstRow, rows.slice(firstIndex + 1))) {
-    return Math.max(firstIndex, 0);
+  if (!firstRow) {
+    return 0;
   }
-  // Without a header, a lone word or a lone second cell is an incomplete row, not a title.
+  if (isHeaderRow(firstRow, rows.slice(firstIndex + 1))) {
+    // Group headings can stand above the row that names the columns.
+    const secondRow = rows[firstIndex + 1];
+    const isGroupRow = secondRow && namesCodeAndLabel(secondRow) && !namesCodeAndLabel(firstRow);
+    return isGroupRow ? firstIndex + 1 : firstIndex;
+  }
+  // Without a header, a lone code or a lone second cell is an incomplete row, not a title.
   const codeIndex = firstRow.cells.findIndex(Boolean);
+  const isTitle = (cell: string) => cell.includes(' ') || isHeaderWord(cell);
   return candidates.findIndex(
     (row, index) =>
       index === firstIndex ||
-      (row.cells.length > 1 && !row.cells.slice(0, codeIndex + 1).some(cell => cell.includes(' '))),
+      (row.cells.length > 1 && !row.cells.slice(0, codeIndex + 1).some(isTitle)),
   );
 }
 
