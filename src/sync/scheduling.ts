@@ -1,19 +1,20 @@
 import type {Clock} from '../platform/services';
 
 /**
- * Runs `task` one at a time. Requests during a run share one further run, and each resolves when a
- * run that started after it has ended. `task` must not reject.
+ * Runs `task` one at a time. Requests during a run share one further run, and each settles with a
+ * run that started after it.
  */
 export function createSerialTask(task: () => Promise<void>): () => Promise<void> {
   let lastRun = Promise.resolve();
   let isWaiting = false;
+  function startRun(): Promise<void> {
+    isWaiting = false;
+    return task();
+  }
   return () => {
     if (!isWaiting) {
       isWaiting = true;
-      lastRun = lastRun.then(() => {
-        isWaiting = false;
-        return task();
-      });
+      lastRun = lastRun.then(startRun, startRun);
     }
     return lastRun;
   };
