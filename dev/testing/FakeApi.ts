@@ -39,6 +39,7 @@ export class FakeApi {
   accessTokenGeneration = 0;
   refreshTokenGeneration = 0;
   private sequence = 0;
+  private readonly deletedIds = new Set<string>();
   private readonly outcomes = new Map<string, HttpResponse>();
 
   /** Stores a new version of a record, as a write from another device does. */
@@ -99,7 +100,7 @@ export class FakeApi {
     const route = `${request.method} ${collection} ${action}`.trim();
     if (route === 'get projects changes') {
       return this.listChanges(user, role, request.params.since);
-    } else if (route === 'put records') {
+    } else if (route === 'put records' && !this.deletedIds.has(id)) {
       return this.saveRecord(user, id, body);
     } else if (route === 'get deliverables' && this.jobs.has(id)) {
       return toResponse(this.jobs.get(id));
@@ -119,6 +120,7 @@ export class FakeApi {
         : createProblem(409, 'conflict', {record: stored});
     } else if (route === 'delete records') {
       this.records.delete(id);
+      this.deletedIds.add(id);
       return {status: 204};
     }
     return toResponse(stored);

@@ -8,6 +8,7 @@ import {
 } from '../../dev/testing/http';
 import {signInAs, startApp} from '../../dev/testing/startApp';
 import {
+  deleteRecord,
   fetchRecord,
   selectAuthStatus,
   selectProject,
@@ -83,6 +84,21 @@ test('photos survive a replay that is answered while their author is removed', a
   api.roles.set(createUser('ana').id, 'agent');
   await app.advance(30_000);
   expect([...api.records.values()]).toMatchObject([{photos: [{remoteKey: expect.any(String)}]}]);
+});
+
+test('a rejected deletion does not delete the later save when its author is invited again', async () => {
+  const {app, api} = await startApp();
+  const recordId = await app.saveForm(newRecord, withNote('First'), 'draft');
+  await app.waitUntilIdle();
+  app.intercept = onRoute(/ \/records\//, async () => createProblem(403, 'forbidden'));
+  await app.dispatch(deleteRecord(recordId));
+  await app.waitUntilIdle();
+  await app.saveForm({recordId}, withNote('Second'));
+  await app.waitUntilIdle();
+  app.intercept = null;
+  api.roles.set(createUser('ana').id, 'supervisor');
+  await app.advance(30_000);
+  expect(api.records.get(recordId)).toMatchObject(withNote('Second'));
 });
 
 test('a removed member without pending work keeps nothing of the project', async () => {

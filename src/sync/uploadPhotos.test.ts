@@ -1,8 +1,8 @@
-import {newRecord} from '../../dev/testing/fixtures';
-import {dropRequest, onRoute} from '../../dev/testing/http';
+import {createUser, newRecord} from '../../dev/testing/fixtures';
+import {createProblem, dropRequest, onRoute} from '../../dev/testing/http';
 import {startApp} from '../../dev/testing/startApp';
 import type {TestApp} from '../../dev/testing/TestApp';
-import {selectRecord, selectSyncSummary, selectUploadProgress} from '../redux';
+import {selectRecord, selectSyncSummary, selectUploadProgress, syncNow} from '../redux';
 
 const PHOTO_POST = /photos$/;
 
@@ -65,5 +65,78 @@ test('a photo whose file is gone fails alone', async () => {
   expect(selectRecord(app.state, recordId)).toMatchObject({
     photos: [{uploadState: 'failed'}, {uploadState: 'uploaded'}],
     syncError: {code: 'photo_file_missing'},
+  });
+});
+
+describe('a rejected upload', () => {
+  /** The record is on the server, and its photo waits for a retry. */
+  async function startWithPendingPhoto() {
+    const {app, api} = await startApp();
+    app.intercept = onRoute(PHOTO_POST, dropRequest);
+    const recordId = await app.saveForm(newRecord, {photos: await app.capturePhotos(1)});
+    await app.waitUntilIdle();
+    const getRemoteKey = () => api.records.get(recordId)?.photos[0]?.remoteKey;
+    return {app, api, getRemoteKey};
+  }
+
+  /** The server answers the next upload at once, and the response arrives after `action` and a pull. */
+  function delayResponse(app: TestApp, action: () => void): void {
+    app.intercept = onRoute(
+      PHOTO_POST,
+      async (_request, forward) => {
+        const response = await forward();
+        action();
+        await app.dispatch(syncNow());
+        return response;
+      },
+      1,
+    );
+  }
+
+  test('is not sent again after a 403', async () => {
+    const {app} = await startWithPendingPhoto();
+    app.intercept = onRoute(PHOTO_POST, async () => createProblem(403, 'forbidden'));
+    await app.advance(30_000);
+    const requestCount = app.countRequests(PHOTO_POST);
+    await app.advance(3_600_000);
+    expect(app.countRequests(PHOTO_POST)).toBe(requestCount);
+  });
+
+  test('is sent again when its 403 arrives after the pull of a new invitation', async () => {
+    const {app, api, getRemoteKey} = await startWithPendingPhoto();
+    api.roles.clear();
+    delayResponse(app, () => api.roles.set(createUser('ana').id, 'supervisor'));
+    await app.advance(120_000);
+    expect(getRemoteKey()).toBeDefined();
+  });
+
+  test('is sent again when its 404 arrives after the pull of a restored database', async () => {
+    const {app, api, getRemoteKey} = await startWithPendingPhoto();
+    api.records.clear();
+    delayResponse(app, () => (api.epoch = 'second'));
+    await app.advance(120_000);
+    expect(getRemoteKey()).toBeDefined();
+  });
+
+  test('is sent again when its 404 arrives between the snapshot pages of a restored database', async () => {
+    const {app, api, getRemoteKey} = await startWithPendingPhoto();
+    api.records.clear();
+    api.epoch = 'second';
+    let hasFirstPage = false;
+    app.intercept = async (request, forward) => {
+      if (request.url?.endsWith('photos')) {
+        return hasFirstPage ? forward() : dropRequest();
+      }
+      if (request.url?.endsWith('changes') && !request.params.since) {
+        hasFirstPage = true;
+        return {status: 200, data: {...JSON.parse(String((await forward()).data)), hasMore: true}};
+      }
+      return hasFirstPage ? dropRequest() : forward();
+    };
+    await app.advance(120_000);
+    app.intercept = null;
+    await app.dispatch(syncNow());
+    await app.advance(120_000);
+    expect(getRemoteKey()).toBeDefined();
   });
 });

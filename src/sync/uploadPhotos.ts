@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
-import {isRejection, toAppError} from '../api/errors';
+import {isRejection, toAppError, type AppError} from '../api/errors';
 import type {PhotoFile, ProgressListener} from '../api/fileApi';
 import {listMissingPhotoIds} from '../redux/photos/pendingPhotos';
-import {listActiveOperations} from '../redux/queue/operations';
+import {isAccessError, listActiveOperations} from '../redux/queue/operations';
 import {queueActions} from '../redux/queue/slice';
 import type {UserSession} from '../redux/thunk';
+import type {Feed} from '../storage/tables';
 import type {Transaction} from '../storage/transaction';
 import type {ErrorCode} from '../types/entities';
 import {
@@ -73,11 +74,27 @@ function storeRejection(
   }
 }
 
+/**
+ * A snapshot lifts the 403s and 404s that are stored when it begins. One that is stored later would
+ * hold the photo for good, although a new invitation or a resent record may have removed its cause.
+ */
+function mayBeOutdated(
+  error: AppError,
+  startFeed: Feed | undefined,
+  feed: Feed | undefined,
+): boolean {
+  // Without a feed, the next pull is a snapshot.
+  const hasAdvanced = feed && (feed.snapshot !== undefined || feed.cursor !== startFeed?.cursor);
+  return isAccessError(error) && hasAdvanced === true;
+}
+
+/** Rejects when the upload has no stored answer, and must be sent again. */
 async function uploadPhoto(
-  {api, commit}: UserSession,
+  {api, commit, getState}: UserSession,
   upload: Upload,
   onProgress: ProgressListener,
 ): Promise<void> {
+  const startFeed = getState().entities.feeds.get(upload.projectId);
   try {
     const {remoteKey} = await api.uploadPhoto(upload, onProgress);
     await commit(transaction => storeRemoteKey(transaction, upload, remoteKey), {isBatched: true});
@@ -86,7 +103,12 @@ async function uploadPhoto(
     if (!isRejection(error) && error.code !== 'photo_file_missing') {
       throw error;
     }
-    await commit(transaction => storeRejection(transaction, upload, error.code));
+    await commit(transaction => {
+      if (mayBeOutdated(error, startFeed, transaction.get('feeds', upload.projectId))) {
+        throw error;
+      }
+      storeRejection(transaction, upload, error.code);
+    });
   }
 }
 

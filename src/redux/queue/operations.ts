@@ -41,6 +41,12 @@ export function isRedundant(earlier: Operation, later: Write): boolean {
   return earlier.type === later.type && WHOLE_STATE_TYPES.includes(later.type);
 }
 
+/** A rejection can be lifted, and a deletion that is then sent must not undo a later write. */
+function isWithdrawn(earlier: Operation, later: Write): boolean {
+  const isDeletion = earlier.type === 'deleteRecord' || earlier.type === 'deleteQuery';
+  return isRejectedDecision(earlier) && (isDeletion || earlier.type === later.type);
+}
+
 export function putQueue(transaction: Transaction, entityId: string, queue: Operation[]): void {
   if (queue.length > 0) {
     transaction.put('operations', entityId, queue);
@@ -52,7 +58,7 @@ export function putQueue(transaction: Transaction, entityId: string, queue: Oper
 /** Appends `write`, in place of the operations that it makes redundant. */
 export function enqueue(transaction: Transaction, write: Write, now: number): void {
   const queue = (transaction.get('operations', write.entityId) ?? []).filter(
-    operation => !(isRejectedDecision(operation) && operation.type === write.type),
+    operation => !isWithdrawn(operation, write),
   );
   const operation: Operation = {...write, id: createUuid(), queuedAt: new Date(now).toISOString()};
   const [head] = listActiveOperations(queue);
