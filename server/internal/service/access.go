@@ -8,6 +8,8 @@ import (
 	"tramo/server/internal/store"
 )
 
+var errNotMember = model.NewError(model.ProblemCodeForbidden, "the user is not a member of the project")
+
 // requireRole returns the actor's membership if it is active and has at least minimumRole. An unknown
 // project is forbidden too, so that the response does not reveal which ids exist.
 func requireRole(
@@ -16,7 +18,7 @@ func requireRole(
 	membership, err := queries.GetActiveMembership(ctx, projectID, actor.UserID)
 	switch {
 	case errors.Is(err, store.ErrNotFound):
-		return membership, model.NewError(model.ProblemCodeForbidden, "the user is not a member of the project")
+		return membership, errNotMember
 	case err != nil:
 		return membership, err
 	case !membership.Role.Includes(minimumRole):

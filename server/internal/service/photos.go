@@ -22,6 +22,7 @@ const (
 	photoKeyPrefix = "photo-"
 	// sniffedByteCount is what http.DetectContentType reads.
 	sniffedByteCount = 512
+	writeBufferBytes = 64 << 10
 )
 
 // UploadPhoto durably stores the file of a photo that the record lists, in any status. Repeating an
@@ -40,8 +41,9 @@ func (s *Service) UploadPhoto(
 	err = s.writeRecord(ctx, &recordWrite{
 		projectID: photo.ProjectID,
 		recordID:  recordID,
-		apply: func(ctx context.Context, tx *store.Tx, locked lockedRecord) (store.RecordChange, error) {
-			return s.publishPhoto(ctx, tx, locked.record, photoID, contentType)
+		photoIDs:  []model.ID{photoID},
+		apply: func(_ context.Context, tx *store.Tx, state batchState) (store.RecordChange, error) {
+			return s.publishPhoto(tx, state, photoID, contentType)
 		},
 	})
 	if model.HasCode(err, model.ProblemCodeNotFound) {
@@ -51,23 +53,16 @@ func (s *Service) UploadPhoto(
 }
 
 func (s *Service) getPhotoForUpload(ctx context.Context, actor model.Actor, recordID, photoID model.ID) (store.Photo, error) {
-	record, err := s.store.GetRecord(ctx, recordID)
+	photo, authorID, err := s.store.GetPhotoWithAuthor(ctx, recordID, photoID)
 	if err != nil {
-		return store.Photo{}, err
+		return photo, err
 	}
-	if err := requireAuthor(ctx, s.store.Queries, actor, record); err != nil {
-		return store.Photo{}, err
-	}
-	photo, err := s.store.GetPhoto(ctx, photoID)
-	if err == nil && photo.RecordID != recordID {
-		return photo, store.ErrNotFound
-	}
-	return photo, err
+	return photo, requireAuthor(ctx, s.store.Queries, actor, photo.ProjectID, authorID)
 }
 
 // storeOriginal streams content to the file store, and keeps it only if it is the expected image.
 func (s *Service) storeOriginal(photo store.Photo, content io.Reader) (contentType string, err error) {
-	reader := bufio.NewReaderSize(io.LimitReader(content, imaging.MaxFileBytes+1), 64<<10)
+	reader := bufio.NewReaderSize(io.LimitReader(content, imaging.MaxFileBytes+1), sniffedByteCount)
 	start, err := reader.Peek(sniffedByteCount)
 	if err != nil && !errors.Is(err, io.EOF) {
 		return "", err
@@ -82,8 +77,13 @@ func (s *Service) storeOriginal(photo store.Photo, content io.Reader) (contentTy
 	}
 	defer file.Discard()
 	hash := sha256.New()
-	byteCount, err := reader.WriteTo(io.MultiWriter(file, hash))
+	// A multipart part yields 4 KB at a time, which would take one system call each.
+	writer := bufio.NewWriterSize(io.MultiWriter(file, hash), writeBufferBytes)
+	byteCount, err := reader.WriteTo(writer)
 	if err != nil {
+		return "", err
+	}
+	if err := writer.Flush(); err != nil {
 		return "", err
 	}
 	if byteCount > imaging.MaxFileBytes {
@@ -115,23 +115,22 @@ func convertImageError(err error) error {
 
 // publishPhoto advances the change feed but not updatedAt, so that the arrival of a photo puts no edit
 // or review in conflict.
-func (s *Service) publishPhoto(
-	ctx context.Context, tx *store.Tx, record *model.Record, photoID model.ID, contentType string,
-) (noChange store.RecordChange, err error) {
+func (s *Service) publishPhoto(tx *store.Tx, state batchState, photoID model.ID, contentType string) (store.RecordChange, error) {
+	photo := state.Photos[photoID]
+	record := state.Records[photo.RecordID]
 	if record == nil {
-		return noChange, model.NewError(model.ProblemCodeNotFound, "the record was deleted during the upload")
+		return store.RecordChange{}, model.NewError(model.ProblemCodeNotFound, "the record was deleted during the upload")
 	}
-	now := s.now()
-	if isFirstUpload, err := tx.MarkPhotoStored(ctx, photoID, contentType, now); err != nil || !isFirstUpload {
-		return noChange, err
+	if photo.StoredAt != nil {
+		return store.RecordChange{}, nil
 	}
-	s.enqueueAfterCommit(tx, queue.KindRendition, photoID)
-	index := slices.IndexFunc(record.Photos, func(listed model.Photo) bool { return listed.ID == photoID })
-	if index < 0 {
-		return noChange, nil
+	photo.ContentType, photo.StoredAt = &contentType, new(s.now())
+	s.enqueueAfterCommit(tx, queue.KindRendition, photo.ID)
+	// An edit can have removed the photo from the record, which keeps its file all the same.
+	if index := slices.IndexFunc(record.Photos, func(listed model.Photo) bool { return listed.ID == photo.ID }); index >= 0 {
+		markPhotoReceived(&record.Photos[index], *photo.StoredAt)
 	}
-	markPhotoReceived(&record.Photos[index], now)
-	return store.RecordChange{Record: record, HasSameFacts: true}, nil
+	return store.RecordChange{Record: record, HasSameFacts: true, UploadedPhotos: []store.Photo{photo}}, nil
 }
 
 func markPhotoReceived(photo *model.Photo, storedAt time.Time) {

@@ -24,25 +24,31 @@ const (
 type recordWrite struct {
 	projectID model.ID
 	recordID  model.ID
-	// photoIDs selects lockedRecord.photos.
+	// photoIDs selects batchState.Photos.
 	photoIDs []model.ID
-	// operation, when set, is stored with a model.RecordResult as its outcome.
-	operation *store.Operation
+	// save, when set, selects the member, version and catalog items of batchState. Its operation is
+	// stored with a model.RecordResult as the outcome.
+	save *recordSave
 	// apply returns the change to save, with a nil Record for none. It can be called more than once, and
 	// must not write before it returns a *model.Error, which rejects this write alone.
-	apply func(ctx context.Context, tx *store.Tx, locked lockedRecord) (store.RecordChange, error)
+	apply func(ctx context.Context, tx *store.Tx, state batchState) (store.RecordChange, error)
 
 	isCommitted bool
 	saved       *model.Record
 	rejection   error
 }
 
-// lockedRecord is the stored state that a write applies to.
-type lockedRecord struct {
-	// record is nil when it does not exist.
-	record    *model.Record
-	isDeleted bool
-	photos    map[model.ID]store.Photo
+// recordSave is the content that a user sent for a record.
+type recordSave struct {
+	userID      model.ID
+	operationID model.ID
+	input       model.RecordInput
+}
+
+// batchState is the stored state that the writes of a batch apply to.
+type batchState struct {
+	store.RecordBatch
+	catalogItems map[store.CatalogItemKey]model.CatalogItem
 }
 
 // writeRecord commits write in a batch. When the batch fails, or already holds a write to the same
@@ -88,9 +94,8 @@ func (s *Service) commitRecordWrites(ctx context.Context, writes []*recordWrite)
 		}
 		var operations []store.Operation
 		for _, write := range writes {
-			if write.operation != nil && write.saved != nil {
-				write.operation.Outcome = newRecordResult(*write.saved)
-				operations = append(operations, *write.operation)
+			if save := write.save; save != nil && write.saved != nil {
+				operations = append(operations, store.Operation{UserID: save.userID, ID: save.operationID, Outcome: newRecordResult(*write.saved)})
 			}
 		}
 		return tx.InsertOperations(ctx, s.now(), operations...)
@@ -102,23 +107,13 @@ func (s *Service) commitRecordWrites(ctx context.Context, writes []*recordWrite)
 }
 
 func applyRecordWrites(ctx context.Context, tx *store.Tx, writes []*recordWrite) ([]store.RecordChange, error) {
-	var recordIDs, photoIDs []model.ID
-	for _, write := range writes {
-		recordIDs, photoIDs = append(recordIDs, write.recordID), append(photoIDs, write.photoIDs...)
-	}
-	records, deletedIDs, err := tx.LockRecords(ctx, recordIDs)
+	state, err := lockBatchState(ctx, tx, writes)
 	if err != nil {
 		return nil, err
 	}
-	photos, err := tx.FindPhotos(ctx, photoIDs)
-	if err != nil {
-		return nil, err
-	}
-
 	var changes []store.RecordChange
 	for _, write := range writes {
-		locked := lockedRecord{record: records[write.recordID], isDeleted: slices.Contains(deletedIDs, write.recordID), photos: photos}
-		change, err := write.apply(ctx, tx, locked)
+		change, err := write.apply(ctx, tx, state)
 		if _, isRejection := errors.AsType[*model.Error](err); err != nil && !isRejection {
 			return nil, err
 		}
@@ -129,4 +124,30 @@ func applyRecordWrites(ctx context.Context, tx *store.Tx, writes []*recordWrite)
 		}
 	}
 	return changes, nil
+}
+
+// lockBatchState takes two round trips for any number of writes.
+func lockBatchState(ctx context.Context, tx *store.Tx, writes []*recordWrite) (state batchState, err error) {
+	keys := store.RecordBatchKeys{ProjectID: writes[0].projectID}
+	var inputs []model.RecordInput
+	for _, write := range writes {
+		keys.RecordIDs, keys.PhotoIDs = append(keys.RecordIDs, write.recordID), append(keys.PhotoIDs, write.photoIDs...)
+		if save := write.save; save != nil {
+			keys.UserIDs, keys.VersionIDs = append(keys.UserIDs, save.userID), append(keys.VersionIDs, save.input.TemplateVersionID)
+			inputs = append(inputs, save.input)
+		}
+	}
+	if state.RecordBatch, err = tx.LockRecordBatch(ctx, keys); err != nil {
+		return state, err
+	}
+	var itemKeys []store.CatalogItemKey
+	for _, input := range inputs {
+		for _, field := range state.Versions[input.TemplateVersionID].Fields {
+			for _, choice := range getValue(input.Values[field.Key].Choices) {
+				itemKeys = append(itemKeys, getCatalogItemKey(field, choice))
+			}
+		}
+	}
+	state.catalogItems, err = tx.FindCatalogItems(ctx, itemKeys)
+	return state, err
 }

@@ -1,9 +1,6 @@
 package service
 
 import (
-	"context"
-	"errors"
-
 	"tramo/server/internal/model"
 	"tramo/server/internal/rules"
 	"tramo/server/internal/store"
@@ -16,19 +13,16 @@ type validRecordInput struct {
 }
 
 // validateRecordInput uses the record's own template version, archived or not.
-func validateRecordInput(ctx context.Context, queries *store.Queries, input model.RecordInput) (validRecordInput, error) {
-	version, err := queries.GetTemplateVersion(ctx, input.TemplateVersionID)
-	if errors.Is(err, store.ErrNotFound) || (err == nil && version.ProjectID != input.ProjectID) {
-		err = model.NewFieldError("templateVersionId", model.FieldErrorCodeInvalid)
-	}
-	if err != nil {
-		return validRecordInput{}, err
+func validateRecordInput(state batchState, input model.RecordInput) (validRecordInput, error) {
+	version, exists := state.Versions[input.TemplateVersionID]
+	if !exists || version.ProjectID != input.ProjectID {
+		return validRecordInput{}, model.NewFieldError("templateVersionId", model.FieldErrorCodeInvalid)
 	}
 	input = rules.NormalizeContent(version.Fields, input)
 	if err := rejectFieldErrors(rules.ValidateRecord(version.Fields, input)); err != nil {
 		return validRecordInput{}, err
 	}
-	return validRecordInput{input, version}, applyCatalogLabels(ctx, queries, version.Fields, input.Values)
+	return validRecordInput{input, version}, applyCatalogLabels(state.catalogItems, version.Fields, input.Values)
 }
 
 // copyTo replaces the content of record, and returns the photos that it lists for the first time.
@@ -45,25 +39,18 @@ func (input validRecordInput) copyTo(record *model.Record, storedPhotos map[mode
 	return setPhotos(record, input.Photos, storedPhotos)
 }
 
+func getCatalogItemKey(field model.Field, choice model.CatalogChoice) store.CatalogItemKey {
+	return store.CatalogItemKey{CatalogID: getValue(field.CatalogID), Code: choice.Code}
+}
+
 // applyCatalogLabels sets the label of each choice from its catalog. It accepts an inactive item,
 // which the device may have offered while it was offline.
-func applyCatalogLabels(ctx context.Context, queries *store.Queries, fields []model.Field, values model.FieldValues) error {
-	var keys []store.CatalogItemKey
-	for _, field := range fields {
-		for _, choice := range getValue(values[field.Key].Choices) {
-			keys = append(keys, store.CatalogItemKey{CatalogID: getValue(field.CatalogID), Code: choice.Code})
-		}
-	}
-	items, err := queries.FindCatalogItems(ctx, keys)
-	if err != nil {
-		return err
-	}
-
+func applyCatalogLabels(items map[store.CatalogItemKey]model.CatalogItem, fields []model.Field, values model.FieldValues) error {
 	var fieldErrors []model.FieldError
 	for _, field := range fields {
 		choices := getValue(values[field.Key].Choices)
 		for index, choice := range choices {
-			item, exists := items[store.CatalogItemKey{CatalogID: getValue(field.CatalogID), Code: choice.Code}]
+			item, exists := items[getCatalogItemKey(field, choice)]
 			if !exists {
 				fieldErrors = append(fieldErrors, model.FieldError{Field: "values." + field.Key, Code: model.FieldErrorCodeUnknownCatalogItem})
 				break

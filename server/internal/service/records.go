@@ -29,44 +29,34 @@ func (s *Service) GetRecord(ctx context.Context, actor model.Actor, recordID mod
 func (s *Service) SaveRecord(
 	ctx context.Context, actor model.Actor, operationID, recordID model.ID, input model.RecordInput,
 ) (model.RecordResult, error) {
-	result, err := s.saveRecordOnce(ctx, actor, operationID, recordID, input)
-	if err != nil {
-		return replayOperation[model.RecordResult](ctx, s, actor, operationID, err)
-	}
-	return result, nil
-}
-
-func (s *Service) saveRecordOnce(
-	ctx context.Context, actor model.Actor, operationID, recordID model.ID, input model.RecordInput,
-) (model.RecordResult, error) {
-	if _, err := requireRole(ctx, s.store.Queries, actor, input.ProjectID, model.RoleAgent); err != nil {
-		return model.RecordResult{}, err
-	}
-	content, err := validateRecordInput(ctx, s.store.Queries, input)
-	if err != nil {
-		return model.RecordResult{}, err
-	}
 	write := &recordWrite{
 		projectID: input.ProjectID,
 		recordID:  recordID,
-		operation: &store.Operation{UserID: actor.UserID, ID: operationID},
-		apply: func(ctx context.Context, tx *store.Tx, locked lockedRecord) (store.RecordChange, error) {
-			return applyRecordInput(ctx, tx, actor, recordID, content, locked, s.now())
+		save:      &recordSave{userID: actor.UserID, operationID: operationID, input: input},
+		apply: func(ctx context.Context, tx *store.Tx, state batchState) (store.RecordChange, error) {
+			return applyRecordInput(ctx, tx, actor, recordID, input, state, s.now())
 		},
 	}
-	for _, photo := range content.Photos {
+	for _, photo := range input.Photos {
 		write.photoIDs = append(write.photoIDs, photo.ID)
 	}
 	if err := s.writeRecord(ctx, write); err != nil {
-		return model.RecordResult{}, err
+		return replayOperation[model.RecordResult](ctx, s, actor, operationID, err)
 	}
 	return newRecordResult(*write.saved), nil
 }
 
 func applyRecordInput(
-	ctx context.Context, tx *store.Tx, actor model.Actor, recordID model.ID, input validRecordInput, locked lockedRecord, now time.Time,
+	ctx context.Context, tx *store.Tx, actor model.Actor, recordID model.ID, input model.RecordInput, state batchState, now time.Time,
 ) (change store.RecordChange, err error) {
-	record, err := getEditedRecord(actor, recordID, input.RecordInput, locked, now)
+	if !state.IsActiveMember[actor.UserID] {
+		return change, errNotMember
+	}
+	content, err := validateRecordInput(state, input)
+	if err != nil {
+		return change, err
+	}
+	record, err := getEditedRecord(actor, recordID, input, state, now)
 	if err != nil {
 		return change, err
 	}
@@ -74,10 +64,10 @@ func applyRecordInput(
 	if !isAllowed {
 		return change, newRecordConflict(model.ProblemCodeRecordLocked, record, "the record is %s", record.Status)
 	}
-	if change.NewPhotos, err = input.copyTo(&record, locked.photos); err != nil {
+	if change.NewPhotos, err = content.copyTo(&record, state.Photos); err != nil {
 		return change, err
 	}
-	if change.Events, err = listSaveEvents(ctx, tx, record, status, input.version.Fields, now); err != nil {
+	if change.Events, err = listSaveEvents(ctx, tx, record, status, content.version.Fields, now); err != nil {
 		return change, err
 	}
 
@@ -92,9 +82,9 @@ func applyRecordInput(
 }
 
 // getEditedRecord returns the stored copy that input was edited from, or a record without content.
-func getEditedRecord(actor model.Actor, recordID model.ID, input model.RecordInput, locked lockedRecord, now time.Time) (model.Record, error) {
-	switch record := locked.record; {
-	case locked.isDeleted:
+func getEditedRecord(actor model.Actor, recordID model.ID, input model.RecordInput, state batchState, now time.Time) (model.Record, error) {
+	switch record := state.Records[recordID]; {
+	case state.IsRecordDeleted[recordID]:
 		return model.Record{}, model.NewError(model.ProblemCodeNotFound, "record %s was deleted", recordID)
 	case record == nil:
 		return newRecord(actor, recordID, input, now), nil
@@ -130,7 +120,7 @@ func (s *Service) DeleteRecord(ctx context.Context, actor model.Actor, operation
 		if err != nil {
 			return none, ignoreIfDeleted(ctx, tx, err, model.TombstoneEntityRecord, recordID)
 		}
-		if err := requireAuthor(ctx, tx.Queries, actor, record); err != nil {
+		if err := requireAuthor(ctx, tx.Queries, actor, record.ProjectID, record.AuthorID); err != nil {
 			return none, err
 		}
 		if record.Status != model.RecordStatusDraft {
@@ -163,11 +153,11 @@ func (s *Service) deleteRecords(ctx context.Context, tx *store.Tx, records []mod
 	return err
 }
 
-func requireAuthor(ctx context.Context, queries *store.Queries, actor model.Actor, record model.Record) error {
-	if record.AuthorID != actor.UserID {
+func requireAuthor(ctx context.Context, queries *store.Queries, actor model.Actor, projectID, authorID model.ID) error {
+	if authorID != actor.UserID {
 		return model.NewError(model.ProblemCodeForbidden, "the user is not the author of the record")
 	}
-	_, err := requireRole(ctx, queries, actor, record.ProjectID, model.RoleAgent)
+	_, err := requireRole(ctx, queries, actor, projectID, model.RoleAgent)
 	return err
 }
 

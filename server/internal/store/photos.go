@@ -19,7 +19,10 @@ type Photo struct {
 	IsRenditionPending bool
 }
 
-const selectPhotos = `SELECT id, project_id, record_id, sha256, content_type, stored_at, is_rendition_pending FROM photos `
+const (
+	photoColumns = `id, project_id, record_id, sha256, content_type, stored_at, is_rendition_pending`
+	selectPhotos = `SELECT ` + photoColumns + ` FROM photos `
+)
 
 // GetPhoto returns one photo.
 func (q *Queries) GetPhoto(ctx context.Context, photoID model.ID) (Photo, error) {
@@ -28,36 +31,37 @@ func (q *Queries) GetPhoto(ctx context.Context, photoID model.ID) (Photo, error)
 	return photo, err
 }
 
-// FindPhotos returns the photos that exist for photoIDs, in any record.
-func (q *Queries) FindPhotos(ctx context.Context, photoIDs []model.ID) (map[model.ID]Photo, error) {
-	photosByID := make(map[model.ID]Photo, len(photoIDs))
-	if len(photoIDs) == 0 {
-		return photosByID, nil
+// GetPhotoWithAuthor returns one photo of a record, and the author of the record.
+func (q *Queries) GetPhotoWithAuthor(ctx context.Context, recordID, photoID model.ID) (photo Photo, authorID model.ID, err error) {
+	var row struct {
+		Photo
+		AuthorID model.ID
 	}
-	var photos []Photo
-	err := q.listIn(ctx, &photos, selectPhotos+`WHERE id IN (?)`, photoIDs)
-	for _, photo := range photos {
-		photosByID[photo.ID] = photo
-	}
-	return photosByID, err
+	err = q.get(ctx, &row, `
+		SELECT `+photoColumns+`, (SELECT author_id FROM records WHERE id = ?) AS author_id
+		FROM photos WHERE id = ? AND record_id = ?`, recordID, photoID, recordID)
+	return row.Photo, row.AuthorID, err
 }
 
 // insertPhotos registers photos whose files are yet to be uploaded.
-func (tx *Tx) insertPhotos(ctx context.Context, photos []Photo) error {
+func (p *pipeline) insertPhotos(photos []Photo) {
 	rows := make([][]any, len(photos))
 	for index, photo := range photos {
 		rows[index] = []any{photo.ID, photo.ProjectID, photo.RecordID, photo.Sha256}
 	}
-	return tx.insertRows(ctx, `INSERT INTO photos (id, project_id, record_id, sha256) VALUES %s`, rows)
+	p.insertRows(`INSERT INTO photos (id, project_id, record_id, sha256) VALUES %s`, rows)
 }
 
-// MarkPhotoStored notes that the file is stored and awaits its renditions. It reports false when
-// an earlier upload did so.
-func (tx *Tx) MarkPhotoStored(ctx context.Context, photoID model.ID, contentType string, now time.Time) (bool, error) {
-	rowCount, err := tx.exec(ctx, `
-		UPDATE photos SET content_type = ?, stored_at = ?, is_rendition_pending = TRUE WHERE id = ? AND stored_at IS NULL`,
-		contentType, now, photoID)
-	return rowCount > 0, err
+// markPhotosUploaded notes that the files are stored and await their renditions. The rows exist: the
+// upsert is there to update them all in one statement.
+func (p *pipeline) markPhotosUploaded(photos []Photo) {
+	rows := make([][]any, len(photos))
+	for index, photo := range photos {
+		rows[index] = []any{photo.ID, photo.ProjectID, photo.RecordID, photo.Sha256, photo.ContentType, photo.StoredAt}
+	}
+	p.insertRows(`
+		INSERT INTO photos (id, project_id, record_id, sha256, content_type, stored_at) VALUES %s
+		ON DUPLICATE KEY UPDATE content_type = VALUES(content_type), stored_at = VALUES(stored_at), is_rendition_pending = TRUE`, rows)
 }
 
 // FinishRendition ends the rendition job of a photo. It reports false when the photo was deleted.

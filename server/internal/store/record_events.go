@@ -23,7 +23,7 @@ type RecordContent struct {
 	PhotoIDs map[string][]model.ID `json:"photoIds"`
 }
 
-func (tx *Tx) insertRecordEvents(ctx context.Context, changes []RecordChange) error {
+func (p *pipeline) insertRecordEvents(changes []RecordChange) {
 	var rows [][]any
 	for _, change := range changes {
 		for _, event := range change.Events {
@@ -33,7 +33,7 @@ func (tx *Tx) insertRecordEvents(ctx context.Context, changes []RecordChange) er
 			})
 		}
 	}
-	return tx.insertRows(ctx, `
+	p.insertRows(`
 		INSERT INTO record_events (project_id, record_id, type, actor_id, occurred_at, comment, changes, returned_content)
 		VALUES %s`, rows)
 }

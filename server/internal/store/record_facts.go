@@ -9,7 +9,7 @@ import (
 )
 
 // saveRecordFacts writes what queries filter and aggregate, except the chosen catalog items.
-func (tx *Tx) saveRecordFacts(ctx context.Context, records []*model.Record) error {
+func (p *pipeline) saveRecordFacts(records []*model.Record) {
 	rows := make([][]any, len(records))
 	for index, record := range records {
 		var approvedAt *time.Time
@@ -21,7 +21,7 @@ func (tx *Tx) saveRecordFacts(ctx context.Context, records []*model.Record) erro
 			record.TemplateVersionID, record.AuthorID, record.Km, record.KmEnd, approvedAt, encodeAggregatedValues(record.Values),
 		}
 	}
-	return tx.insertRows(ctx, `
+	p.insertRows(`
 		INSERT INTO record_facts (project_id, created_at, record_id, status, is_excluded, template_id, template_version_id,
 			author_id, km, km_end, approved_at, aggregated_values)
 		VALUES %s
@@ -29,12 +29,12 @@ func (tx *Tx) saveRecordFacts(ctx context.Context, records []*model.Record) erro
 			km_end = VALUES(km_end), approved_at = VALUES(approved_at), aggregated_values = VALUES(aggregated_values)`, rows)
 }
 
-func (tx *Tx) saveRecordTexts(ctx context.Context, records []*model.Record) error {
+func (p *pipeline) saveRecordTexts(records []*model.Record) {
 	rows := make([][]any, len(records))
 	for index, record := range records {
 		rows[index] = []any{record.ProjectID, record.CreatedAt, record.ID, rules.BuildSearchText(record)}
 	}
-	return tx.insertRows(ctx, `
+	p.insertRows(`
 		INSERT INTO record_texts (project_id, created_at, record_id, search_text) VALUES %s
 		ON DUPLICATE KEY UPDATE search_text = VALUES(search_text)`, rows)
 }
@@ -51,7 +51,7 @@ func (tx *Tx) deleteRecordFactsAndText(ctx context.Context, record model.Record)
 }
 
 // saveRecordChoices replaces the catalog items by which queries find records.
-func (tx *Tx) saveRecordChoices(ctx context.Context, records []*model.Record) error {
+func (p *pipeline) saveRecordChoices(records []*model.Record) {
 	var storedIDs []model.ID
 	var rows [][]any
 	for _, record := range records {
@@ -68,9 +68,7 @@ func (tx *Tx) saveRecordChoices(ctx context.Context, records []*model.Record) er
 		}
 	}
 	if len(storedIDs) > 0 {
-		if _, err := tx.execIn(ctx, `DELETE FROM record_choices WHERE record_id IN (?)`, storedIDs); err != nil {
-			return err
-		}
+		p.exec(`DELETE FROM record_choices WHERE record_id IN (?)`, storedIDs)
 	}
-	return tx.insertRows(ctx, `INSERT INTO record_choices (project_id, field_key, code, created_at, record_id) VALUES %s`, rows)
+	p.insertRows(`INSERT INTO record_choices (project_id, field_key, code, created_at, record_id) VALUES %s`, rows)
 }

@@ -20,29 +20,26 @@ func (tx *Tx) LockRecord(ctx context.Context, recordID model.ID) (model.Record, 
 	return document.V, err
 }
 
-// LockRecords locks the records that exist for recordIDs, and returns them and the ids that were deleted.
-func (tx *Tx) LockRecords(ctx context.Context, recordIDs []model.ID) (records map[model.ID]*model.Record, deletedIDs []model.ID, err error) {
-	records, err = tx.findRecords(ctx, `SELECT document FROM records WHERE id IN (?) FOR UPDATE`, recordIDs)
-	if err == nil && len(records) < len(recordIDs) {
-		err = tx.listIn(ctx, &deletedIDs,
-			`SELECT entity_id FROM tombstones WHERE entity_id IN (?) AND entity = ?`, recordIDs, model.TombstoneEntityRecord)
-	}
-	return records, deletedIDs, err
-}
-
 // ListRecordsByID returns the project's records in the order of recordIDs, without the deleted ones.
 func (q *Queries) ListRecordsByID(ctx context.Context, projectID model.ID, recordIDs []model.ID) ([]model.Record, error) {
 	records := make([]model.Record, 0, len(recordIDs))
 	if len(recordIDs) == 0 {
 		return records, nil
 	}
-	recordsByID, err := q.findRecords(ctx, `SELECT document FROM records WHERE id IN (?)`, recordIDs)
+	var documents []JSON[*model.Record]
+	if err := q.listIn(ctx, &documents, `SELECT document FROM records WHERE id IN (?)`, recordIDs); err != nil {
+		return nil, err
+	}
+	recordsByID := make(map[model.ID]*model.Record, len(documents))
+	for _, document := range documents {
+		recordsByID[document.V.ID] = document.V
+	}
 	for _, recordID := range recordIDs {
 		if record := recordsByID[recordID]; record != nil && record.ProjectID == projectID {
 			records = append(records, *record)
 		}
 	}
-	return records, err
+	return records, nil
 }
 
 // MeasureRecords returns the total size in bytes of the records as JSON, without transferring them.
@@ -55,18 +52,6 @@ func (q *Queries) MeasureRecords(ctx context.Context, recordIDs []model.ID) (int
 		return 0, err
 	}
 	return sizes[0], nil
-}
-
-func (q *Queries) findRecords(ctx context.Context, query string, recordIDs []model.ID) (map[model.ID]*model.Record, error) {
-	var documents []JSON[*model.Record]
-	if err := q.listIn(ctx, &documents, query, recordIDs); err != nil {
-		return nil, err
-	}
-	recordsByID := make(map[model.ID]*model.Record, len(documents))
-	for _, document := range documents {
-		recordsByID[document.V.ID] = document.V
-	}
-	return recordsByID, nil
 }
 
 // DeleteRecords deletes locked records with their history, and returns their photos, whose files the

@@ -22,20 +22,32 @@ func (tx *Tx) NextSequence(ctx context.Context, projectID model.ID) (int64, erro
 // the first. The counter stays locked until the commit, which makes sequence order equal to commit
 // order and serializes the project's writers: lock the entities first and call this last.
 func (tx *Tx) ReserveSequences(ctx context.Context, projectID model.ID, count int) (int64, error) {
-	result, err := tx.db.ExecContext(ctx,
-		`UPDATE project_sequences SET sequence = LAST_INSERT_ID(sequence + ?) WHERE project_id = ?`, count, projectID)
-	if err != nil {
-		return 0, err
+	first, err := tx.reserveCounters(ctx, &pipeline{}, projectID, count, 0)
+	return first.Sequence, err
+}
+
+type projectCounters struct {
+	Sequence     int64
+	RecordNumber int
+}
+
+// reserveCounters runs p and then, in the same round trip, reserves sequences and record numbers. It
+// returns the first of each.
+func (tx *Tx) reserveCounters(
+	ctx context.Context, p *pipeline, projectID model.ID, sequenceCount, numberCount int,
+) (projectCounters, error) {
+	var last []projectCounters
+	p.exec(`UPDATE project_sequences SET sequence = sequence + ?, record_number = record_number + ? WHERE project_id = ?`,
+		sequenceCount, numberCount, projectID)
+	p.list(&last, `SELECT sequence, record_number FROM project_sequences WHERE project_id = ?`, projectID)
+	if err := tx.runPipeline(ctx, p); err != nil {
+		return projectCounters{}, err
 	}
-	last, err := result.LastInsertId()
-	if err != nil {
-		return 0, err
-	}
-	if last == 0 {
-		return 0, ErrNotFound
+	if len(last) == 0 {
+		return projectCounters{}, ErrNotFound
 	}
 	tx.markProjectChanged(projectID)
-	return last - int64(count) + 1, nil
+	return projectCounters{Sequence: last[0].Sequence - int64(sequenceCount) + 1, RecordNumber: last[0].RecordNumber - numberCount + 1}, nil
 }
 
 // GetFeedPosition returns the last committed sequence of the project.

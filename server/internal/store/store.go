@@ -72,6 +72,8 @@ func parseDatabaseURL(databaseURL string) (*mysql.Config, error) {
 	driverConfig.ClientFoundRows = true
 	// One round trip per statement, instead of prepare, execute and close.
 	driverConfig.InterpolateParams = true
+	// For a pipeline. The text of a statement never holds user input, which goes in its arguments.
+	driverConfig.MultiStatements = true
 	driverConfig.Params = map[string]string{"time_zone": "'+00:00'"}
 	return driverConfig, nil
 }

@@ -12,6 +12,9 @@ const (
 			draft_base_version_id, current_version, current_version_id
 		FROM templates `
 	templateVersionColumns = `v.id, v.template_id, v.version, v.fields AS field_list, v.published_at`
+	selectTemplateVersions = `
+		SELECT ` + templateVersionColumns + `, t.project_id, t.name AS template_name
+		FROM template_versions v JOIN templates t ON t.id = v.template_id `
 )
 
 type templateRow struct {
@@ -94,9 +97,7 @@ func (tx *Tx) SaveTemplate(ctx context.Context, template model.Template) error {
 // GetTemplateVersion returns one version.
 func (q *Queries) GetTemplateVersion(ctx context.Context, versionID model.ID) (TemplateVersion, error) {
 	var row templateVersionRow
-	err := q.get(ctx, &row, `
-		SELECT `+templateVersionColumns+`, t.project_id, t.name AS template_name
-		FROM template_versions v JOIN templates t ON t.id = v.template_id WHERE v.id = ?`, versionID)
+	err := q.get(ctx, &row, selectTemplateVersions+`WHERE v.id = ?`, versionID)
 	return row.toTemplateVersion(), err
 }
 
