@@ -22,9 +22,13 @@ import (
 
 const shutdownTimeout = 20 * time.Second
 
-// workerMemoryLimit makes the garbage collector keep a worker under 400 MiB while a PDF volume is
-// in memory. GOMEMLIMIT overrides it.
-const workerMemoryLimit = 320 << 20
+// GOGC and GOMEMLIMIT override these.
+const (
+	// The API's live heap is a few megabytes, which the default of 100 collects every few dozen requests.
+	gcPercent = 300
+	// memoryLimit keeps a worker under 400 MiB while a PDF volume is in memory.
+	memoryLimit = 320 << 20
+)
 
 // components selects what a process runs.
 type components struct {
@@ -38,6 +42,7 @@ func runServer(ctx context.Context, environment map[string]string, selected comp
 	if err != nil {
 		return err
 	}
+	configureGarbageCollector(environment)
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
 	slog.SetDefault(logger)
 	redis.SetLogger(redisLogger{logger})
@@ -60,9 +65,6 @@ func runServer(ctx context.Context, environment map[string]string, selected comp
 		})
 	}
 	if selected.hasWorker {
-		if environment["GOMEMLIMIT"] == "" {
-			debug.SetMemoryLimit(workerMemoryLimit)
-		}
 		group.Go(func() error {
 			logger.Info("worker started")
 			application.Worker.Run(ctx)
@@ -70,6 +72,15 @@ func runServer(ctx context.Context, environment map[string]string, selected comp
 		})
 	}
 	return errors.Join(group.Wait(), application.Close())
+}
+
+func configureGarbageCollector(environment map[string]string) {
+	if environment["GOGC"] == "" {
+		debug.SetGCPercent(gcPercent)
+	}
+	if environment["GOMEMLIMIT"] == "" {
+		debug.SetMemoryLimit(memoryLimit)
+	}
 }
 
 func serveHTTP(ctx context.Context, name, address string, handler http.Handler, logger *slog.Logger) error {

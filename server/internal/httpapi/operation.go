@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bufio"
 	"bytes"
 	"fmt"
 	"io"
@@ -24,6 +25,7 @@ const (
 	// Anyone can send a body to a public operation, and none needs a large one.
 	maxPublicBodyBytes = 16 << 10
 	multipartOverhead  = 64 << 10
+	uploadBufferBytes  = 64 << 10
 	// A larger JSON body waits for validationBudget.
 	maxSmallBodyBytes = 128 << 10
 )
@@ -110,7 +112,10 @@ func (h *handler) admitRequest(w http.ResponseWriter, r *http.Request) error {
 		return &http.MaxBytesError{Limit: operation.maxBodyBytes}
 	}
 	r.Body = http.MaxBytesReader(w, r.Body, operation.maxBodyBytes)
-	if !operation.isUpload && operation.route.Operation.RequestBody != nil {
+	if operation.isUpload {
+		// mime/multipart reads 4 KB at a time, which would take one system call each.
+		r.Body = io.NopCloser(bufio.NewReaderSize(r.Body, uploadBufferBytes))
+	} else if operation.route.Operation.RequestBody != nil {
 		// Read here, so that an interrupted transfer is not reported as an invalid body.
 		body, err := io.ReadAll(r.Body)
 		if err != nil {
