@@ -62,7 +62,8 @@ export async function startMailInbox(options: MailInboxOptions = {}): Promise<Ma
   });
   smtpServer.on('error', error => console.warn(`SMTP connection failed: ${error.message}`));
 
-  const httpServer = createServer((request, response) => {
+  // No idle timeout, which under load can close a socket just as a client reuses it.
+  const httpServer = createServer({keepAliveTimeout: 0}, (request, response) => {
     const recipient = new URL(request.url ?? '/', 'http://localhost').searchParams.get('to');
     if (recipient) {
       response.setHeader('Content-Type', 'application/json');
