@@ -150,6 +150,15 @@ func TestDeliverableOverTheRecordLimitIsRejectedWithTheCount(t *testing.T) {
 	assert.Equal(t, []int{2002, 2000}, []int{*problem.Count, *problem.Limit})
 }
 
+func TestDeliverableHoldsTheRecordsOfEveryBatch(t *testing.T) {
+	f := newRecordFixture(t)
+	for range 30 {
+		sendConcurrently(7, func(int) apitest.Response { return f.agent.Put("/records/"+model.NewID(), f.newInput()) })
+	}
+
+	assert.Equal(t, 210, f.generate(model.DeliverableFormatXlsx).RecordCount)
+}
+
 func TestRepeatedDeliverableRequestsCreateOneJob(t *testing.T) {
 	f := newRecordFixture(t)
 	f.submitWithPhotos(0, 0)

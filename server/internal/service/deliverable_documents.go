@@ -38,7 +38,7 @@ func (s *Service) loadJobDocument(ctx context.Context, job store.Deliverable) (*
 func (s *Service) loadDocument(ctx context.Context, project model.Project, filters model.QueryFilters, recordIDs []model.ID) (*report.Document, error) {
 	input := report.Input{Project: project, Filters: filters, GeneratedAt: s.now()}
 	var err error
-	if input.Records, err = s.store.ListRecordsByID(ctx, project.ID, recordIDs); err != nil {
+	if input.Records, err = s.store.ListDeliverableSources(ctx, project.ID, recordIDs); err != nil {
 		return nil, err
 	}
 	if input.Templates, err = s.store.ListTemplates(ctx, project.ID); err != nil {

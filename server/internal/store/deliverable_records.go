@@ -5,13 +5,16 @@ import (
 	"slices"
 	"time"
 
-	"github.com/jmoiron/sqlx"
+	"golang.org/x/sync/errgroup"
 
 	"tramo/server/internal/model"
 )
 
-// deliverableRecordBatchSize keeps a statement under 5 MB when every record has 200 photos.
-const deliverableRecordBatchSize = 200
+const (
+	// deliverableRecordBatchSize keeps a statement under 5 MB when every record has 200 photos.
+	deliverableRecordBatchSize = 200
+	maxConcurrentBatchCount    = 4
+)
 
 // DeliverableRecord is a record as the files of a deliverable show it.
 type DeliverableRecord struct {
@@ -32,6 +35,23 @@ type DeliverablePhoto struct {
 	IsSignature   bool       `json:"isSignature,omitempty"`
 }
 
+// ListDeliverableSources is ListRecordsByID in concurrent batches, since decoding the records of a
+// deliverable takes as long as rendering them.
+func (s *Store) ListDeliverableSources(ctx context.Context, projectID model.ID, recordIDs []model.ID) ([]model.Record, error) {
+	idBatches := slices.Collect(slices.Chunk(recordIDs, deliverableRecordBatchSize))
+	batches := make([][]model.Record, len(idBatches))
+	var group errgroup.Group
+	group.SetLimit(maxConcurrentBatchCount)
+	for index, ids := range idBatches {
+		group.Go(func() (err error) {
+			batches[index], err = s.ListRecordsByID(ctx, projectID, ids)
+			return err
+		})
+	}
+	err := group.Wait()
+	return slices.Concat(batches...), err
+}
+
 // LockDeliverableSources reports whether all of records still exist, and keeps them from being
 // deleted until the end of the transaction.
 func (tx *Tx) LockDeliverableSources(ctx context.Context, records []DeliverableRecord) (bool, error) {
@@ -47,9 +67,11 @@ func (tx *Tx) LockDeliverableSources(ctx context.Context, records []DeliverableR
 // InsertDeliverableRecords stores the content of a finished deliverable.
 func (tx *Tx) InsertDeliverableRecords(ctx context.Context, records []DeliverableRecord) error {
 	for batch := range slices.Chunk(records, deliverableRecordBatchSize) {
-		_, err := sqlx.NamedExecContext(ctx, tx.db, `
-			INSERT INTO deliverable_records (deliverable_id, record_id, author_id, label, photos)
-			VALUES (:deliverable_id, :record_id, :author_id, :label, :photos)`, batch)
+		rows := make([][]any, len(batch))
+		for index, record := range batch {
+			rows[index] = []any{record.DeliverableID, record.RecordID, record.AuthorID, record.Label, record.Photos}
+		}
+		err := tx.insertRows(ctx, `INSERT INTO deliverable_records (deliverable_id, record_id, author_id, label, photos) VALUES %s`, rows)
 		if err != nil {
 			return err
 		}
