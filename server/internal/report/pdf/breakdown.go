@@ -11,8 +11,9 @@ import (
 
 const (
 	groupColumnWidth       = 104.0
-	breakdownColumnWidth   = 72.0
 	maxQuantityColumnCount = 4
+	// amountAreaWidth is what the quantity columns share.
+	amountAreaWidth = 288.0
 )
 
 // breakdownKey identifies the row of one catalog value. The zero value is the row of the total.
@@ -98,7 +99,7 @@ func (l *layout) drawBreakdown(matrix quantityMatrix, fields []model.Field) {
 	breakdown := breakdownTable{matrix: matrix, fields: fields}
 	columns := []tableColumn{{heading: l.locale.Records, width: groupColumnWidth}, {}}
 	for _, field := range fields {
-		columns = append(columns, tableColumn{report.FormatHeading(field), breakdownColumnWidth, alignRight})
+		columns = append(columns, tableColumn{report.FormatHeading(field), amountAreaWidth / float64(max(len(fields), 2)), alignRight})
 		breakdown.decimalCounts = append(breakdown.decimalCounts, matrix.countDecimals(field))
 	}
 	breakdown.table = l.startSummaryTable(report.Join(l.locale.Breakdown, flatten(matrix.section.Template.Name)), "", columns, 1)

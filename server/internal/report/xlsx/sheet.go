@@ -3,7 +3,6 @@ package xlsx
 import (
 	"context"
 	"fmt"
-	"strings"
 	"unicode/utf8"
 
 	"github.com/xuri/excelize/v2"
@@ -96,11 +95,23 @@ func (s sheet) writeHeader(writer *excelize.StreamWriter, styles *styleSheet) er
 		if err := writer.SetColWidth(index+1, index+1, float64(s.measureColumn(column))); err != nil {
 			return err
 		}
-		if header[index], err = styles.convertCell(cell{value: column.heading, style: cellStyle{isHeader: true}}); err != nil {
+		style := cellStyle{isHeader: true, isRightAligned: s.holdsTypedValues(column)}
+		if header[index], err = styles.convertCell(cell{value: column.heading, style: style}); err != nil {
 			return err
 		}
 	}
 	return writer.SetRow("A1", header, excelize.RowOpts{Height: headerRowHeight})
+}
+
+// holdsTypedValues reports whether the first value of column is a number, date or time.
+func (s sheet) holdsTypedValues(column column) bool {
+	for rowIndex := range s.rowCount {
+		if value := column.getCell(rowIndex).value; value != nil {
+			_, isText := value.(string)
+			return !isText
+		}
+	}
+	return false
 }
 
 func (s sheet) measureColumn(column column) int {
@@ -114,59 +125,4 @@ func (s sheet) measureColumn(column column) int {
 		}
 	}
 	return min(width, maxColumnWidth)
-}
-
-type cellStyle struct {
-	numberFormat             string
-	isHeader, isLink, isBold bool
-}
-
-const textFormat = "@"
-
-// styleSheet registers each distinct cellStyle once.
-type styleSheet struct {
-	file *excelize.File
-	ids  map[cellStyle]int
-}
-
-func (s *styleSheet) convertCell(content cell) (any, error) {
-	if content.value == nil {
-		return nil, nil
-	}
-	id, ok := s.ids[content.style]
-	if !ok {
-		var err error
-		if id, err = s.file.NewStyle(content.style.convert()); err != nil {
-			return nil, fmt.Errorf("create style %+v: %w", content.style, err)
-		}
-		s.ids[content.style] = id
-	}
-	return excelize.Cell{StyleID: id, Formula: content.formula, Value: content.value}, nil
-}
-
-func (c cellStyle) convert() *excelize.Style {
-	style := &excelize.Style{
-		Font:      &excelize.Font{Family: "Calibri", Size: 11, Bold: c.isBold || c.isHeader},
-		Alignment: &excelize.Alignment{Vertical: "top"},
-	}
-	if c.numberFormat != "" {
-		style.CustomNumFmt = &c.numberFormat
-	}
-	if c.numberFormat == textFormat || c.isLink {
-		style.Alignment = &excelize.Alignment{Vertical: "top", Horizontal: "left", Indent: 1, WrapText: !c.isLink}
-	}
-	if c.isLink {
-		style.Font.Color, style.Font.Underline = "0066B2", "single"
-	}
-	if c.isHeader {
-		style.Font.Color = "FFFFFF"
-		style.Fill = excelize.Fill{Type: "pattern", Pattern: 1, Color: []string{"0066B2"}}
-		style.Alignment = &excelize.Alignment{Vertical: "center", Horizontal: "left", Indent: 1, WrapText: true}
-	}
-	return style
-}
-
-// buildDecimalFormat returns a number format with thousands separators and decimalCount decimals.
-func buildDecimalFormat(decimalCount int) string {
-	return strings.TrimSuffix("#,##0."+strings.Repeat("0", decimalCount), ".")
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/klauspost/compress/flate"
 	"github.com/xuri/excelize/v2"
 
+	"tramo/server/internal/model"
 	"tramo/server/internal/report"
 )
 
@@ -43,6 +44,9 @@ func Render(ctx context.Context, output io.Writer, document *report.Document) (e
 		if err != nil {
 			return fmt.Errorf("add sheet %q: %w", content.name, err)
 		}
+		if err := configurePrinting(file, content.name, document.Project.ReportSettings.PaperSize); err != nil {
+			return fmt.Errorf("set the page layout of sheet %q: %w", content.name, err)
+		}
 		if err := content.write(ctx, file, styles); err != nil {
 			return fmt.Errorf("write sheet %q: %w", content.name, err)
 		}
@@ -57,6 +61,19 @@ func Render(ctx context.Context, output io.Writer, document *report.Document) (e
 		return fmt.Errorf("set document properties: %w", err)
 	}
 	return file.Write(output)
+}
+
+// paperSizeCodes holds the values that ECMA-376 defines.
+var paperSizeCodes = map[model.ReportSettingsPaperSize]int{model.ReportSettingsPaperSizeLetter: 1, model.ReportSettingsPaperSizeA4: 9}
+
+// configurePrinting selects landscape pages that repeat the header row and the first column.
+func configurePrinting(file *excelize.File, sheetName string, paperSize model.ReportSettingsPaperSize) error {
+	return errors.Join(
+		file.SetPageLayout(sheetName, &excelize.PageLayoutOptions{Orientation: new("landscape"), Size: new(paperSizeCodes[paperSize])}),
+		file.SetDefinedName(&excelize.DefinedName{
+			Name: "_xlnm.Print_Titles", Scope: sheetName, RefersTo: fmt.Sprintf("'%[1]s'!$A:$A,'%[1]s'!$1:$1", sheetName),
+		}),
+	)
 }
 
 // newZipWriter uses a faster compressor, since compression is the largest cost of a workbook.

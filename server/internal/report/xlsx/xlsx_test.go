@@ -168,7 +168,16 @@ func TestApostropheInATemplateNameKeepsTheFilterRangeValid(t *testing.T) {
 	builder := reporttest.NewBuilder()
 	builder.AddRecord(builder.AddTemplate("Foreman's log"), nil)
 
-	assert.Equal(t, "'Foreman’s log'!$A$1:$I$2", openWorkbook(t, builder).GetDefinedName()[0].RefersTo)
+	assert.Contains(t, openWorkbook(t, builder).GetDefinedName(),
+		excelize.DefinedName{Name: "_xlnm._FilterDatabase", Scope: "Foreman’s log", RefersTo: "'Foreman’s log'!$A$1:$I$2"})
+}
+
+func TestSheetPrintsInLandscapeOnThePaperOfTheProject(t *testing.T) {
+	builder := reporttest.NewBuilder()
+	builder.AddRecord(builder.AddTemplate("Pothole"), nil)
+	builder.Project.ReportSettings.PaperSize = model.ReportSettingsPaperSizeA4
+
+	assert.Regexp(t, `<pageSetup [^>]*orientation="landscape" paperSize="9"`, readSheetXML(t, builder.Build(t)))
 }
 
 func TestEachReceivedPhotoHasALink(t *testing.T) {
