@@ -90,25 +90,39 @@ func (query RecordQuery) buildConditions() conditions {
 	if len(query.SearchWords) > 0 {
 		var text conditions
 		text.add(`t.project_id = ?`, query.ProjectID)
+		query.Created.addTo(&text, "t.created_at")
 		for _, word := range query.SearchWords {
 			text.add(`LOCATE(?, t.search_text) > 0`, []byte(word))
 		}
-		where.add(`(f.created_at, f.record_id) IN (SELECT t.created_at, t.record_id FROM record_texts t WHERE `+text.String()+`)`,
-			text.args...)
+		where.add(`(f.created_at, f.record_id) IN (
+			SELECT /*+ QB_NAME(search) */ t.created_at, t.record_id FROM record_texts t WHERE `+text.String()+`)`, text.args...)
 	}
 	return where
+}
+
+// hasFactsIndex reports whether a filter other than the creation date narrows record_facts by an index.
+func (query RecordQuery) hasFactsIndex() bool {
+	return query.VisibleAuthorID != nil || len(query.AuthorIDs)+len(query.TemplateIDs)+len(query.RecordIDs) > 0 ||
+		query.IsExcluded || len(query.Statuses) == 1 || query.Approved != nil || query.KmFrom != nil || query.KmTo != nil
 }
 
 // getJoinHint makes a statement that reads every match start from record_choices when no other index
 // applies. That table's key covers the creation date too, but MySQL misjudges the status filter and
 // would scan all facts of the date range. MariaDB ignores the hint.
 func (query RecordQuery) getJoinHint() string {
-	hasOtherIndex := query.VisibleAuthorID != nil || len(query.AuthorIDs)+len(query.TemplateIDs)+len(query.RecordIDs) > 0 ||
-		query.IsExcluded || len(query.Statuses) == 1 || query.Approved != nil || query.KmFrom != nil || query.KmTo != nil
-	if len(query.CatalogValues) != 1 || hasOtherIndex {
-		return ""
+	if len(query.CatalogValues) == 1 && !query.hasFactsIndex() {
+		return `/*+ JOIN_PREFIX(c@choice0) */`
 	}
-	return `/*+ JOIN_PREFIX(c@choice0) */`
+	return query.getSearchJoinHint()
+}
+
+// getSearchJoinHint makes a search that no index narrows scan record_texts, which takes a third of the
+// time of looking up the text of each fact.
+func (query RecordQuery) getSearchJoinHint() string {
+	if len(query.SearchWords) > 0 && len(query.CatalogValues) == 0 && !query.hasFactsIndex() {
+		return `/*+ JOIN_PREFIX(t@search) */`
+	}
+	return ""
 }
 
 // CountRecords counts the matches of query.
@@ -146,7 +160,8 @@ func (q *Queries) ListRecordPositions(
 	appendPositions := func(where conditions, columns, orderPrefix string) error {
 		var rows []RecordPosition
 		err := q.list(ctx, &rows,
-			`SELECT `+columns+` FROM record_facts f WHERE `+where.String()+` ORDER BY `+orderPrefix+`f.record_id `+direction+` LIMIT ?`,
+			`SELECT `+query.getSearchJoinHint()+` `+columns+` FROM record_facts f
+			WHERE `+where.String()+` ORDER BY `+orderPrefix+`f.record_id `+direction+` LIMIT ?`,
 			append(where.args, limit-len(positions))...)
 		positions = append(positions, rows...)
 		return err
