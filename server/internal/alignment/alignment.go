@@ -1,4 +1,4 @@
-// Package alignment turns an uploaded road line into vertices with calibrated kilometer points.
+// Package alignment turns an uploaded alignment file into vertices with calibrated kilometer points.
 package alignment
 
 import (
@@ -18,7 +18,7 @@ const (
 	MaxPostCount   = 5000
 )
 
-// Upload is a road line with the administrator's choices.
+// Upload is an alignment file with the administrator's choices.
 type Upload struct {
 	// File is KML, KMZ, GeoJSON or GPX.
 	File []byte

@@ -36,12 +36,12 @@ func getMetersPerDegree(lat float64) vector {
 	}
 }
 
-func subtract(to, from point, scale vector) vector {
+func subtractPoints(to, from point, scale vector) vector {
 	return vector{x: (to.lng - from.lng) * scale.x, y: (to.lat - from.lat) * scale.y}
 }
 
 func getVector(from, to point) vector {
-	return subtract(to, from, getMetersPerDegree((from.lat+to.lat)/2))
+	return subtractPoints(to, from, getMetersPerDegree((from.lat+to.lat)/2))
 }
 
 func (v vector) dot(other vector) float64 {
@@ -96,7 +96,7 @@ func (l polyline) interpolate(distance float64) point {
 func (l polyline) project(p point, maxOffset float64) (distance float64, isFound bool) {
 	scale := getMetersPerDegree(p.lat)
 	for index := 0; index < len(l.points)-1; index++ {
-		origin := subtract(l.points[index], p, scale)
+		origin := subtractPoints(l.points[index], p, scale)
 		// The line cannot come within maxOffset before it covers the excess. Half of it is skipped,
 		// because scale is exact only near p.
 		if excess := origin.length() - maxOffset; excess > 2*(l.distances[index+1]-l.distances[index]) {
@@ -104,7 +104,7 @@ func (l polyline) project(p point, maxOffset float64) (distance float64, isFound
 			index = max(index, nextIndex-2)
 			continue
 		}
-		segment := subtract(l.points[index+1], l.points[index], scale)
+		segment := subtractPoints(l.points[index+1], l.points[index], scale)
 		fraction := min(max(-origin.dot(segment)/segment.dot(segment), 0), 1)
 		offset := vector{x: origin.x + fraction*segment.x, y: origin.y + fraction*segment.y}.length()
 		if offset < maxOffset {

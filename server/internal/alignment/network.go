@@ -15,8 +15,8 @@ const (
 	// that are further apart are separate roads.
 	maxBridgedGapMeters  = 50
 	maxReportedGapMeters = 5000
-	// maxLooseEndCount bounds the pairwise search for gaps.
-	maxLooseEndCount = 2000
+	// maxDanglingNodeCount bounds the pairwise search for gaps.
+	maxDanglingNodeCount = 2000
 	// headingSampleMeters is the length over which the direction of a line's end is measured.
 	headingSampleMeters = 30
 )
@@ -36,15 +36,15 @@ type edge struct {
 	from, to *node
 }
 
-// looseEnd is a node with one edge.
-type looseEnd struct {
+// danglingNode is a node with one edge.
+type danglingNode struct {
 	node *node
 	// heading points out of the line.
 	heading vector
 }
 
 type gap struct {
-	first, second looseEnd
+	first, second danglingNode
 	meters        float64
 }
 
@@ -66,7 +66,7 @@ func (n *node) findRoot() *node {
 	return root
 }
 
-func connect(first, second *node) {
+func mergeComponents(first, second *node) {
 	if firstRoot, secondRoot := first.findRoot(), second.findRoot(); firstRoot != secondRoot {
 		secondRoot.parent = firstRoot
 	}
@@ -130,7 +130,7 @@ func buildNodes(lines []sourceLine) []*node {
 				knownEdges[edgeKey{from, to, middle}] = true
 				from.edges = append(from.edges, e)
 				to.edges = append(to.edges, e)
-				connect(from, to)
+				mergeComponents(from, to)
 			}
 			from, startIndex = to, index
 		}
@@ -138,16 +138,16 @@ func buildNodes(lines []sourceLine) []*node {
 	return nodes
 }
 
-// closeGaps merges the loose ends that continue each other, nearest first.
+// closeGaps merges the dangling nodes that continue each other, nearest first.
 func closeGaps(nodes []*node) error {
-	var ends []looseEnd
+	var ends []danglingNode
 	for _, n := range nodes {
 		if len(n.edges) == 1 {
-			ends = append(ends, newLooseEnd(n))
+			ends = append(ends, newDanglingNode(n))
 		}
 	}
-	if len(ends) > maxLooseEndCount {
-		return newError(model.AlignmentErrorCodeBranch, "the lines have more than %d loose ends", maxLooseEndCount)
+	if len(ends) > maxDanglingNodeCount {
+		return newError(model.AlignmentErrorCodeBranch, "the lines have more than %d dangling nodes", maxDanglingNodeCount)
 	}
 
 	for _, g := range listGaps(ends) {
@@ -166,26 +166,26 @@ func closeGaps(nodes []*node) error {
 			e.to = kept
 		}
 		kept.edges, merged.edges = append(kept.edges, e), nil
-		connect(kept, merged)
+		mergeComponents(kept, merged)
 	}
 	return nil
 }
 
-func newLooseEnd(n *node) looseEnd {
+func newDanglingNode(n *node) danglingNode {
 	e := n.edges[0]
 	distance := float64(headingSampleMeters)
 	if e.to == n {
 		distance = e.length() - headingSampleMeters
 	}
-	return looseEnd{node: n, heading: getVector(e.interpolate(distance), n.point)}
+	return danglingNode{node: n, heading: getVector(e.interpolate(distance), n.point)}
 }
 
-func listGaps(ends []looseEnd) []gap {
+func listGaps(ends []danglingNode) []gap {
 	var gaps []gap
 	for index, first := range ends {
 		scale := getMetersPerDegree(first.node.lat)
 		for _, second := range ends[index+1:] {
-			span := subtract(second.node.point, first.node.point, scale)
+			span := subtractPoints(second.node.point, first.node.point, scale)
 			// Two carriageways end side by side with the same heading, and must stay apart.
 			isTurnBack := first.heading.cosineTo(second.heading) > 0.5
 			areFacing := first.heading.dot(span) > 0 && second.heading.dot(span) < 0

@@ -24,7 +24,7 @@ func (l polyline) findOverlap() (position point, isFound bool) {
 	// These are distances of the nearby part, which decrease during an overlap.
 	var overlapStart, previousNearby float64
 	for distance := 0.0; distance < l.length(); distance += step {
-		offset := subtract(l.interpolate(distance), l.points[0], scale)
+		offset := subtractPoints(l.interpolate(distance), l.points[0], scale)
 		current := cell{int(math.Floor(offset.x / overlapCellMeters)), int(math.Floor(offset.y / overlapCellMeters))}
 		if _, isVisited := firstDistances[current]; !isVisited {
 			firstDistances[current] = distance

@@ -11,7 +11,7 @@ import (
 
 const (
 	maxRouteCount = 20
-	// maxTerminalCount is the number of loose ends above which a component is a network, not a road.
+	// maxTerminalCount is the number of dangling nodes above which a component is a network, not a road.
 	maxTerminalCount  = 5
 	maxRouteNameCount = 3
 	minRouteMeters    = 10
@@ -61,7 +61,7 @@ func listWalks(component []*node) ([]walk, error) {
 	if len(terminals) > maxTerminalCount {
 		return nil, branchError
 	}
-	// A road that ends in a roundabout or two carriageways has no loose end there.
+	// A road that ends in a roundabout or two carriageways has no dangling node there.
 	for len(terminals) < 2 {
 		terminals = append(terminals, buildPathTree(append(terminals, component[0])[0], nil).farthest)
 	}

@@ -167,12 +167,12 @@ func TestFailedJobSucceedsOnRetry(t *testing.T) {
 	f := newRecordFixture(t)
 	f.submitWithPhotos(1, 1)
 	// A file in place of the directory makes every write fail.
-	obstacle := f.getProjectFilePath("deliverables")
-	require.NoError(t, os.WriteFile(obstacle, nil, 0o600))
+	blockingFilePath := f.getProjectFilePath("deliverables")
+	require.NoError(t, os.WriteFile(blockingFilePath, nil, 0o600))
 	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
 	require.Error(t, f.server.App.Worker.RunDueJobs(t.Context()))
 	require.Equal(t, new(model.ProblemCodeInternal), f.getDeliverable(job.ID).Error)
-	require.NoError(t, os.Remove(obstacle))
+	require.NoError(t, os.Remove(blockingFilePath))
 
 	f.supervisor.Post("/deliverables/"+job.ID+"/retry", nil).RequireSuccess()
 	f.server.RunDueJobs()

@@ -27,6 +27,9 @@ func splitPlanes(source *image.YCbCr) [3]plane {
 
 // scalePlanes scales a color JPEG in the color space in which it is decoded and encoded.
 func scalePlanes(source *image.YCbCr, size image.Point) *image.YCbCr {
+	if size == source.Rect.Size() {
+		return source
+	}
 	result := image.NewYCbCr(image.Rectangle{Max: size}, image.YCbCrSubsampleRatio420)
 	targets := splitPlanes(result)
 	for index, channel := range splitPlanes(source) {

@@ -1,8 +1,8 @@
 package imaging
 
 import (
-	"bytes"
 	"image"
+	"image/color"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -30,9 +30,9 @@ func TestScalingKeepsAUniformColorAtAnySizeAndSubsampling(t *testing.T) {
 
 		scaled := scalePlanes(source, drawSize(t, "target", size))
 
-		require.Equal(t, bytes.Repeat([]byte{255}, len(scaled.Y)), scaled.Y)
-		require.Equal(t, bytes.Repeat([]byte{90}, len(scaled.Cb)), scaled.Cb)
-		require.Equal(t, bytes.Repeat([]byte{200}, len(scaled.Cr)), scaled.Cr)
+		for index := range scaled.Rect.Dx() * scaled.Rect.Dy() {
+			require.Equal(t, color.YCbCr{Y: 255, Cb: 90, Cr: 200}, scaled.YCbCrAt(index%scaled.Rect.Dx(), index/scaled.Rect.Dx()))
+		}
 	})
 }
 

@@ -41,7 +41,7 @@ func decodeUpright(ctx context.Context, source io.ReadSeeker, maxSide int) (imag
 	return scaled, err
 }
 
-// scaleDown returns an opaque copy of source, within maxSide pixels.
+// scaleDown returns source as an opaque image within maxSide pixels.
 func scaleDown(source image.Image, maxSide int) image.Image {
 	size := source.Bounds().Size()
 	longestSide := max(size.X, size.Y)

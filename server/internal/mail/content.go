@@ -129,17 +129,3 @@ func composeDeletionNotice(t translator, parameters model.MailParameters) conten
 			"Recibes este mensaje porque administras el proyecto."),
 	}
 }
-
-func composeSignInPage(t translator, appURL string) content {
-	return content{
-		Subject: t.format("Open Tramo", "Abrir Tramo"),
-		Heading: t.format("Continue in the app", "Continúa en la app"),
-		Introduction: t.format(
-			"Tap the button on the phone where Tramo is installed.",
-			"Toca el botón en el teléfono donde está instalado Tramo."),
-		Action: &action{Label: t.format("Open Tramo", "Abrir Tramo"), URL: appURL},
-		Instructions: t.format(
-			"On another device? Type the 6-digit code from the e-mail in the app instead.",
-			"¿Estás en otro dispositivo? Escribe en la app el código de 6 dígitos del correo."),
-	}
-}

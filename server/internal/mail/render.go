@@ -1,4 +1,5 @@
-// Package mail renders mails in English and Spanish, and delivers them by SMTP.
+// Package mail renders mails in English and Spanish, and delivers them by SMTP. It also renders the
+// web pages that share their layout.
 package mail
 
 import (
@@ -6,7 +7,6 @@ import (
 	"errors"
 	"fmt"
 	htmltemplate "html/template"
-	"io"
 	"net/url"
 	"strings"
 	texttemplate "text/template"
@@ -61,14 +61,6 @@ func EncodeSignInQuery(token string, purpose *model.CodePurpose) string {
 		query.Set("purpose", string(*purpose))
 	}
 	return query.Encode()
-}
-
-// WriteSignInPage writes the page that the link in a sign-in mail opens. Mail clients do not link
-// to custom schemes, so this page passes the token on to the app.
-func WriteSignInPage(w io.Writer, language model.Language, token string, purpose *model.CodePurpose) error {
-	page := composeSignInPage(translator(language), "tramo://sign-in?"+EncodeSignInQuery(token, purpose))
-	page.Language = language
-	return htmlLayout.Execute(w, page)
 }
 
 // trustURL admits the tramo scheme, which html/template would filter.

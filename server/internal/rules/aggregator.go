@@ -84,7 +84,7 @@ func NewAggregator(versions []model.TemplateVersion, location *time.Location) *A
 		columns := &columnSet{}
 		a.byVersionID[version.ID] = columns
 		for _, field := range version.Fields {
-			id := columnID{version.TemplateID, field.Key, field.Type, valueOr(field.Unit, "")}
+			id := columnID{version.TemplateID, field.Key, field.Type, getValueOr(field.Unit, "")}
 			switch {
 			case field.Type == model.FieldTypeNumber:
 				if numbers[id] == nil {
@@ -119,7 +119,7 @@ func (a *Aggregator) Add(record *model.Record) {
 
 	a.recordGroups = a.recordGroups[:0]
 	for _, column := range columns.choices {
-		for _, choice := range valueOr(record.Values[column.fieldKey].Choices, nil) {
+		for _, choice := range getValueOr(record.Values[column.fieldKey].Choices, nil) {
 			group := column.add(choice, record.CreatedAt.UnixMilli())
 			// Subtotals by a multi-list would count one quantity under several values.
 			if column.fieldType == model.FieldTypeList {

@@ -15,7 +15,7 @@ func ResolveDateRange(filter model.DateFilter, now time.Time, location *time.Loc
 	formatDate := func(month time.Month, dayOfMonth int) model.LocalDate {
 		return time.Date(year, month, dayOfMonth, 0, 0, 0, 0, time.UTC).Format(time.DateOnly)
 	}
-	switch valueOr(filter.Preset, "") {
+	switch getValueOr(filter.Preset, "") {
 	case model.DatePresetToday:
 		return formatDate(month, today), formatDate(month, today)
 	case model.DatePresetLast7Days:
@@ -27,7 +27,7 @@ func ResolveDateRange(filter model.DateFilter, now time.Time, location *time.Loc
 	case model.DatePresetLastMonth:
 		return formatDate(month-1, 1), formatDate(month, 0)
 	default:
-		return valueOr(filter.From, ""), valueOr(filter.To, "")
+		return getValueOr(filter.From, ""), getValueOr(filter.To, "")
 	}
 }
 

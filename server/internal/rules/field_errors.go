@@ -24,7 +24,7 @@ func (l *errorList) add(field string, v violation) {
 	}
 }
 
-func check(isValid bool, code model.FieldErrorCode) violation {
+func checkCondition(isValid bool, code model.FieldErrorCode) violation {
 	if isValid {
 		return violation{}
 	}

@@ -46,19 +46,19 @@ func evaluateFields(fields []model.Field, input model.RecordInput) (content mode
 }
 
 func isEmptyValue(value model.FieldValue) bool {
-	return isBlank(valueOr(value.Text, "")) &&
+	return isBlank(getValueOr(value.Text, "")) &&
 		value.Number == nil &&
-		valueOr(value.Date, "") == "" &&
-		valueOr(value.Time, "") == "" &&
-		len(valueOr(value.Choices, nil)) == 0 &&
+		getValueOr(value.Date, "") == "" &&
+		getValueOr(value.Time, "") == "" &&
+		len(getValueOr(value.Choices, nil)) == 0 &&
 		value.Position == nil
 }
 
 // isConditionMet is false for an empty or hidden source, so a field appears only after an answer.
 func isConditionMet(condition model.Condition, source model.FieldValue) bool {
-	if choices := valueOr(source.Choices, nil); len(choices) > 0 {
+	if choices := getValueOr(source.Choices, nil); len(choices) > 0 {
 		isChosen := slices.ContainsFunc(choices, func(choice model.CatalogChoice) bool {
-			return choice.Code == valueOr(condition.Code, "")
+			return choice.Code == getValueOr(condition.Code, "")
 		})
 		if isChosen {
 			return condition.Operator == model.ConditionOperatorIs
@@ -87,7 +87,7 @@ func computeFormula(formula model.Formula, values model.FieldValues) (number flo
 	if formula.Operator == model.FormulaOperatorProduct {
 		combine, identity = decimal.Decimal.Mul, 1.0
 	}
-	result := decimal.NewFromFloat(valueOr(formula.Constant, identity))
+	result := decimal.NewFromFloat(getValueOr(formula.Constant, identity))
 	for _, key := range formula.FieldKeys {
 		operand := values[key].Number
 		if operand == nil {

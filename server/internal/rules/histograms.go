@@ -23,8 +23,8 @@ var kmBinFactors = []int{1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 1
 // histogram holds counts by bin index.
 type histogram map[int]int
 
-// extent returns the first and last index. For an empty histogram, last is below first.
-func (h histogram) extent() (first, last int) {
+// getIndexRange returns the first and last index. For an empty histogram, last is below first.
+func (h histogram) getIndexRange() (first, last int) {
 	if len(h) == 0 {
 		return 0, -1
 	}
@@ -44,7 +44,7 @@ func getKmIndex(km float64) int {
 // buildWeekCounts includes empty weeks.
 func buildWeekCounts(weeks histogram) []model.WeekCount {
 	counts := []model.WeekCount{}
-	for index, last := weeks.extent(); index <= last; index++ {
+	for index, last := weeks.getIndexRange(); index <= last; index++ {
 		monday := time.Unix(firstMondaySeconds+int64(index)*secondsPerWeek, 0).UTC()
 		counts = append(counts, model.WeekCount{WeekStart: monday.Format(time.DateOnly), Count: weeks[index]})
 	}
@@ -55,7 +55,7 @@ func buildWeekCounts(weeks histogram) []model.WeekCount {
 // empty bins.
 func buildKmBins(kilometerPoints histogram) []model.KmBin {
 	bins := []model.KmBin{}
-	first, last := kilometerPoints.extent()
+	first, last := kilometerPoints.getIndexRange()
 	factorIndex := slices.IndexFunc(kmBinFactors, func(factor int) bool {
 		return last/factor-first/factor < maxKmBinCount
 	})
@@ -68,7 +68,7 @@ func buildKmBins(kilometerPoints histogram) []model.KmBin {
 		merged[index/factor] += count
 	}
 	widthMeters := factor * minKmBinWidthMeters
-	for index, lastBin := merged.extent(); index <= lastBin; index++ {
+	for index, lastBin := merged.getIndexRange(); index <= lastBin; index++ {
 		bins = append(bins, model.KmBin{
 			KmStart: float64(index*widthMeters) / 1000,
 			KmEnd:   float64((index+1)*widthMeters) / 1000,

@@ -40,7 +40,7 @@ func FormatKilometerPoint(km float64) string {
 
 // FormatKilometerRange formats "12+345 – 12+900", or a single point when the range has no length.
 func FormatKilometerRange(km float64, kmEnd *float64) string {
-	start, end := FormatKilometerPoint(km), FormatKilometerPoint(valueOr(kmEnd, km))
+	start, end := FormatKilometerPoint(km), FormatKilometerPoint(getValueOr(kmEnd, km))
 	if start == end {
 		return start
 	}

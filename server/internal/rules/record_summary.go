@@ -25,12 +25,12 @@ func GetRecordPosition(fields []model.Field, values model.FieldValues) *model.Po
 // text value.
 func BuildRecordTitle(templateName string, fields []model.Field, values model.FieldValues) string {
 	for _, field := range fields {
-		if choices := valueOr(values[field.Key].Choices, nil); len(choices) > 0 && choices[0].Label != "" {
+		if choices := getValueOr(values[field.Key].Choices, nil); len(choices) > 0 && choices[0].Label != "" {
 			return templateName + titleSeparator + choices[0].Label
 		}
 	}
 	for _, field := range fields {
-		if text := valueOr(values[field.Key].Text, ""); !isBlank(text) {
+		if text := getValueOr(values[field.Key].Text, ""); !isBlank(text) {
 			return templateName + titleSeparator + buildExcerpt(text)
 		}
 	}

@@ -58,7 +58,7 @@ func ValidateReview(input model.ReviewInput) []model.FieldError {
 		checkComment = checkRequiredText
 	}
 	var errs errorList
-	errs.add("comment", checkComment(valueOr(input.Comment, ""), MaxTextLength))
+	errs.add("comment", checkComment(getValueOr(input.Comment, ""), MaxTextLength))
 	return errs
 }
 
@@ -74,7 +74,7 @@ func getPhotoCountRange(field model.Field) (minimum, maximum float64) {
 	if field.Type == model.FieldTypeSignature {
 		return minimum, 1
 	}
-	return max(valueOr(field.Min, 0), minimum), valueOr(field.Max, DefaultMaxPhotoCount)
+	return max(getValueOr(field.Min, 0), minimum), getValueOr(field.Max, DefaultMaxPhotoCount)
 }
 
 func validateKilometerRange(km, kmEnd *float64, isDraft bool) errorList {
@@ -82,12 +82,12 @@ func validateKilometerRange(km, kmEnd *float64, isDraft bool) errorList {
 	if km != nil {
 		errs.add("km", checkRange(*km, 0, MaxKm))
 	} else {
-		errs.add("km", check(kmEnd == nil || isDraft, model.FieldErrorCodeRequired))
+		errs.add("km", checkCondition(kmEnd == nil || isDraft, model.FieldErrorCodeRequired))
 	}
 	if kmEnd != nil {
 		minimum := 0.0
 		if !isDraft {
-			minimum = max(valueOr(km, 0), 0)
+			minimum = max(getValueOr(km, 0), 0)
 		}
 		errs.add("kmEnd", checkRange(*kmEnd, minimum, MaxKm))
 	}
@@ -106,7 +106,7 @@ func checkUnique[T any](items []T, getKey func(T) string) violation {
 	for _, item := range items {
 		keys[getKey(item)] = true
 	}
-	return check(len(keys) == len(items), model.FieldErrorCodeDuplicate)
+	return checkCondition(len(keys) == len(items), model.FieldErrorCodeDuplicate)
 }
 
 func checkPhotoField(field model.Field, value model.FieldValue, photoCount float64, isDraft bool) violation {
@@ -130,7 +130,7 @@ func checkValueField(field model.Field, value model.FieldValue, photoCount float
 		return invalid
 	}
 	if isEmptyValue(value) {
-		return check(!field.Required || isDraft, model.FieldErrorCodeRequired)
+		return checkCondition(!field.Required || isDraft, model.FieldErrorCodeRequired)
 	}
 	// Each case requires that the property of the field's type is the only one that is set.
 	switch {
@@ -140,11 +140,11 @@ func checkValueField(field model.Field, value model.FieldValue, photoCount float
 		return checkNumber(field, *value.Number, isDraft)
 	case field.Type == model.FieldTypeDate && value == model.FieldValue{Date: value.Date}:
 		_, err := time.Parse(time.DateOnly, *value.Date)
-		return check(err == nil, model.FieldErrorCodeInvalid)
+		return checkCondition(err == nil, model.FieldErrorCodeInvalid)
 	case field.Type == model.FieldTypeTime && value == model.FieldValue{Time: value.Time}:
-		return check(timePattern.MatchString(*value.Time), model.FieldErrorCodeInvalid)
+		return checkCondition(timePattern.MatchString(*value.Time), model.FieldErrorCodeInvalid)
 	case field.Type == model.FieldTypeList && value == model.FieldValue{Choices: value.Choices}:
-		return check(len(*value.Choices) == 1, model.FieldErrorCodeInvalid)
+		return checkCondition(len(*value.Choices) == 1, model.FieldErrorCodeInvalid)
 	case field.Type == model.FieldTypeMultiList && value == model.FieldValue{Choices: value.Choices}:
 		return checkUnique(*value.Choices, func(choice model.CatalogChoice) string { return choice.Code })
 	case field.Type == model.FieldTypeCoordinates && value == model.FieldValue{Position: value.Position}:
@@ -158,12 +158,12 @@ func checkNumber(field model.Field, number float64, isDraft bool) violation {
 	if isDraft {
 		return checkRange(number, -MaxNumber, MaxNumber)
 	}
-	return checkRange(number, valueOr(field.Min, -MaxNumber), valueOr(field.Max, MaxNumber))
+	return checkRange(number, getValueOr(field.Min, -MaxNumber), getValueOr(field.Max, MaxNumber))
 }
 
 func checkPosition(position model.Position) violation {
 	if math.Abs(position.Lat) > 90 {
 		return violation{code: model.FieldErrorCodeLatitudeOutOfRange}
 	}
-	return check(math.Abs(position.Lng) <= 180, model.FieldErrorCodeLongitudeOutOfRange)
+	return checkCondition(math.Abs(position.Lng) <= 180, model.FieldErrorCodeLongitudeOutOfRange)
 }

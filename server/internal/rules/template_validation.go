@@ -10,7 +10,7 @@ import (
 // that their catalogs exist.
 func ValidateTemplateFields(fields []model.Field) []model.FieldError {
 	var errs errorList
-	errs.add("fields", check(len(fields) > 0, model.FieldErrorCodeRequired))
+	errs.add("fields", checkCondition(len(fields) > 0, model.FieldErrorCodeRequired))
 	errs.add("fields", checkLimit(len(fields) <= MaxFieldCount, model.FieldErrorCodeTooLong, MaxFieldCount))
 	if len(errs) > 0 {
 		return errs
@@ -39,18 +39,18 @@ func validateField(field model.Field, earlierFields map[string]model.Field) erro
 	prefix := "fields." + field.Key + "."
 
 	var errs errorList
-	errs.add(prefix+"key", check(!isDuplicate, model.FieldErrorCodeDuplicate))
+	errs.add(prefix+"key", checkCondition(!isDuplicate, model.FieldErrorCodeDuplicate))
 	errs.add(prefix+"label", checkRequiredText(field.Label, MaxLabelLength))
-	errs.add(prefix+"catalogId", check(!holdsChoices(field) || field.CatalogID != nil, model.FieldErrorCodeCatalogRequired))
+	errs.add(prefix+"catalogId", checkCondition(!holdsChoices(field) || field.CatalogID != nil, model.FieldErrorCodeCatalogRequired))
 	errs.add(prefix+"min", minViolation)
 	errs.add(prefix+"max", maxViolation)
-	errs.add(prefix+"unit", checkLength(valueOr(field.Unit, ""), MaxUnitLength))
+	errs.add(prefix+"unit", checkLength(getValueOr(field.Unit, ""), MaxUnitLength))
 	if field.Condition != nil {
-		errs.add(prefix+"condition", check(isValidCondition(*field.Condition, earlierFields), model.FieldErrorCodeInvalidCondition))
+		errs.add(prefix+"condition", checkCondition(isValidCondition(*field.Condition, earlierFields), model.FieldErrorCodeInvalidCondition))
 	}
 	if field.Formula != nil {
 		isValid := field.Type == model.FieldTypeNumber && isValidFormula(*field.Formula, earlierFields)
-		errs.add(prefix+"formula", check(isValid, model.FieldErrorCodeInvalidFormula))
+		errs.add(prefix+"formula", checkCondition(isValid, model.FieldErrorCodeInvalidFormula))
 	}
 	return errs
 }
@@ -63,11 +63,11 @@ func checkBounds(field model.Field) (minViolation, maxViolation violation) {
 	var minimum, maximum float64
 	switch field.Type {
 	case model.FieldTypeNumber:
-		minimum, maximum = valueOr(field.Min, -MaxNumber), valueOr(field.Max, MaxNumber)
+		minimum, maximum = getValueOr(field.Min, -MaxNumber), getValueOr(field.Max, MaxNumber)
 		minViolation, maxViolation = checkRange(minimum, -MaxNumber, MaxNumber), checkRange(maximum, -MaxNumber, MaxNumber)
 	case model.FieldTypePhoto:
 		minimum, maximum = getPhotoCountRange(field)
-		minViolation, maxViolation = checkPhotoCount(valueOr(field.Min, 0), 0), checkPhotoCount(maximum, 1)
+		minViolation, maxViolation = checkPhotoCount(getValueOr(field.Min, 0), 0), checkPhotoCount(maximum, 1)
 	default:
 		return violation{}, violation{}
 	}
@@ -90,7 +90,7 @@ func isValidCondition(condition model.Condition, earlierFields map[string]model.
 		return condition.Number != nil
 	}
 	isEquality := condition.Operator == model.ConditionOperatorIs || condition.Operator == model.ConditionOperatorIsNot
-	return holdsChoices(source) && isEquality && valueOr(condition.Code, "") != ""
+	return holdsChoices(source) && isEquality && getValueOr(condition.Code, "") != ""
 }
 
 func isValidFormula(formula model.Formula, earlierFields map[string]model.Field) bool {

@@ -38,7 +38,7 @@ func BuildSearchText(record *model.Record) string {
 		if value.Text != nil {
 			lines = append(lines, *value.Text)
 		}
-		for _, choice := range valueOr(value.Choices, nil) {
+		for _, choice := range getValueOr(value.Choices, nil) {
 			lines = append(lines, choice.Label)
 		}
 	}
@@ -54,7 +54,7 @@ func isBlank(text string) bool {
 	return strings.TrimFunc(text, isSpace) == ""
 }
 
-func valueOr[T any](pointer *T, fallback T) T {
+func getValueOr[T any](pointer *T, fallback T) T {
 	if pointer == nil {
 		return fallback
 	}

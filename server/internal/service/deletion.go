@@ -29,7 +29,7 @@ func (s *Service) RequestDeletion(ctx context.Context, actor model.Actor) error 
 		}
 		// With the projects locked, two administrators cannot each count on the other to remain.
 		var memberships []model.Membership
-		err = visitLockedMemberships(ctx, tx, user.Email, anyMembership, func(membership model.Membership) error {
+		err = visitLockedMemberships(ctx, tx, user.Email, isAnyMembership, func(membership model.Membership) error {
 			memberships = append(memberships, membership)
 			return nil
 		})
@@ -103,7 +103,7 @@ func deleteUserWithMemberships(ctx context.Context, tx *store.Tx, userID model.I
 	if err != nil {
 		return err
 	}
-	err = visitLockedMemberships(ctx, tx, user.Email, anyMembership, func(membership model.Membership) error {
+	err = visitLockedMemberships(ctx, tx, user.Email, isAnyMembership, func(membership model.Membership) error {
 		if err := republishCreatedDeliverables(ctx, tx, membership.ProjectID, userID); err != nil {
 			return err
 		}

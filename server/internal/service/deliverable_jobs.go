@@ -183,6 +183,3 @@ func (s *Service) failDeliverable(ctx context.Context, attempt store.Deliverable
 func markFailed(job *store.Deliverable, code model.ProblemCode) {
 	job.Status, job.Error, job.DueAt = model.DeliverableStatusFailed, &code, nil
 }
-
-// getAttemptPrefix starts the suffix of every file of the current attempt of job.
-func getAttemptPrefix(job store.Deliverable) string { return "-" + *job.AttemptID + "-" }

@@ -17,14 +17,6 @@ import (
 	"tramo/server/internal/store"
 )
 
-const deliverableKeyPrefix = "deliverable-"
-
-var contentTypesByFormat = map[model.DeliverableFormat]string{
-	model.DeliverableFormatPdf:  pdf.ContentType,
-	model.DeliverableFormatXlsx: xlsx.ContentType,
-	model.DeliverableFormatKml:  kml.ContentType,
-}
-
 // renderResult is what an attempt publishes.
 type renderResult struct {
 	files   []model.DeliverableFile
@@ -107,10 +99,6 @@ func (s *Service) saveVolume(job store.Deliverable, number int, write func(io.Wr
 		return file.Commit(getVolumeFileName(job, number))
 	})
 	return saved, nil
-}
-
-func getVolumeFileName(job store.Deliverable, number int) string {
-	return getDeliverableFileName(job, fmt.Sprintf("%s%d.%s", getAttemptPrefix(job), number, job.Format))
 }
 
 // buildVolumeName pads the number, so that a file manager lists the volumes in order.

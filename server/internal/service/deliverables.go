@@ -5,7 +5,6 @@ import (
 	"errors"
 	"time"
 
-	"tramo/server/internal/filestore"
 	"tramo/server/internal/model"
 	"tramo/server/internal/queue"
 	"tramo/server/internal/store"
@@ -160,14 +159,3 @@ func (s *Service) enqueueDeliverable(tx *store.Tx, job store.Deliverable) {
 }
 
 func getLinkExpiry(now time.Time) time.Time { return now.AddDate(1, 0, 0) }
-
-func getDeliverableFileName(job store.Deliverable, suffix string) string {
-	return filestore.Name(job.ProjectID, filestore.KindDeliverable, job.ID, suffix)
-}
-
-// removeDeliverableFiles removes the files of job whose suffix starts with prefix.
-func (s *Service) removeDeliverableFiles(job store.Deliverable, prefix string) {
-	if err := s.files.RemoveByPrefix(getDeliverableFileName(job, prefix)); err != nil {
-		s.logger.Warn("deliverable files were not removed", "deliverableId", job.ID, "error", err)
-	}
-}

@@ -93,7 +93,7 @@ func isInvited(membership store.Membership) bool {
 func isActive(membership store.Membership) bool {
 	return membership.Status == model.MembershipStatusActive
 }
-func anyMembership(store.Membership) bool { return true }
+func isAnyMembership(store.Membership) bool { return true }
 
 // visitLockedMemberships calls visit, with the project locked, for each membership of email that
 // isSelected accepts.

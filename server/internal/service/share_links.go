@@ -4,9 +4,7 @@ import (
 	"bytes"
 	"context"
 	"errors"
-	"fmt"
 	"io/fs"
-	"strings"
 	"time"
 
 	"tramo/server/internal/auth"
@@ -139,47 +137,4 @@ func rejectRevokedLink(job store.Deliverable) error {
 		return model.NewError(model.ProblemCodeLinkRevoked, "the links of deliverable %s were revoked", job.ID)
 	}
 	return nil
-}
-
-// openDeliverableFile opens a file for a supervisor or administrator, whatever the state of its link.
-func (s *Service) openDeliverableFile(ctx context.Context, actor model.Actor, key string) (File, error) {
-	job, number, err := s.getVolumeAs(ctx, actor, key)
-	if err != nil {
-		return File{}, err
-	}
-	return s.openVolume(job, number)
-}
-
-// getVolumeAs resolves a key of the form deliverable-<id>-<number>.
-func (s *Service) getVolumeAs(ctx context.Context, actor model.Actor, key string) (store.Deliverable, int, error) {
-	deliverableID := strings.TrimPrefix(key[:max(0, strings.LastIndex(key, "-"))], deliverableKeyPrefix)
-	if !model.IsID(deliverableID) {
-		return store.Deliverable{}, 0, store.ErrNotFound
-	}
-	job, err := getDeliverableAs(ctx, s.store.Queries, actor, deliverableID)
-	if err != nil {
-		return job, 0, err
-	}
-	number, ok := findVolumeNumber(job, key)
-	if !ok {
-		return job, 0, store.ErrNotFound
-	}
-	return job, number, nil
-}
-
-func findVolumeNumber(job store.Deliverable, key string) (int, bool) {
-	for index, file := range job.Files {
-		if file.Key == key {
-			return index + 1, true
-		}
-	}
-	return 0, false
-}
-
-func (s *Service) openVolume(job store.Deliverable, number int) (File, error) {
-	content, err := s.files.Open(getVolumeFileName(job, number))
-	if err != nil {
-		return File{}, fmt.Errorf("open volume %d of deliverable %s: %w", number, job.ID, err)
-	}
-	return File{Content: content, ContentType: contentTypesByFormat[job.Format], Name: job.Files[number-1].Name}, nil
 }

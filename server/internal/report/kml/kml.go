@@ -172,16 +172,16 @@ func buildDescription(document *report.Document, record report.Record) string {
 	entries = append(entries, locale.ListPeople(record.Record)...)
 
 	var description strings.Builder
-	fmt.Fprintf(&description, "<h3>%s</h3><table cellpadding=3>", escape(locale.FormatRecordName(record.Record)))
+	fmt.Fprintf(&description, "<h3>%s</h3><table cellpadding=3>", escapeHTML(locale.FormatRecordName(record.Record)))
 	for _, entry := range entries {
-		fmt.Fprintf(&description, "<tr valign=top><td>%s</td><td><b>%s</b></td></tr>", escape(entry.Label), escape(entry.Value))
+		fmt.Fprintf(&description, "<tr valign=top><td>%s</td><td><b>%s</b></td></tr>", escapeHTML(entry.Label), escapeHTML(entry.Value))
 	}
 	description.WriteString("</table>")
 
 	for _, field := range record.Fields {
 		for _, photo := range record.GetPhotos(field.Key) {
 			if photo.RemoteKey == nil {
-				fmt.Fprintf(&description, "<p>%s</p>", escape(report.Join(field.Label, locale.NotReceived)))
+				fmt.Fprintf(&description, "<p>%s</p>", escapeHTML(report.Join(field.Label, locale.NotReceived)))
 				continue
 			}
 			caption := field.Label
@@ -189,12 +189,12 @@ func buildDescription(document *report.Document, record report.Record) string {
 				caption = report.Join(report.FormatPhotoLabel(field, photo), locale.FormatCaptureTime(photo))
 			}
 			fmt.Fprintf(&description, `<p><a href="%[1]s"><img src="%[1]s" width=360></a><br>%[2]s</p>`,
-				html.EscapeString(document.BuildPhotoURL(photo.ID)), escape(caption))
+				html.EscapeString(document.BuildPhotoURL(photo.ID)), escapeHTML(caption))
 		}
 	}
 	return description.String()
 }
 
-func escape(text string) string {
+func escapeHTML(text string) string {
 	return strings.ReplaceAll(html.EscapeString(text), "\n", "<br>")
 }

@@ -102,7 +102,7 @@ func (l *layout) drawBreakdown(matrix quantityMatrix, fields []model.Field) {
 		columns = append(columns, tableColumn{report.FormatHeading(field), amountAreaWidth / float64(max(len(fields), 2)), alignRight})
 		breakdown.decimalCounts = append(breakdown.decimalCounts, matrix.countDecimals(field))
 	}
-	breakdown.table = l.startSummaryTable(report.Join(l.locale.Breakdown, flatten(matrix.section.Template.Name)), "", columns, 1)
+	breakdown.table = l.startSummaryTable(report.Join(l.locale.Breakdown, collapseSpaces(matrix.section.Template.Name)), "", columns, 1)
 
 	breakdown.drawAmounts(l.locale.TotalApproved, colorPrimaryTint, func(total model.QuantityTotal) model.Decimal { return total.Approved })
 	if counts := report.Count(matrix.section); counts.Approved < counts.Records {

@@ -13,7 +13,7 @@ func (l *layout) composePages(records []report.Record, photosPerPage int, drawPa
 	for len(records) > 0 {
 		count := countPageCandidates(records, photosPerPage)
 		for count > 1 {
-			maxCount := l.sharePage(records[:count], photosPerPage, draw)
+			maxCount := l.dividePage(records[:count], photosPerPage, draw)
 			if maxCount == count {
 				break
 			}
@@ -42,9 +42,9 @@ func countPageCandidates(records []report.Record, photosPerPage int) int {
 	return max(1, count)
 }
 
-// sharePage divides the rest of the page among records in proportion to their rows, and returns their
+// dividePage divides the rest of the page among records in proportion to their rows, and returns their
 // count. When one does not fit in its part, it draws nothing and returns a lower count to try.
-func (l *layout) sharePage(records []report.Record, photosPerPage int, draw drawRecordFunc) int {
+func (l *layout) dividePage(records []report.Record, photosPerPage int, draw drawRecordFunc) int {
 	start := l.save()
 	rowCount := 0
 	for _, record := range records {

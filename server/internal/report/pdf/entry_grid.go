@@ -55,7 +55,7 @@ func (l *layout) drawEntryRow(row []entryCell, style entryGridStyle) {
 	columnWidth := l.width / entryColumnCount
 	texts := make([]*paragraph, len(row))
 	for index, cell := range row {
-		texts[index] = l.wrap(flatten(cell.entry.Label), styleCaption, float64(cell.span)*columnWidth-2*entryPadding)
+		texts[index] = l.wrap(collapseSpaces(cell.entry.Label), styleCaption, float64(cell.span)*columnWidth-2*entryPadding)
 		texts[index].addLine(cell.entry.Value, selectValueStyle(cell.entry.Value, styleValue))
 	}
 
@@ -66,7 +66,7 @@ func (l *layout) drawEntryRow(row []entryCell, style entryGridStyle) {
 		parts := make([]*paragraph, len(row))
 		height := 0.0
 		for index, text := range texts {
-			parts[index] = text.cut(l.remainingHeight() - 2*verticalPadding)
+			parts[index] = text.takeLines(l.remainingHeight() - 2*verticalPadding)
 			height = max(height, parts[index].height()+2*verticalPadding)
 		}
 		bounds := box{x: marginSide, y: l.reserve(height), height: height}

@@ -100,7 +100,7 @@ func (l *layout) buildCaption(item gridPhoto, maxWidth float64) *paragraph {
 		caption.add(name, styleSmallStrong.withColor(colorPrimary))
 	}
 
-	label := flatten(item.group.Field.Label)
+	label := collapseSpaces(item.group.Field.Label)
 	position := ""
 	if len(item.group.Photos) > 1 {
 		position = fmt.Sprintf(" %d/%d", item.index+1, len(item.group.Photos))
@@ -108,7 +108,7 @@ func (l *layout) buildCaption(item gridPhoto, maxWidth float64) *paragraph {
 	caption.addSeparator(gapMedium, l.measure(label+position, styleSmallStrong))
 	caption.add(label, styleSmallStrong).add(position, styleSmallLabel)
 	if photo.Caption != nil {
-		caption.addSeparator(gapMedium, l.measure(*photo.Caption, styleSmall)).add(flatten(*photo.Caption), styleSmall)
+		caption.addSeparator(gapMedium, l.measure(*photo.Caption, styleSmall)).add(collapseSpaces(*photo.Caption), styleSmall)
 	}
 
 	coordinates := l.locale.FormatCapturePosition(photo)

@@ -29,7 +29,7 @@ func (r *renderer) layOutHeader() (*page, float64) {
 	if project.RoadName != nil {
 		subtitle = report.Join(subtitle, *project.RoadName)
 	}
-	text := r.wrap(flatten(project.Name), styleProject, right-left).addLine(flatten(subtitle), styleSmallLabel)
+	text := r.wrap(collapseSpaces(project.Name), styleProject, right-left).addLine(collapseSpaces(subtitle), styleSmallLabel)
 	height := max(text.height(), contractorLogo.height, clientLogo.height)
 
 	header.drawText(text, left, marginTop+(height-text.height())/2, alignLeft)

@@ -18,7 +18,7 @@ type layout struct {
 	y                  float64
 	// repeatHeading draws what a page needs at its top to be understood, such as a table header.
 	repeatHeading func()
-	// isPageEmpty is true while the page holds only headings, so that a page break would strand them.
+	// isPageEmpty is true while the page holds only headings, so that a page break would orphan them.
 	isPageEmpty bool
 }
 
@@ -119,7 +119,7 @@ func (l *layout) drawSection(section report.Section) {
 }
 
 func (l *layout) drawSectionHeading(title, note string) {
-	text := l.wrap(flatten(title), styleSection, l.width)
+	text := l.wrap(collapseSpaces(title), styleSection, l.width)
 	text.addSeparator(gapMedium, l.measure(note, styleSmallLabel)).add(note, styleSmallLabel)
 	l.drawText(text, marginSide, l.y, alignLeft)
 	l.y += text.height() + gapMedium
@@ -133,7 +133,7 @@ func (l *layout) bookmarkRecord(record report.Record) {
 // drawContinuation names record at the top of a page that it continues on.
 func (l *layout) drawContinuation(record report.Record) {
 	badge := l.newKilometerBadge(record)
-	text := l.wrap(flatten(report.Join(l.locale.FormatRecordNumber(record.Record), record.Title)), styleValue, l.width-badge.width-gapMedium)
+	text := l.wrap(collapseSpaces(report.Join(l.locale.FormatRecordNumber(record.Record), record.Title)), styleValue, l.width-badge.width-gapMedium)
 	text.add(fmt.Sprintf(" (%s)", l.locale.Continued), styleSmallLabel)
 	badge.draw(l.page, marginSide, l.y)
 	l.drawText(text, marginSide+badge.width+gapMedium, l.y+1.5, alignLeft)
@@ -144,7 +144,7 @@ func (l *layout) drawContinuation(record report.Record) {
 func (l *layout) joinEntries(entries []report.Entry, valueStyle textStyle, maxWidth float64) *paragraph {
 	text := l.newParagraph(maxWidth)
 	for _, entry := range entries {
-		label := strings.TrimSuffix(flatten(entry.Label), ":") + ": "
+		label := strings.TrimSuffix(collapseSpaces(entry.Label), ":") + ": "
 		text.addSeparator(12, l.measure(label, styleSmallLabel)+l.measure(entry.Value, valueStyle))
 		text.add(label, styleSmallLabel).add(entry.Value, selectValueStyle(entry.Value, valueStyle))
 	}

@@ -20,7 +20,7 @@ func (l *layout) drawCardBand(record report.Record) {
 	kilometers, status := l.newKilometerBadge(record), l.newStatusBadge(record.Status)
 	title := l.newParagraph(l.width - kilometers.width - status.width - 2*padding - 2*gapMedium)
 	title.add(l.locale.FormatRecordNumber(record.Record), styleSmallStrong.withColor(colorPrimaryTint))
-	title.addLine(flatten(record.Title), textStyle{fontBlack, 13, colorWhite})
+	title.addLine(collapseSpaces(record.Title), textStyle{fontBlack, 13, colorWhite})
 
 	height := title.height() + 2*verticalPadding
 	band := box{marginSide, l.reserve(height), l.width, height}

@@ -16,13 +16,13 @@ func (l *layout) drawRecordHeading(record report.Record) {
 	titleX := marginSide + kilometers.width + gapMedium
 	title := l.newParagraph(l.width - kilometers.width - status.width - 2*gapMedium)
 	title.add(l.locale.FormatRecordNumber(record.Record), styleHeading.withColor(colorPrimary))
-	title.addSeparator(gapMedium, 0).add(flatten(record.Title), styleHeading)
+	title.addSeparator(gapMedium, 0).add(collapseSpaces(record.Title), styleHeading)
 
 	byline := []string{l.locale.FormatCreationTime(record.Record)}
 	for _, person := range l.locale.ListPeople(record.Record) {
 		byline = append(byline, person.Label+" "+person.Value)
 	}
-	bylineText := l.wrap(flatten(report.Join(byline...)), styleSmallLabel, l.width)
+	bylineText := l.wrap(collapseSpaces(report.Join(byline...)), styleSmallLabel, l.width)
 
 	titleHeight := max(badgeHeight, title.height()) + gapSmall
 	l.repeatHeading = func() { l.drawContinuation(record) }

@@ -72,8 +72,8 @@ func drawDocument(t *rapid.T, f *fixture, images [][]byte) {
 	}
 }
 
-// getInkBounds returns the area that text or an image covers.
-func (r *renderer) getInkBounds(item element) (box, bool) {
+// getPaintedBounds returns the area that text or an image covers.
+func (r *renderer) getPaintedBounds(item element) (box, bool) {
 	switch typed := item.(type) {
 	case imageElement:
 		return typed.box, true
@@ -98,7 +98,7 @@ func TestNothingOverlapsOrLeavesThePageForAnyInputWithinTheLimits(t *testing.T) 
 		for pageIndex, content := range r.layOutVolume(0) {
 			var previous []box
 			for _, item := range content.elements {
-				bounds, ok := r.getInkBounds(item)
+				bounds, ok := r.getPaintedBounds(item)
 				if !ok {
 					continue
 				}

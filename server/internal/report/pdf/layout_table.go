@@ -101,7 +101,7 @@ func (l *layout) newFieldColumn(section report.Section, field model.Field) (tabl
 	if width == 0 {
 		return tableColumn{}, false
 	}
-	column := tableColumn{heading: flatten(report.FormatHeading(field))}
+	column := tableColumn{heading: collapseSpaces(report.FormatHeading(field))}
 	width = max(width, l.measureLongestWord(column.heading, styleChip), l.measure(column.heading, styleChip)/2)
 	width = min(width+1, maxFieldColumnWidth)
 	column.width = width + 2*cellPadding

@@ -13,11 +13,11 @@ const (
 	signatureColumnCount   = 3
 )
 
-// signature is a line to sign on, with a captured image above it or room for a pen.
+// signature is a line to sign on, with a captured image above it or blank space for a handwritten one.
 type signature struct {
 	photo   *model.Photo
 	caption *paragraph
-	// height is the room above the line.
+	// height is the space above the line.
 	height float64
 }
 
@@ -29,7 +29,7 @@ func (l *layout) listSignatures(record report.Record, height float64) []signatur
 	var signatures []signature
 	for _, group := range record.GroupPhotos(model.FieldTypeSignature) {
 		for index := range group.Photos {
-			caption := l.wrap(flatten(group.Field.Label), styleSmallLabel, l.getSignatureWidth())
+			caption := l.wrap(collapseSpaces(group.Field.Label), styleSmallLabel, l.getSignatureWidth())
 			signatures = append(signatures, signature{&group.Photos[index], caption, height})
 		}
 	}

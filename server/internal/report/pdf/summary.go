@@ -55,7 +55,7 @@ func (l *layout) drawFacts() {
 		road = append(road, "km "+rules.FormatKilometerRange(*project.KmStart, project.KmEnd))
 	}
 	valueWidth := l.width - labelWidth
-	wrapValue := func(value string) *paragraph { return l.wrap(flatten(value), styleValue, valueWidth) }
+	wrapValue := func(value string) *paragraph { return l.wrap(collapseSpaces(value), styleValue, valueWidth) }
 	generated := l.locale.FormatDateTime(l.document.GeneratedAt)
 
 	facts := []struct {
@@ -137,7 +137,7 @@ func (l *layout) drawSignOffs() {
 	var lines []signature
 	for _, signOff := range l.document.Project.ReportSettings.SignOffs {
 		caption := l.wrap(l.locale.SignOffRoles[signOff.Role], styleSmallLabel, l.getSignatureWidth())
-		caption.addLine(flatten(signOff.Name), styleValue).addLine(flatten(signOff.Title), styleSmallLabel)
+		caption.addLine(collapseSpaces(signOff.Name), styleValue).addLine(collapseSpaces(signOff.Title), styleSmallLabel)
 		lines = append(lines, signature{caption: caption, height: signatureHeight})
 	}
 	if len(lines) == 0 {

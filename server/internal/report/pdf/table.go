@@ -49,7 +49,7 @@ func (t table) drawRow(texts []string, style textStyle, background color) box {
 	cells := make([]*paragraph, len(texts))
 	height := 0.0
 	for index, text := range texts {
-		cells[index] = t.wrap(flatten(text), style, t.columns[index].width-2*cellPadding)
+		cells[index] = t.wrap(collapseSpaces(text), style, t.columns[index].width-2*cellPadding)
 		height = max(height, cells[index].height()+2*cellVerticalPadding)
 	}
 	bounds := box{marginSide, t.reserve(height), t.width, height}

@@ -156,8 +156,8 @@ func (p *paragraph) height() float64 {
 	return total
 }
 
-// cut removes the leading lines that fit in maxHeight and returns them.
-func (p *paragraph) cut(maxHeight float64) *paragraph {
+// takeLines removes the leading lines that fit in maxHeight and returns them.
+func (p *paragraph) takeLines(maxHeight float64) *paragraph {
 	head := p.typesetter.newParagraph(p.maxWidth)
 	for len(p.lines) > 0 && p.lines[0].height() <= maxHeight {
 		maxHeight -= p.lines[0].height()
@@ -184,5 +184,5 @@ func cleanText(text string) string {
 	}, norm.NFC.String(text))
 }
 
-// flatten puts text on one line, where a line break has no meaning.
-func flatten(text string) string { return strings.Join(strings.Fields(text), " ") }
+// collapseSpaces puts text on one line, where a line break has no meaning.
+func collapseSpaces(text string) string { return strings.Join(strings.Fields(text), " ") }

@@ -6,6 +6,28 @@ import (
 	"tramo/server/internal/model"
 )
 
+// WriteSignInPage writes the page that the link in a sign-in mail opens. Mail clients do not link
+// to custom schemes, so this page passes the token on to the app.
+func WriteSignInPage(w io.Writer, language model.Language, token string, purpose *model.CodePurpose) error {
+	page := composeSignInPage(translator(language), "tramo://sign-in?"+EncodeSignInQuery(token, purpose))
+	page.Language = language
+	return htmlLayout.Execute(w, page)
+}
+
+func composeSignInPage(t translator, appURL string) content {
+	return content{
+		Subject: t.format("Open Tramo", "Abrir Tramo"),
+		Heading: t.format("Continue in the app", "Continúa en la app"),
+		Introduction: t.format(
+			"Tap the button on the phone where Tramo is installed.",
+			"Toca el botón en el teléfono donde está instalado Tramo."),
+		Action: &action{Label: t.format("Open Tramo", "Abrir Tramo"), URL: appURL},
+		Instructions: t.format(
+			"On another device? Type the 6-digit code from the e-mail in the app instead.",
+			"¿Estás en otro dispositivo? Escribe en la app el código de 6 dígitos del correo."),
+	}
+}
+
 // WriteLinkPage writes the page that a share link shows in place of its file.
 func WriteLinkPage(w io.Writer, language model.Language, state model.LinkState) error {
 	t := translator(language)
