@@ -75,6 +75,13 @@ func TestReadsLineAndPostsOfEveryFormat(t *testing.T) {
 	}
 }
 
+func TestGeoJSONFeatureWithAMisspelledTypeKeepsItsKm(t *testing.T) {
+	content, err := parseFile([]byte(strings.ReplaceAll(sampleGeoJSON, `"Feature"`, `"feature"`)))
+
+	require.NoError(t, err)
+	require.Equal(t, samplePosts, content.posts)
+}
+
 func TestRejectsFile(t *testing.T) {
 	wrapCoordinates := func(coordinates string) string {
 		return "<kml><Placemark><LineString><coordinates>" + coordinates + "</coordinates></LineString></Placemark></kml>"

@@ -76,7 +76,7 @@ func (o *geoJSONObject) collect(feature attributes, content *fileContent) error 
 }
 
 func (o *geoJSONObject) collectChildren(feature attributes, content *fileContent) error {
-	if o.Type == "Feature" {
+	if o.Geometry != nil {
 		var properties []property
 		for _, name := range slices.Sorted(maps.Keys(o.Properties)) {
 			if value := o.Properties[name]; value != nil {
