@@ -15,7 +15,7 @@ const (
 	// To avoid a page break, frames shrink to a height of these ratios of their width. They shrink
 	// further to keep one record on its page than to share a page.
 	minOwnPageRatio    = 0.4
-	minSharedPageRatio = 0.55
+	minSharedPageRatio = 0.5
 	// legibleFrameHeight is enough for a frame of any width.
 	legibleFrameHeight = 160.0
 )

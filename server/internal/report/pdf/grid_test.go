@@ -130,6 +130,19 @@ func TestAnnexStacksThreeLandscapePhotosInAColumnPerRecord(t *testing.T) {
 	assert.Regexp(t, "No. 1 .* Before .* No. 2 .* Before .* No. 1 .* During .* No. 2 .* During", file.Pages[2].Text)
 }
 
+func TestAnnexFitsThreePairsOfPhotosOnAPage(t *testing.T) {
+	f := newFixture(t)
+	version := f.AddTemplate("Pothole", newRepairFields()...)
+	f.SetLayout(model.PdfLayoutTable, 6)
+	for range 3 {
+		record := f.AddRecord(version, nil)
+		f.AddPhotos(record, "Before", 1)
+		f.AddPhotos(record, "After", 1)
+	}
+
+	assert.Equal(t, []int{0, 0, 6}, f.render(t).CountImagesByPage())
+}
+
 func TestAnnexKeepsThreePortraitPhotosInARowPerRecord(t *testing.T) {
 	f := newFixture(t)
 	f.addRepairRecords(2, createJPEG(t, 48, 64))
