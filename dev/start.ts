@@ -1,11 +1,9 @@
 // `npm run dev`: the server, a fake SMTP inbox and Metro, on a database that is seeded once.
 import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import {createServer} from 'node:net';
 import path from 'node:path';
 import {countUsers} from './backend/database';
 import {startMailInbox} from './backend/mailInbox';
-import {listenOnLoopback} from './backend/network';
+import {isPortOpen} from './backend/network';
 import {stopProcess, waitUntilReady} from './backend/serverProcess';
 import {databaseUrl, rootDirectory, SetupError} from './backend/settings';
 import {type BackendUrls, startBackend} from './backend/startBackend';
@@ -25,13 +23,11 @@ async function stopAll(exitCode: number): Promise<never> {
 }
 
 async function checkPortIsFree(port: number, settingName: string): Promise<void> {
-  const server = createServer();
-  await listenOnLoopback(server, port).catch(() => {
+  if (await isPortOpen(port)) {
     throw new SetupError(
       `Port ${port} is in use. Stop its process, or set ${settingName} in .env.`,
     );
-  });
-  await once(server.close(), 'close');
+  }
 }
 
 async function startMetro(): Promise<void> {

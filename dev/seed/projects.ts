@@ -53,9 +53,7 @@ export async function createCatalog(
 /** A field whose order is its index, and which is optional by default. */
 export type FieldDefinition = Omit<Field, 'order' | 'required'> & {required?: boolean};
 
-export interface TemplateDefinition extends Partial<
-  Pick<TemplateInput, 'pdfLayout' | 'photosPerPage'>
-> {
+interface TemplateDefinition extends Partial<Pick<TemplateInput, 'pdfLayout' | 'photosPerPage'>> {
   name: string;
   fields: FieldDefinition[];
 }

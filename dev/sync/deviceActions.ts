@@ -10,7 +10,7 @@ export const changeNetwork: Action = async ({random}, {app}) => {
 };
 
 /** Kills the process in the middle of whatever it is doing. */
-export const restart: Action = async ({faults}, actor) => {
+export const restartApp: Action = async ({faults}, actor) => {
   faults.counts.restart++;
   actor.openForm = undefined;
   await actor.app.launch();

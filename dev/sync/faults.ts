@@ -20,7 +20,7 @@ export const FAULT_NAMES = [
   'restart',
 ] as const;
 
-export type FaultName = (typeof FAULT_NAMES)[number];
+type FaultName = (typeof FAULT_NAMES)[number];
 export type FaultCounts = Record<FaultName, number>;
 
 export function createFaultCounts(): FaultCounts {

@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import {createHash} from 'node:crypto';
 import {readdir} from 'node:fs/promises';
 import path from 'node:path';
 import {canSupervise, canViewRecord} from '../../src/domain/permissions';
 import {selectProject, selectRecords, selectSignOutReason, selectSyncItems} from '../../src/redux';
 import type {ChangePage, ServerRecord} from '../../src/types/api';
 import {getData} from '../seed/account';
+import {downloadFile} from '../seed/deliverables';
+import {computeSha256} from '../seed/records';
 import {getNote} from './ledger';
 import type {Actor, World} from './world';
 
@@ -151,10 +152,7 @@ export async function checkPhotos(
   const filePaths = await readdir(path.join(filesDirectory, projectId), {recursive: true});
   for (const {id, remoteKey, sha256} of photos) {
     assert.ok(remoteKey, `Photo ${id} was never uploaded`);
-    const bytes = await getData(
-      admin.api.GET('/files/{key}', {params: {path: {key: remoteKey}}, parseAs: 'arrayBuffer'}),
-    );
-    assert.equal(createHash('sha256').update(new Uint8Array(bytes)).digest('hex'), sha256);
+    assert.equal(computeSha256(await downloadFile(admin, remoteKey)), sha256);
     assert.equal(
       filePaths.filter(filePath => path.parse(filePath).name === id).length,
       1,

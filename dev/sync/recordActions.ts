@@ -101,7 +101,7 @@ export const deleteDraft: Action = async (world, actor) => {
   return record !== undefined;
 };
 
-export const review: Action = async (world, actor) => {
+export const reviewSubmittedRecord: Action = async (world, actor) => {
   const record = pickRecord(
     world,
     actor,

@@ -27,7 +27,7 @@ const actionWeights: [Action, number][] = [
   [recordActions.openNewRecord, 5],
   [recordActions.openStoredRecord, 14],
   [recordActions.deleteDraft, 2],
-  [recordActions.review, 10],
+  [recordActions.reviewSubmittedRecord, 10],
   [recordActions.toggleExclusion, 1],
   [recordActions.chooseCopy, 6],
   [projectActions.editCatalog, 2],
@@ -37,7 +37,7 @@ const actionWeights: [Action, number][] = [
   [projectActions.editSavedQuery, 1],
   [deviceActions.changeNetwork, 6],
   [deviceActions.requestSync, 2],
-  [deviceActions.restart, 3],
+  [deviceActions.restartApp, 3],
   [deviceActions.setWrongClock, 1],
   [deviceActions.clearCache, 1],
   [deviceActions.signUserOut, 1],
@@ -48,7 +48,7 @@ const actions = actionWeights.flatMap(([action, weight]) => Array<Action>(weight
 const writeActions = new Set([
   recordActions.saveOpenForm,
   recordActions.deleteDraft,
-  recordActions.review,
+  recordActions.reviewSubmittedRecord,
   recordActions.toggleExclusion,
   recordActions.chooseCopy,
   ...Object.values(projectActions),
@@ -69,7 +69,7 @@ const EXPECTED_ERROR_CODES: ErrorCode[] = [
   'not_found',
 ];
 
-export interface RunResult {
+interface RunResult {
   operationCount: number;
   conflictCount: number;
   photoCount: number;
@@ -123,7 +123,7 @@ function chooseAction({random}: World, {app, openForm}: Actor): Action {
 }
 
 /** Lets time pass for every device. Requests are often still in flight afterwards. */
-async function passTime({actors, random}: World): Promise<void> {
+async function advanceClocks({actors, random}: World): Promise<void> {
   const durationMs = random.pickItem([0, 0, 0, 1_000, 1_000, 5_000, 31_000]);
   await Promise.all(actors.map(({app}) => app.clock.advance(durationMs)));
   const isWaiting = random.nextNumber(0, 1) < 0.3;
@@ -145,7 +145,7 @@ async function runActions(world: World): Promise<{operationCount: number; confli
     });
     if (isDone) {
       operationCount += Number(writeActions.has(action));
-      await passTime(world);
+      await advanceClocks(world);
     }
     for (const checked of world.actors) {
       checkDevice(world, checked);
@@ -171,7 +171,7 @@ async function syncAll({actors}: World): Promise<void> {
 }
 
 /** Ends the faults, and restarts each app so that only what it stored is checked. */
-async function recover(world: World): Promise<void> {
+async function endFaults(world: World): Promise<void> {
   const {actors, faults, projectId, team} = world;
   faults.isEnabled = false;
   for (const actor of actors) {
@@ -193,7 +193,7 @@ export async function runSimulation(cluster: Cluster, seed: number): Promise<Run
   const world = await createWorld(cluster, seed);
   try {
     const counts = await runActions(world);
-    await recover(world);
+    await endFaults(world);
     const server = await readServerState(world);
     for (const actor of world.actors) {
       checkDevice(world, actor);

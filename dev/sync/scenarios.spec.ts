@@ -34,7 +34,7 @@ async function startApp(account: Account): Promise<TestApp> {
   return app;
 }
 
-async function sync(...syncedApps: TestApp[]): Promise<void> {
+async function syncApps(...syncedApps: TestApp[]): Promise<void> {
   for (const app of syncedApps) {
     await app.dispatch(syncNow());
     await app.waitUntilIdle();
@@ -94,7 +94,7 @@ async function setUp() {
   const team = await createUniqueTeam(cluster);
   const admin = await startApp(team.admin);
   const design = await designTemplate(admin, team.project.id);
-  await sync(admin);
+  await syncApps(admin);
   return {team, admin, agent: await startApp(team.agent), ...design};
 }
 
@@ -145,11 +145,11 @@ describe('the app against the server', {timeout: 300_000}, () => {
         photos: await capturePhotos(agent, 7),
       });
       await agent.waitUntilIdle();
-      await sync(admin);
+      await syncApps(admin);
       await admin.dispatch(
         reviewRecord(selectRecord(admin.state, recordId)!, {decision: 'approve'}),
       );
-      await sync(admin, agent);
+      await syncApps(admin, agent);
       return {team, admin, agent, recordId};
     }
 
@@ -174,7 +174,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
     test('the late photos are accepted', async () => {
       const {team, agent, recordId} = await approveIncompleteRecord();
       agent.intercept = null;
-      await sync(agent);
+      await syncApps(agent);
       assert.equal(
         (await getRecord(team.admin, recordId)).photos.filter(photo => photo.remoteKey).length,
         7,
@@ -197,7 +197,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
     await admin.dispatch(
       saveTemplate(templateId, {...selectTemplate(admin.state, templateId)!, archived: true}),
     );
-    await sync(admin);
+    await syncApps(admin);
     await agent.setOnline(true);
     const {status, templateVersion} = await getRecord(team.agent, recordId);
     assert.deepEqual({status, templateVersion}, {status: 'submitted', templateVersion: 1});
@@ -244,7 +244,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
     const {team, agent, target} = await setUp();
     agent.intercept = onRoute(/photos$/, dropRequest);
     await agent.saveForm(target, {values, photos: await capturePhotos(agent, 2)});
-    await sync(agent);
+    await syncApps(agent);
     const {memberships} = await getData(
       team.supervisor.api.GET('/projects/{id}/members', {params: {path: {id: target.projectId}}}),
     );
@@ -256,17 +256,17 @@ describe('the app against the server', {timeout: 300_000}, () => {
       const {team, admin, agent} = await setUp();
       const restoreDatabase = await backUpDatabase(cluster);
       const {target} = await designTemplate(admin, team.project.id);
-      await sync(admin, agent);
+      await syncApps(admin, agent);
       const recordId = await agent.saveForm(target, {
         values,
         photos: await capturePhotos(agent, 1),
       });
-      await sync(agent, admin);
+      await syncApps(agent, admin);
       await Promise.all([admin.setOnline(false), agent.setOnline(false)]);
       await restoreDatabase();
       await agent.setOnline(true);
       await admin.setOnline(true);
-      await sync(agent);
+      await syncApps(agent);
       assert.deepEqual([...selectSyncItems(agent.state), ...selectSyncItems(admin.state)], []);
       assert.ok((await getRecord(team.admin, recordId)).photos[0]?.remoteKey);
     });
@@ -275,7 +275,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
       const {team, admin} = await setUp();
       const restoreDatabase = await backUpDatabase(cluster);
       const recordId = await createProjectWithRecord(admin);
-      await sync(admin);
+      await syncApps(admin);
       await admin.setOnline(false);
       await restoreDatabase();
       await admin.setOnline(true);

@@ -69,7 +69,7 @@ export class FakeApi {
     }
     const operationId = getOperationId(request);
     const response =
-      this.outcomes.get(operationId ?? '') ?? this.route(createUser(name), request, body);
+      this.outcomes.get(operationId ?? '') ?? this.routeRequest(createUser(name), request, body);
     if (operationId && response.status < 300) {
       this.outcomes.set(operationId, response);
     }
@@ -84,7 +84,11 @@ export class FakeApi {
     };
   }
 
-  private route(user: User, request: HttpRequest, body: RecordInput & ReviewInput): HttpResponse {
+  private routeRequest(
+    user: User,
+    request: HttpRequest,
+    body: RecordInput & ReviewInput,
+  ): HttpResponse {
     const role = this.roles.get(user.id);
     const [, collection, id = '', action = ''] = (request.url ?? '').split('/');
     if (collection === 'projects' && !id) {

@@ -10,7 +10,7 @@ import {createFakeClock} from '../fakes/memory/clock';
 import {createFakeDevice} from '../fakes/memory/device';
 import {getRoute, toAxiosAdapter, type HttpHandler, type Interceptor} from './http';
 
-export interface TestAppOptions {
+interface TestAppOptions {
   apiUrl: string;
   handleRequest: HttpHandler;
   /** Defaults to a socket that never connects. */

@@ -51,6 +51,10 @@ export function toAppError(error: unknown, defaultCode: ErrorCode = 'unknown'): 
   return new AppError(defaultCode, String(error));
 }
 
+export function rethrowStorageError(error: unknown): never {
+  throw toAppError(error, 'device_storage_failed');
+}
+
 const RETRYABLE_STATUSES = [401, 408, 429];
 
 /** True when repeating the same request cannot succeed. */

@@ -2,7 +2,7 @@ import type {AxiosRequestConfig} from 'axios';
 import type {FilePath, FileStore} from '../platform/services';
 import type {AlignmentPreview, PhotoUploadResult, Project} from '../types/api';
 import type {Authorizer} from './authorizer';
-import {toAppError} from './errors';
+import {rethrowStorageError, toAppError} from './errors';
 import {assertOnline, TRANSFER_TIMEOUT_MS, type Connection, type HttpClient} from './httpClient';
 import type {LogoParty} from './onlineApi';
 
@@ -10,8 +10,6 @@ export type ProgressListener = (fraction: number) => void;
 
 export interface AlignmentFile {
   path: FilePath;
-  /** Unused by the server, which detects the format from the content. */
-  fileName?: string;
   postsCsv?: string;
   routeIndex?: number;
   isReversed?: boolean;
@@ -23,7 +21,7 @@ export interface PhotoFile {
   path: FilePath;
 }
 
-export interface FileDownload {
+interface FileDownload {
   key: string;
   path: FilePath;
   rendition?: 'thumbnail';
@@ -64,9 +62,7 @@ export function createFileApi(
         data.append(name, String(value));
       }
     }
-    await files.appendToFormData(data, 'file', path, mimeType).catch(error => {
-      throw toAppError(error, 'device_storage_failed');
-    });
+    await files.appendToFormData(data, 'file', path, mimeType).catch(rethrowStorageError);
     return {data, headers: {'Content-Type': 'multipart/form-data'}, timeout: TRANSFER_TIMEOUT_MS};
   }
 

@@ -13,7 +13,7 @@ export interface Connection {
   adapter?: AxiosAdapter;
 }
 
-export type SendRequest = (config: AxiosRequestConfig) => Promise<AxiosResponse<unknown>>;
+type SendRequest = (config: AxiosRequestConfig) => Promise<AxiosResponse<unknown>>;
 
 export interface HttpClient {
   /** A body without `requiredKey` is not from the API: a captive portal answers 200 to anything. */

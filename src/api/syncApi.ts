@@ -27,7 +27,7 @@ import {TRANSFER_TIMEOUT_MS, type HttpClient} from './httpClient';
 
 const PAGE_TIMEOUT_MS = 120_000;
 
-export interface OperationTarget {
+interface OperationTarget {
   /** The operationId. */
   id: string;
   entityId: string;

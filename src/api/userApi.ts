@@ -8,7 +8,7 @@ import {createSyncApi, type SyncApi} from './syncApi';
 /** The calls of one sign-in. */
 export type UserApi = SyncApi & OnlineApi & FileApi;
 
-export interface UserApiOptions {
+interface UserApiOptions {
   connection: Connection;
   authorizer: Authorizer;
   files: FileStore;

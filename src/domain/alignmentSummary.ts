@@ -12,7 +12,7 @@ const COMPASS_DIRECTIONS = [
   'northwest',
 ] as const;
 
-export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
+type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 /** Half of the smallest step of a kilometre point. */
 const KM_TOLERANCE = 0.0005;

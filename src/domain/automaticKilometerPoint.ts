@@ -4,7 +4,7 @@ import {computeLinearReference, type AlignmentVertex} from './linearReference';
 
 export const MAX_ACCURACY_METERS = 30;
 
-export interface KilometerPointState {
+interface KilometerPointState {
   km?: number;
   linearReference?: LinearReference;
 }

@@ -13,12 +13,12 @@ export interface CatalogCsvColumns {
   labelIndex: number;
 }
 
-export interface CatalogCsvItem {
+interface CatalogCsvItem {
   code: string;
   label: string;
 }
 
-export type CatalogCsvErrorReason =
+type CatalogCsvErrorReason =
   | 'textTooLong'
   | 'tooManyItems'
   | 'invalidQuotes'
@@ -37,7 +37,7 @@ export interface CatalogCsvError {
   firstLineNumber?: number;
 }
 
-export interface CatalogCsvColumn {
+interface CatalogCsvColumn {
   index: number;
   /** The header cell; empty without a header. */
   name: string;

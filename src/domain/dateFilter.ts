@@ -2,13 +2,13 @@ import type {DateFilter} from '../types/api';
 import {addDays, getStartOfDay, toWallClock} from './timeZone';
 
 /** Inclusive days. An absent end is open. */
-export interface DateRange {
+interface DateRange {
   from?: string;
   to?: string;
 }
 
 /** Epoch milliseconds, with `start` inclusive and `end` exclusive. An absent bound is open. */
-export interface DateBounds {
+interface DateBounds {
   start?: number;
   end?: number;
 }

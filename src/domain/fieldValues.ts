@@ -3,13 +3,13 @@ import Big from 'big.js';
 import type {Condition, Field, FieldValue, FieldValues, Formula} from '../types/api';
 import {isBlank} from './text';
 
-export interface FieldEvaluation {
+interface FieldEvaluation {
   /** The values to store. A value that the user entered keeps its identity. */
   values: FieldValues;
   hiddenKeys: Set<string>;
 }
 
-export interface FieldContent {
+interface FieldContent {
   values: FieldValues;
   photos: readonly {fieldKey: string}[];
 }

@@ -11,7 +11,7 @@ export interface AlignmentVertex extends Coordinates {
   km: number;
 }
 
-export interface AlignmentLocation {
+interface AlignmentLocation {
   km: number;
   offsetMeters: number;
   /** Relative to increasing km. */

@@ -7,7 +7,7 @@ import {MAX_LABEL_LENGTH} from './limits';
 const MAX_CONTRACT_NUMBER_LENGTH = 100;
 
 /** A project's properties as typed. */
-export type ProjectFormValues = Record<
+type ProjectFormValues = Record<
   'name' | 'contractNumber' | 'roadName' | 'kmStart' | 'kmEnd' | 'timeZone',
   string
 >;

@@ -6,13 +6,13 @@ import type {
   NumberSummary,
   QuantityTotal,
   QueryAggregates,
-  RecordStatus,
   TemplateVersion,
 } from '../types/api';
 import {formatDecimal} from './decimal';
 import {DecimalSum} from './decimalSum';
 import {holdsChoices} from './fieldReferences';
 import {countByKm, countByWeek} from './histograms';
+import {RECORD_STATUSES} from './recordList';
 import type {QueryRecord} from './recordQuery';
 import {compareText} from './text';
 
@@ -40,8 +40,6 @@ interface ChoiceGroup {
   records: AggregatedRecord[];
 }
 
-const STATUSES: RecordStatus[] = ['draft', 'submitted', 'returned', 'approved'];
-
 // A separate constructor, so that its division precision affects no other module.
 const Mean = Big();
 Mean.DP = 6;
@@ -56,7 +54,7 @@ export function aggregateRecords(
   const numberColumns = columns.filter(column => column.field.type === 'number');
   const choiceGroups = columns.filter(column => holdsChoices(column.field)).flatMap(groupByChoice);
   return {
-    statusCounts: STATUSES.map(status => ({
+    statusCounts: RECORD_STATUSES.map(status => ({
       status,
       count: records.filter(record => record.status === status).length,
     })).filter(({count}) => count > 0),

@@ -3,7 +3,7 @@ import type {Field, Photo, ServerRecord} from '../types/api';
 
 type ComparedContent = Pick<ServerRecord, 'values' | 'photos'>;
 
-export type PhotoDifference = 'absent' | 'caption';
+type PhotoDifference = 'absent' | 'caption';
 
 /** Says how the photo with the same id in `otherPhotos` differs from `photo`, if it does. */
 export function findPhotoDifference(

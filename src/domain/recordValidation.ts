@@ -25,7 +25,7 @@ import {
 } from './limits';
 import {isValidDate} from './timeZone';
 
-export interface ValidatedContent {
+interface ValidatedContent {
   values: FieldValues;
   photos: readonly {id: string; fieldKey: string}[];
   km?: number;

@@ -1,8 +1,8 @@
-import type {Tables} from '../storage/tables';
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 import {persistReducer, type PersistConfig} from 'redux-persist';
 import type {KeyValueStorage} from '../platform/services';
 import {createPersistStorage} from '../storage/persistStorage';
+import type {Tables} from '../storage/tables';
 import {authSlice, type AuthState} from './auth/slice';
 import {entitiesReducer} from './entities/slice';
 import {queueSlice, type QueueState} from './queue/slice';

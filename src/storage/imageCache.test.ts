@@ -2,7 +2,8 @@ import {createFakeClock} from '../../dev/fakes/memory/clock';
 import {createFakeDevice} from '../../dev/fakes/memory/device';
 import type {FilePath} from '../platform/services';
 import {getImageCacheDirectory} from './filePaths';
-import {createImageCache, sumFileSizes} from './imageCache';
+import {sumFileSizes} from './fileSizes';
+import {createImageCache} from './imageCache';
 
 const MAX_BYTES = 1000;
 

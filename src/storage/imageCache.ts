@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
-import type {FileInfo, FilePath, FileStore} from '../platform/services';
+import type {FilePath, FileStore} from '../platform/services';
 import {getImageCacheDirectory} from './filePaths';
+import {listExcessFiles} from './fileSizes';
 
 const MAX_IMAGE_CACHE_BYTES = 200 * 1024 * 1024;
 const DOWNLOAD_CONCURRENCY = 4;
@@ -21,18 +22,6 @@ type DownloadImage = (request: {
   rendition?: 'thumbnail';
 }) => Promise<void>;
 
-export function sumFileSizes(files: FileInfo[]): number {
-  return files.reduce((total, file) => total + file.sizeBytes, 0);
-}
-
-/** The oldest files, without which the rest fit in `maxBytes`. */
-export function listExcessFiles(files: FileInfo[], maxBytes: number): FileInfo[] {
-  let totalBytes = 0;
-  return [...files]
-    .sort((left, right) => right.modifiedAt - left.modifiedAt)
-    .filter(file => (totalBytes += file.sizeBytes) > maxBytes);
-}
-
 export function createImageCache(
   files: FileStore,
   userId: string,
@@ -50,7 +39,7 @@ export function createImageCache(
   const getPath = (key: string, size: ImageSize): FilePath =>
     `${directory}/${key.replace(/[^\w-]/g, '_')}-${size}.jpg`;
 
-  async function trim(): Promise<void> {
+  async function trimFiles(): Promise<void> {
     bytesSinceTrim = 0;
     for (const {path} of listExcessFiles(await files.list(directory), maxBytes - reserveBytes)) {
       if (!activeLoads.has(path)) {
@@ -67,7 +56,7 @@ export function createImageCache(
       const sizeBytes = await files.getSize(path);
       bytesSinceTrim += sizeBytes;
       if (bytesSinceTrim >= reserveBytes) {
-        await trim();
+        await trimFiles();
       }
     }
     loadedPaths.add(path);

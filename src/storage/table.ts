@@ -4,10 +4,6 @@ export interface TableChange<Row> {
   row: Row | undefined;
 }
 
-function isDefined<Row>(row: Row | undefined): row is Row {
-  return row !== undefined;
-}
-
 /**
  * An immutable map from id to row, in the order in which the ids were first stored.
  *
@@ -40,7 +36,7 @@ export class Table<Row> {
   }
 
   values(): Row[] {
-    return this.rows.filter(isDefined);
+    return this.rows.filter(row => row !== undefined);
   }
 
   entries(): [string, Row][] {

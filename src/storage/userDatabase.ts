@@ -8,7 +8,7 @@ const READ_BATCH_SIZE = 500;
 /** Marks a removed row, because setMany is the only atomic call and cannot delete. */
 const REMOVED_VALUE = '';
 
-export interface LoadResult {
+interface LoadResult {
   tables: Tables;
   /** Some rows are not valid JSON. They stay in storage and are absent from `tables`. */
   hasCorruptRows: boolean;

@@ -156,12 +156,21 @@ describe('tokens', () => {
     expect(app.countRequests(/refresh/)).toBe(1);
   });
 
-  test('a rejected refresh token signs out, and pending records are sent after sign-in', async () => {
+  async function startWithExpiredTokens() {
     const {app, api} = await startWithPendingRecords(5);
     api.accessTokenGeneration++;
     api.refreshTokenGeneration++;
     await app.setOnline(true);
+    return {app, api};
+  }
+
+  test('a rejected refresh token signs out', async () => {
+    const {app} = await startWithExpiredTokens();
     expect(selectSignOutReason(app.state)).toBe('sessionExpired');
+  });
+
+  test('records that were pending when the tokens expired are sent after sign-in', async () => {
+    const {app, api} = await startWithExpiredTokens();
     await signInAs(app, 'ana');
     expect(api.records.size).toBe(5);
   });

@@ -13,12 +13,12 @@ import type {ThunkContext} from '../redux/thunk';
 import {startSyncEngine} from './syncEngine';
 
 /** How the app reaches the server. Both default to what the platform provides. */
-export interface Transport {
+interface Transport {
   httpAdapter?: AxiosAdapter;
   openSocket?: OpenSocket;
 }
 
-export interface DataLayer {
+interface DataLayer {
   store: AppStore;
   /** Loads the stored state and starts to sync. Returns the function that stops it. */
   start(): () => void;

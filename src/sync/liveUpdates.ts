@@ -4,7 +4,7 @@ import type {UserSession} from '../redux/thunk';
 const FIRST_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 60_000;
 
-export interface LiveUpdates {
+interface LiveUpdates {
   isConnected(): boolean;
   /** While enabled, the socket reconnects by itself. */
   setEnabled(isEnabled: boolean): void;

@@ -3,10 +3,8 @@ import type {UserSession} from '../redux/thunk';
 import {ignoreAccessError} from './ignoreErrors';
 
 export function listActiveJobIds({getState}: UserSession): string[] {
-  return getState()
-    .entities.deliverableJobs.values()
-    .filter(job => job.status === 'queued' || job.status === 'running')
-    .map(job => job.id);
+  const jobs = getState().entities.deliverableJobs.values();
+  return jobs.filter(job => job.status === 'queued' || job.status === 'running').map(job => job.id);
 }
 
 /** Reads the status and progress of every unfinished job. */

@@ -37,9 +37,8 @@ export function createPuller(
   let areAllStale = true;
 
   function listUnansweredOperations(projectId: string): Operation[] {
-    return session
-      .getState()
-      .entities.operations.values()
+    const queues = session.getState().entities.operations.values();
+    return queues
       .flatMap(queue => listActiveOperations(queue)[0] ?? [])
       .filter(operation => operation.projectId === projectId && mayBeSent(operation));
   }
@@ -117,7 +116,7 @@ export function createPuller(
       const hasFailed = PULL_RETRY_KEY in session.getState().queue.retries;
       const isStale = isListStale || staleProjectIds.size > 0 || hasFailed;
       if (isStale && canRead(session) && isDue(session, PULL_RETRY_KEY)) {
-        await runAttempt(session, PULL_RETRY_KEY, () => pullStale());
+        await runAttempt(session, PULL_RETRY_KEY, pullStale);
       }
     },
   };

@@ -30,9 +30,8 @@ function getReadyOperation(session: UserSession, entityId: string): Operation | 
 
 /** Oldest first, so that the server numbers records in the order of their submission. */
 export function listReadyOperations(session: UserSession): Operation[] {
-  const operations = session
-    .getState()
-    .entities.operations.keys()
+  const entityIds = session.getState().entities.operations.keys();
+  const operations = entityIds
     .flatMap(entityId => getReadyOperation(session, entityId) ?? [])
     .sort((left, right) => Date.parse(left.queuedAt) - Date.parse(right.queuedAt));
   return sortByFailureCount(session, operations, operation => operation.id);

@@ -2,7 +2,7 @@
 // versions that the backup lacks, because the records that devices resend refer to them.
 import {listEditedIds, listProjectRows} from '../redux/entities/projectRows';
 import {enqueue} from '../redux/queue/operations';
-import {clearRejections} from '../redux/queue/thunks';
+import {clearRejections} from '../redux/queue/rejections';
 import type {Tables} from '../storage/tables';
 import type {Transaction} from '../storage/transaction';
 import type {CatalogItem, Project, TemplateVersion} from '../types/api';

@@ -1,7 +1,7 @@
 import {isEditableStatus} from '../domain/permissions';
 import {isConflictError, hasSameContent, listSaves, toContent} from '../redux/records/content';
 import {enqueue} from '../redux/queue/operations';
-import {clearRejections} from '../redux/queue/thunks';
+import {clearRejections} from '../redux/queue/rejections';
 import type {Transaction} from '../storage/transaction';
 import type {ServerRecord} from '../types/api';
 import {rebaseRecord} from './rebaseRecord';

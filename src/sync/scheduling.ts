@@ -39,7 +39,7 @@ export function createActivityTracker(
   };
 }
 
-export interface Timer {
+interface Timer {
   isSet(): boolean;
   /** Replaces the previous delay. Undefined cancels the timer. */
   set(delayMs: number | undefined): void;

@@ -2,7 +2,7 @@ import {canManageProject} from '../domain/permissions';
 import {listEditedIds, listProjectRows, removeProjectRows} from '../redux/entities/projectRows';
 import {hasPendingWork} from '../redux/photos/pendingPhotos';
 import {isAccessError} from '../redux/queue/operations';
-import {clearRejections} from '../redux/queue/thunks';
+import {clearRejections} from '../redux/queue/rejections';
 import {removeServerCopy} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
 import type {Snapshot} from '../storage/tables';
@@ -27,12 +27,10 @@ export function beginSnapshot(
 ): Snapshot {
   const {tables} = transaction;
   // A new membership or role always starts a snapshot, and may allow what was forbidden.
-  for (const id of [
-    ...listEditedIds(tables, projectId),
-    ...tables.localPhotos
-      .keys()
-      .filter(key => tables.localPhotos.get(key)?.projectId === projectId),
-  ]) {
+  const idsWithPhotos = tables.localPhotos
+    .keys()
+    .filter(id => tables.localPhotos.get(id)?.projectId === projectId);
+  for (const id of [...listEditedIds(tables, projectId), ...idsWithPhotos]) {
     clearRejections(transaction, id, isAccessError);
   }
   removeProjectRows(transaction, 'fetchedRecords', projectId);

@@ -23,7 +23,7 @@ const tableByTombstoneEntity = {
   deliverableJob: 'deliverableJobs',
 } as const;
 
-export interface PageRequest {
+interface PageRequest {
   projectId: string;
   /** The request had no cursor. */
   isSnapshotStart: boolean;

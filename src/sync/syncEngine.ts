@@ -5,20 +5,14 @@ import {selectIsQueueHeld, selectSyncItems} from '../redux/queue/selectors';
 import {PULL_RETRY_KEY, queueActions} from '../redux/queue/slice';
 import type {RootState} from '../redux/rootReducer';
 import type {SyncEngine, UserSession} from '../redux/thunk';
-import {createLiveUpdates} from './liveUpdates';
-import {listActiveJobIds, pollDeliverables} from './pollDeliverables';
 import {createPuller} from './puller';
 import {listReadyOperations, pushOperations} from './pushOperations';
-import {canRead, canSend, getNextRetryDelay} from './retrySchedule';
+import {canSend, getNextRetryDelay} from './retrySchedule';
 import {createActivityTracker, createSerialTask, createTimer} from './scheduling';
+import {createServerWatcher} from './serverWatcher';
 import {listReadyUploads, uploadPhotos} from './uploadPhotos';
 
-const POLL_INTERVAL_MS = 30_000;
-/** With an open socket, only every Nth poll reads the feeds, in case the socket is dead. */
-const FEED_POLL_PERIOD = 4;
-const JOB_POLL_INTERVAL_MS = 2_000;
-
-export interface SyncEngineOptions {
+interface SyncEngineOptions {
   apiUrl: string;
   openSocket: OpenSocket;
   subscribe(listener: () => void): Unsubscribe;
@@ -31,12 +25,8 @@ export interface SyncEngineOptions {
 export function startSyncEngine(session: UserSession, options: SyncEngineOptions): SyncEngine {
   const {device, dispatch, getState, signal} = session;
   // An earlier process may have sent any operation that is already queued.
-  const sentIds = new Set(
-    getState()
-      .entities.operations.values()
-      .flat()
-      .map(({id}) => id),
-  );
+  const queuedOperations = getState().entities.operations.values().flat();
+  const sentIds = new Set(queuedOperations.map(({id}) => id));
   const puller = createPuller(session, ({id}) => sentIds.has(id));
   const keepAwake = createActivityTracker(isActive => device.keepAwake.setEnabled(isActive));
   const trackRun = createActivityTracker(isRunning => {
@@ -101,52 +91,12 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
     void requestSync();
   }
 
-  const liveUpdates = createLiveUpdates(session, {
+  const watcher = createServerWatcher(session, {
     ...options,
-    onConnect() {
-      puller.markAllStale();
-      pullNow();
-    },
-    onProjectChange(projectId) {
-      puller.markProjectStale(projectId);
-      pullNow();
-    },
+    puller,
+    onEvent: pullNow,
+    onPoll: requestSync,
   });
-
-  let pollCount = 0;
-  const pollTimer = createTimer(device.clock, () => {
-    if (liveUpdates.isConnected() && ++pollCount % FEED_POLL_PERIOD !== 0) {
-      puller.markProjectListStale();
-    } else {
-      puller.markAllStale();
-    }
-    void requestSync();
-    updateListening();
-  });
-
-  let isPollingJobs = false;
-  const jobTimer = createTimer(device.clock, async () => {
-    isPollingJobs = true;
-    const delayMs = await pollDeliverables(session).then(
-      () => JOB_POLL_INTERVAL_MS,
-      () => POLL_INTERVAL_MS,
-    );
-    isPollingJobs = false;
-    updateListening(delayMs);
-  });
-
-  /** The socket and the polls run only while the app is online and in the foreground. */
-  function updateListening(jobDelayMs = JOB_POLL_INTERVAL_MS): void {
-    const isListening = canRead(session) && device.lifecycle.isForeground();
-    liveUpdates.setEnabled(isListening);
-    if (!isListening || !pollTimer.isSet()) {
-      pollTimer.set(isListening ? POLL_INTERVAL_MS : undefined);
-    }
-    const hasJobs = isListening && !isPollingJobs && listActiveJobIds(session).length > 0;
-    if (!hasJobs || !jobTimer.isSet()) {
-      jobTimer.set(hasJobs ? jobDelayMs : undefined);
-    }
-  }
 
   let previousState = getState();
   function handleStateChange(): void {
@@ -155,8 +105,7 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
     const hasChanged = (select: (from: RootState) => unknown) => select(previous) !== select(state);
     if (hasChanged(({queue}) => queue.network)) {
       // A socket does not survive a change of network, and may not notice it.
-      liveUpdates.setEnabled(false);
-      updateListening();
+      watcher.reopenSocket();
       void syncNow();
     } else if (hasChanged(({settings}) => settings.values.language)) {
       puller.markProjectListStale();
@@ -165,13 +114,13 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
       void requestSync();
     }
     if (hasChanged(({entities}) => entities.deliverableJobs)) {
-      updateListening();
+      watcher.updateListening();
     }
   }
 
   const unsubscribeStore = options.subscribe(handleStateChange);
   const unsubscribeLifecycle = device.lifecycle.subscribe(isForeground => {
-    updateListening();
+    watcher.updateListening();
     if (isForeground) {
       void syncNow();
     }
@@ -179,10 +128,10 @@ export function startSyncEngine(session: UserSession, options: SyncEngineOptions
   signal.addEventListener('abort', () => {
     unsubscribeStore();
     unsubscribeLifecycle();
-    updateListening();
+    watcher.updateListening();
     scheduleRetry();
   });
-  updateListening();
+  watcher.updateListening();
   void requestSync();
 
   return {syncNow, requestPush: requestSync};

@@ -3,7 +3,6 @@ import {isRejection, toAppError, type AppError} from '../api/errors';
 import type {PhotoFile, ProgressListener} from '../api/fileApi';
 import {listMissingPhotoIds} from '../redux/photos/pendingPhotos';
 import {isAccessError, listActiveOperations} from '../redux/queue/operations';
-import {queueActions} from '../redux/queue/slice';
 import type {UserSession} from '../redux/thunk';
 import type {Feed} from '../storage/tables';
 import type {Transaction} from '../storage/transaction';
@@ -15,12 +14,11 @@ import {
   runAttempt,
   sortByFailureCount,
 } from './retrySchedule';
+import {createProgressReporter} from './uploadProgress';
 
 const UPLOAD_CONCURRENCY = 3;
-/** Progress is reported in this many steps per record, to limit renders. */
-const PROGRESS_STEP_COUNT = 20;
 
-export interface Upload extends PhotoFile {
+interface Upload extends PhotoFile {
   projectId: string;
 }
 
@@ -42,10 +40,8 @@ function listRecordUploads(session: UserSession, recordId: string): Upload[] {
 
 /** Uploads are derived from the server copies, so none can start before its record has synced. */
 export function listReadyUploads(session: UserSession): Upload[] {
-  const uploads = session
-    .getState()
-    .entities.localPhotos.keys()
-    .flatMap(recordId => listRecordUploads(session, recordId));
+  const {localPhotos} = session.getState().entities;
+  const uploads = localPhotos.keys().flatMap(recordId => listRecordUploads(session, recordId));
   return sortByFailureCount(session, uploads, upload => upload.photoId);
 }
 
@@ -110,52 +106,6 @@ async function uploadPhoto(
       storeRejection(transaction, upload, error.code);
     });
   }
-}
-
-/** Publishes the share of each record's photos that the server has, counting those in flight. */
-function createProgressReporter({dispatch, getState, signal}: UserSession) {
-  const fractionsByUpload = new Map<Upload, number>();
-
-  function publish(recordId: string): void {
-    if (signal.aborted) {
-      return;
-    }
-    const {entities, queue} = getState();
-    const activeEntries = [...fractionsByUpload].filter(([upload]) => upload.recordId === recordId);
-    if (activeEntries.length === 0) {
-      dispatch(queueActions.uploadProgressed({recordId}));
-      return;
-    }
-    const photos = entities.records.get(recordId)?.photos ?? [];
-    const sentCount = activeEntries.reduce(
-      (total, [, fraction]) => total + fraction,
-      photos.filter(photo => photo.remoteKey).length,
-    );
-    const fraction =
-      Math.floor(Math.min(sentCount / Math.max(photos.length, 1), 1) * PROGRESS_STEP_COUNT) /
-      PROGRESS_STEP_COUNT;
-    if (fraction !== queue.uploadProgress[recordId]) {
-      dispatch(queueActions.uploadProgressed({recordId, fraction}));
-    }
-  }
-
-  return {
-    start(upload: Upload): ProgressListener {
-      fractionsByUpload.set(upload, 0);
-      publish(upload.recordId);
-      return fraction => {
-        // axios throttles progress events, so one can arrive after the response.
-        if (fractionsByUpload.has(upload)) {
-          fractionsByUpload.set(upload, fraction);
-          publish(upload.recordId);
-        }
-      };
-    },
-    finish(upload: Upload): void {
-      fractionsByUpload.delete(upload);
-      publish(upload.recordId);
-    },
-  };
 }
 
 /** Uploads the photos that are ready, a few at a time. Resolves to the projects that answered. */

@@ -36,7 +36,7 @@ export interface SyncError {
 }
 
 export type SyncState = 'local' | 'pending' | 'synced' | 'conflict';
-export type UploadState = 'pending' | 'uploaded' | 'failed';
+type UploadState = 'pending' | 'uploaded' | 'failed';
 
 export type LocalPhotoPath = `documents/${string}`;
 

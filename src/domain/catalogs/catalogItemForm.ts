@@ -3,7 +3,7 @@ import {checkLength, checkRequiredText, toFieldErrors} from '../fieldErrors';
 import {MAX_CATALOG_CODE_LENGTH, MAX_CATALOG_ITEM_COUNT, MAX_LABEL_LENGTH} from '../limits';
 import {countCodePoints, isBlank, truncateText} from '../text';
 
-export type CatalogItemForm = {code: string; label: string};
+type CatalogItemForm = {code: string; label: string};
 
 /** Without a code, the label is its own code, as in an import of a single column. */
 export function buildCatalogItem(form: CatalogItemForm): CatalogItemInput {

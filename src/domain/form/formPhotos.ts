@@ -5,7 +5,7 @@ import {getPhotoCountRange} from '../recordValidation';
 import {getInputName} from './formErrors';
 import {applyEdit, getFieldPhotos, type FormState} from './formState';
 
-export type PhotoChanges = Pick<FormPhoto, 'caption' | 'lat' | 'lng'>;
+type PhotoChanges = Pick<FormPhoto, 'caption' | 'lat' | 'lng'>;
 
 function setPhotos(state: FormState, fieldKey: string, photos: FormPhoto[]): FormState {
   return applyEdit(state, getInputName(fieldKey), {photos});

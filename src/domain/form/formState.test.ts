@@ -1,6 +1,6 @@
-import type {Field, FieldError} from '../../types/api';
+import {defineField} from '../../../dev/testing/templateFields';
+import type {FieldError} from '../../types/api';
 import type {FormPhoto, RecordForm} from '../../types/entities';
-import {listChoiceOptions, sortRecentFirst} from './choices';
 import {findFormErrors} from './formErrors';
 import {addPhoto, getRemainingPhotoCount, movePhoto} from './formPhotos';
 import {buildFormSections, listInputNames} from './formSections';
@@ -24,15 +24,14 @@ import {
   setPosition,
 } from './textInputs';
 
-function createField(key: string, type: Field['type'], options: Partial<Field> = {}): Field {
-  return {key, type, label: key, required: false, order: 0, ...options};
-}
-
-const PHOTO_FIELD = createField('photos', 'photo', {max: 3});
+const PHOTO_FIELD = defineField('photos', {type: 'photo', max: 3});
 const FIELDS = [
-  createField('depth', 'number', {max: 50}),
-  createField('width', 'number', {condition: {fieldKey: 'depth', operator: 'above', number: 5}}),
-  createField('position', 'coordinates'),
+  defineField('depth', {type: 'number', max: 50}),
+  defineField('width', {
+    type: 'number',
+    condition: {fieldKey: 'depth', operator: 'above', number: 5},
+  }),
+  defineField('position', {type: 'coordinates'}),
   PHOTO_FIELD,
 ];
 const EMPTY_FORM: RecordForm = {
@@ -221,9 +220,9 @@ describe('photos', () => {
 describe('applyDefaultValues', () => {
   it("sets only required dates and times, in the project's time zone", () => {
     const fields = [
-      createField('day', 'date', {required: true}),
-      createField('hour', 'time', {required: true}),
-      createField('dueDay', 'date'),
+      defineField('day', {type: 'date', required: true}),
+      defineField('hour', {type: 'time', required: true}),
+      defineField('dueDay', {type: 'date'}),
     ];
     expect(applyDefaultValues(EMPTY_FORM, fields, 'America/Mexico_City').values).toEqual({
       day: {date: '2026-03-01'},
@@ -245,26 +244,5 @@ describe('sections', () => {
   it('put the kilometer point first when the coordinates can be hidden', () => {
     const fields = FIELDS.map(field => ({...field, condition: FIELDS[1]?.condition}));
     expect(listInputNames(fields)[0]).toBe('km');
-  });
-});
-
-describe('choices', () => {
-  const items = ['A', 'B', 'C', 'OLD'].map((code, order) => ({
-    catalogId: 'catalog',
-    code,
-    label: code,
-    order,
-    active: code !== 'OLD',
-  }));
-
-  it('list recent items first and no deactivated one', () => {
-    const recentCodes = ['OLD', 'C', 'B'];
-    const options = sortRecentFirst(listChoiceOptions(items, [], recentCodes), recentCodes);
-    expect(options.map(option => option.code)).toEqual(['C', 'B', 'A']);
-  });
-
-  it('keep a deactivated item that the record holds', () => {
-    const [first] = listChoiceOptions(items, [{code: 'OLD', label: 'Old'}], []);
-    expect(first).toMatchObject({label: 'Old', isActive: false});
   });
 });

@@ -7,7 +7,7 @@ import {getRecordPosition} from '../recordSummary';
 import {toWallClock} from '../timeZone';
 import {findFormErrors, getInputName} from './formErrors';
 
-export interface FormDefinition {
+interface FormDefinition {
   fields: readonly Field[];
   /** Decides how typed numbers are read. */
   locale: string;

@@ -5,7 +5,7 @@ import type {KilometerFilter} from './queryFilters';
 
 export type CatalogBar = Pick<CatalogCount, 'code' | 'label' | 'count'>;
 
-export interface KilometerTick {
+interface KilometerTick {
   km: number;
   /** From 0 at the start of the first bin to 1 at the end of the last. */
   position: number;

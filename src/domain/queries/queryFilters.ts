@@ -6,7 +6,7 @@ import {validateKilometerRangeInput} from '../kilometerRangeInput';
 
 export type KilometerFilter = Pick<QueryFilters, 'kmFrom' | 'kmTo'>;
 /** A `KilometerFilter` as typed. */
-export type KilometerFilterText = Record<keyof KilometerFilter, string>;
+type KilometerFilterText = Record<keyof KilometerFilter, string>;
 
 export function isSameFilters(first: QueryFilters, second: QueryFilters): boolean {
   return isEqualAsJson(first, second);

@@ -7,7 +7,7 @@ export type StarterCatalogId = keyof StarterTexts['catalogs'];
 type StarterFieldKey = keyof StarterTexts['fields'];
 
 /** `key` also selects the translated label. */
-export interface StarterField extends Pick<Field, 'type' | 'min' | 'max' | 'unit'> {
+interface StarterField extends Pick<Field, 'type' | 'min' | 'max' | 'unit'> {
   key: StarterFieldKey;
   required?: boolean;
   catalog?: StarterCatalogId;

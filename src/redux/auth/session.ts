@@ -1,6 +1,6 @@
 import {createAuthApi} from '../../api/authApi';
 import {createAuthorizer} from '../../api/authorizer';
-import {toAppError} from '../../api/errors';
+import {rethrowStorageError} from '../../api/errors';
 import {createUserApi} from '../../api/userApi';
 import {getShareDirectory} from '../../storage/filePaths';
 import {createImageCache} from '../../storage/imageCache';
@@ -13,10 +13,6 @@ import {listOrphanedPhotoFiles, removeFiles} from '../photos/cleanUp';
 import {createSignedOutError} from '../thunk';
 import type {AsyncThunk, ThunkContext, UserSession} from '../thunk';
 import {signedIn, signedOut, type SignOutReason} from './slice';
-
-export function rethrowStorageError(error: unknown): never {
-  throw toAppError(error, 'device_storage_failed');
-}
 
 /** Runs `task` alone, unless the sign-in of `signal` has ended by then. */
 function runInSession<Result>(

@@ -1,4 +1,5 @@
 import {createAuthApi, type AuthApi} from '../../api/authApi';
+import {rethrowStorageError} from '../../api/errors';
 import {
   getImageCacheDirectory,
   getPhotoDirectory,
@@ -18,7 +19,7 @@ import {removeFiles} from '../photos/cleanUp';
 import {queueActions} from '../queue/slice';
 import {selectLanguage} from '../settings/selectors';
 import {createSessionThunk, type AsyncThunk} from '../thunk';
-import {closeSession, openSession, rethrowStorageError} from './session';
+import {closeSession, openSession} from './session';
 import {loadFailed, loadStarted, profileReceived, signedOut} from './slice';
 
 /** Opens the stored sign-in, with or without a network. */

@@ -8,7 +8,7 @@ import type {
   DeliverablePreviewRequest,
   ShareLink,
 } from '../../types/api';
-import {createOnlineThunk} from '../queue/thunks';
+import {createOnlineThunk} from '../onlineThunk';
 import {createSessionThunk, type AsyncThunk, type UserSession} from '../thunk';
 
 async function storeJob(

@@ -1,3 +1,4 @@
+import {getMemberName} from '../../domain/memberships';
 import type {Operation} from '../../storage/operations';
 import type {Membership} from '../../types/api';
 import {listProjectRows} from '../entities/projectRows';
@@ -20,8 +21,6 @@ function applyOperation(
   }
 }
 
-const getSortName = (member: Membership) => member.displayName ?? member.invitedEmail;
-
 export const selectMember = createKeyedSelector(
   ({entities}, id: string) => [entities.memberships.get(id), entities.operations.get(id)],
   ({entities}, id) =>
@@ -35,5 +34,5 @@ export const selectMembers = createKeyedSelector(
     listProjectRows(state.entities.memberships, projectId)
       .map(({id}) => selectMember(state, id))
       .filter(isDefined)
-      .sort((left, right) => getSortName(left).localeCompare(getSortName(right))),
+      .sort((left, right) => getMemberName(left).localeCompare(getMemberName(right))),
 );

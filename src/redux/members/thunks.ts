@@ -1,18 +1,15 @@
 import {AppError} from '../../api/errors';
+import {isLastAdministrator} from '../../domain/memberships';
 import type {InvitationInput, Membership, Role} from '../../types/api';
 import {putChanged} from '../entities/projectRows';
 import {queueWrite} from '../queue/operations';
-import {createOnlineThunk} from '../queue/thunks';
+import {createOnlineThunk} from '../onlineThunk';
 import type {RootState} from '../rootReducer';
 import {createSessionThunk, requireEntity, type AsyncThunk} from '../thunk';
 import {selectMember, selectMembers} from './selectors';
 
-const isActiveAdministrator = (member: Membership) =>
-  member.role === 'admin' && member.status === 'active';
-
 function assertNotLastAdministrator(state: RootState, member: Membership): void {
-  const administrators = selectMembers(state, member.projectId).filter(isActiveAdministrator);
-  if (isActiveAdministrator(member) && administrators.length === 1) {
+  if (isLastAdministrator(selectMembers(state, member.projectId), member.id)) {
     throw new AppError('last_administrator', `Membership ${member.id} is the last administrator`);
   }
 }

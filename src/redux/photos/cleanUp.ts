@@ -1,7 +1,7 @@
 // A reference is always removed before its file, so a crash leaves an orphan and never a gap.
 import type {FileInfo, FilePath, FileStore} from '../../platform/services';
 import {getPhotoDirectory} from '../../storage/filePaths';
-import {listExcessFiles} from '../../storage/imageCache';
+import {listExcessFiles} from '../../storage/fileSizes';
 import type {Tables} from '../../storage/tables';
 import type {UserSession} from '../thunk';
 import {hasPendingWork} from './pendingPhotos';

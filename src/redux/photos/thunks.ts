@@ -1,13 +1,13 @@
-import {AppError} from '../../api/errors';
+import {AppError, rethrowStorageError} from '../../api/errors';
 import type {FilePath} from '../../platform/services';
 import {
   getImageCacheDirectory,
   getPhotoDirectory,
   getShareDirectory,
 } from '../../storage/filePaths';
-import {sumFileSizes, type ImageSize} from '../../storage/imageCache';
+import {sumFileSizes} from '../../storage/fileSizes';
+import type {ImageSize} from '../../storage/imageCache';
 import type {LocalPhotoPath, StorageUsage} from '../../types/entities';
-import {rethrowStorageError} from '../auth/session';
 import {createSessionThunk, type AppThunk, type AsyncThunk} from '../thunk';
 import {
   collectPendingPaths,

@@ -7,7 +7,7 @@ import {useAppDispatch, useAppSelector} from '../hooks';
 import {selectIsOnline} from '../queue/selectors';
 import {getKnownImagePath, loadImage, type ImageSource} from './thunks';
 
-export interface ImageUri {
+interface ImageUri {
   uri?: string;
   /** `missing` means that the server has not received the file. */
   status: 'loading' | 'ready' | 'missing' | 'failed';

@@ -5,7 +5,7 @@ import type {FilePath} from '../../platform/services';
 import type {AlignmentPreview, Project, ProjectInput, ReportSettings} from '../../types/api';
 import {removeProject, storeProject} from '../entities/projectRows';
 import {queueWrite} from '../queue/operations';
-import {createOnlineThunk} from '../queue/thunks';
+import {createOnlineThunk} from '../onlineThunk';
 import {selectLanguage} from '../settings/selectors';
 import type {ActiveSession, AsyncThunk} from '../thunk';
 

@@ -1,6 +1,6 @@
 import type {QueryRequest, QueryResult, SavedQueryInput} from '../../types/api';
 import {queueWrite} from '../queue/operations';
-import {createOnlineThunk} from '../queue/thunks';
+import {createOnlineThunk} from '../onlineThunk';
 import {storeFetchedRecord} from '../records/serverCopies';
 import {createSessionThunk, requireEntity, type AsyncThunk} from '../thunk';
 import {selectSavedQuery} from './selectors';

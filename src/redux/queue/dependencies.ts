@@ -12,12 +12,12 @@ function listCatalogBlockers(
   catalogId: string | undefined,
   codes: string[],
 ): string[] {
-  if (!catalogId || !tables.operations.get(catalogId)) {
+  if (!catalogId || !tables.operations.has(catalogId)) {
     return [];
   }
   const items = tables.catalogItems.get(catalogId) ?? [];
   const isStored =
-    tables.catalogs.get(catalogId) && codes.every(code => items.some(item => item.code === code));
+    tables.catalogs.has(catalogId) && codes.every(code => items.some(item => item.code === code));
   return isStored ? [] : [catalogId];
 }
 
@@ -53,8 +53,8 @@ export function listBlockingIds(state: RootState, operation: Operation): string[
   const {projectId, entityId} = operation;
   if (
     entityId !== projectId &&
-    !tables.projects.get(projectId) &&
-    tables.operations.get(projectId)
+    !tables.projects.has(projectId) &&
+    tables.operations.has(projectId)
   ) {
     return [projectId];
   }
@@ -66,7 +66,7 @@ export function listBlockingIds(state: RootState, operation: Operation): string[
     case 'saveRecord': {
       const {templateVersionId, values} = operation.input;
       const version = selectTemplateVersion(state, templateVersionId);
-      if (version && !tables.templateVersions.get(templateVersionId)) {
+      if (version && !tables.templateVersions.has(templateVersionId)) {
         return [version.templateId];
       }
       return (version?.fields ?? []).flatMap(({key, catalogId}) => {

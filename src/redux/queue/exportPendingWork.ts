@@ -1,12 +1,11 @@
 import {fromByteArray} from 'base64-js';
 import {strToU8, zipSync, type Zippable} from 'fflate';
-import {AppError} from '../../api/errors';
+import {AppError, rethrowStorageError} from '../../api/errors';
 import {formatKilometerRange} from '../../domain/kilometerPoint';
 import type {FileStore, SharedFile} from '../../platform/services';
 import {getSharePath} from '../../storage/filePaths';
 import type {Field, FieldValue} from '../../types/api';
 import type {ProjectRecord} from '../../types/entities';
-import {rethrowStorageError} from '../auth/session';
 import {selectProject} from '../projects/selectors';
 import {selectRecords} from '../records/selectors';
 import type {RootState} from '../rootReducer';

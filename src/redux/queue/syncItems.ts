@@ -1,3 +1,4 @@
+import {getMemberName} from '../../domain/memberships';
 import type {Operation, OperationType} from '../../storage/operations';
 import type {SyncError, SyncItem, SyncItemKind, SyncItemState} from '../../types/entities';
 import {selectCatalog} from '../catalogs/selectors';
@@ -39,8 +40,10 @@ function getTitle(state: RootState, id: string, kind: SyncItemKind): string | un
   switch (kind) {
     case 'project':
       return selectProject(state, id)?.name;
-    case 'membership':
-      return memberships.get(id)?.displayName ?? memberships.get(id)?.invitedEmail;
+    case 'membership': {
+      const membership = memberships.get(id);
+      return membership && getMemberName(membership);
+    }
     case 'catalog':
       return selectCatalog(state, id)?.name;
     case 'template':

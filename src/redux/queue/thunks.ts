@@ -1,13 +1,11 @@
 import {AppError} from '../../api/errors';
-import type {Transaction} from '../../storage/transaction';
-import type {SyncError} from '../../types/entities';
 import {listMissingPhotoIds} from '../photos/pendingPhotos';
 import {removeServerCopy} from '../records/serverCopies';
 import type {RootState} from '../rootReducer';
-import {createSessionThunk, type ActiveSession, type AsyncThunk} from '../thunk';
+import {createSessionThunk, type AsyncThunk} from '../thunk';
 import {listBlockingIds} from './dependencies';
 import {isRejectedDecision, putQueue} from './operations';
-import {selectIsOnline} from './selectors';
+import {clearRejections} from './rejections';
 import {queueActions} from './slice';
 import {listRetryKeys} from './syncItems';
 
@@ -22,47 +20,6 @@ export function syncOverCellular(): AsyncThunk {
     dispatch(queueActions.cellularAllowedChanged(true));
     return dispatch(syncNow());
   };
-}
-
-/** A thunk for a request about a project, which first sends a project that is still queued. */
-export function createOnlineThunk<Result>(
-  projectId: string,
-  run: (session: ActiveSession) => Promise<Result>,
-): AsyncThunk<Result> {
-  return createSessionThunk(async session => {
-    const isQueued = () => {
-      const {projects, operations} = session.getState().entities;
-      return !projects.get(projectId) && operations.has(projectId);
-    };
-    if (isQueued()) {
-      await session.sync.syncNow();
-    }
-    if (isQueued() && selectIsOnline(session.getState())) {
-      throw new AppError('project_not_synced', `Project ${projectId} has not reached the server`);
-    }
-    return run(session);
-  });
-}
-
-/** Clears the rejections of an entity that `isCleared` accepts, so that its work is sent again. */
-export function clearRejections(
-  transaction: Transaction,
-  id: string,
-  isCleared: (error: SyncError) => boolean,
-): void {
-  const queue = transaction.get('operations', id) ?? [];
-  if (queue.some(({error}) => error && isCleared(error))) {
-    const clearedQueue = queue.map(operation =>
-      operation.error && isCleared(operation.error) ? {...operation, error: undefined} : operation,
-    );
-    putQueue(transaction, id, clearedQueue);
-  }
-  const photos = transaction.get('localPhotos', id);
-  const errors = Object.entries(photos?.errors ?? {});
-  if (photos && errors.some(([, error]) => isCleared(error))) {
-    const keptErrors = errors.filter(([, error]) => !isCleared(error));
-    transaction.put('localPhotos', id, {...photos, errors: Object.fromEntries(keptErrors)});
-  }
 }
 
 export function retrySyncItem(id: string): AsyncThunk {
@@ -85,7 +42,7 @@ function hasDependents(state: RootState, id: string): boolean {
         listBlockingIds(state, operation).includes(id),
     );
   const versionIds = (operations.get(id) ?? []).flatMap(operation =>
-    operation.type === 'publishTemplate' && !templateVersions.get(operation.versionId)
+    operation.type === 'publishTemplate' && !templateVersions.has(operation.versionId)
       ? [operation.versionId]
       : [],
   );
@@ -96,7 +53,7 @@ function hasDependents(state: RootState, id: string): boolean {
       .some(
         ({form}) =>
           versionIds.includes(form.templateVersionId) ||
-          (form.projectId === id && !projects.get(id)),
+          (form.projectId === id && !projects.has(id)),
       )
   );
 }

@@ -17,7 +17,7 @@ import {queueSave} from './queueSave';
 import {selectRecord} from './selectors';
 import {getServerCopy, removeServerCopy, retainServerCopy} from './serverCopies';
 
-export type FormTarget = {recordId: string} | {projectId: string; templateVersionId: string};
+type FormTarget = {recordId: string} | {projectId: string; templateVersionId: string};
 
 function readForm(state: RootState, recordId: string): StoredForm {
   const {entities} = state;
@@ -68,16 +68,6 @@ export function autosaveRecordForm(form: RecordForm): AsyncThunk {
         transaction.put('forms', recordId, {form, baseUpdatedAt: opened.baseUpdatedAt});
         retainServerCopy(transaction, recordId);
       }
-    }),
-  );
-}
-
-/** Removes the autosave and keeps whatever was saved before. */
-export function discardRecordForm(recordId: string): AsyncThunk {
-  return createSessionThunk(({commit}) =>
-    commit(transaction => {
-      transaction.remove('forms', recordId);
-      transaction.remove('openForms', recordId);
     }),
   );
 }

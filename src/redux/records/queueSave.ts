@@ -5,7 +5,7 @@ import {enqueue} from '../queue/operations';
 import {toContent} from './content';
 import {retainServerCopy} from './serverCopies';
 
-export interface RecordSave {
+interface RecordSave {
   form: RecordForm;
   status: RecordInput['status'];
   baseUpdatedAt: string | undefined;

@@ -2,18 +2,18 @@ import {AppError, createValidationError, toAppError} from '../../api/errors';
 import {getStatusAfterReview} from '../../domain/permissions';
 import {validateReview} from '../../domain/recordValidation';
 import {isBlank} from '../../domain/text';
-import type {ExclusionInput, RecordEvent, ReviewInput, ServerRecord} from '../../types/api';
+import type {ExclusionInput, ReviewInput, ServerRecord} from '../../types/api';
 import type {ErrorCode} from '../../types/entities';
 import {enqueue} from '../queue/operations';
 import {createSessionThunk, requireEntity, type AsyncThunk} from '../thunk';
 import {getBaseUpdatedAt} from './content';
 import {selectRecord} from './selectors';
-import {retainServerCopy, storeFetchedRecord} from './serverCopies';
+import {retainServerCopy} from './serverCopies';
 
 /** The copy that is on the screen. Its updatedAt ties the review to the content that was seen. */
 type ReviewedRecord = Pick<ServerRecord, 'id' | 'updatedAt'>;
 
-export interface ApprovalResult {
+interface ApprovalResult {
   recordId: string;
   errorCode?: ErrorCode;
 }
@@ -76,16 +76,4 @@ export function setRecordExclusion(recordId: string, input: ExclusionInput): Asy
       retainServerCopy(transaction, recordId);
     }),
   );
-}
-
-/** Makes a record that is not stored on the device readable through `selectRecord`. */
-export function fetchRecord(id: string): AsyncThunk {
-  return createSessionThunk(async ({api, commit}) => {
-    const record = await api.getRecord(id);
-    await commit(transaction => storeFetchedRecord(transaction, record));
-  });
-}
-
-export function fetchRecordHistory(id: string): AsyncThunk<RecordEvent[]> {
-  return createSessionThunk(async ({api}) => (await api.getRecordHistory(id)).events);
 }
