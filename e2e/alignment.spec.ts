@@ -19,6 +19,7 @@ import {
   saveRoadFile,
   uploadSeedRoad,
 } from './support/alignment';
+import {readDeviceActivity} from './support/device';
 import {expect, test} from './support/fixtures';
 import {configureDevice} from './support/recordForm';
 
@@ -32,7 +33,7 @@ async function fetchSummary({admin, project}: Team): Promise<AlignmentSummary> {
   return (await getData(admin.api.GET('/projects/{id}/alignment', {params}))).summary;
 }
 
-test.describe('road line screen', () => {
+test.describe('alignment screen', () => {
   test('a file is previewed with its length, range and direction', async ({
     team,
     openProjectAs,
@@ -58,7 +59,10 @@ test.describe('road line screen', () => {
     expect(outline[0]!.lat).toBeGreaterThan(outline.at(-1)!.lat);
   });
 
-  test('pasted posts calibrate the line and set its direction', async ({team, openProjectAs}) => {
+  test('pasted posts calibrate the alignment and set its direction', async ({
+    team,
+    openProjectAs,
+  }) => {
     const page = await openProjectAs(team.admin);
     await previewFile(page, createRoadGeoJson());
     await configureDevice(page, {clipboardText: createPostsCsv()});
@@ -72,7 +76,7 @@ test.describe('road line screen', () => {
     expect((await fetchSummary(team)).calibration).toBe('posts');
   });
 
-  test('a post that disagrees is listed with its cause', async ({team, openProjectAs}) => {
+  test('an inconsistent post is listed with its cause', async ({team, openProjectAs}) => {
     const page = await openProjectAs(team.admin);
     await previewFile(page, createRoadGeoJson());
 
@@ -158,7 +162,7 @@ test.describe('road line screen', () => {
     await expect(page.getByText('To the south-east')).toBeVisible();
   });
 
-  test('a saved line is read-only offline', async ({team, openProjectAs}) => {
+  test('a saved alignment is read-only offline', async ({team, openProjectAs}) => {
     await uploadSeedRoad(team);
     const page = await openProjectAs(team.admin);
     await page.getByRole('button', {name: 'Which km am I at?'}).waitFor();
@@ -171,7 +175,7 @@ test.describe('road line screen', () => {
     await expect(page.getByRole('button', {name: 'Replace'})).toBeDisabled();
   });
 
-  test('a changed km range is flagged until the line is replaced', async ({
+  test('a changed km range is flagged until the alignment is replaced', async ({
     team,
     openProjectAs,
   }) => {
@@ -191,7 +195,10 @@ test.describe('road line screen', () => {
     expect((await fetchSummary(team)).kmEnd).toBeCloseTo(49);
   });
 
-  test('a removed line leaves the devices of agents', async ({team, openProjectAs}) => {
+  test('removing the alignment deletes it from the devices of agents', async ({
+    team,
+    openProjectAs,
+  }) => {
     await uploadSeedRoad(team);
     const agentPage = await openProjectAs(team.agent);
     const locateButton = agentPage.getByRole('button', {name: 'Which km am I at?'});
@@ -221,7 +228,7 @@ test.describe('current km', () => {
     await expect(page.getByText('You are at km 12+345')).toBeVisible();
   });
 
-  test('a position far from the line gives no km', async ({team, openProjectAs}) => {
+  test('a position far from the alignment gives no km', async ({team, openProjectAs}) => {
     const page = await openProjectAs(team.agent);
     await configureDevice(page, {position: {lat: 19.4326, lng: -99.1332, accuracyMeters: 5}});
 
@@ -247,7 +254,6 @@ test.describe('current km', () => {
 
     await page.getByRole('button', {name: 'Location is not allowed'}).click();
 
-    const getOpenCount = () => page.evaluate(() => window.fakeDevice.activity.settingsOpenCount);
-    await expect.poll(getOpenCount).toBe(1);
+    await expect.poll(() => readDeviceActivity(page)).toMatchObject({settingsOpenCount: 1});
   });
 });

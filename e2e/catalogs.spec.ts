@@ -1,11 +1,33 @@
 import {createCatalog} from '../dev/seed/projects';
 import {createRecord, toChoices} from '../dev/seed/records';
-import {pressButton, waitUntilSynced} from './support/account';
+import {fillInput, pressButton, waitUntilSynced} from './support/account';
 import {chooseOption, openCatalog, pasteImport} from './support/editors';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
 import {publishPotholeTemplate, startRecord} from './support/recordForm';
 import {getRecordCard} from './support/records';
+import {fetchSnapshot} from './support/server';
+
+test('an added item and an edited label reach the server', async ({team, openProjectAs}) => {
+  await createCatalog(team.admin, team.project.id, 'Severity', {L: 'Low'});
+  const page = await openProjectAs(team.admin);
+  await openCatalog(page, 'Severity');
+
+  await pressButton(page, 'Low, L');
+  await fillInput(page, 'Label', 'Minor');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Add item');
+  await fillInput(page, 'Label', 'Critical');
+  await fillInput(page, 'Code', 'C');
+  await pressButton(page, 'Save');
+
+  await expect
+    .poll(async () => (await fetchSnapshot(team)).catalogItems)
+    .toMatchObject([
+      {code: 'L', label: 'Minor'},
+      {code: 'C', label: 'Critical'},
+    ]);
+});
 
 test('an import previews its rows and saves them when confirmed', async ({team, openProjectAs}) => {
   await createCatalog(team.admin, team.project.id, 'Pay items', {

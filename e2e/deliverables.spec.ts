@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createOperationParams, getData} from '../dev/seed/account';
-import {generateDeliverable} from '../dev/seed/deliverables';
+import {downloadFile, generateDeliverable} from '../dev/seed/deliverables';
 import {generatePhoto} from '../dev/seed/photos';
 import {type RecordDefinition, reviewRecord} from '../dev/seed/records';
 import type {Team} from '../dev/seed/team';
@@ -9,15 +9,17 @@ import {pressButton} from './support/account';
 import {
   chooseJobAction,
   copyLink,
-  fetchSharedFile,
+  downloadJobFile,
   generateFile,
   getJobCard,
   openNewDeliverable,
   pressGenerate,
+  readPdfText,
   readPlacemarks,
   readSheetRows,
   rewriteFeedJobs,
 } from './support/deliverables';
+import {readDeviceActivity} from './support/device';
 import {expect, test} from './support/fixtures';
 import {openProject, openTab, signIn} from './support/navigation';
 import {readPdfImages} from './support/pdfLayout';
@@ -37,9 +39,15 @@ async function createApprovedPothole(
 
 /** Creates one approved record and a finished deliverable of it. */
 async function createJob(team: Team, format: DeliverableFormat): Promise<DeliverableJob> {
-  await createApprovedPothole(team, await publishPotholeTemplate(team));
+  const values = {location: {position: POSITION}};
+  await createApprovedPothole(team, await publishPotholeTemplate(team), {values});
   const input = {id: randomUUID(), projectId: team.project.id, queryFilters: {}, format};
   return generateDeliverable(team.supervisor, input);
+}
+
+async function generateJobFile(team: Team, format: DeliverableFormat): Promise<Uint8Array> {
+  const {fileKey} = await createJob(team, format);
+  return new Uint8Array(await downloadFile(team.supervisor, fileKey!));
 }
 
 test('acceptance 9: a PDF of 3 records has their 4 photos each in a grid, with captions', async ({
@@ -56,7 +64,7 @@ test('acceptance 9: a PDF of 3 records has their 4 photos each in a grid, with c
   }
   const page = await openProjectAs(team.supervisor);
 
-  const pdf = await fetchSharedFile(await copyLink(await generateFile(page, 'PDF')));
+  const pdf = await downloadJobFile(await generateFile(page, 'PDF'));
 
   const photoPages = (await readPdfImages(pdf)).filter(pageImages => pageImages.length > 0);
   expect(photoPages.map(pageImages => pageImages.length)).toEqual([4, 4, 4]);
@@ -82,14 +90,38 @@ test('acceptance 10: a KML skips the record without coordinates, and the note sa
   const card = await generateFile(page, 'KML');
 
   await expect(card).toContainText('1 record was skipped');
-  const placemarks = readPlacemarks(await fetchSharedFile(await copyLink(card)));
+  const placemarks = readPlacemarks(await downloadJobFile(card));
   expect(placemarks.map(({Point}) => Point.coordinates.split(',', 2).map(Number))).toEqual([
     [-99.13, 19.43],
     [-99.13, 19.43],
   ]);
 });
 
-test('a new selection holds approved records, and says what it lacks', async ({
+test('a PDF starts with the project and its contract', async ({team}) => {
+  const text = await readPdfText(await generateJobFile(team, 'pdf'));
+
+  expect(text).toMatch(/Route 15 upkeep\s+Contract CM-15-0042/);
+});
+
+test('an XLSX has a sheet for the template, with its fields as columns', async ({team}) => {
+  const {Pothole: rows} = await readSheetRows(await generateJobFile(team, 'xlsx'));
+
+  expect(rows?.[0]).toEqual(expect.arrayContaining(['Severity', 'Location', 'Photos']));
+  expect(rows?.[1]).toEqual(expect.arrayContaining(['High', 'View photo']));
+});
+
+test('a placemark is named by title, with the field values in its description', async ({team}) => {
+  const placemarks = readPlacemarks(await generateJobFile(team, 'kml'));
+
+  expect(placemarks).toMatchObject([
+    {
+      name: expect.stringContaining('Pothole · High'),
+      description: expect.stringMatching(/Severity.*High/),
+    },
+  ]);
+});
+
+test('a new selection holds approved records, and counts what it omits', async ({
   team,
   openProjectAs,
 }) => {
@@ -134,7 +166,7 @@ test('a saved query replaces the filters of a deliverable', async ({team, openPr
   await expect(page.getByText('also take records that are not approved')).toBeVisible();
   const card = await pressGenerate(page, 'XLSX');
 
-  const {Pothole: rows} = await readSheetRows(await fetchSharedFile(await copyLink(card)));
+  const {Pothole: rows} = await readSheetRows(await downloadJobFile(card));
   expect(rows?.slice(1).map(([number]) => number)).toEqual([recordNumber]);
 });
 
@@ -177,7 +209,7 @@ test('pressing Generate again after a lost response creates one job', async ({
   await expect(page.getByRole('group', {name: /^PDF · /})).toHaveCount(1);
 });
 
-test('Open follows the share link, and Share hands over the file', async ({
+test('Open follows the share link, and Share passes the file to the share sheet', async ({
   team,
   openProjectAs,
 }) => {
@@ -186,7 +218,7 @@ test('Open follows the share link, and Share hands over the file', async ({
   await openTab(page, 'Deliverables');
   const card = getJobCard(page, 'XLSX');
   const url = await copyLink(card);
-  const readActivity = () => page.evaluate(() => window.fakeDevice.activity);
+  const readActivity = () => readDeviceActivity(page);
 
   await pressButton(card, 'Share');
   await expect.poll(async () => (await readActivity()).sharedFiles).toHaveLength(1);
@@ -198,7 +230,10 @@ test('Open follows the share link, and Share hands over the file', async ({
   });
 });
 
-test('a revoked link stops working, and the team keeps the file', async ({team, openProjectAs}) => {
+test('a revoked link stops working, and members can still share the file', async ({
+  team,
+  openProjectAs,
+}) => {
   const {name} = await createJob(team, 'xlsx');
   const page = await openProjectAs(team.supervisor);
   await openTab(page, 'Deliverables');
@@ -216,7 +251,7 @@ test('a revoked link stops working, and the team keeps the file', async ({team, 
   expect((await fetch(url)).status).toBe(410);
 });
 
-test('deleting a deliverable ends its link', async ({team, openProjectAs}) => {
+test('deleting a deliverable invalidates its link', async ({team, openProjectAs}) => {
   await createJob(team, 'pdf');
   const page = await openProjectAs(team.supervisor);
   await openTab(page, 'Deliverables');

@@ -1,6 +1,5 @@
 import type {Page} from '@playwright/test';
 import {listMail} from '../dev/backend/mailInbox';
-import {getData} from '../dev/seed/account';
 import {
   chooseMemberAction,
   chooseProjectAction,
@@ -12,6 +11,7 @@ import {
 } from './support/account';
 import {createUniqueLogins, expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
+import {fetchProjects} from './support/server';
 
 async function inviteMember(page: Page, email: string, role: string): Promise<void> {
   await openTab(page, 'Members');
@@ -37,7 +37,10 @@ test('an invitee who registers joins with the invited role', async ({
   await expect(page.getByRole('button', {name: team.project.name})).toContainText('Supervisor');
 });
 
-test('inviting a current member is rejected beside the address', async ({team, openProjectAs}) => {
+test('inviting a current member is rejected beside the email input', async ({
+  team,
+  openProjectAs,
+}) => {
   const page = await openProjectAs(team.admin);
   await inviteMember(page, team.agent.email, 'Agent');
   await expect(page.getByRole('alert')).toContainText('already a member');
@@ -95,9 +98,7 @@ test('an agent leaves the project', async ({team, openProjectAs}) => {
   await chooseProjectAction(page, 'Leave project');
   await pressButton(page, 'Leave');
   await expect(page.getByText('No projects — create one')).toBeVisible();
-  await expect
-    .poll(async () => (await getData(team.agent.api.GET('/projects'))).projects)
-    .toEqual([]);
+  await expect.poll(() => fetchProjects(team.agent)).toEqual([]);
 });
 
 test('a supervisor sees when each agent last synced', async ({team, openProjectAs}) => {

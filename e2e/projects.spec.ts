@@ -1,4 +1,4 @@
-import {getData, registerAccount} from '../dev/seed/account';
+import {registerAccount} from '../dev/seed/account';
 import {
   chooseProjectAction,
   createAccount,
@@ -9,7 +9,9 @@ import {
   waitUntilSynced,
 } from './support/account';
 import {expect, test} from './support/fixtures';
-import {openProject, restartApp, signIn} from './support/navigation';
+import {restartApp, signIn} from './support/navigation';
+import {configureDevice} from './support/recordForm';
+import {fetchProject, fetchProjects} from './support/server';
 
 test('acceptance 1: a new account creates a project and is its administrator', async ({
   backend,
@@ -45,7 +47,7 @@ test('a project created offline is unsynced until the device reconnects', async 
 
   await page.context().setOffline(false);
   await expect(projectCard).not.toContainText('unsynced');
-  expect((await getData(admin.api.GET('/projects'))).projects).toHaveLength(1);
+  expect(await fetchProjects(admin)).toHaveLength(1);
 });
 
 test('each role sees its own tabs', async ({team, openProjectAs}) => {
@@ -72,8 +74,7 @@ test('an edited km range and time zone reach the server', async ({team, openProj
   await pressButton(page, 'Save');
   await waitUntilSynced(page);
 
-  const {projects} = await getData(team.admin.api.GET('/projects'));
-  expect(projects[0]?.project).toMatchObject({
+  expect(await fetchProject(team)).toMatchObject({
     kmStart: 1.5,
     kmEnd: 12.345,
     timeZone: 'America/Bogota',
@@ -98,7 +99,7 @@ test('deleting a project requires its name', async ({team, openProjectAs}) => {
   await fillInput(page, 'Type the project name to confirm', team.project.name);
   await pressButton(page, 'Delete');
   await expect(page.getByText('No projects — create one')).toBeVisible();
-  expect((await getData(team.agent.api.GET('/projects'))).projects).toEqual([]);
+  expect(await fetchProjects(team.agent)).toEqual([]);
 });
 
 test('discarding a pending edit restores the server copy', async ({team, openProjectAs}) => {
@@ -117,15 +118,16 @@ test('discarding a pending edit restores the server copy', async ({team, openPro
   await expect(page.getByRole('heading', {name: team.project.name})).toBeVisible();
 });
 
-test('"Sync on Wi-Fi only" holds work until the one-time override', async ({team, openDevice}) => {
-  const page = await openDevice();
-  await signIn(page, team.admin);
-  await openProject(page, team.project.name);
+test('"Sync on Wi-Fi only" pauses the queue until the one-time override', async ({
+  team,
+  openProjectAs,
+}) => {
+  const page = await openProjectAs(team.admin);
   await waitUntilSynced(page);
   await chooseProjectAction(page, 'Settings');
   await page.getByRole('switch', {name: 'Sync on Wi-Fi only'}).click();
   await pressButton(page, 'Back');
-  await page.evaluate(() => window.fakeDevice.configure({connectionType: 'cellular'}));
+  await configureDevice(page, {connectionType: 'cellular'});
 
   await chooseProjectAction(page, 'Edit project');
   await fillInput(page, 'Project name', 'Renamed');
@@ -134,8 +136,7 @@ test('"Sync on Wi-Fi only" holds work until the one-time override', async ({team
 
   await pressButton(page, 'Use mobile data this time');
   await expect(getSyncBanner(page)).not.toContainText('pending');
-  const {projects} = await getData(team.admin.api.GET('/projects'));
-  expect(projects[0]?.project.name).toBe('Renamed');
+  expect((await fetchProject(team)).name).toBe('Renamed');
 });
 
 test('a summary count filters the records', async ({contract, openProjectAs}) => {

@@ -11,14 +11,7 @@ import {
   openAlignmentScreen,
   saveRoadFile,
 } from './support/alignment';
-import {
-  copyLink,
-  fetchSharedFile,
-  generateFile,
-  readPdfText,
-  readSheetRows,
-  type FormatName,
-} from './support/deliverables';
+import {downloadJobFile, generateFile, readPdfText, readSheetRows} from './support/deliverables';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
 import {applyCurrentLocation, startRecord, submitRecord, takePhoto} from './support/recordForm';
@@ -39,7 +32,7 @@ async function createEarlierRepair(team: Team, template: PublishResult): Promise
   await reviewRecord(team.supervisor, record, 'approve');
 }
 
-test('a pothole filed offline on an uploaded road has one total in the query, PDF and XLSX', async ({
+test('a pothole submitted offline on an alignment has one total in the query, PDF and XLSX', async ({
   team,
   openProjectAs,
 }) => {
@@ -47,14 +40,14 @@ test('a pothole filed offline on an uploaded road has one total in the query, PD
   const {pothole} = await publishContractTemplates(team.admin, team.project.id);
   await createEarlierRepair(team, pothole);
 
-  await test.step('the administrator uploads the road', async () => {
+  await test.step('the administrator uploads the alignment', async () => {
     const page = await openProjectAs(team.admin);
     await openAlignmentScreen(page);
     await chooseRoadFile(page, 'Choose a file', createRoadGeoJson());
     await saveRoadFile(page);
   });
 
-  await test.step('the agent files a pothole offline', async () => {
+  await test.step('the agent submits a pothole offline', async () => {
     const page = await openProjectAs(team.agent);
     await page.getByRole('button', {name: 'Which km am I at?'}).waitFor();
     await page.context().setOffline(true);
@@ -69,9 +62,9 @@ test('a pothole filed offline on an uploaded road has one total in the query, PD
     await expect(page.getByRole('textbox', {name: 'Kilometre point'})).toHaveValue('12+345');
     await expect(page.getByText('Automatic', {exact: true})).toBeVisible();
 
-    await page.getByRole('textbox', {name: 'Length'}).fill('1.15');
-    await page.getByRole('textbox', {name: 'Width'}).fill('0.9');
-    await page.getByRole('textbox', {name: 'Depth'}).fill('7');
+    await fillInput(page, 'Length', '1.15');
+    await fillInput(page, 'Width', '0.9');
+    await fillInput(page, 'Depth', '7');
     await expect(page.getByRole('group', {name: 'Volume: 0.072 m³'})).toBeVisible();
 
     await takePhoto(page, 'Before');
@@ -81,8 +74,6 @@ test('a pothole filed offline on an uploaded road has one total in the query, PD
   });
 
   const page = await openProjectAs(team.supervisor);
-  const downloadFile = async (format: FormatName) =>
-    fetchSharedFile(await copyLink(await generateFile(page, format)));
   await openRecord(page, /km 12\+345/);
   await approveRecord(page);
   await waitUntilSynced(page);
@@ -94,14 +85,16 @@ test('a pothole filed offline on an uploaded road has one total in the query, PD
   });
 
   await test.step('the PDF has the total, the km and the conditional field', async () => {
-    const text = await readPdfText(await downloadFile('PDF'));
+    const text = await readPdfText(await downloadJobFile(await generateFile(page, 'PDF')));
     expect(text).toMatch(/Pothole repair\s+Volume\s+m³\s+0\.272\s+0\.000/);
     expect(text).toContain('12+345');
     expect(text).toMatch(/Trucks\s+swerve\s+into\s+the\s+other\s+lane/);
   });
 
   await test.step('the XLSX has the total', async () => {
-    const {Quantities: rows} = await readSheetRows(await downloadFile('XLSX'));
+    const {Quantities: rows} = await readSheetRows(
+      await downloadJobFile(await generateFile(page, 'XLSX')),
+    );
     expect(rows).toContainEqual(['Pothole repair', 'Volume', 'Total', null, 'm³', 0.272, 0]);
   });
 });

@@ -1,17 +1,11 @@
 import type {Page} from '@playwright/test';
-import {getData} from '../dev/seed/account';
+import {subDays} from 'date-fns';
 import {createCatalog, publishTemplate} from '../dev/seed/projects';
 import {createRecord, reviewRecord, toChoices} from '../dev/seed/records';
 import type {Team} from '../dev/seed/team';
 import type {PublishResult, SavedQuery} from '../src/types/api';
 import {fillInput, pressButton, waitUntilSynced} from './support/account';
-import {
-  copyLink,
-  fetchSharedFile,
-  pressGenerate,
-  readPdfText,
-  readSheetRows,
-} from './support/deliverables';
+import {downloadJobFile, pressGenerate, readPdfText, readSheetRows} from './support/deliverables';
 import {expect, test} from './support/fixtures';
 import {openProject, openTab, restartApp} from './support/navigation';
 import {
@@ -26,8 +20,8 @@ import {
   saveQuery,
 } from './support/queries';
 import {approveRecord, openRecord} from './support/records';
+import {fetchSnapshot} from './support/server';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** The list is virtualized, so this device is tall enough to show every sample record. */
 const TALL_DEVICE = {viewport: {width: 390, height: 1800}};
 const LOCAL_LABEL = 'Only the records on this phone';
@@ -56,13 +50,13 @@ async function publishPatchTemplate({admin, project}: Team): Promise<PublishResu
   });
 }
 
-/** The first agent files the approved samples, and the second agent the others. */
+/** The first agent submits the approved samples, and the second agent the others. */
 async function createSamples(team: Team): Promise<PublishResult> {
   const template = await publishPatchTemplate(team);
   for (const {severity, ageDays, km, area, work, isApproved} of SAMPLES) {
     const record = await createRecord(isApproved ? team.agent : team.secondAgent, template, {
       km,
-      createdAt: new Date(Date.now() - ageDays * DAY_MS).toISOString(),
+      createdAt: subDays(Date.now(), ageDays).toISOString(),
       values: {severity: toChoices(severity), work: toChoices(...work), area: {number: area}},
     });
     if (isApproved) {
@@ -72,9 +66,8 @@ async function createSamples(team: Team): Promise<PublishResult> {
   return template;
 }
 
-async function listSavedQueries({admin, project}: Team): Promise<SavedQuery[]> {
-  const params = {path: {id: project.id}};
-  return (await getData(admin.api.GET('/projects/{id}/changes', {params}))).savedQueries;
+async function fetchSavedQueries(team: Team): Promise<SavedQuery[]> {
+  return (await fetchSnapshot(team)).savedQueries;
 }
 
 /** Checks the count and the list against each other. FlashList recycles rows, so order is ignored. */
@@ -132,7 +125,7 @@ test.describe('over sample records', () => {
     await expectResults(page, [2]);
   });
 
-  test('the busiest section of the road narrows the km range', async () => {
+  test('the km bin with the most records narrows the km range', async () => {
     await openTab(page, 'Trends');
     await expect(page.getByRole('img', {name: /^km 13\+000 – 14\+000: 1 record\. /})).toBeVisible();
     await pressButton(page, 'km 20+000 – 21+000: 3 records');
@@ -186,11 +179,11 @@ test.describe('over sample records', () => {
     await pressButton(page, 'Export');
     const card = await pressGenerate(page, 'XLSX');
 
-    const {Patch: rows} = await readSheetRows(await fetchSharedFile(await copyLink(card)));
+    const {Patch: rows} = await readSheetRows(await downloadJobFile(card));
     expect(rows?.slice(1).map(([number]) => number)).toEqual([2, 4]);
   });
 
-  test('totals keep unapproved records apart, and summarize the field', async () => {
+  test('totals separate approved from unapproved records, with the field’s statistics', async () => {
     await openTab(page, 'Totals');
     for (const name of [
       'Approved: 1,200.55 m²',
@@ -207,10 +200,10 @@ test.describe('over sample records', () => {
 
   test('the PDF and the XLSX of a query have its totals', async () => {
     await pressButton(page, 'Export');
-    const pdf = await fetchSharedFile(await copyLink(await pressGenerate(page, 'PDF')));
+    const pdf = await downloadJobFile(await pressGenerate(page, 'PDF'));
     await openTab(page, 'Queries');
     await pressButton(page, 'Export');
-    const xlsx = await fetchSharedFile(await copyLink(await pressGenerate(page, 'XLSX')));
+    const xlsx = await downloadJobFile(await pressGenerate(page, 'XLSX'));
 
     expect(await readPdfText(pdf)).toMatch(/1,200\.55\D+6\.5/);
     const {Quantities: rows} = await readSheetRows(xlsx);
@@ -233,7 +226,7 @@ test.describe('over sample records', () => {
 
     await page.context().setOffline(false);
     await waitUntilSynced(page);
-    const [savedQuery] = await listSavedQueries(team);
+    const [savedQuery] = await fetchSavedQueries(team);
     expect(savedQuery?.filters).toEqual({date: {basis: 'created', preset: 'last7Days'}});
   });
 
@@ -249,16 +242,19 @@ test.describe('over sample records', () => {
     await fillInput(page, 'Query name', 'Severe');
     await pressButton(page, 'Save');
     await expect
-      .poll(() => listSavedQueries(team))
+      .poll(() => fetchSavedQueries(team))
       .toMatchObject([{name: 'Severe', filters: {catalogValues: [{codes: ['H']}]}}]);
 
     await pressButton(sheet, 'Delete: Severe');
     await pressButton(page, 'Delete');
-    await expect.poll(() => listSavedQueries(team)).toEqual([]);
+    await expect.poll(() => fetchSavedQueries(team)).toEqual([]);
   });
 });
 
-test('results page in past the first 50', async ({contract, openProjectAs}) => {
+test('scrolling loads the results after the first page of 50', async ({
+  contract,
+  openProjectAs,
+}) => {
   const page = await openProjectAs(contract.supervisor);
   await openTab(page, 'Queries');
   await expect(getCount(page)).toHaveAccessibleName('57 records');

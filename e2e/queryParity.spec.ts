@@ -15,6 +15,7 @@ import type {
   QuerySort,
 } from '../src/types/api';
 import {expect, test} from './support/fixtures';
+import {fetchSnapshot} from './support/server';
 
 // Few distinct values, so that filters often match and sort keys often tie.
 const labelsByCode = {'01': 'Señal', '1': 'Bache 100%', a: 'Grieta', A: 'GUARNICIÓN'};
@@ -36,31 +37,34 @@ const words = [
 const statuses = ['draft', 'submitted', 'returned', 'approved'] as const;
 const seed = 15;
 
-const optional = <T>(arbitrary: fc.Arbitrary<T>, omittedShare = 3): fc.Arbitrary<T | undefined> =>
-  fc.oneof({arbitrary, weight: 1}, {arbitrary: fc.constant(undefined), weight: omittedShare});
-const km = fc.constantFrom(0, 0.1, 0.3, 12.345, 12.3451, 40, 99.999);
-const text = fc.subarray(words, {maxLength: 2}).map(chosen => chosen.join(' '));
-const daysAgo = fc.constantFrom(1, 2, 6, 7, 29, 30, 31, 45);
+const makeOptional = <T>(
+  arbitrary: fc.Arbitrary<T>,
+  omittedWeight = 3,
+): fc.Arbitrary<T | undefined> =>
+  fc.oneof({arbitrary, weight: 1}, {arbitrary: fc.constant(undefined), weight: omittedWeight});
+const kmArbitrary = fc.constantFrom(0, 0.1, 0.3, 12.345, 12.3451, 40, 99.999);
+const textArbitrary = fc.subarray(words, {maxLength: 2}).map(chosen => chosen.join(' '));
+const daysAgoArbitrary = fc.constantFrom(1, 2, 6, 7, 29, 30, 31, 45);
 
 const recordArbitrary = fc.record({
   templateIndex: fc.nat(1),
   author: fc.constantFrom('agent', 'secondAgent', 'admin'),
   status: fc.constantFrom(...statuses),
   isExcluded: fc.nat(5).map(draw => draw === 0),
-  daysAgo,
+  daysAgo: daysAgoArbitrary,
   millisecondsAfterMidnight: fc.constantFrom(-1, 0, 1, 43_200_000),
-  km: optional(km, 1),
-  lengthKm: optional(km),
-  kind: optional(fc.constantFrom(...codes), 1),
+  km: makeOptional(kmArbitrary, 1),
+  lengthKm: makeOptional(kmArbitrary),
+  kind: makeOptional(fc.constantFrom(...codes), 1),
   causes: fc.subarray(codes),
-  note: text,
-  area: optional(
+  note: textArbitrary,
+  area: makeOptional(
     fc.integer({min: -1000, max: 100_000}).map(thousandths => thousandths / 1000),
     1,
   ),
 });
 
-function getDate(team: Team, dayCount: number): string {
+function getDateDaysAgo(team: Team, dayCount: number): string {
   return addDays(toWallClock(Date.now(), team.project.timeZone).date, -dayCount);
 }
 
@@ -83,7 +87,7 @@ async function publishTemplates(team: Team): Promise<PublishResult[]> {
 
 async function createRecords(team: Team, templates: PublishResult[]): Promise<void> {
   for (const sample of fc.sample(recordArbitrary, {seed, numRuns: 150, unbiased: true})) {
-    const midnight = getStartOfDay(getDate(team, sample.daysAgo), team.project.timeZone);
+    const midnight = getStartOfDay(getDateDaysAgo(team, sample.daysAgo), team.project.timeZone);
     const kind: FieldValue = sample.kind === undefined ? {} : toChoices(sample.kind);
     const record = await createRecord(team[sample.author], templates[sample.templateIndex]!, {
       status: sample.status === 'draft' ? 'draft' : 'submitted',
@@ -116,31 +120,33 @@ function createFiltersArbitrary(
   team: Team,
   templates: PublishResult[],
 ): fc.Arbitrary<QueryFilters> {
-  const date = fc.oneof(fc.constant(0), daysAgo).map(dayCount => getDate(team, dayCount));
+  const date = fc
+    .oneof(fc.constant(0), daysAgoArbitrary)
+    .map(dayCount => getDateDaysAgo(team, dayCount));
   const catalogFilter = fc.record({
     fieldKey: fc.constantFrom('kind', 'causes'),
     codes: fc.subarray(codes),
   });
   return fc.record({
-    templateIds: optional(fc.subarray(templates.map(({template}) => template.id))),
-    authorIds: optional(fc.subarray([team.agent.user.id, team.admin.user.id])),
-    statuses: optional(fc.subarray([...statuses])),
-    date: optional(
+    templateIds: makeOptional(fc.subarray(templates.map(({template}) => template.id))),
+    authorIds: makeOptional(fc.subarray([team.agent.user.id, team.admin.user.id])),
+    statuses: makeOptional(fc.subarray([...statuses])),
+    date: makeOptional(
       fc.record({
         basis: fc.constantFrom('created', 'approved'),
-        preset: optional(
+        preset: makeOptional(
           fc.constantFrom('today', 'last7Days', 'last30Days', 'thisMonth', 'lastMonth'),
           1,
         ),
-        from: optional(date, 1),
-        to: optional(date, 1),
+        from: makeOptional(date, 1),
+        to: makeOptional(date, 1),
       }),
     ),
-    kmFrom: optional(km),
-    kmTo: optional(km),
-    catalogValues: optional(fc.array(catalogFilter, {maxLength: 2})),
-    text: optional(text),
-    excluded: optional(fc.boolean()),
+    kmFrom: makeOptional(kmArbitrary),
+    kmTo: makeOptional(kmArbitrary),
+    catalogValues: makeOptional(fc.array(catalogFilter, {maxLength: 2})),
+    text: makeOptional(textArbitrary),
+    excluded: makeOptional(fc.boolean()),
   });
 }
 
@@ -158,10 +164,8 @@ test('a query has the same result on the server and on the device', async ({team
   const {id: projectId, timeZone} = team.project;
   const templates = await publishTemplates(team);
   await createRecords(team, templates);
-  const synced = await getData(
-    team.supervisor.api.GET('/projects/{id}/changes', {params: {path: {id: projectId}}}),
-  );
-  expect(synced.records).toHaveLength(150);
+  const snapshot = await fetchSnapshot(team);
+  expect(snapshot.records).toHaveLength(150);
 
   await fc.assert(
     fc.asyncProperty(
@@ -171,11 +175,11 @@ test('a query has the same result on the server and on the device', async ({team
         const request = {projectId, filters, sort, limit: 20, includeAggregates: true};
         const result = await runQuery(team, request);
 
-        const matches = filterRecords(synced.records, filters, {now: Date.now(), timeZone});
+        const matches = filterRecords(snapshot.records, filters, {now: Date.now(), timeZone});
         expect(result.count).toBe(matches.length);
         expect(result.records).toEqual(sortRecords(matches, sort));
         expect(result.aggregates).toEqual(
-          aggregateRecords(matches, synced.templateVersions, timeZone),
+          aggregateRecords(matches, snapshot.templateVersions, timeZone),
         );
       },
     ),

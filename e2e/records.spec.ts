@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
-import {reviewRecord} from '../dev/seed/records';
+import {subDays} from 'date-fns';
+import {publishTemplate} from '../dev/seed/projects';
+import {createRecord, reviewRecord} from '../dev/seed/records';
 import {getRoadPosition} from '../dev/seed/road';
 import type {Team} from '../dev/seed/team';
 import {toWallClock} from '../src/domain/timeZone';
@@ -7,22 +9,21 @@ import {pressButton} from './support/account';
 import {rewriteChanges} from './support/changeFeed';
 import {expect, test} from './support/fixtures';
 import {openProject, signIn} from './support/navigation';
+import {filterByOptions} from './support/queries';
 import {publishPotholeTemplate} from './support/recordForm';
 import {createPothole, getRecordCard, openRecord} from './support/records';
-
-const DAY_MS = 86_400_000;
 
 /** High is approved and 20 days old. Medium is 10 days old and near it. Low has no coordinates. */
 async function createThreeRecords(team: Team): Promise<void> {
   const template = await publishPotholeTemplate(team);
-  const locateAt = (km: number, ageInDays: number) => ({
+  const defineRecord = (km: number, ageInDays: number) => ({
     km,
-    createdAt: new Date(Date.now() - ageInDays * DAY_MS).toISOString(),
+    createdAt: subDays(Date.now(), ageInDays).toISOString(),
     values: {location: {position: getRoadPosition(km)}},
   });
-  const high = await createPothole(team.agent, template, 'H', locateAt(20, 20));
+  const high = await createPothole(team.agent, template, 'H', defineRecord(20, 20));
   await reviewRecord(team.supervisor, high, 'approve');
-  await createPothole(team.agent, template, 'M', locateAt(20.4, 10));
+  await createPothole(team.agent, template, 'M', defineRecord(20.4, 10));
   await createPothole(team.secondAgent, template, 'L', {km: 30});
 }
 
@@ -34,6 +35,37 @@ function listSeverities(page: Page): Promise<string[]> {
       .map(card => card.ariaLabel!.match(/· (\w+)/)![1]!),
   );
 }
+
+test('an agent sees only their own records', async ({team, openProjectAs}) => {
+  await createThreeRecords(team);
+
+  const page = await openProjectAs(team.secondAgent);
+
+  await expect.poll(() => listSeverities(page)).toEqual(['Low']);
+});
+
+test('a row shows the title, status, km and a thumbnail', async ({team, openProjectAs}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H', {km: 12.345});
+
+  const card = getRecordCard(await openProjectAs(team.supervisor), /^Pothole/);
+
+  await expect(card).toContainText(/Pothole · High.*Submitted.*km 12\+345/);
+  await expect(card.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('the template filter keeps the records of one template', async ({team, openProjectAs}) => {
+  await createThreeRecords(team);
+  const visit = await publishTemplate(team.admin, team.project.id, {
+    name: 'Visit',
+    fields: [{key: 'note', label: 'Note', type: 'text'}],
+  });
+  await createRecord(team.agent, visit, {values: {note: {text: 'Bridge'}}});
+  const page = await openProjectAs(team.supervisor);
+
+  await filterByOptions(page, 'Template', ['Visit']);
+
+  await expect(getRecordCard(page, /, No\. \d/)).toHaveAccessibleName(/^Visit · Bridge/);
+});
 
 test('search finds records by their values, and "Clear filters" shows all again', async ({
   team,
@@ -84,7 +116,7 @@ test('the date filter takes a preset or a range', async ({team, openProjectAs}) 
 
   await pressButton(page, 'Date: Last 7 days');
   await page.getByRole('button', {name: /^From: /}).click();
-  const {date} = toWallClock(Date.now() - 15 * DAY_MS, team.project.timeZone);
+  const {date} = toWallClock(subDays(Date.now(), 15).getTime(), team.project.timeZone);
   await page.getByTestId('date-time-picker').fill(date);
   await page.getByRole('button', {name: 'Done'}).last().click();
   await pressButton(page, 'Close');
@@ -139,7 +171,7 @@ test('records that the change feed leaves out are paged in from the server', asy
 }) => {
   await createThreeRecords(team);
   const page = await openDevice();
-  const windowStart = Date.now() - DAY_MS;
+  const windowStart = subDays(Date.now(), 1).getTime();
   await rewriteChanges(page, ({records}) => ({
     records: records.filter(record => Date.parse(record.createdAt) > windowStart),
     hasOlderRecords: true,

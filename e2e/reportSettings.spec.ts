@@ -1,21 +1,16 @@
 import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {extractText, getDocumentProxy} from 'unpdf';
-import {getData} from '../dev/seed/account';
 import {downloadFile, generateDeliverable} from '../dev/seed/deliverables';
 import {publishTemplate} from '../dev/seed/projects';
 import {createRecord} from '../dev/seed/records';
 import type {Team} from '../dev/seed/team';
-import type {Project} from '../src/types/api';
 import {fillInput, pressButton, waitUntilSynced} from './support/account';
 import {expect, test} from './support/fixtures';
 import {chooseLogo, createLogo, openReportSettings} from './support/reportSettings';
+import {fetchProject} from './support/server';
 
-const a4WidthPoints = 595.28;
-
-async function fetchProject({admin}: Team): Promise<Project> {
-  return (await getData(admin.api.GET('/projects'))).projects[0]!.project;
-}
+const A4_WIDTH_POINTS = 595.28;
 
 async function generatePdf({admin, agent, project}: Team): Promise<Buffer> {
   const template = await publishTemplate(admin, project.id, {
@@ -32,7 +27,7 @@ async function generatePdf({admin, agent, project}: Team): Promise<Buffer> {
   return downloadFile(admin, files[0]!.key);
 }
 
-test('settings saved offline shape the next PDF', async ({team, openProjectAs}) => {
+test('settings saved offline apply to the next PDF', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);
   await waitUntilSynced(page);
   await page.context().setOffline(true);
@@ -53,7 +48,7 @@ test('settings saved offline shape the next PDF', async ({team, openProjectAs}) 
   const [firstPageText] = (await extractText(pdf)).text;
   expect(firstPageText).toMatch(/Contratista\s+Caminos del Norte\s+Cliente\s+Junta de Caminos/);
   expect(firstPageText).toMatch(/Revisó\s+Eva Sol\s+Residente/);
-  expect((await pdf.getPage(1)).view[2]).toBeCloseTo(a4WidthPoints, 0);
+  expect((await pdf.getPage(1)).view[2]).toBeCloseTo(A4_WIDTH_POINTS, 0);
 });
 
 test('the page preview follows the form, in the report language', async ({team, openProjectAs}) => {
@@ -79,7 +74,7 @@ test('a name that is too long is reported beside its input', async ({team, openP
   await expect(page.getByRole('alert')).toHaveText('Use at most 100 characters.');
 });
 
-test('closing after a changed option asks first', async ({team, openProjectAs}) => {
+test('closing after a changed option asks for confirmation', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);
   await openReportSettings(page);
   await page.getByRole('radio', {name: 'A4'}).click();
@@ -122,7 +117,7 @@ test('a file that is not an image is rejected as a logo', async ({team, openProj
   await expect(page.getByRole('alert')).toContainText('not a photo that Tramo can read');
 });
 
-test('a supervisor’s menu has no report settings or road line', async ({team, openProjectAs}) => {
+test('a supervisor’s menu has no report settings or alignment', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.supervisor);
 
   await pressButton(page, 'Project menu');

@@ -45,6 +45,18 @@ test('acceptance 7: an approved record has no edit controls', async ({team, open
   await expect(agentPage.getByRole('textbox')).toHaveCount(0);
 });
 
+test('the author of a submitted record can neither edit nor review it', async ({
+  team,
+  openProjectAs,
+}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  const page = await openProjectAs(team.agent);
+
+  await openRecord(page, 'Pothole · High');
+
+  await expect(page.getByRole('button', {name: /Edit|Approve|Return/})).toHaveCount(0);
+});
+
 test('a returned record reaches an open app without a refresh, at the top of the list', async ({
   team,
   openProjectAs,

@@ -1,10 +1,16 @@
-import {registerAccount} from '../dev/seed/account';
-import {fillInput, launchWithSignInLink, pressButton, requestCode} from './support/account';
+import {getData, registerAccount} from '../dev/seed/account';
+import {
+  fillInput,
+  launchWithSignInLink,
+  pressButton,
+  requestCode,
+  waitUntilSynced,
+} from './support/account';
 import {expect, test} from './support/fixtures';
 import {restartApp, signIn} from './support/navigation';
 
-const projectListHeading = {name: 'Projects', exact: true};
-const linkButton = 'E-mail me a sign-in link';
+const PROJECT_LIST_HEADING = {name: 'Projects', exact: true};
+const LINK_BUTTON_LABEL = 'E-mail me a sign-in link';
 
 test('a wrong password is reported inline', async ({backend, logins, openDevice}) => {
   await registerAccount(backend, logins.agent);
@@ -13,11 +19,11 @@ test('a wrong password is reported inline', async ({backend, logins, openDevice}
   await expect(page.getByRole('alert')).toHaveText('The e-mail or password is not correct.');
 });
 
-test('the e-mail address ignores case and spaces', async ({backend, logins, openDevice}) => {
+test('the email ignores case and surrounding spaces', async ({backend, logins, openDevice}) => {
   await registerAccount(backend, logins.agent);
   const page = await openDevice();
   await signIn(page, {...logins.agent, email: ` ${logins.agent.email.toUpperCase()} `});
-  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+  await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 });
 
 test('a cached session opens offline', async ({team, openDevice}) => {
@@ -31,10 +37,40 @@ test('a cached session opens offline', async ({team, openDevice}) => {
   await expect(page.getByText('Offline', {exact: true})).toBeVisible();
 });
 
+test('a 401 refreshes the access token, and the request is repeated', async ({
+  team,
+  openDevice,
+}) => {
+  const page = await openDevice();
+  await page.route(
+    '**/projects',
+    route => route.continue({headers: {authorization: 'Bearer expired'}}),
+    {times: 1},
+  );
+  const refreshResponse = page.waitForResponse('**/auth/refresh');
+
+  await signIn(page, team.agent);
+
+  expect((await refreshResponse).status()).toBe(200);
+  await expect(page.getByRole('button', {name: team.project.name})).toBeVisible();
+});
+
+test('a revoked session returns to Sign-in with an inline error', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.agent);
+  await waitUntilSynced(page);
+  const body = {currentPassword: team.agent.password, newPassword: 'a-new-password'};
+  await getData(team.agent.api.PUT('/me/password', {body}));
+
+  await restartApp(page);
+
+  await expect(page.getByRole('alert')).toContainText('Your session has ended');
+  await expect(page.getByRole('button', {name: 'Sign in', exact: true})).toBeVisible();
+});
+
 test('the e-mailed code signs in after a mistyped one', async ({backend, logins, openDevice}) => {
   const {email} = await registerAccount(backend, logins.agent);
   const page = await openDevice();
-  const {code} = await requestCode(page, backend.inboxUrl, linkButton, email);
+  const {code} = await requestCode(page, backend.inboxUrl, LINK_BUTTON_LABEL, email);
 
   await fillInput(page, 'Code', code === '000000' ? '000001' : '000000');
   await pressButton(page, 'Sign in');
@@ -42,15 +78,15 @@ test('the e-mailed code signs in after a mistyped one', async ({backend, logins,
 
   await fillInput(page, 'Code', code);
   await pressButton(page, 'Sign in');
-  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+  await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 });
 
 test('a sign-in link works once, from a cold start', async ({backend, logins, openDevice}) => {
   const {email} = await registerAccount(backend, logins.agent);
   const page = await openDevice();
-  const {link} = await requestCode(page, backend.inboxUrl, linkButton, email);
+  const {link} = await requestCode(page, backend.inboxUrl, LINK_BUTTON_LABEL, email);
   await launchWithSignInLink(page, link);
-  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+  await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 
   const secondDevice = await openDevice();
   await launchWithSignInLink(secondDevice, link);
@@ -60,19 +96,15 @@ test('a sign-in link works once, from a cold start', async ({backend, logins, op
 test('a link without an account leads to registration', async ({backend, logins, openDevice}) => {
   const {email, displayName, password} = logins.agent;
   const page = await openDevice();
-  const {link} = await requestCode(page, backend.inboxUrl, linkButton, email);
+  const {link} = await requestCode(page, backend.inboxUrl, LINK_BUTTON_LABEL, email);
   await launchWithSignInLink(page, link);
   await fillInput(page, 'Full name', displayName);
   await fillInput(page, 'Password', password);
   await pressButton(page, 'Create account');
-  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+  await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 });
 
-test('registering an existing address turns into a sign-in', async ({
-  backend,
-  logins,
-  openDevice,
-}) => {
+test('registering an existing email offers to sign in', async ({backend, logins, openDevice}) => {
   const {email} = await registerAccount(backend, logins.agent);
   const page = await openDevice();
   const {code} = await requestCode(page, backend.inboxUrl, 'Create account', email);
@@ -92,7 +124,7 @@ test('a forgotten password is replaced with a code', async ({backend, logins, op
   await fillInput(page, 'Code', code);
   await fillInput(page, 'New password', 'a-new-password');
   await pressButton(page, 'Save and sign in');
-  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+  await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 
   const {response} = await account.api.POST('/auth/login', {
     body: {email: account.email, password: 'a-new-password'},
@@ -111,7 +143,7 @@ test('a password reset link asks for a new password after a restart', async ({
   await launchWithSignInLink(page, link);
   await fillInput(page, 'New password', 'a-new-password');
   await pressButton(page, 'Save and sign in');
-  await expect(page.getByRole('heading', projectListHeading)).toBeVisible();
+  await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 
   const {response} = await account.api.POST('/auth/login', {
     body: {email: account.email, password: 'a-new-password'},

@@ -2,9 +2,11 @@ import type {Page} from '@playwright/test';
 import {addMember} from '../dev/seed/projects';
 import type {Team} from '../dev/seed/team';
 import {getSyncBanner, pressButton, waitUntilSynced} from './support/account';
+import {readDeviceActivity} from './support/device';
 import {expect, test} from './support/fixtures';
 import {publishPotholeTemplate} from './support/recordForm';
 import {getRecordCard} from './support/records';
+import {fetchSnapshot} from './support/server';
 import {removeAgent, submitPothole} from './support/syncQueue';
 
 test.beforeEach(({team}) => publishPotholeTemplate(team));
@@ -33,8 +35,8 @@ test('a removed agent exports the pending work', async ({team, openProjectAs}) =
   await getSyncBanner(page).click();
   await pressButton(page, 'Export unsent work');
   await expect
-    .poll(() => page.evaluate(() => window.fakeDevice.activity.sharedFiles))
-    .toMatchObject([{mimeType: 'application/zip'}]);
+    .poll(() => readDeviceActivity(page))
+    .toMatchObject({sharedFiles: [{mimeType: 'application/zip'}]});
 });
 
 test('inviting a removed agent again resumes the queue', async ({team, openProjectAs}) => {
@@ -58,4 +60,15 @@ test('Retry sends a failed record without waiting for the back-off', async ({
   await page.unrouteAll();
   await page.getByRole('button', {name: 'Retry: Pothole'}).click();
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
+});
+
+test('a failed photo upload stays pending in the banner', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.agent);
+  await page.route('**/records/*/photos*', route => route.abort());
+
+  await submitPothole(page, 'High');
+
+  await expect(getSyncBanner(page)).toContainText(/1 photo pending.*The server is not answering/);
+  const [record] = (await fetchSnapshot(team)).records;
+  expect(record?.photos.map(photo => photo.remoteKey)).toEqual([undefined]);
 });

@@ -5,6 +5,7 @@ import {createProject, fillInput, pressButton, waitUntilSynced} from './support/
 import {
   addField,
   addStarter,
+  chooseFieldAction,
   chooseOption,
   createCatalogForField,
   createTemplate,
@@ -19,8 +20,9 @@ import {expect, test} from './support/fixtures';
 import {openProject, openTab, restartApp, signIn} from './support/navigation';
 import {startRecord, submitRecord} from './support/recordForm';
 import {getRecordCard, openRecord} from './support/records';
+import {fetchSnapshot} from './support/server';
 
-const noteTemplate = {
+const NOTE_TEMPLATE = {
   name: 'Pothole',
   fields: [{key: 'note', label: 'Note', type: 'text' as const}],
 };
@@ -64,7 +66,7 @@ test('acceptance 2: an administrator designs and publishes Pothole', async ({
 });
 
 test('acceptance 8: a new field appears in new records only', async ({team, openProjectAs}) => {
-  const published = await publishTemplate(team.admin, team.project.id, noteTemplate);
+  const published = await publishTemplate(team.admin, team.project.id, NOTE_TEMPLATE);
   await createRecord(team.agent, published, {values: {note: {text: 'Old'}}});
   const page = await openProjectAs(team.admin);
 
@@ -86,6 +88,34 @@ test('acceptance 8: a new field appears in new records only', async ({team, open
   await pressButton(supervisorPage, 'Back');
   await openRecord(supervisorPage, 'Pothole · New');
   await expect(detail).toContainText('Depth');
+});
+
+test('deleting a field of a published template starts a draft version', async ({
+  team,
+  openProjectAs,
+}) => {
+  await publishTemplate(team.admin, team.project.id, defineTextTemplate(['A', 'B']));
+  const page = await openProjectAs(team.admin);
+  await openTemplate(page, 'Survey');
+
+  await chooseFieldAction(page, 'A', 'Delete');
+
+  await expectFieldOrder(page, ['B']);
+  await expect(page.getByText('Draft of version 2')).toBeVisible();
+});
+
+test('the PDF layout and photos per page reach the server', async ({team, openProjectAs}) => {
+  await publishTemplate(team.admin, team.project.id, NOTE_TEMPLATE);
+  const page = await openProjectAs(team.admin);
+  await openTemplate(page, 'Pothole');
+  await openTab(page, 'PDF');
+
+  await page.getByRole('radio', {name: 'Photo sheet'}).click();
+  await pressButton(page, 'Increase: Photos per page');
+
+  await expect
+    .poll(async () => (await fetchSnapshot(team)).templates)
+    .toMatchObject([{pdfLayout: 'photoSheet', photosPerPage: 5}]);
 });
 
 test('a condition and a formula built from pickers work in the preview', async ({
@@ -204,7 +234,7 @@ test('an offline publish that replaces another one tells its author', async ({
   team,
   openProjectAs,
 }) => {
-  await publishTemplate(team.admin, team.project.id, noteTemplate);
+  await publishTemplate(team.admin, team.project.id, NOTE_TEMPLATE);
   const page = await openProjectAs(team.admin);
   await openTemplate(page, 'Pothole');
   await page.context().setOffline(true);

@@ -4,14 +4,15 @@ import {createRoadGeoJson, getRoadPosition, roadKmEnd, roadKmStart} from '../../
 import type {Team} from '../../dev/seed/team';
 import type {Position} from '../../src/types/api';
 import {chooseProjectAction, fillInput, pressButton} from './account';
+import {supplyFile} from './device';
 import {acceptPrivacyNotice, configureDevice} from './recordForm';
 
-const stepKm = 0.05;
+const STEP_KM = 0.05;
 
 /** The seed road from `kmStart` up to one step before `kmEnd`. */
 export function getRoadSection(kmStart: number, kmEnd: number): Position[] {
-  const length = Math.round((kmEnd - kmStart) / stepKm);
-  return Array.from({length}, (_, index) => getRoadPosition(kmStart + index * stepKm));
+  const length = Math.round((kmEnd - kmStart) / STEP_KM);
+  return Array.from({length}, (_, index) => getRoadPosition(kmStart + index * STEP_KM));
 }
 
 export function createGeoJson(linesByName: Record<string, Position[]>): Buffer {
@@ -38,7 +39,7 @@ export function createTwoRoadsGeoJson(): Buffer {
 /** The seed road without its part from km 30 to km 30.3. */
 export function createGapGeoJson(): Buffer {
   return createGeoJson({
-    'First part': getRoadSection(roadKmStart, 30 + stepKm),
+    'First part': getRoadSection(roadKmStart, 30 + STEP_KM),
     'Second part': getRoadSection(30.3, roadKmEnd),
   });
 }
@@ -61,15 +62,8 @@ export function openAlignmentScreen(page: Page): Promise<void> {
   return chooseProjectAction(page, 'Road line');
 }
 
-/** Presses the button `buttonName`, and gives `buffer` to the file picker that it opens. */
-export async function chooseRoadFile(
-  page: Page,
-  buttonName: string,
-  buffer: Buffer,
-): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles({name: 'route-15.geojson', mimeType: 'text/plain', buffer});
+export function chooseRoadFile(page: Page, buttonName: string, buffer: Buffer): Promise<void> {
+  return supplyFile(page, buttonName, {name: 'route-15.geojson', mimeType: 'text/plain', buffer});
 }
 
 export async function enterPosts(page: Page, postsCsv: string): Promise<void> {

@@ -7,8 +7,9 @@ export const CHANGES_URL = '**/projects/*/changes*';
 export async function rewriteChanges(
   page: Page,
   getOverrides: (changes: ChangePage) => Partial<ChangePage>,
+  url: string | RegExp = CHANGES_URL,
 ): Promise<void> {
-  await page.route(CHANGES_URL, async route => {
+  await page.route(url, async route => {
     const response = await route.fetch();
     const changes: ChangePage = await response.json();
     await route.fulfill({response, json: {...changes, ...getOverrides(changes)}});

@@ -4,12 +4,17 @@ import readWorkbook, {type SheetData} from 'read-excel-file/node';
 import {extractText} from 'unpdf';
 import type {ChangePage, DeliverableJob} from '../../src/types/api';
 import {pressButton} from './account';
+import {rewriteChanges} from './changeFeed';
 import {openTab} from './navigation';
+import {configureDevice} from './recordForm';
+
+const SNAPSHOT_URL = /\/changes\?(?!.*since=)/;
 
 export type FormatName = 'PDF' | 'XLSX' | 'KML';
 
-export interface Placemark {
+interface Placemark {
   name: string;
+  description: string;
   Point: {coordinates: string};
 }
 
@@ -46,15 +51,15 @@ export async function chooseJobAction(card: Locator, label: string): Promise<voi
 export async function copyLink(card: Locator): Promise<string> {
   const page = card.page();
   const readClipboard = () => page.evaluate(() => window.fakeDevice.settings.clipboardText);
-  await page.evaluate(() => window.fakeDevice.configure({clipboardText: ''}));
+  await configureDevice(page, {clipboardText: ''});
   await pressButton(card, 'Copy link');
   await expect.poll(readClipboard).not.toBe('');
   return readClipboard();
 }
 
-/** Downloads as the client does: with the link alone, and no account. */
-export async function fetchSharedFile(url: string): Promise<Uint8Array> {
-  const response = await fetch(url);
+/** Downloads the file of a job's card as the client does: with the link alone, and no account. */
+export async function downloadJobFile(card: Locator): Promise<Uint8Array> {
+  const response = await fetch(await copyLink(card));
   expect(response.status).toBe(200);
   return new Uint8Array(await response.arrayBuffer());
 }
@@ -77,14 +82,12 @@ export function readPlacemarks(bytes: Uint8Array): Placemark[] {
 }
 
 /** Alters the jobs in the change feed, for states that a healthy server takes too long to reach. */
-export async function rewriteFeedJobs(
+export function rewriteFeedJobs(
   page: Page,
   rewriteJobs: (jobs: DeliverableJob[]) => DeliverableJob[],
 ): Promise<void> {
-  await page.route(/\/changes\?(?!.*since=)/, async route => {
-    const response = await route.fetch();
-    const changes: ChangePage = await response.json();
-    const deliverableJobs = rewriteJobs(changes.deliverableJobs);
-    await route.fulfill({response, json: {...changes, deliverableJobs}});
+  const getOverrides = ({deliverableJobs}: ChangePage) => ({
+    deliverableJobs: rewriteJobs(deliverableJobs),
   });
+  return rewriteChanges(page, getOverrides, SNAPSHOT_URL);
 }

@@ -1,7 +1,7 @@
 import {getDocumentProxy, getResolvedPDFJS} from 'unpdf';
 
 /** Positions are in points from the bottom left corner of the page. */
-export interface PdfImage {
+interface PdfImage {
   x: number;
   y: number;
   width: number;

@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
-import {chooseProjectAction, pressButton} from './account';
+import {chooseProjectAction} from './account';
+import {supplyFile} from './device';
 
 /** A 240 × 120 PNG of an emblem on a transparent background. */
 export function createLogo(color: string): Promise<Buffer> {
@@ -15,9 +16,6 @@ export function openReportSettings(page: Page): Promise<void> {
   return chooseProjectAction(page, 'Report settings');
 }
 
-/** Presses the button `buttonName`, and gives `buffer` to the gallery that it opens. */
-export async function chooseLogo(page: Page, buttonName: string, buffer: Buffer): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (await fileChooser).setFiles({name: 'logo.png', mimeType: 'image/png', buffer});
+export function chooseLogo(page: Page, buttonName: string, buffer: Buffer): Promise<void> {
+  return supplyFile(page, buttonName, {name: 'logo.png', mimeType: 'image/png', buffer});
 }
