@@ -86,11 +86,17 @@ function Pill({text, icon, isActive, hasChevron}: PillProps): ReactElement {
 }
 
 const useStyles = createStylesHook(({colors, radii, sizes, spacing}) => ({
-  target: {minHeight: sizes.touchTarget, maxWidth: 260, justifyContent: 'center'},
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    maxWidth: 260,
+    justifyContent: 'center',
+  },
   pill: {
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: radii.pill,

@@ -25,6 +25,8 @@ interface SegmentsProps<Value extends string> {
   invalid?: boolean;
 }
 
+const ICON_SIZE = 16;
+
 /** Up to four choices side by side. They wrap when their labels do not fit. */
 export function Segments<Value extends string>({
   label,
@@ -51,11 +53,12 @@ export function Segments<Value extends string>({
             style={[
               styles.segment,
               {minWidth: `${Math.floor(88 / options.length)}%`},
+              icon && styles.withIcon,
               invalid && styles.invalid,
               isSelected && styles.selected,
             ]}
           >
-            {icon && <Icon icon={icon} size={16} color={color} />}
+            {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
             <AppText variant="label" color={color} align="center" style={styles.label}>
               {option.label}
             </AppText>
@@ -76,12 +79,15 @@ const useStyles = createStylesHook(({colors, radii, sizes, spacing, tones}) => (
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
+    // Reserves the width of the check mark, so that a selection moves no segment.
+    paddingHorizontal: spacing.xs + (ICON_SIZE + spacing.xs) / 2,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: tones.neutral.border,
     backgroundColor: colors.inputFill,
   },
+  withIcon: {paddingHorizontal: spacing.xs},
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
   invalid: {borderColor: tones.danger.foreground, backgroundColor: tones.danger.background},
   label: {flexShrink: 1},

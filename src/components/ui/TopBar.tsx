@@ -28,7 +28,7 @@ export function TopBar({title, subtitle, onBack, onClose, actions}: TopBarProps)
       {onClose && <IconButton icon={X} label={t('common.close')} onPress={onClose} />}
       <Stack fill>
         {title !== undefined && (
-          <OverlayTitle variant="barTitle" numberOfLines={subtitle ? 1 : 2}>
+          <OverlayTitle variant="barTitle" numberOfLines={2}>
             {title}
           </OverlayTitle>
         )}
