@@ -33,6 +33,8 @@ function AndroidPicker({mode, value, onConfirm, onCancel}: DateTimePickerProps):
       is24Hour: true,
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelPicker(),
+      // Otherwise a dialog that fails to open leaves this component mounted, and the field stuck.
+      onError: () => cancelPicker(),
     });
     return () => {
       DateTimePickerAndroid.dismiss(mode);
