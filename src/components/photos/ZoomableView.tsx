@@ -27,6 +27,8 @@ interface ZoomableViewProps {
 
 const MAX_SCALE = 6;
 const DOUBLE_TAP_SCALE = 2.5;
+/** A tap has no distance limit by default, so two quick swipes would count as a double tap. */
+const MAX_TAP_DISTANCE = 24;
 const SWIPE_DISTANCE = 64;
 
 /** Keeps the edges of scaled content from moving inside the viewport. */
@@ -72,6 +74,7 @@ export function ZoomableView({
 
   const doubleTap = useTapGesture({
     numberOfTaps: 2,
+    maxDistance: MAX_TAP_DISTANCE,
     onActivate: ({x, y}) => {
       'worklet';
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
