@@ -27,8 +27,14 @@ export function configureDevice(page: Page, settings: Partial<BrowserSettings>):
 
 export async function startRecord(page: Page, templateName: string): Promise<void> {
   await page.getByRole('button', {name: /^(New record|Nuevo registro)$/}).click();
-  await page.getByRole('dialog').getByRole('button', {name: templateName}).click();
-  await expect(page.getByRole('button', {name: /^(Submit|Enviar)$/})).toBeVisible();
+  const templateButton = page.getByRole('dialog').getByRole('button', {name: templateName});
+  const submitButton = page.getByRole('button', {name: /^(Submit|Enviar)$/});
+  // A project with one template opens its form without the picker.
+  await templateButton.or(submitButton).waitFor();
+  if (await templateButton.isVisible()) {
+    await templateButton.click();
+  }
+  await expect(submitButton).toBeVisible();
 }
 
 /** The card of a coordinates, photo or signature field. */

@@ -2,8 +2,8 @@ import MapIcon from 'lucide-react-native/icons/map';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Banner} from './ui';
 import {createStylesHook} from '../theme';
+import {Banner} from './ui';
 
 /** Explains a map without tiles. Its pins and lines stay usable, so it does not replace the map. */
 export function MapLoadNotice(): ReactElement {

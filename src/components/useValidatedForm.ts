@@ -23,17 +23,20 @@ interface ValidatedFormOptions<Values extends TextValues> {
   messages?: Record<string, string>;
 }
 
-export interface ValidatedForm<Values extends TextValues> {
-  control: Control<Values>;
-  /** Returns the props that make the keyboard's return key focus the field `name`. */
-  getNextKeyProps: (name: Path<Values>) => Partial<TextFieldProps>;
+export interface FormSubmission {
   /** Focuses the first invalid field, or runs `onSubmit`. */
   submit: () => void;
-  /** Returns to the default values, and focuses the field `name`. */
-  restart: (name: Path<Values>) => void;
   isSubmitting: boolean;
   isDirty: boolean;
   formError?: string;
+}
+
+export interface ValidatedForm<Values extends TextValues> extends FormSubmission {
+  control: Control<Values>;
+  /** Returns the props that make the keyboard's return key focus the field `name`. */
+  getNextKeyProps: (name: Path<Values>) => Partial<TextFieldProps>;
+  /** Returns to the default values, and focuses the field `name`. */
+  restart: (name: Path<Values>) => void;
 }
 
 /** A form of text values that shows the app's and the server's field errors in the same way. */

@@ -169,6 +169,9 @@ export interface Settings {
   photoQuality: PhotoQuality;
   isWifiOnly: boolean;
   hasSeenPrivacyNotice: boolean;
+  /** The last known state of each permission. Absent until it is first read. */
+  isCameraDenied?: boolean;
+  isLocationDenied?: boolean;
 }
 
 export interface StorageUsage {

@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import type {CodePurpose, QueryFilters, RecordStatus} from './api';
+import type {CodePurpose, QueryFilters} from './api';
 import type {QueryDraft, RecordScope} from './entities';
 
 export type ProjectTabKey =
@@ -40,15 +40,19 @@ export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScre
   Name
 >;
 
+export interface RecordsView extends RecordScope {
+  isMapShown: boolean;
+}
+
 /** What Project home passes to each of its tabs. */
 export interface ProjectTabProps {
   projectId: string;
   /** The summary card and sync banner. A tab renders it first in its list, so it scrolls away. */
   header: ReactElement;
   onSelectTab: (tab: ProjectTabKey) => void;
-  /** The Records tab's status filter, which the summary card also sets. Empty means all. */
-  statusFilter: RecordStatus[];
-  onStatusFilterChange: (statuses: RecordStatus[]) => void;
+  /** The Records tab's state, which outlasts a visit to another tab. The summary card also sets it. */
+  recordsView: RecordsView;
+  onRecordsViewChange: (changes: Partial<RecordsView>) => void;
   /** The Queries tab's query, which outlasts a visit to another tab. */
   queryDraft: QueryDraft;
   onQueryDraftChange: (draft: QueryDraft) => void;

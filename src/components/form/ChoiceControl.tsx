@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import History from 'lucide-react-native/icons/history';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -25,6 +26,16 @@ const MAX_SHORTCUT_COUNT = 3;
 const NO_CHOICES: CatalogChoice[] = [];
 const NO_ITEMS: CatalogItem[] = [];
 
+function toSheetOption(t: TFunction, {code, label, isActive, isRecent}: ChoiceOption): Option {
+  const codeText = code === label ? undefined : code;
+  return {
+    value: code,
+    label,
+    description: isActive ? codeText : t('form.inactiveChoice'),
+    icon: isRecent ? History : undefined,
+  };
+}
+
 /** A list or multi-list field: segments for a short catalog, else a searchable sheet. */
 export function ChoiceControl({field}: {field: TemplateField}): ReactElement {
   const {t} = useTranslation();
@@ -40,16 +51,14 @@ export function ChoiceControl({field}: {field: TemplateField}): ReactElement {
     () => listChoiceOptions(items, selected, recentCodes),
     [items, selected, recentCodes],
   );
-  const sheetOptions = useMemo(() => {
-    const describeChoice = ({code, label, isActive}: ChoiceOption) =>
-      isActive ? (code === label ? undefined : code) : t('form.inactiveChoice');
-    return sortRecentFirst(choiceOptions, recentCodes).map((choice): Option => ({
-      value: choice.code,
-      label: choice.label,
-      description: describeChoice(choice),
-      icon: choice.isRecent ? History : undefined,
-    }));
-  }, [choiceOptions, recentCodes, t]);
+  const sortedChoices = useMemo(
+    () => sortRecentFirst(choiceOptions, recentCodes),
+    [choiceOptions, recentCodes],
+  );
+  const sheetOptions = useMemo(
+    () => sortedChoices.map(choice => toSheetOption(t, choice)),
+    [sortedChoices, t],
+  );
 
   const isMultiple = field.type === 'multiList';
   const selectedCodes = selected.map(choice => choice.code);
@@ -85,7 +94,7 @@ export function ChoiceControl({field}: {field: TemplateField}): ReactElement {
     );
   }
 
-  const shortcuts = sheetOptions.slice(0, MAX_SHORTCUT_COUNT).filter(option => option.icon);
+  const shortcuts = sortedChoices.slice(0, MAX_SHORTCUT_COUNT).filter(choice => choice.isRecent);
   const sheetProps = {
     visible: isSheetOpen,
     title: field.label,
@@ -101,8 +110,8 @@ export function ChoiceControl({field}: {field: TemplateField}): ReactElement {
       />
       {selected.length === 0 && shortcuts.length > 0 && (
         <Row wrap>
-          {shortcuts.map(({value, label}) => (
-            <Chip key={value} icon={History} label={label} onPress={() => selectCodes([value])} />
+          {shortcuts.map(({code, label}) => (
+            <Chip key={code} icon={History} label={label} onPress={() => selectCodes([code])} />
           ))}
         </Row>
       )}

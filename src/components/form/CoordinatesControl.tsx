@@ -17,10 +17,12 @@ import {usePlatform} from '../../platform';
 import {createStylesHook} from '../../theme';
 import type {Field, Position} from '../../types/api';
 import {Badge, Button, FieldMessage, IconButton, NumberField, Row, Stack, useToast} from '../ui';
-import {PermissionBanner, useCaptureAccess} from './CaptureAccess';
 import {FieldCard} from './FieldCard';
 import {useFormEnvironment, useFormSelector} from './FormContext';
 import {MapPicker} from './MapPicker';
+import {PermissionBanner} from './PermissionBanner';
+import {useCaptureAccess} from './useCaptureAccess';
+import {useCardButtonStyle} from './useCardButtonStyle';
 import {useInputError} from './useInputError';
 import {useLocator} from './useLocator';
 
@@ -32,14 +34,14 @@ interface CoordinatesControlProps {
 
 export function CoordinatesControl({field, children}: CoordinatesControlProps): ReactElement {
   const styles = useStyles();
+  const buttonStyle = useCardButtonStyle();
   const {t} = useTranslation();
   const {clipboard} = usePlatform();
   const showToast = useToast();
-  const {store, projectId} = useFormEnvironment();
+  const {store} = useFormEnvironment();
   const {isDenied} = useCaptureAccess();
   const locator = useLocator();
   const position = useFormSelector(state => state.form.values[field.key]?.position);
-  const vertices = useFormSelector(state => state.vertices);
   const error = useInputError(getInputName(field.key), 'coordinates');
   const [isMapOpen, setIsMapOpen] = useState(false);
 
@@ -106,12 +108,7 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
 
   return (
     <FieldCard field={field} accessory={accessory} error={error}>
-      {isDenied.location && (
-        <PermissionBanner
-          title={t('form.location.deniedTitle')}
-          message={t('form.location.deniedMessage')}
-        />
-      )}
+      <PermissionBanner permission="location" message={t('form.location.deniedMessage')} />
       <Row wrap>
         {!isDenied.location && (
           <Button
@@ -120,7 +117,7 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
             label={t(locator.isLocating ? 'form.location.locating' : 'form.location.useMine')}
             loading={locator.isLocating}
             onPress={() => store.trackTask(applyCurrentPosition(), locator.cancelRequest)}
-            style={styles.button}
+            style={buttonStyle}
           />
         )}
         <Button
@@ -128,7 +125,7 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
           icon={MapIcon}
           label={t('form.location.pickOnMap')}
           onPress={() => setIsMapOpen(true)}
-          style={styles.button}
+          style={buttonStyle}
         />
       </Row>
       {locator.failure !== undefined && (
@@ -150,10 +147,7 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
       {isMapOpen && (
         <MapPicker
           title={field.label}
-          projectId={projectId}
           initialPosition={position}
-          vertices={vertices}
-          locator={isDenied.location ? undefined : locator}
           onClose={() => setIsMapOpen(false)}
           onConfirm={pickedPosition => {
             setIsMapOpen(false);
@@ -195,6 +189,5 @@ function AxisInput({fieldKey, axis, isInvalid, onEdit}: AxisInputProps): ReactEl
 const useStyles = createStylesHook(({spacing}) => ({
   accessory: {margin: -spacing.md, marginLeft: 0},
   pasteButton: {marginRight: spacing.xs},
-  button: {flexGrow: 1, flexShrink: 1, gap: 6, paddingHorizontal: spacing.sm},
   axis: {flexGrow: 1, flexBasis: 148},
 }));

@@ -54,7 +54,11 @@ export function DateTimeControl({field, mode}: DateTimeControlProps): ReactEleme
           >
             <Row>
               <Icon icon={mode === 'date' ? Calendar : Clock} color="textSecondary" />
-              <AppText variant="bodyLarge" color={value ? 'text' : 'placeholder'}>
+              <AppText
+                variant="bodyLarge"
+                color={value ? 'text' : 'placeholder'}
+                style={styles.text}
+              >
                 {text}
               </AppText>
             </Row>
@@ -91,5 +95,6 @@ export function DateTimeControl({field, mode}: DateTimeControlProps): ReactEleme
 const styles = StyleSheet.create({
   box: {flex: 1, paddingRight: 0},
   target: {flex: 1, alignSelf: 'stretch', justifyContent: 'center'},
+  text: {flexShrink: 1},
   shortcut: {minWidth: 84, alignSelf: 'stretch'},
 });

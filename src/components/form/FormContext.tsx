@@ -15,8 +15,8 @@ import {useFormatters} from '../../i18n';
 import {selectAlignment, useAppSelector} from '../../redux';
 import type {Field, FieldError} from '../../types/api';
 import type {RecordForm} from '../../types/entities';
-import {CaptureAccessProvider} from './CaptureAccess';
 import {createFormStore, type FormStore} from './formStore';
+import {usePermissionCheck} from './useCaptureAccess';
 
 export interface FormEnvironment {
   store: FormStore;
@@ -29,18 +29,14 @@ export interface FormEnvironment {
 
 const FormContext = createContext<FormEnvironment | null>(null);
 
-export function FormProvider({
-  environment,
-  children,
-}: {
+interface FormProviderProps {
   environment: FormEnvironment;
   children: ReactNode;
-}): ReactElement {
-  return (
-    <FormContext value={environment}>
-      <CaptureAccessProvider>{children}</CaptureAccessProvider>
-    </FormContext>
-  );
+}
+
+export function FormProvider({environment, children}: FormProviderProps): ReactElement {
+  usePermissionCheck();
+  return <FormContext value={environment}>{children}</FormContext>;
 }
 
 export function useFormEnvironment(): FormEnvironment {

@@ -43,12 +43,13 @@ export function KilometerControl(): ReactElement {
   const skipReason = useFormSelector(state =>
     state.form.km === undefined ? state.kmSkipReason : undefined,
   );
-  const [isEndShown, setIsEndShown] = useState(
-    () => getKilometerText(store.getState(), 'kmEnd') !== '',
-  );
+  const [hadEnd] = useState(() => getKilometerText(store.getState(), 'kmEnd') !== '');
+  const [isEndAdded, setIsEndAdded] = useState(false);
+  const isEndShown = hadEnd || isEndAdded;
+  const canRestore = hasAlignment && reference?.isKmAutomatic === false;
 
   return (
-    <Stack gap="sm">
+    <Stack gap="md">
       <KilometerInput
         name="km"
         hint={reference && describeOffset(t, reference)}
@@ -59,25 +60,27 @@ export function KilometerControl(): ReactElement {
           )
         }
       />
-      {isEndShown && <KilometerInput name="kmEnd" />}
-      <Row wrap style={styles.actions}>
-        {!isEndShown && (
-          <Button
-            variant="text"
-            icon={Plus}
-            label={t('form.km.addEnd')}
-            onPress={() => setIsEndShown(true)}
-          />
-        )}
-        {hasAlignment && reference?.isKmAutomatic === false && (
-          <Button
-            variant="text"
-            icon={Undo2}
-            label={t('form.km.restoreAutomatic')}
-            onPress={() => store.update(restoreAutomaticKilometerPoint)}
-          />
-        )}
-      </Row>
+      {isEndShown && <KilometerInput name="kmEnd" autoFocus={isEndAdded} />}
+      {(!isEndShown || canRestore) && (
+        <Row wrap style={styles.actions}>
+          {!isEndShown && (
+            <Button
+              variant="text"
+              icon={Plus}
+              label={t('form.km.addEnd')}
+              onPress={() => setIsEndAdded(true)}
+            />
+          )}
+          {canRestore && (
+            <Button
+              variant="text"
+              icon={Undo2}
+              label={t('form.km.restoreAutomatic')}
+              onPress={() => store.update(restoreAutomaticKilometerPoint)}
+            />
+          )}
+        </Row>
+      )}
     </Stack>
   );
 }
@@ -87,9 +90,16 @@ interface KilometerInputProps {
   hint?: string;
   warning?: string;
   badge?: ReactNode;
+  autoFocus?: boolean;
 }
 
-function KilometerInput({name, hint, warning, badge}: KilometerInputProps): ReactElement {
+function KilometerInput({
+  name,
+  hint,
+  warning,
+  badge,
+  autoFocus,
+}: KilometerInputProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const {store, projectId} = useFormEnvironment();
@@ -121,7 +131,8 @@ function KilometerInput({name, hint, warning, badge}: KilometerInputProps): Reac
       <NumberField
         label={t(`form.km.${name}`)}
         prefix="km"
-        placeholder="0+000"
+        placeholder={t('form.km.placeholder', {km: '12+345'})}
+        autoFocus={autoFocus}
         returnKeyType="done"
         hint={hint}
         warning={rangeWarning ?? warning}
@@ -140,6 +151,6 @@ function KilometerInput({name, hint, warning, badge}: KilometerInputProps): Reac
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  actions: {marginHorizontal: -spacing.sm, marginTop: -spacing.xs, marginBottom: -spacing.md},
+  actions: {marginHorizontal: -spacing.sm, marginTop: -spacing.sm, marginBottom: -spacing.md},
   badge: {marginRight: spacing.md},
 }));

@@ -11,8 +11,8 @@ import {computeRegion, useAppConfig, usePlatform, type MapViewHandle} from '../.
 import {selectRecords, useAppSelector} from '../../redux';
 import {createStylesHook, useTheme} from '../../theme';
 import type {Position, ServerRecord} from '../../types/api';
-import {MapLoadNotice} from '../MapLoadNotice';
 import {KilometerBadge} from '../KilometerBadge';
+import {MapLoadNotice} from '../MapLoadNotice';
 import {
   AppText,
   Button,
@@ -26,17 +26,23 @@ import {
   TopBar,
 } from '../ui';
 import {useAlignmentPolylines} from '../useAlignmentPolylines';
-import type {Locator} from './useLocator';
+import {useFormEnvironment, useFormSelector} from './FormContext';
+import {useCaptureAccess} from './useCaptureAccess';
+import {useLocator, type Locator} from './useLocator';
 
 interface MapPickerProps {
   title: string;
-  projectId: string;
   initialPosition?: Position;
+  onConfirm: (position: Position) => void;
+  onClose: () => void;
+}
+
+/** An overlay renders outside the form's context, so the content takes these as props. */
+interface PickerContentProps extends MapPickerProps {
+  projectId: string;
   vertices: readonly AlignmentVertex[];
   /** Absent when the location permission is denied. */
   locator?: Locator;
-  onConfirm: (position: Position) => void;
-  onClose: () => void;
 }
 
 const PIN_SIZE = 44;
@@ -45,9 +51,18 @@ const MAX_PRECISE_SPAN_DEGREES = 0.02;
 
 /** A map that moves under a fixed pin. It covers the screen while it is mounted. */
 export function MapPicker(props: MapPickerProps): ReactElement {
+  const {projectId} = useFormEnvironment();
+  const vertices = useFormSelector(state => state.vertices);
+  const {isDenied} = useCaptureAccess();
+  const locator = useLocator();
   return (
     <Overlay visible placement="fullScreen" label={props.title} onClose={props.onClose}>
-      <PickerContent {...props} />
+      <PickerContent
+        {...props}
+        projectId={projectId}
+        vertices={vertices}
+        locator={isDenied.location ? undefined : locator}
+      />
     </Overlay>
   );
 }
@@ -65,7 +80,7 @@ function PickerContent({
   locator,
   onConfirm,
   onClose,
-}: MapPickerProps): ReactElement {
+}: PickerContentProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   const {t} = useTranslation();
@@ -104,7 +119,7 @@ function PickerContent({
             {t(isPrecise ? 'form.map.moveHint' : 'form.map.zoomHint')}
           </AppText>
         </Stack>
-        {km !== undefined && <KilometerBadge km={km} />}
+        {km !== undefined && <KilometerBadge km={km} size="large" />}
       </Row>
       {locator?.failure !== undefined && (
         <FieldMessage tone="warning" message={t(`form.location.${locator.failure}`)} />
@@ -163,13 +178,14 @@ function PickerContent({
   );
 }
 
-const useStyles = createStylesHook(({radii, shadows, spacing}) => ({
+const useStyles = createStylesHook(({colors, radii, shadows, spacing}) => ({
   map: {
     flex: 1,
-    marginHorizontal: spacing.sm,
-    marginBottom: spacing.sm,
+    marginHorizontal: spacing.gutter,
+    marginBottom: spacing.md,
     overflow: 'hidden',
     borderRadius: radii.card,
+    backgroundColor: colors.card,
   },
   // The tip of the icon is 2 of its 24 units above its bottom edge.
   pin: {

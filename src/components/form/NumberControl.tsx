@@ -1,19 +1,16 @@
 import type {TFunction} from 'i18next';
-import Calculator from 'lucide-react-native/icons/calculator';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatDecimal, formatQuantity} from '../../domain/decimal';
+import {formatDecimal} from '../../domain/decimal';
 import {getInputName} from '../../domain/form/formErrors';
 import {showInputError} from '../../domain/form/formState';
 import {getNumberText, setNumberText} from '../../domain/form/textInputs';
-import {describeFormula} from '../../domain/formulaText';
-import {createStylesHook} from '../../theme';
-import type {Field as TemplateField, Formula} from '../../types/api';
-import {AppText, Field, Icon, NumberField, Row, useInputBoxStyles} from '../ui';
+import type {Field} from '../../types/api';
+import {NumberField} from '../ui';
 import {useFormEnvironment, useFormSelector} from './FormContext';
 import {useInputError} from './useInputError';
 
-function describeRange(t: TFunction, {min, max}: TemplateField): string | undefined {
+function describeRange(t: TFunction, {min, max}: Field): string | undefined {
   if (min === undefined) {
     return max === undefined ? undefined : t('form.range.max', {max: formatDecimal(max)});
   }
@@ -23,7 +20,7 @@ function describeRange(t: TFunction, {min, max}: TemplateField): string | undefi
   return t('form.range.between', {min: formatDecimal(min), max: formatDecimal(max)});
 }
 
-export function NumberControl({field}: {field: TemplateField}): ReactElement {
+export function NumberControl({field}: {field: Field}): ReactElement {
   const {t} = useTranslation();
   const {store} = useFormEnvironment();
   const inputName = getInputName(field.key);
@@ -44,54 +41,3 @@ export function NumberControl({field}: {field: TemplateField}): ReactElement {
     />
   );
 }
-
-export function CalculatedControl({
-  field,
-  formula,
-}: {
-  field: TemplateField;
-  formula: Formula;
-}): ReactElement {
-  const styles = useStyles();
-  const boxStyles = useInputBoxStyles();
-  const {t} = useTranslation();
-  const number = useFormSelector(state => state.evaluation.values[field.key]?.number);
-  const expression = useFormSelector(state => describeFormula(formula, state.fields));
-  const error = useInputError(getInputName(field.key), 'number');
-  const isEmpty = number === undefined;
-  const text = isEmpty ? t('form.notCalculated') : formatQuantity(number, formula.decimals);
-  const unit = field.unit ?? '';
-
-  return (
-    <Field
-      label={field.label}
-      required={field.required}
-      hint={expression}
-      error={error && isEmpty ? t('form.missingOperands', {expression}) : error}
-    >
-      <Row
-        accessible
-        role="group"
-        aria-label={`${field.label}: ${text} ${isEmpty ? '' : unit}`.trim()}
-        style={[boxStyles.box, styles.box, error !== undefined && boxStyles.invalid]}
-      >
-        <Icon icon={Calculator} color="accent" />
-        <AppText
-          variant={isEmpty ? 'bodyLarge' : 'sectionTitle'}
-          color={isEmpty ? 'textSecondary' : 'heading'}
-          style={styles.value}
-        >
-          {text}
-        </AppText>
-        <AppText variant="value" color="textSecondary">
-          {unit}
-        </AppText>
-      </Row>
-    </Field>
-  );
-}
-
-const useStyles = createStylesHook(({colors}) => ({
-  box: {borderColor: colors.accentTint, backgroundColor: colors.accentTint},
-  value: {flex: 1},
-}));

@@ -11,17 +11,20 @@ import type {Field} from '../../types/api';
 import type {FormPhoto} from '../../types/entities';
 import {PhotoGrid} from '../photos/PhotoGrid';
 import {PhotoViewer} from '../photos/PhotoViewer';
-import {AppText, Badge, Banner, Button, ButtonRow, useConfirm} from '../ui';
-import {PermissionBanner, useCaptureAccess} from './CaptureAccess';
+import {AppText, Badge, Banner, Button, Row, useConfirm} from '../ui';
 import {CaptureZone} from './CaptureZone';
 import {FieldCard} from './FieldCard';
 import {useFormEnvironment, useFormSelector} from './FormContext';
+import {PermissionBanner} from './PermissionBanner';
 import {PhotoEditor} from './PhotoEditor';
+import {useCaptureAccess} from './useCaptureAccess';
+import {useCardButtonStyle} from './useCardButtonStyle';
 import {useInputError} from './useInputError';
 import {usePhotoCapture} from './usePhotoCapture';
 import {useProjectTimeZone} from './useProjectTimeZone';
 
 export function PhotoControl({field}: {field: Field}): ReactElement {
+  const buttonStyle = useCardButtonStyle();
   const {t} = useTranslation();
   const confirm = useConfirm();
   const {store} = useFormEnvironment();
@@ -71,17 +74,9 @@ export function PhotoControl({field}: {field: Field}): ReactElement {
 
   return (
     <FieldCard field={{...field, required: min > 0}} accessory={countBadge} error={error}>
-      {isDenied.camera && (
-        <PermissionBanner
-          title={t('form.photo.deniedTitle')}
-          message={t('form.photo.deniedMessage')}
-        />
-      )}
-      {isDenied.location && ownsLocationBanner && (
-        <PermissionBanner
-          title={t('form.location.deniedTitle')}
-          message={t('form.photo.noLocationMessage')}
-        />
+      <PermissionBanner permission="camera" message={t('form.photo.deniedMessage')} />
+      {ownsLocationBanner && (
+        <PermissionBanner permission="location" message={t('form.photo.noLocationMessage')} />
       )}
       {!isEmpty && (
         <>
@@ -116,12 +111,13 @@ export function PhotoControl({field}: {field: Field}): ReactElement {
         </>
       )}
       {!isFull && !isEmpty && (
-        <ButtonRow>
+        <Row wrap>
           <Button
             variant="secondary"
             icon={Images}
             label={t('form.photo.gallery')}
             onPress={() => addPhotos('gallery')}
+            style={buttonStyle}
           />
           {!isDenied.camera && (
             <Button
@@ -129,9 +125,10 @@ export function PhotoControl({field}: {field: Field}): ReactElement {
               icon={Camera}
               label={t('form.photo.take')}
               onPress={() => addPhotos('camera')}
+              style={buttonStyle}
             />
           )}
-        </ButtonRow>
+        </Row>
       )}
       {viewedIndex !== null && (
         <PhotoViewer

@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {movePhoto, updatePhoto} from '../../domain/form/formPhotos';
 import {MAX_LABEL_LENGTH} from '../../domain/limits';
+import {createStylesHook} from '../../theme';
 import type {FormPhoto} from '../../types/entities';
 import {AppText, Button, IconButton, Row, TextField} from '../ui';
 import type {FormStore} from './formStore';
@@ -26,6 +27,7 @@ export function PhotoEditor({
   isLast,
   onRemove,
 }: PhotoEditorProps): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation();
   return (
     <>
@@ -47,15 +49,17 @@ export function PhotoEditor({
           onPress={onRemove}
         />
         {!(isFirst && isLast) && (
-          <Row>
-            <AppText variant="label">{t('form.photo.order')}</AppText>
+          <Row style={styles.order}>
             <IconButton
+              variant="plain"
               icon={ArrowLeft}
               label={t('form.photo.moveEarlier')}
               disabled={isFirst}
               onPress={() => store.update(state => movePhoto(state, photo, -1))}
             />
+            <AppText variant="label">{t('form.photo.move')}</AppText>
             <IconButton
+              variant="plain"
               icon={ArrowRight}
               label={t('form.photo.moveLater')}
               disabled={isLast}
@@ -67,3 +71,7 @@ export function PhotoEditor({
     </>
   );
 }
+
+const useStyles = createStylesHook(({radii, tones}) => ({
+  order: {gap: 0, borderRadius: radii.button, backgroundColor: tones.neutral.background},
+}));

@@ -39,7 +39,7 @@ async function storeImage(target: CaptureTarget, image: PickedImage): Promise<Fo
   return {id, fieldKey, localUri, sha256, width, height};
 }
 
-/** Never rejects: a photo without a position is still evidence. */
+/** Never rejects: a photo is stored without a position when the request fails. */
 async function requestFix(
   target: CaptureTarget,
   signal?: AbortSignal,
@@ -54,7 +54,7 @@ export async function captureFromCamera(target: CaptureTarget): Promise<void> {
   const {services, store, onProgress} = target;
   const {clock, images} = services;
 
-  // The receiver works while the agent frames the photo.
+  // The request runs while the camera is open, so that the fix is usually ready at the capture.
   const earlyRequest = new AbortController();
   const earlyFixRequest = requestFix(target, earlyRequest.signal);
   const image = await images.takePhoto().finally(() => earlyRequest.abort());

@@ -1,7 +1,7 @@
 import {useEffect, useRef, useState} from 'react';
 import {hasErrorCode, usePlatform, type PositionFix} from '../../platform';
 import {usePrivacyNotice} from '../PrivacyNotice';
-import {useCaptureAccess} from './CaptureAccess';
+import {useCaptureAccess} from './useCaptureAccess';
 
 export interface Locator {
   isLocating: boolean;

@@ -15,9 +15,9 @@ import {
 import type {Field} from '../../types/api';
 import {usePrivacyNotice} from '../PrivacyNotice';
 import {useConfirm} from '../ui';
-import {useCaptureAccess} from './CaptureAccess';
 import {useFormEnvironment} from './FormContext';
 import {captureFromCamera, importFromGallery} from './photoCapture';
+import {useCaptureAccess} from './useCaptureAccess';
 
 type PhotoSource = 'camera' | 'gallery';
 
@@ -41,17 +41,19 @@ export function usePhotoCapture(field: Field): PhotoCapture {
   const [processingCount, setProcessingCount] = useState(0);
   const [failure, setFailure] = useState<string>();
   const isBusy = useRef(false);
+  const hasAcceptedLowStorage = useRef(false);
 
   async function confirmFreeSpace() {
-    return (
-      !(await dispatch(isStorageLow())) ||
-      confirm({
-        icon: HardDrive,
-        title: t('form.photo.lowStorageTitle'),
-        message: t('form.photo.lowStorageMessage'),
-        confirmLabel: t('common.continue'),
-      })
-    );
+    if (hasAcceptedLowStorage.current || !(await dispatch(isStorageLow()))) {
+      return true;
+    }
+    hasAcceptedLowStorage.current = await confirm({
+      icon: HardDrive,
+      title: t('form.photo.lowStorageTitle'),
+      message: t('form.photo.lowStorageMessage'),
+      confirmLabel: t('common.continue'),
+    });
+    return hasAcceptedLowStorage.current;
   }
 
   async function capturePhotos(source: PhotoSource) {

@@ -82,6 +82,6 @@ const useStyles = createStylesHook(({colors, radii, spacing}) => ({
     backgroundColor: colors.skeleton,
   },
   wideCell: {width: '100%'},
-  wideTile: {aspectRatio: 2},
+  wideTile: {aspectRatio: 3 / 2},
   image: {flex: 1},
 }));

@@ -111,8 +111,8 @@ function ViewerContent({
             <PhotoImage photo={photo} rendition="full" style={styles.image} />
           </View>
         </ZoomableView>
-        <PhotoWatermark photo={photo} timeZone={timeZone} size="large" />
       </View>
+      <PhotoWatermark photo={photo} timeZone={timeZone} size="large" />
       {controls ? (
         <Footer>{controls}</Footer>
       ) : (

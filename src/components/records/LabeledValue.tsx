@@ -44,8 +44,8 @@ export function LabeledValue({label, value, note}: LabeledValueProps): ReactElem
       )}
       {note && (
         <Row gap="xs">
-          <Icon icon={note.icon} size={13} color="accent" />
-          <AppText variant="captionStrong" color="accent" style={styles.note}>
+          <Icon icon={note.icon} size={13} color="textSecondary" />
+          <AppText variant="captionStrong" color="textSecondary" style={styles.note}>
             {note.text}
           </AppText>
         </Row>

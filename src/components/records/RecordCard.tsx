@@ -39,6 +39,9 @@ export const RecordCard = memo(function RecordCardContent({
   const byline = isOwn
     ? formatDateTime(record.createdAt, timeZone)
     : `${formatDate(record.createdAt, timeZone)} · ${record.authorName}`;
+  // Another author's record can only have come from the server.
+  const hasSyncLabel =
+    !isSelectable && (isOwn || record.syncState !== 'synced' || isRejected(record));
   const syncText = t(
     isRejected(record) ? 'sync.state.rejected' : `common.syncState.${record.syncState}`,
   );
@@ -52,8 +55,8 @@ export const RecordCard = memo(function RecordCardContent({
       onPress={() => onPress(record)}
       style={[styles.card, comment !== undefined && styles.returnedCard]}
     >
-      <Row gap="md">
-        <Thumbnail record={record} />
+      <Row gap="md" align="flex-start">
+        <Thumbnail record={record} isSelected={isSelected} />
         <Stack fill gap="xs">
           <Row align="flex-start">
             <AppText variant="cardTitle" numberOfLines={4} style={styles.fill}>
@@ -77,10 +80,9 @@ export const RecordCard = memo(function RecordCardContent({
             >
               {byline}
             </AppText>
-            {!isSelectable && <RecordSyncLabel record={record} />}
+            {hasSyncLabel && <RecordSyncLabel record={record} />}
           </Row>
         </Stack>
-        {isSelectable && <CheckMark checked={isSelected} />}
       </Row>
       {comment !== undefined && (
         <View style={styles.comment}>
@@ -93,7 +95,10 @@ export const RecordCard = memo(function RecordCardContent({
   );
 });
 
-function Thumbnail({record}: {record: ProjectRecord}): ReactElement {
+function Thumbnail({
+  record,
+  isSelected,
+}: Pick<RecordCardProps, 'record' | 'isSelected'>): ReactElement {
   const styles = useStyles();
   const photos = listPhotos(useTemplateFields(record), record.photos);
   const photo = photos.find(({localUri, remoteKey}) => localUri ?? remoteKey) ?? photos[0];
@@ -103,6 +108,11 @@ function Thumbnail({record}: {record: ProjectRecord}): ReactElement {
         <PhotoImage isCompact photo={photo} style={styles.image} />
       ) : (
         <Icon icon={ClipboardList} size={26} tone="neutral" />
+      )}
+      {isSelected !== undefined && (
+        <View style={styles.checkMark}>
+          <CheckMark checked={isSelected} />
+        </View>
       )}
       {photos.length > 1 && (
         <View style={styles.photoCount}>
@@ -131,6 +141,13 @@ const useStyles = createStylesHook(({colors, radii, spacing, tones}) => ({
     backgroundColor: tones.neutral.background,
   },
   image: {width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE},
+  checkMark: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: spacing.xs,
+    borderRadius: 7,
+    backgroundColor: colors.surface,
+  },
   photoCount: {
     position: 'absolute',
     right: spacing.xs,

@@ -83,7 +83,7 @@ export function SyncBanner({projectId, onPress, style}: SyncBannerProps): ReactE
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  card: {gap: 0, padding: 0},
+  card: {gap: 0, padding: spacing.xs},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -9,7 +9,7 @@ import type {Tone} from '../../theme';
 import type {ErrorCode, SyncSummary} from '../../types/entities';
 import type {IconComponent} from '../ui';
 
-export interface SyncDescription {
+interface SyncDescription {
   tone: Tone;
   icon: IconComponent;
   title: string;

@@ -1,6 +1,6 @@
 export const auth = {
   title: 'Welcome to Tramo',
-  tagline: 'Field reports for road contracts, with or without signal.',
+  tagline: 'Field reports for road contracts,\nwith or without signal.',
   language: 'Language',
   email: 'E-mail',
   emailPlaceholder: 'name@company.com',
@@ -33,12 +33,12 @@ export const auth = {
     },
     resetPassword: {
       title: 'Reset your password',
-      message: 'We will e-mail you a code, so that you can choose a new password.',
+      message: 'We will e-mail you a code to choose a new one.',
     },
   },
   sendCode: 'Send code',
   checkEmail: 'Check your e-mail',
-  codeSent: 'We sent a link and a 6-digit code to {{email}}. Open the link or type the code.',
+  codeSent: 'Open the link or type the 6-digit code that we sent to {{email}}.',
   code: 'Code',
   codeInvalid: 'Enter the 6 digits from the e-mail.',
   resendCode: 'Send a new code',
@@ -46,10 +46,11 @@ export const auth = {
   submit: {register: 'Create account', signIn: 'Sign in', resetPassword: 'Save and sign in'},
   link: {
     register: 'Finish your account',
-    signIn: 'Signing you in',
+    signIn: 'Sign in with your link',
     resetPassword: 'Choose a new password',
     message: 'You opened the link from your e-mail.',
-    invalid: 'This link has expired or was already used. Go back and ask for a new one.',
+    invalid: 'This link has expired or was already used.',
+    requestNew: 'Ask for a new link',
     alreadySignedIn: 'You are already signed in as {{email}}',
   },
   startup: {

@@ -12,9 +12,11 @@ export const form = {
   queuedOffline: 'It will be sent when you have signal.',
   keptOnDevice: 'Kept on this phone',
   keptOnDeviceMessage: 'Open it from the list to finish it.',
+  blank: 'Fill in at least one field',
   errorCount_one: '{{count}} field needs attention',
   errorCount_other: '{{count}} fields need attention',
   textLength: '{{length}} of {{max}} characters.',
+  textTooLong: 'Shorten the text: {{length}} of {{max}} characters.',
   multipleChoices: 'Choose all that apply.',
   inactiveChoice: 'No longer available',
   notCalculated: 'Calculated for you',
@@ -98,6 +100,7 @@ export const form = {
   km: {
     km: 'Kilometre point',
     kmEnd: 'End km',
+    placeholder: 'e.g. {{km}}',
     addEnd: 'Add end km',
     automatic: 'Automatic',
     restoreAutomatic: 'Use automatic km',
@@ -105,9 +108,9 @@ export const form = {
     endBeforeStart: 'Enter km {{km}} or later.',
     outsideRange: 'Outside the project (km {{range}}). You can still save it.',
     too_far:
-      'Not filled in: the position is more than {{meters}} m from the road line. Type the km.',
+      'No automatic km: the position is more than {{meters}} m from the road line. Type the km.',
     inaccurate:
-      'Not filled in: the GPS is off by more than {{meters}} m. Try your location again, or type the km.',
+      'No automatic km: the GPS is off by more than {{meters}} m. Try your location again, or type the km.',
     offset: {
       left: 'Left side, {{meters}} m from the road line',
       right: 'Right side, {{meters}} m from the road line',
@@ -126,7 +129,7 @@ export const form = {
     limitReached: 'No more photos fit. Remove one to add another.',
     caption: 'Caption',
     captionPlaceholder: 'Optional',
-    order: 'Order',
+    move: 'Move',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
     removeTitle: 'Remove this photo?',
@@ -146,6 +149,7 @@ export const form = {
     image: 'Signature: {{label}}',
     hint: 'Sign in the box with a finger.',
     empty: 'Sign in the box first.',
+    discardTitle: 'Discard this signature?',
     removeTitle: 'Remove this signature?',
   },
 };

@@ -5,7 +5,7 @@ export const projects = {
   emptyTitle: 'No projects — create one',
   emptyMessage: 'Expecting an invitation? Ask your administrator to send it to {{email}}.',
   emptyAction: 'Create a project',
-  notLoadedTitle: 'Your projects are not on this phone yet',
+  notLoadedTitle: 'Could not load your projects',
   unsynced_one: '{{count}} unsynced',
   unsynced_other: '{{count}} unsynced',
   removed: 'No longer a member',
@@ -33,6 +33,7 @@ export const projects = {
     create: 'Create project',
     created: 'Project created',
     saved: 'Project saved',
+    unavailable: 'Only an administrator of the project can edit it.',
   },
   menu: {
     open: 'Project menu',
@@ -49,11 +50,12 @@ export const projects = {
     done: 'Project deleted',
   },
   setup: {
-    title: 'Your first report, step by step',
+    next: 'Next step to your first report',
     done: 'Done',
     catalog: {title: 'Add a catalog', message: 'The choices of a list, such as severity.'},
     template: {title: 'Design a template', message: 'The fields that the crew fills in.'},
     record: {title: 'File a record', message: 'On the road, with or without signal.'},
+    approval: {title: 'Approve the record', message: 'Check its values and photos.'},
     deliverable: {title: 'Generate a PDF', message: 'A photo report to share with the client.'},
   },
   tabs: {

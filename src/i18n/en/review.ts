@@ -31,8 +31,9 @@ export const review = {
     excludedTitle: 'Excluded from queries and deliverables',
     photosReceived_one: '{{receivedCount}} of {{count}} photo received',
     photosReceived_other: '{{receivedCount}} of {{count}} photos received',
-    photosOnThisDevice: 'The rest are safe on this phone and are sent when you have signal.',
-    photosOnOtherDevice: 'The rest arrive when the author’s phone syncs, even after approval.',
+    photosOnThisDevice: 'Unsent photos are safe on this phone until the server has them.',
+    photosOnOtherDevice:
+      'Missing photos arrive when the author’s phone syncs, even after approval.',
     clockErrorTitle: 'The phone’s clock was wrong',
     clockErrorMessage: 'The date shown is when the server received the record.',
     photoClockError: 'The time stamped on some photos is later than their upload.',
@@ -68,7 +69,7 @@ export const review = {
     description: 'For a duplicate or a mistake. It is left out of queries and deliverables.',
     label: 'Reason',
     placeholder: 'For example: duplicate of No. 12',
-    hint: 'The history keeps it. The status and values stay as they are.',
+    hint: 'The history keeps it. The status does not change.',
     required: 'Write why this record is excluded.',
     confirm: 'Exclude',
     done: 'Record excluded',
@@ -96,7 +97,7 @@ export const review = {
   },
   conflict: {
     title: 'Two copies of this record',
-    message: 'It was changed on another device too. Compare the copies and choose one.',
+    message: 'This record was also changed on another device. Choose which copy to keep.',
     lockedMessage:
       'The server copy is already submitted or approved. “Keep mine” saves yours as a new draft.',
     action: 'Compare copies',

@@ -18,8 +18,8 @@ export const sync = {
   neverSynced: 'No sync yet',
   reason: {
     sending: 'Sending now. Keep Tramo open.',
-    offline: 'Saved here. Sends when you have signal.',
-    unreachable: 'The server is not answering. Tramo keeps trying.',
+    offline: 'Saved here until you have signal.',
+    unreachable: 'No answer from the server. Still trying.',
     wifi: 'Waiting for Wi-Fi.',
     conflict: 'Changed on another device too. Choose which copy to keep.',
     removed: 'You are no longer a member. Your work stays on this phone.',
@@ -64,4 +64,5 @@ export const sync = {
     'Your unsent work on “{{title}}” is deleted from this phone and cannot be recovered.',
   discardRecordHint: 'To keep a copy of its values and photos, export unsent work first.',
   export: 'Export unsent work',
+  exportDescription: 'Back up values and photos.',
 };

@@ -22,7 +22,8 @@ export const auth: typeof english = {
     'No tienes conexión. La necesitas para iniciar sesión; después, Tramo funciona sin ella.',
   accountClosed: 'Esta cuenta está cerrada y sus datos se están eliminando.',
   signOutReason: {
-    sessionExpired: 'Tu sesión terminó. Iníciala de nuevo: lo no enviado sigue en este teléfono.',
+    sessionExpired:
+      'Tu sesión terminó. Vuelve a entrar: lo que falta por subir sigue en este teléfono.',
     accountDeleted: 'Recibimos tu solicitud. Tus datos se eliminarán en un máximo de 30 días.',
   },
   request: {
@@ -36,13 +37,12 @@ export const auth: typeof english = {
     },
     resetPassword: {
       title: 'Restablece tu contraseña',
-      message: 'Te enviaremos un código por correo para que elijas una nueva contraseña.',
+      message: 'Te enviaremos un código por correo para elegir una nueva.',
     },
   },
   sendCode: 'Enviar código',
   checkEmail: 'Revisa tu correo',
-  codeSent:
-    'Enviamos un enlace y un código de 6 dígitos a {{email}}. Abre el enlace o escribe el código.',
+  codeSent: 'Abre el enlace o escribe el código de 6 dígitos que enviamos a {{email}}.',
   code: 'Código',
   codeInvalid: 'Escribe los 6 dígitos del correo.',
   resendCode: 'Enviar otro código',
@@ -50,10 +50,11 @@ export const auth: typeof english = {
   submit: {register: 'Crear cuenta', signIn: 'Iniciar sesión', resetPassword: 'Guardar y entrar'},
   link: {
     register: 'Completa tu cuenta',
-    signIn: 'Iniciando sesión',
+    signIn: 'Entra con tu enlace',
     resetPassword: 'Elige una nueva contraseña',
     message: 'Abriste el enlace de tu correo.',
-    invalid: 'El enlace venció o ya se usó. Regresa y pide uno nuevo.',
+    invalid: 'El enlace venció o ya se usó.',
+    requestNew: 'Pedir un enlace nuevo',
     alreadySignedIn: 'Ya iniciaste sesión como {{email}}',
   },
   startup: {

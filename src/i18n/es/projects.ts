@@ -7,7 +7,7 @@ export const projects: typeof english = {
   emptyTitle: 'No hay proyectos: crea uno',
   emptyMessage: '¿Esperas una invitación? Pide a tu administrador que la envíe a {{email}}.',
   emptyAction: 'Crear un proyecto',
-  notLoadedTitle: 'Tus proyectos aún no están en este teléfono',
+  notLoadedTitle: 'No se pudieron cargar tus proyectos',
   unsynced_one: '{{count}} sin sincronizar',
   unsynced_other: '{{count}} sin sincronizar',
   removed: 'Ya no eres miembro',
@@ -35,6 +35,7 @@ export const projects: typeof english = {
     create: 'Crear proyecto',
     created: 'Proyecto creado',
     saved: 'Proyecto guardado',
+    unavailable: 'Solo un administrador del proyecto puede editarlo.',
   },
   menu: {
     open: 'Menú del proyecto',
@@ -51,11 +52,12 @@ export const projects: typeof english = {
     done: 'Proyecto eliminado',
   },
   setup: {
-    title: 'Tu primer reporte, paso a paso',
+    next: 'Siguiente paso para tu primer reporte',
     done: 'Listo',
     catalog: {title: 'Agrega un catálogo', message: 'Las opciones de una lista, como severidad.'},
     template: {title: 'Diseña una plantilla', message: 'Los campos que llena la cuadrilla.'},
     record: {title: 'Captura un registro', message: 'En la carretera, con o sin señal.'},
+    approval: {title: 'Aprueba el registro', message: 'Revisa sus datos y sus fotos.'},
     deliverable: {title: 'Genera un PDF', message: 'Un reporte fotográfico para el cliente.'},
   },
   tabs: {

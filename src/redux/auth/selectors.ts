@@ -5,3 +5,4 @@ import type {AuthStatus, SignOutReason} from './slice';
 export const selectAuthStatus = (state: RootState): AuthStatus => state.auth.status;
 export const selectUser = (state: RootState): User | null => state.auth.user;
 export const selectSignOutReason = (state: RootState): SignOutReason => state.auth.signOutReason;
+export const selectExpiredEmail = (state: RootState): string | undefined => state.auth.expiredEmail;

@@ -9,6 +9,8 @@ export interface AuthState {
   status: AuthStatus;
   user: User | null;
   signOutReason: SignOutReason;
+  /** Of the account whose session expired. Only that account can send its pending work. */
+  expiredEmail?: string;
 }
 
 const initialState: AuthState = {status: 'loading', user: null, signOutReason: null};
@@ -24,10 +26,11 @@ export const authSlice = createSlice({
       status: 'signedIn' as const,
       user: action.payload.user,
     }),
-    signedOut: (_state, action: PayloadAction<SignOutReason>) => ({
+    signedOut: (state, action: PayloadAction<SignOutReason>) => ({
       status: 'signedOut' as const,
       user: null,
       signOutReason: action.payload,
+      expiredEmail: action.payload === 'sessionExpired' ? state.user?.email : undefined,
     }),
     profileReceived(state, action: PayloadAction<User>) {
       state.user = action.payload;

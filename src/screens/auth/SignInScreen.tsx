@@ -1,7 +1,6 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {EmailField} from '../../components/EmailField';
 import {
   AppText,
@@ -15,9 +14,11 @@ import {
   ScrollContent,
   Stack,
 } from '../../components/ui';
+import {useIsWindowShort} from '../../components/useIsWindowShort';
 import {useTextField, useValidatedForm} from '../../components/useValidatedForm';
 import {validateEmail, validateExistingPassword} from '../../domain/accountValidation';
 import {
+  selectExpiredEmail,
   selectIsOnline,
   selectSignOutReason,
   signIn,
@@ -29,19 +30,17 @@ import type {CodePurpose} from '../../types/api';
 import type {ScreenProps} from '../../types/navigation';
 import {LanguageButton} from './components/LanguageButton';
 
-/** On shorter windows the mark would push the Sign in button off the screen. */
-const MIN_HEIGHT_FOR_MARK = 640;
-
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const signOutReason = useAppSelector(selectSignOutReason);
-  const hasRoomForMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
+  const expiredEmail = useAppSelector(selectExpiredEmail);
+  const isWindowShort = useIsWindowShort();
 
   const form = useValidatedForm({
-    defaultValues: {email: '', password: ''},
+    defaultValues: {email: expiredEmail ?? '', password: ''},
     validate: ({email, password}) => [
       ...validateEmail(email),
       ...validateExistingPassword('password', password),
@@ -64,13 +63,15 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
         <LanguageButton />
         <Stack gap="lg" justify="center" style={styles.body}>
           <Stack gap="sm" align="center" style={styles.heading}>
-            {hasRoomForMark && <BrandMark />}
+            {!isWindowShort && <BrandMark />}
             <AppText role="heading" variant="pageTitle" align="center" style={styles.title}>
               {t('auth.title')}
             </AppText>
-            <AppText variant="bodyLarge" color="textSecondary" align="center">
-              {t('auth.tagline')}
-            </AppText>
+            {!isWindowShort && (
+              <AppText variant="bodyLarge" color="textSecondary" align="center">
+                {t('auth.tagline')}
+              </AppText>
+            )}
           </Stack>
           {signOutReason && (
             <Banner

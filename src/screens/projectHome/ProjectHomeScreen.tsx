@@ -1,34 +1,43 @@
 import FolderX from 'lucide-react-native/icons/folder-x';
-import {useState, type ReactElement} from 'react';
+import {useReducer, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ConnectionStatus} from '../../components/ConnectionStatus';
-import {EmptyState, Screen, TabBar, TopBar} from '../../components/ui';
+import {EmptyState, Screen, ScrollContent, TabBar, TopBar} from '../../components/ui';
 import {selectProject, useAppSelector} from '../../redux';
-import type {RecordStatus} from '../../types/api';
 import type {QueryDraft} from '../../types/entities';
-import type {ProjectTabKey, ScreenProps} from '../../types/navigation';
+import type {ProjectTabKey, RecordsView, ScreenProps} from '../../types/navigation';
 import {ProjectHeader} from './components/ProjectHeader';
 import {ProjectMenu} from './components/ProjectMenu';
 import {PROJECT_TABS, TAB_COMPONENTS} from './projectTabs';
+
+function mergeRecordsView(view: RecordsView, changes: Partial<RecordsView>): RecordsView {
+  return {...view, ...changes};
+}
 
 export function ProjectHomeScreen({navigation, route}: ScreenProps<'ProjectHome'>): ReactElement {
   const {projectId, tab: requestedTab} = route.params;
   const {t} = useTranslation();
   const project = useAppSelector(state => selectProject(state, projectId));
-  const [statusFilter, setStatusFilter] = useState<RecordStatus[]>([]);
+  const [recordsView, changeRecordsView] = useReducer(mergeRecordsView, {
+    filters: {},
+    sort: 'newest',
+    isMapShown: false,
+  });
   const [queryDraft, setQueryDraft] = useState<QueryDraft>({filters: {}});
 
   if (!project) {
     return (
       <Screen>
         <TopBar onBack={navigation.goBack} />
-        <EmptyState
-          icon={FolderX}
-          tone="neutral"
-          title={t('projects.missingTitle')}
-          message={t('projects.missingMessage')}
-          action={{label: t('projects.missingAction'), onPress: navigation.popToTop}}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon={FolderX}
+            tone="neutral"
+            title={t('projects.missingTitle')}
+            message={t('projects.missingMessage')}
+            action={{label: t('projects.missingAction'), onPress: navigation.popToTop}}
+          />
+        </ScrollContent>
       </Screen>
     );
   }
@@ -46,8 +55,10 @@ export function ProjectHomeScreen({navigation, route}: ScreenProps<'ProjectHome'
     <ProjectHeader
       project={project}
       hasSummary={selectedKey === 'records'}
-      statusFilter={statusFilter}
-      onStatusFilterChange={setStatusFilter}
+      statusFilter={recordsView.filters.statuses}
+      onStatusFilterChange={statuses =>
+        changeRecordsView({filters: {...recordsView.filters, statuses}})
+      }
     />
   );
 
@@ -71,8 +82,8 @@ export function ProjectHomeScreen({navigation, route}: ScreenProps<'ProjectHome'
         projectId={projectId}
         header={header}
         onSelectTab={selectTab}
-        statusFilter={statusFilter}
-        onStatusFilterChange={setStatusFilter}
+        recordsView={recordsView}
+        onRecordsViewChange={changeRecordsView}
         queryDraft={queryDraft}
         onQueryDraftChange={setQueryDraft}
       />

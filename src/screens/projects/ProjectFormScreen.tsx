@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
+import {EditorUnavailable} from '../../components/editors/EditorUnavailable';
 import {
   Banner,
   Button,
@@ -16,34 +18,41 @@ import {
   TopBar,
   useToast,
 } from '../../components/ui';
+import {useCanManageProject} from '../../components/useCanManageProject';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useTextField, useValidatedForm} from '../../components/useValidatedForm';
 import {toProjectFormValues, toProjectInput, validateProjectForm} from '../../domain/projectForm';
 import {usePlatform} from '../../platform';
-import {
-  saveProject,
-  selectLanguage,
-  selectProject,
-  useAppDispatch,
-  useAppSelector,
-} from '../../redux';
+import {saveProject, selectProject, useAppDispatch, useAppSelector} from '../../redux';
 import type {ScreenProps} from '../../types/navigation';
 import {TimeZoneField} from './components/TimeZoneField';
 
-export function ProjectFormScreen({navigation, route}: ScreenProps<'ProjectForm'>): ReactElement {
+export function ProjectFormScreen({route}: ScreenProps<'ProjectForm'>): ReactElement {
   const {t} = useTranslation();
-  const {locale} = usePlatform();
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
   const isNew = route.params === undefined;
   const [projectId] = useState(() => route.params?.projectId ?? createUuid());
+  const canManage = useCanManageProject(projectId);
+  return isNew || canManage ? (
+    <ProjectForm projectId={projectId} isNew={isNew} />
+  ) : (
+    <EditorUnavailable message={t('projects.form.unavailable')} />
+  );
+}
+
+function ProjectForm({projectId, isNew}: {projectId: string; isNew: boolean}): ReactElement {
+  const {t} = useTranslation();
+  const {locale} = usePlatform();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
   const project = useAppSelector(state => selectProject(state, projectId));
-  const language = useAppSelector(selectLanguage);
+  const storedValues = toProjectFormValues(
+    project ?? {name: '', contractNumber: '', timeZone: locale.getTimeZone()},
+  );
+  const [initialValues] = useState(storedValues);
 
   const form = useValidatedForm({
-    defaultValues: toProjectFormValues(
-      project ?? {name: '', contractNumber: '', timeZone: locale.getTimeZone()},
-    ),
+    defaultValues: initialValues,
     validate: validateProjectForm,
     messages: {
       'kmStart.invalid': t('projects.form.kmInvalid'),
@@ -51,7 +60,13 @@ export function ProjectFormScreen({navigation, route}: ScreenProps<'ProjectForm'
       'kmEnd.min_above_max': t('projects.form.kmOrder'),
     },
     onSubmit: async values => {
-      await dispatch(saveProject(projectId, {...toProjectInput(values), language}));
+      // Another administrator may have changed the other values since the form opened.
+      const edits = Object.entries(values).filter(
+        ([name, value]) => value !== initialValues[name as keyof typeof values],
+      );
+      await dispatch(
+        saveProject(projectId, toProjectInput({...storedValues, ...Object.fromEntries(edits)})),
+      );
       showToast({title: t(isNew ? 'projects.form.created' : 'projects.form.saved')});
       leaveAfterSave();
     },
@@ -116,11 +131,15 @@ export function ProjectFormScreen({navigation, route}: ScreenProps<'ProjectForm'
               <NumberField
                 {...kmStartField}
                 label={t('projects.form.kmStart')}
-                placeholder="0.000"
+                placeholder={t('form.km.placeholder', {km: '12.000'})}
               />
             </Stack>
             <Stack fill>
-              <NumberField {...kmEndField} label={t('projects.form.kmEnd')} placeholder="0.000" />
+              <NumberField
+                {...kmEndField}
+                label={t('projects.form.kmEnd')}
+                placeholder={t('form.km.placeholder', {km: '48.500'})}
+              />
             </Stack>
           </Row>
           <TimeZoneField value={timeZoneField.value} onChange={timeZoneField.onChangeText} />

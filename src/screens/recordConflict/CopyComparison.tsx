@@ -38,7 +38,10 @@ function useComparedRows({mine, server}: RecordConflict): ComparedRow[] {
     key: 'km',
     label: t('form.km.km'),
     isDifferent: mine.km !== server.km || mine.kmEnd !== server.kmEnd,
-    getText: ({km, kmEnd}) => (km === undefined ? undefined : formatKilometerRange(km, kmEnd)),
+    getText: ({km, kmEnd}) =>
+      km === undefined
+        ? undefined
+        : t('common.kilometerPoint', {value: formatKilometerRange(km, kmEnd)}),
   };
   const fieldRows = fields.map((field): ComparedRow => {
     const hasPhotos = field.type === 'photo' || field.type === 'signature';

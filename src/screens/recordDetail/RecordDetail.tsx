@@ -2,6 +2,7 @@ import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {RecordBadges, RecordSyncLabel} from '../../components/records/RecordBadges';
 import {useTemplateFields} from '../../components/records/useTemplateFields';
 import {
@@ -122,6 +123,9 @@ export function RecordDetail({record, navigation, route}: RecordDetailProps): Re
   );
 }
 
+/** About two lines. A longer title takes smaller type, so that the photos stay in view. */
+const MAX_PAGE_TITLE_LENGTH = 48;
+
 interface RecordHeadingProps {
   record: ProjectRecord;
   timeZone: string;
@@ -132,21 +136,30 @@ function RecordHeading({record, timeZone}: RecordHeadingProps): ReactElement {
   return (
     <Stack gap="md">
       <Stack gap="sm">
-        <AppText role="heading" variant="pageTitle">
+        <AppText
+          role="heading"
+          variant={record.title.length > MAX_PAGE_TITLE_LENGTH ? 'barTitle' : 'pageTitle'}
+        >
           {record.title}
         </AppText>
         <Row wrap>
           <RecordBadges record={record} />
-          <RecordSyncLabel record={record} />
         </Row>
       </Stack>
-      <Row gap="md">
-        <Avatar name={record.authorName} size={36} />
-        <Stack fill>
-          <AppText variant="label">{record.authorName}</AppText>
-          <AppText color="textSecondary">{formatDateTime(record.createdAt, timeZone)}</AppText>
-        </Stack>
+      <Row wrap justify="space-between">
+        <Row gap="md" style={styles.author}>
+          <Avatar name={record.authorName} size={36} />
+          <Stack style={styles.author}>
+            <AppText variant="label">{record.authorName}</AppText>
+            <AppText color="textSecondary">{formatDateTime(record.createdAt, timeZone)}</AppText>
+          </Stack>
+        </Row>
+        <RecordSyncLabel record={record} />
       </Row>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  author: {flexShrink: 1},
+});

@@ -4,11 +4,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Card,
   EmptyState,
+  Row,
   Screen,
   ScrollContent,
   Skeleton,
-  SkeletonList,
+  Stack,
   TopBar,
 } from '../../components/ui';
 import {translateError} from '../../i18n';
@@ -80,12 +82,31 @@ function RecordLoader({recordId, onBack}: {recordId: string; onBack: () => void}
             }
           />
         ) : (
-          <>
-            <Skeleton width="65%" height={28} />
-            <SkeletonList rowCount={3} />
-          </>
+          <RecordSkeleton />
         )}
       </ScrollContent>
     </Screen>
+  );
+}
+
+function RecordSkeleton(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Stack accessible role="progressbar" aria-label={t('common.loading')} gap="lg">
+      <Skeleton width="65%" height={28} />
+      <Row>
+        <Skeleton width={92} height={24} borderRadius={12} />
+        <Skeleton width={76} height={24} />
+      </Row>
+      <Card>
+        <Skeleton width="30%" height={18} />
+        <Skeleton height={200} borderRadius={12} />
+      </Card>
+      <Card>
+        <Skeleton width="30%" height={18} />
+        <Skeleton width="80%" />
+        <Skeleton width="55%" />
+      </Card>
+    </Stack>
   );
 }

@@ -10,7 +10,7 @@ import {
 import type {RecordEvent} from '../../types/api';
 import type {ProjectRecord} from '../../types/entities';
 
-export interface RecordHistoryState {
+interface RecordHistoryState {
   /** The latest events that were fetched. They stay while newer ones load. */
   events?: RecordEvent[];
   error?: AppError;

@@ -79,6 +79,7 @@ export function RecordEditor({form, version, record}: OpenedForm): ReactElement 
     store,
     autosaver,
     templateId: version.templateId,
+    blankForm: record ? undefined : form,
     isReturned,
     onInvalid: revealErrors,
   });

@@ -97,17 +97,32 @@ describe('values', () => {
     const app = await openForm([{key: 'note', label: 'Note', type: 'text'}]);
     typeText('Note', 'a'.repeat(2001));
     expect(await submitForm(app)).toBeUndefined();
-    expect(screen.getByText(/2001 of 2000 characters/)).toBeOnTheScreen();
+    expect(screen.getByText('Shorten the text: 2,001 of 2,000 characters.')).toBeOnTheScreen();
   });
+});
 
-  it('stores a signature as a PNG file with its size', async () => {
+describe('signature', () => {
+  async function drawSignature() {
     const app = await openForm([{key: 'foreman', label: 'Foreman', type: 'signature'}]);
     await pressControl(app, 'Tap to sign');
     fireEvent.press(screen.getByLabelText('Signature area'));
+    return app;
+  }
+
+  it('is stored as a PNG file with its size', async () => {
+    const app = await drawSignature();
     await pressControl(app, 'Done');
     expect((await submitForm(app))?.photos).toMatchObject([
       {localUri: expect.stringMatching(/\.png$/), width: 1, height: 1},
     ]);
+  });
+
+  it('keeps its strokes when closing the pad is cancelled', async () => {
+    const app = await drawSignature();
+    await pressControl(app, 'Close');
+    await pressControl(app, 'Keep editing');
+    await pressControl(app, 'Done');
+    expect((await submitForm(app))?.photos).toHaveLength(1);
   });
 });
 
@@ -146,6 +161,29 @@ describe('coordinates', () => {
     expect(screen.queryByLabelText('Latitude')).toBeNull();
   });
 
+  it("cancels the map picker's request for a fix when the picker closes", async () => {
+    const app = await openForm([LOCATION], {position: 'pending'});
+    await pressControl(app, 'Pick on map');
+    await pressControl(app, 'My location');
+    await pressControl(app, 'Close');
+    expect(screen.getByRole('button', {name: 'Use my location'})).toBeOnTheScreen();
+  });
+
+  it('shows the banner in the next form after a denied request', async () => {
+    const app = await openForm([LOCATION], {locationPermission: 'denied'});
+    await pressControl(app, 'Use my location');
+    screen.unmount();
+    await renderRecordForm(app);
+    expect(screen.getByText('Location is not allowed')).toBeOnTheScreen();
+  });
+
+  it('offers the request again after a visit to the settings', async () => {
+    const app = await openForm([LOCATION], {locationPermission: 'denied'});
+    await pressControl(app, 'Use my location');
+    await pressControl(app, 'Open settings');
+    expect(screen.getByRole('button', {name: 'Use my location'})).toBeOnTheScreen();
+  });
+
   it('removes the banner on return from settings with location allowed', async () => {
     const app = await openForm([LOCATION], {locationPermission: 'blocked'});
     await pressControl(app, 'Open settings');
@@ -172,6 +210,14 @@ describe('photos', () => {
     await pressControl(app, 'Take photo');
     await pressControl(app, buttonName);
     expect(takePhoto).not.toHaveBeenCalled();
+  });
+
+  it('does not repeat an accepted low-space warning', async () => {
+    const app = await openForm([PHOTOS], {freeBytes: 1e6});
+    await pressControl(app, 'Take photo');
+    await pressControl(app, 'Continue');
+    await pressControl(app, 'Take photo');
+    expect((await submitForm(app))?.photos).toHaveLength(2);
   });
 
   it('takes no more gallery images than the field allows', async () => {

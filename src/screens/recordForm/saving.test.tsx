@@ -140,6 +140,14 @@ describe('actions', () => {
     );
   });
 
+  it('a double tap on "Submit and add another" does not submit the empty form', async () => {
+    const app = await openNewForm();
+    typeText('Note', 'First');
+    await pressControl(app, 'Submit and add another');
+    await pressControl(app, 'Submit and add another');
+    expect(listRecords(app)).toHaveLength(1);
+  });
+
   it('"Delete draft" removes the record, and no late autosave restores it', async () => {
     const app = await openNewForm();
     typeText('Note', 'Deep');

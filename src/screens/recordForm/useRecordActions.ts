@@ -11,18 +11,22 @@ import {
   deleteRecord,
   saveRecord,
   selectIsOnline,
+  selectProject,
   useAppDispatch,
   useAppSelector,
 } from '../../redux';
 import type {FieldError} from '../../types/api';
+import type {RecordForm} from '../../types/entities';
 import type {Autosaver} from './autosaver';
 
-export type SaveAction = 'saveDraft' | 'submit' | 'submitAndAddAnother';
+type SaveAction = 'saveDraft' | 'submit' | 'submitAndAddAnother';
 
 interface RecordActionsOptions {
   store: FormStore;
   autosaver: Autosaver;
   templateId: string;
+  /** The form of a new record as it opened. It is not saved until it is edited. */
+  blankForm?: RecordForm;
   isReturned: boolean;
   onInvalid: (errors: FieldError[]) => void;
 }
@@ -36,13 +40,15 @@ interface RecordActions {
 }
 
 export function useRecordActions(options: RecordActionsOptions): RecordActions {
-  const {store, autosaver, templateId, isReturned, onInvalid} = options;
+  const {store, autosaver, templateId, blankForm, isReturned, onInvalid} = options;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const isOnline = useAppSelector(selectIsOnline);
+  const {projectId} = store.getState().form;
+  const isRemoved = useAppSelector(state => selectProject(state, projectId)?.isRemoved);
   const [runningAction, setRunningAction] = useState<RecordActions['runningAction']>();
   const [failure, setFailure] = useState<unknown>();
   const isRunning = useRef(false);
@@ -64,6 +70,22 @@ export function useRecordActions(options: RecordActionsOptions): RecordActions {
     }
   }
 
+  function showSavedToast(status: 'draft' | 'submitted') {
+    if (isRemoved) {
+      showToast({
+        tone: 'warning',
+        title: t('form.keptOnDevice'),
+        message: t('sync.reason.removed'),
+      });
+      return;
+    }
+    const draftTitle = t(isReturned ? 'form.changesSaved' : 'form.draftSaved');
+    showToast({
+      title: status === 'draft' ? draftTitle : t('form.submitted'),
+      message: isOnline ? undefined : t('form.queuedOffline'),
+    });
+  }
+
   async function validateAndSave(action: SaveAction) {
     Keyboard.dismiss();
     await store.waitForTasks();
@@ -76,20 +98,19 @@ export function useRecordActions(options: RecordActionsOptions): RecordActions {
     }
 
     const {fields, form} = store.getState();
+    // The second tap of a double tap can land on Submit of a form that has just opened.
+    if (form === blankForm) {
+      showToast({tone: 'warning', title: t('form.blank')});
+      return;
+    }
     await autosaver.finish(() => dispatch(saveRecord(normalizeContent(fields, form), status)));
-    const draftTitle = t(isReturned ? 'form.changesSaved' : 'form.draftSaved');
-    showToast({
-      title: status === 'draft' ? draftTitle : t('form.submitted'),
-      message: isOnline ? undefined : t('form.queuedOffline'),
-    });
+    showSavedToast(status);
     // The agent may have closed the form during the write.
     if (!navigation.isFocused()) {
       return;
     }
     if (action === 'submitAndAddAnother') {
-      navigation.dispatch(
-        StackActions.replace('RecordForm', {projectId: form.projectId, templateId}),
-      );
+      navigation.dispatch(StackActions.replace('RecordForm', {projectId, templateId}));
     } else {
       navigation.goBack();
     }

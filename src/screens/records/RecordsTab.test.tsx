@@ -2,7 +2,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FakeApi} from '../../../dev/testing/FakeApi';
 import {createServerRecord, project} from '../../../dev/testing/fixtures';
 import {createProblem, getRoute} from '../../../dev/testing/http';
-import {pressControl, renderNavigator, runAction} from '../../../dev/testing/recordForm';
+import {pressControl, renderScreen, runAction, typeText} from '../../../dev/testing/recordForm';
 import {startApp} from '../../../dev/testing/startApp';
 import type {TestApp} from '../../../dev/testing/TestApp';
 import {describeRecord} from '../../components/records/describeRecord';
@@ -25,8 +25,7 @@ async function startWithRecords(titles: string[]) {
 }
 
 async function renderRecordsTab(app: TestApp): Promise<void> {
-  const navigation = renderNavigator(app);
-  await runAction(app, () => navigation.navigate('ProjectHome', {projectId: project.id}));
+  await renderScreen(app, 'ProjectHome', {projectId: project.id});
   await act(() => app.advance(SETTLE_MS));
 }
 
@@ -54,9 +53,50 @@ it('does not approve the next record on a double tap', async () => {
   expect([...api.records.values()].map(record => record.status)).toEqual(['submitted', 'approved']);
 });
 
+it('keeps the search across a visit to another tab', async () => {
+  const {app} = await startWithRecords(['First', 'Second']);
+  await renderRecordsTab(app);
+  await runAction(app, () => typeText('Search records', 'Second'));
+
+  await pressControl(app, 'Deliverables', 'tab');
+  await pressControl(app, 'Records', 'tab');
+
+  expect(screen.getByLabelText('Search records')).toHaveDisplayValue('Second');
+});
+
+it('opens the form without the picker when the project has one template', async () => {
+  const {app} = await startApp();
+  await renderRecordsTab(app);
+
+  await pressControl(app, 'New record');
+
+  expect(screen.getByRole('button', {name: 'Submit'})).toBeOnTheScreen();
+});
+
+it.each([
+  ['draft', 'File a record'],
+  ['submitted', 'Approve the record'],
+  ['approved', 'Generate a PDF'],
+] as const)('leads an administrator from a first %s record to "%s"', async (status, step) => {
+  const api = new FakeApi();
+  api.putRecord({id: 'first', status});
+  const {app} = await startApp({api, role: 'admin'});
+
+  await renderRecordsTab(app);
+
+  expect(screen.getByText(step)).toBeOnTheScreen();
+});
+
 describe('records older than those on the device', () => {
   function createPage(title: string, createdAt: string, nextCursor?: string): QueryResult {
-    const record = createServerRecord({id: title, title, createdAt, status: 'approved'});
+    const record = createServerRecord({
+      id: title,
+      title,
+      createdAt,
+      status: 'approved',
+      lat: 19.3,
+      lng: -99.7,
+    });
     return {count: 2, records: [record], nextCursor};
   }
 
@@ -82,6 +122,13 @@ describe('records older than those on the device', () => {
     return {app, server};
   }
 
+  /** Leaves the list before it reaches its end, where it loads the second page. */
+  async function renderRecordsMap(app: TestApp): Promise<void> {
+    await renderScreen(app, 'ProjectHome', {projectId: project.id});
+    await pressControl(app, 'Show map');
+    await act(() => app.advance(SETTLE_MS));
+  }
+
   it('pages them in from the server at the end of the list', async () => {
     const {app} = await startWithOlderRecords();
     await renderRecordsTab(app);
@@ -102,6 +149,26 @@ describe('records older than those on the device', () => {
     await act(() => app.advance(SETTLE_MS));
 
     expect(queryCard('Older')).toBeOnTheScreen();
+  });
+
+  it('adds the next page to the map on "Load more"', async () => {
+    const {app} = await startWithOlderRecords();
+    await renderRecordsMap(app);
+    expect(screen.getByText('1 record on the map')).toBeOnTheScreen();
+
+    await pressControl(app, 'Load more');
+
+    expect(screen.getByText('2 records on the map')).toBeOnTheScreen();
+  });
+
+  it('reports a failure of "Load more" on the map', async () => {
+    const {app, server} = await startWithOlderRecords();
+    await renderRecordsMap(app);
+
+    server.isAvailable = false;
+    await pressControl(app, 'Load more');
+
+    expect(screen.getByText('Could not load older records')).toBeOnTheScreen();
   });
 
   it('says that they need a connection while offline', async () => {

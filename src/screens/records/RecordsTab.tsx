@@ -3,9 +3,8 @@ import {useCallback, useDeferredValue, useMemo, useState, type ReactElement} fro
 import {useTranslation} from 'react-i18next';
 import {useOpenRecord} from '../../components/records/useOpenRecord';
 import {FloatingButton} from '../../components/ui';
-import {canSupervise} from '../../domain/permissions';
-import {selectProject, selectTemplates, useAppSelector} from '../../redux';
-import type {QueryFilters, QuerySort} from '../../types/api';
+import {canManageProject, canSupervise} from '../../domain/permissions';
+import {selectProject, selectRecords, selectTemplates, useAppSelector} from '../../redux';
 import type {ProjectTabProps} from '../../types/navigation';
 import {BatchApproval} from './batch/BatchApproval';
 import {BatchResultSheet} from './batch/BatchResultSheet';
@@ -14,16 +13,20 @@ import {RecordCountLine} from './components/RecordCountLine';
 import {RecordListPlaceholder} from './components/RecordListPlaceholder';
 import {RecordListView} from './components/RecordListView';
 import {RecordToolbar} from './components/RecordToolbar';
+import {NextSetupStep} from './components/SetupSteps';
 import {TemplatePicker} from './components/TemplatePicker';
 import {RecordMapView} from './map/RecordMapView';
 import {useRecordList} from './useRecordList';
+
+/** A project with more records is in use, even if it has no deliverable. */
+const MAX_SETUP_RECORD_COUNT = 10;
 
 export function RecordsTab({
   projectId,
   header,
   onSelectTab,
-  statusFilter,
-  onStatusFilterChange,
+  recordsView: {filters, sort, isMapShown},
+  onRecordsViewChange,
 }: ProjectTabProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -31,44 +34,57 @@ export function RecordsTab({
   const templates = useAppSelector(state => selectTemplates(state, projectId)).filter(
     template => template.currentVersion > 0 && !template.archived,
   );
-  const [isMapShown, setIsMapShown] = useState(false);
+  const hasFewRecords = useAppSelector(state => {
+    const recordCount = selectRecords(state, projectId).length;
+    return recordCount > 0 && recordCount <= MAX_SETUP_RECORD_COUNT;
+  });
   const [isBatchOpen, setIsBatchOpen] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [batchResults, setBatchResults] = useState<BatchResult[]>();
-  const [sort, setSort] = useState<QuerySort>('newest');
-  // Project home owns the status filter, which its summary card also sets.
-  const [otherFilters, setOtherFilters] = useState<QueryFilters>({});
 
-  const filters = useMemo(
-    () => ({...otherFilters, statuses: statusFilter.length > 0 ? statusFilter : undefined}),
-    [otherFilters, statusFilter],
-  );
   // Deferred, so that typing stays responsive while thousands of records are filtered.
   const scope = useDeferredValue(useMemo(() => ({filters, sort}), [filters, sort]));
   const list = useRecordList(projectId, scope);
   const openRecord = useOpenRecord(scope);
-  const showList = useCallback(() => setIsMapShown(false), []);
+  const showList = useCallback(
+    () => onRecordsViewChange({isMapShown: false}),
+    [onRecordsViewChange],
+  );
 
   const isMember = project !== undefined && !project.isRemoved;
   const isSupervisor = isMember && canSupervise(project.role);
+  const isBeingSetUp = isMember && canManageProject(project.role) && hasFewRecords;
   const canCreate = isMember && templates.length > 0;
   const submittedRecords = list.matches.filter(record => record.status === 'submitted');
 
-  function changeFilters({statuses = [], ...others}: QueryFilters) {
-    setOtherFilters(others);
-    onStatusFilterChange(statuses);
+  const openForm = (templateId: string) =>
+    navigation.navigate('RecordForm', {projectId, templateId});
+
+  function startRecord() {
+    const [template] = templates;
+    if (template && templates.length === 1) {
+      openForm(template.id);
+    } else {
+      setIsPickerOpen(true);
+    }
   }
 
+  const setupActions = {
+    projectId,
+    hasTemplates: templates.length > 0,
+    onSelectTab,
+    onCreateRecord: startRecord,
+  };
   const renderToolbar = (onSearchFocus?: () => void) => (
     <RecordToolbar
       projectId={projectId}
       filters={filters}
-      onChange={changeFilters}
+      onChange={nextFilters => onRecordsViewChange({filters: nextFilters})}
       sort={sort}
-      onSortChange={setSort}
+      onSortChange={nextSort => onRecordsViewChange({sort: nextSort})}
       onSearchFocus={onSearchFocus}
       isMapShown={isMapShown}
-      onToggleMap={() => setIsMapShown(!isMapShown)}
+      onToggleMap={() => onRecordsViewChange({isMapShown: !isMapShown})}
     />
   );
 
@@ -90,7 +106,12 @@ export function RecordsTab({
       <RecordListView
         projectId={projectId}
         list={list}
-        header={header}
+        header={
+          <>
+            {header}
+            {isBeingSetUp && <NextSetupStep {...setupActions} />}
+          </>
+        }
         renderControls={scrollToControls => (
           <>
             {renderToolbar(scrollToControls)}
@@ -104,22 +125,17 @@ export function RecordsTab({
         )}
         placeholder={
           <RecordListPlaceholder
-            projectId={projectId}
-            hasTemplates={templates.length > 0}
-            onSelectTab={onSelectTab}
-            onCreateRecord={() => setIsPickerOpen(true)}
-            onClearFilters={() => changeFilters({})}
+            {...setupActions}
+            onClearFilters={() => onRecordsViewChange({filters: {}})}
           />
         }
         onOpenRecord={openRecord}
       />
-      {canCreate && (
-        <FloatingButton label={t('records.new')} onPress={() => setIsPickerOpen(true)} />
-      )}
+      {canCreate && <FloatingButton label={t('records.new')} onPress={startRecord} />}
       <TemplatePicker
         visible={isPickerOpen}
         templates={templates}
-        onSelect={templateId => navigation.navigate('RecordForm', {projectId, templateId})}
+        onSelect={openForm}
         onClose={() => setIsPickerOpen(false)}
       />
       {isBatchOpen && (

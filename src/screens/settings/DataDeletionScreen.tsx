@@ -2,17 +2,17 @@ import {useFocusEffect} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import UserCog from 'lucide-react-native/icons/user-cog';
+import UserX from 'lucide-react-native/icons/user-x';
 import {useCallback, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatPendingWork} from '../../components/sync/describeSync';
 import {
-  AppText,
   Banner,
   Button,
-  Card,
   EmptyState,
   Footer,
-  IconTile,
+  ListGroup,
+  ListRow,
   Screen,
   ScrollContent,
   SectionHeader,
@@ -127,13 +127,20 @@ export function DataDeletionScreen({navigation}: ScreenProps<'DataDeletion'>): R
         )}
         {preview && (
           <>
-            <Card>
-              <IconTile icon={Trash2} tone="danger" size={48} />
-              <AppText variant="bodyLarge">
-                {t('settings.deletion.summary', {date: formatDate(preview.deletesAt)})}
-              </AppText>
-              <AppText color="textSecondary">{t('settings.deletion.notice')}</AppText>
-            </Card>
+            <ListGroup>
+              <ListRow
+                icon={UserX}
+                tone="warning"
+                title={t('settings.deletion.closureTitle')}
+                subtitle={t('settings.deletion.closure')}
+              />
+              <ListRow
+                icon={Trash2}
+                tone="danger"
+                title={t('settings.deletion.removalTitle', {date: formatDate(preview.deletesAt)})}
+                subtitle={t('settings.deletion.removal')}
+              />
+            </ListGroup>
             {pendingWork !== '' && (
               <Banner
                 tone="warning"

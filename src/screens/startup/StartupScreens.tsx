@@ -1,7 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BrandMark, EmptyState, Screen, Stack, type LabeledAction} from '../../components/ui';
+import {StyleSheet} from 'react-native';
+import {
+  BrandMark,
+  EmptyState,
+  Screen,
+  ScrollContent,
+  Stack,
+  type LabeledAction,
+} from '../../components/ui';
 import {restoreSession, useAppDispatch} from '../../redux';
 
 export function SplashScreen(): ReactElement {
@@ -37,16 +45,22 @@ export function CrashScreen({onReload}: {onReload: () => void}): ReactElement {
   );
 }
 
-function FailureScreen(props: {
+interface FailureScreenProps {
   title: string;
   message: string;
   action: LabeledAction;
-}): ReactElement {
+}
+
+function FailureScreen(props: FailureScreenProps): ReactElement {
   return (
     <Screen>
-      <Stack fill justify="center">
+      <ScrollContent contentContainerStyle={styles.content}>
         <EmptyState icon={CircleAlert} tone="danger" {...props} />
-      </Stack>
+      </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, justifyContent: 'center'},
+});

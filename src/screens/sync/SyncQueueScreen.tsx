@@ -4,16 +4,18 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 import {TeamSyncList} from '../../components/members/TeamSyncList';
 import {SyncBanner} from '../../components/sync/SyncBanner';
 import {
+  AppText,
   Banner,
   Button,
   CardSeparator,
   EmptyState,
   Footer,
+  ListGroup,
   Screen,
-  SectionHeader,
   Stack,
   TopBar,
   useListContentStyle,
@@ -29,7 +31,7 @@ import {
 } from '../../redux';
 import {createStylesHook} from '../../theme';
 import type {ScreenProps} from '../../types/navigation';
-import {ExportButton} from './components/ExportButton';
+import {ExportRow} from './components/ExportRow';
 import {SyncItemCard} from './components/SyncItemCard';
 
 export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): ReactElement {
@@ -43,8 +45,14 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
   );
   const items = useAppSelector(state => selectSyncItems(state, projectId));
   const {isOnline, localRecordCount} = useAppSelector(state => selectSyncSummary(state, projectId));
-  const exportableProjects = useAppSelector(selectProjects).filter(({id}) =>
-    items.some(item => item.kind === 'record' && item.projectId === id),
+  const exportableProjects = useAppSelector(
+    state =>
+      selectProjects(state).filter(({id}) => {
+        const summary = selectSyncSummary(state, id);
+        const isListed = projectId === undefined || id === projectId;
+        return isListed && summary.pendingRecordCount + summary.localRecordCount > 0;
+      }),
+    shallowEqual,
   );
 
   return (
@@ -56,7 +64,6 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
               size="large"
               icon={RefreshCw}
               label={t('sync.syncNow')}
-
               loading={refreshing}
               onPress={onRefresh}
             />
@@ -71,7 +78,7 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
         renderItem={({item}) => <SyncItemCard item={item} />}
         ItemSeparatorComponent={CardSeparator}
         ListHeaderComponent={
-          <Stack gap="lg" style={styles.header}>
+          <Stack gap="md" style={styles.header}>
             <SyncBanner projectId={projectId} />
             {localRecordCount > 0 && (
               <Banner
@@ -79,10 +86,23 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
                 message={t('sync.localRecords', {count: localRecordCount})}
               />
             )}
-            {exportableProjects.map(({id, name}) => (
-              <ExportButton key={id} projectId={id} projectName={project ? undefined : name} />
-            ))}
-            {items.length > 0 && <SectionHeader title={t('sync.queueTitle')} />}
+            {exportableProjects.length > 0 && (
+              <ListGroup>
+                {exportableProjects.map(({id, name}) => (
+                  <ExportRow key={id} projectId={id} projectName={project ? undefined : name} />
+                ))}
+              </ListGroup>
+            )}
+            {items.length > 0 && (
+              <AppText
+                role="heading"
+                variant="overline"
+                color="textSecondary"
+                style={styles.heading}
+              >
+                {t('sync.queueTitle')}
+              </AppText>
+            )}
           </Stack>
         }
         ListEmptyComponent={
@@ -107,6 +127,7 @@ export function SyncQueueScreen({navigation, route}: ScreenProps<'SyncQueue'>): 
 }
 
 const useStyles = createStylesHook(({spacing}) => ({
-  header: {paddingBottom: spacing.md},
+  header: {paddingBottom: spacing.sm},
+  heading: {marginTop: spacing.sm, paddingHorizontal: spacing.xs},
   footer: {paddingTop: spacing.xl},
 }));

@@ -9,6 +9,7 @@ import {
   TopBar,
   type IconComponent,
 } from '../../../components/ui';
+import {createStylesHook} from '../../../theme';
 
 interface AuthStepProps {
   icon: IconComponent;
@@ -19,6 +20,7 @@ interface AuthStepProps {
 
 /** The layout of the screens that follow Sign-in. */
 export function AuthStep({icon, title, message, children}: AuthStepProps): ReactElement {
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Screen>
@@ -27,7 +29,7 @@ export function AuthStep({icon, title, message, children}: AuthStepProps): React
         <Stack align="center">
           <IconTile icon={icon} size={64} />
         </Stack>
-        <Stack gap="sm">
+        <Stack gap="sm" style={styles.heading}>
           <AppText role="heading" variant="pageTitle" align="center">
             {title}
           </AppText>
@@ -40,3 +42,7 @@ export function AuthStep({icon, title, message, children}: AuthStepProps): React
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(({spacing}) => ({
+  heading: {paddingHorizontal: spacing.lg, paddingBottom: spacing.xs},
+}));

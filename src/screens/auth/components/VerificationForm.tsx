@@ -1,3 +1,4 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import Hash from 'lucide-react-native/icons/hash';
 import User from 'lucide-react-native/icons/user';
 import {useEffect, useEffectEvent, type ReactElement} from 'react';
@@ -35,6 +36,7 @@ export function VerificationForm({
   onPurposeChange,
 }: VerificationFormProps): ReactElement {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const hasCode = 'email' in source;
   const hasName = purpose === 'register';
@@ -78,10 +80,11 @@ export function VerificationForm({
   });
   useEffect(() => submitIfNothingToType(), []);
 
-  const bannerError = form.formError ?? (hasCode ? undefined : codeField.error);
+  const linkError = hasCode ? undefined : codeField.error;
+  const bannerError = form.formError ?? linkError;
   return (
     <>
-      {(hasCode || hasPassword) && (
+      {(hasCode || hasPassword) && linkError === undefined && (
         <Card>
           {hasCode && (
             <TextField
@@ -117,12 +120,22 @@ export function VerificationForm({
         </Card>
       )}
       {bannerError !== undefined && <Banner tone="danger" message={bannerError} />}
-      <Button
-        size="large"
-        label={t(`auth.submit.${purpose}`)}
-        loading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      {linkError === undefined ? (
+        <Button
+          size="large"
+          label={t(`auth.submit.${purpose}`)}
+          loading={form.isSubmitting}
+          onPress={form.submit}
+        />
+      ) : (
+        <Button
+          size="large"
+          label={t('auth.link.requestNew')}
+          onPress={() =>
+            navigation.dispatch(StackActions.replace('RequestCode', {purpose, email: ''}))
+          }
+        />
+      )}
     </>
   );
 }

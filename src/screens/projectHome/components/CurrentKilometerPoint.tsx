@@ -1,9 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
-import {CaptureAccessProvider, useCaptureAccess} from '../../../components/form/CaptureAccess';
+import {AccessibilityInfo, ActivityIndicator} from 'react-native';
+import {useCaptureAccess, usePermissionCheck} from '../../../components/form/useCaptureAccess';
 import {useLocator} from '../../../components/form/useLocator';
 import {AppText, Icon, Stack, Touchable} from '../../../components/ui';
 import {useNow} from '../../../components/useNow';
@@ -16,17 +17,20 @@ import {selectAlignment, useAppSelector} from '../../../redux';
 import {createStylesHook, useTheme} from '../../../theme';
 import type {Alignment} from '../../../types/api';
 
+interface LocateResult {
+  /** Null when the request failed. */
+  fix: PositionFix | null;
+  /** From the device's clock, which can differ from the GPS time of `fix`. */
+  receivedAt: number;
+}
+
 /** A moving user is far from a fix of this age. */
 const MAX_FIX_AGE_MS = 2 * 60_000;
 
 /** "You are at km 12+345", on request. Renders nothing for a project without an alignment. */
 export function CurrentKilometerPoint({projectId}: {projectId: string}): ReactElement | null {
   const alignment = useAppSelector(state => selectAlignment(state, projectId));
-  return alignment ? (
-    <CaptureAccessProvider>
-      <LocateButton alignment={alignment} />
-    </CaptureAccessProvider>
-  ) : null;
+  return alignment ? <LocateButton alignment={alignment} /> : null;
 }
 
 function LocateButton({alignment}: {alignment: Alignment}): ReactElement {
@@ -35,10 +39,13 @@ function LocateButton({alignment}: {alignment: Alignment}): ReactElement {
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
   const {clock, permissions} = usePlatform();
+  const navigation = useNavigation();
   const now = useNow();
+  usePermissionCheck();
   const {isDenied} = useCaptureAccess();
   const {isLocating, failure, requestFix} = useLocator();
-  const [fix, setFix] = useState<PositionFix | null>(null);
+  const [result, setResult] = useState<LocateResult>();
+  const fix = result?.fix;
   const location = useMemo(
     () => fix && applyPosition({}, fix, decodeVertices(alignment.vertices)),
     [alignment, fix],
@@ -52,9 +59,7 @@ function LocateButton({alignment}: {alignment: Alignment}): ReactElement {
     if (status !== 'granted') {
       return;
     }
-    const nextFix = await requestFix();
-    // The age is measured on the device's clock, which can differ from the GPS time.
-    setFix(nextFix && {...nextFix, timestamp: clock.now()});
+    setResult({fix: await requestFix(), receivedAt: clock.now()});
   }
 
   function describeState(): {title: string; detail?: string} {
@@ -69,25 +74,42 @@ function LocateButton({alignment}: {alignment: Alignment}): ReactElement {
         detail: t(`alignment.current.${problem}.detail`, {meters}),
       };
     }
-    if (!fix || location?.km === undefined) {
+    if (!result?.fix || location?.km === undefined) {
       return {title: t('alignment.current.prompt')};
     }
     const km = formatKilometerPoint(location.km);
-    const isRecent = now - fix.timestamp < MAX_FIX_AGE_MS;
+    const isRecent = now - result.receivedAt < MAX_FIX_AGE_MS;
     return {
       title: t(isRecent ? 'alignment.current.recent' : 'alignment.current.past', {km}),
       detail: t('alignment.current.detail', {
-        time: formatTime(fix.timestamp),
-        meters: Math.ceil(fix.accuracyMeters),
+        time: formatTime(result.receivedAt),
+        meters: Math.ceil(result.fix.accuracyMeters),
       }),
     };
   }
 
   const {title, detail} = describeState();
+
+  // Once per request: the text also changes while locating and as the fix ages.
+  const announceState = useEffectEvent(() => {
+    if (navigation.isFocused()) {
+      AccessibilityInfo.announceForAccessibility([title, detail].filter(Boolean).join('. '));
+    }
+  });
+  useEffect(() => {
+    if (result) {
+      announceState();
+    }
+  }, [result]);
+
   return (
-    <Touchable aria-busy={isLocating} onPress={locateUser} style={styles.button}>
+    <Touchable
+      aria-busy={isLocating}
+      onPress={isLocating ? undefined : locateUser}
+      style={styles.button}
+    >
       <Icon icon={LocateFixed} color="onSummary" strokeWidth={2} />
-      <Stack fill aria-live="polite">
+      <Stack fill>
         <AppText variant="cardTitle" color="onSummary">
           {title}
         </AppText>
@@ -110,7 +132,7 @@ const useStyles = createStylesHook(({colors, radii, sizes, spacing}) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: colors.summaryTileBorder,

@@ -26,5 +26,10 @@ export function ProjectHeader({
 
 const useStyles = createStylesHook(({radii, spacing}) => ({
   header: {marginBottom: spacing.lg},
-  tuckedBanner: {marginHorizontal: spacing.md, marginTop: -radii.card, paddingTop: radii.card},
+  tuckedBanner: {
+    marginHorizontal: spacing.md,
+    marginTop: -radii.card,
+    padding: 0,
+    paddingTop: radii.card,
+  },
 }));

@@ -25,10 +25,11 @@ export function ProjectCard({project, onPress}: ProjectCardProps): ReactElement 
       <Row gap="md">
         <IconTile icon={Route} size={48} tone={project.isRemoved ? 'neutral' : 'info'} />
         <Stack fill gap="xxs">
-          <AppText variant="sectionTitle" numberOfLines={2}>
+          {/* Contract names often differ only in their last words. */}
+          <AppText variant="cardTitle" numberOfLines={5}>
             {project.name}
           </AppText>
-          <AppText color="textSecondary" numberOfLines={2}>
+          <AppText color="textSecondary" numberOfLines={3}>
             {[project.contractNumber, project.roadName].filter(Boolean).join(' · ')}
           </AppText>
         </Stack>

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, ButtonRow, Sheet, TextField} from '../../../components/ui';
-import {useConfirmDiscard} from '../../../components/useDiscardGuard';
+import {FormSheet} from '../../../components/FormSheet';
+import {TextField} from '../../../components/ui';
 import {useTextField, useValidatedForm} from '../../../components/useValidatedForm';
 import {validateReview} from '../../../domain/recordValidation';
 
@@ -20,7 +20,6 @@ export function CommentSheet({
   onClose,
 }: CommentSheetProps): ReactElement {
   const {t} = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const form = useValidatedForm({
     defaultValues: {comment: ''},
     validate: ({comment}) => validateReview('return', comment),
@@ -29,34 +28,14 @@ export function CommentSheet({
   });
   const commentField = useTextField(form.control, 'comment');
 
-  async function requestClose() {
-    if (!form.isDirty || (await confirmDiscard())) {
-      onClose();
-    }
-  }
-
-  const footer = (
-    <>
-      {form.formError !== undefined && <Banner tone="danger" message={form.formError} />}
-      <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={requestClose} />
-        <Button
-          variant="destructive"
-          label={t(`review.${purpose}.confirm`)}
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      </ButtonRow>
-    </>
-  );
-
   return (
-    <Sheet
-      visible
+    <FormSheet
+      isDestructive
       title={t(`review.${purpose}.title`)}
       subtitle={subtitle}
-      footer={footer}
-      onClose={requestClose}
+      form={form}
+      submitLabel={t(`review.${purpose}.confirm`)}
+      onClose={onClose}
     >
       <TextField
         {...commentField}
@@ -67,6 +46,6 @@ export function CommentSheet({
         placeholder={t(`review.${purpose}.placeholder`)}
         hint={t(`review.${purpose}.hint`)}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

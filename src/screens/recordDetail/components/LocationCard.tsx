@@ -53,7 +53,7 @@ export function LocationCard({record, fields}: SectionProps): ReactElement {
                     ? undefined
                     : {
                         icon: Crosshair,
-                        text: t('form.location.accuracy', {meters: Math.round(meters)}),
+                        text: t('form.location.accuracy', {meters: Math.ceil(meters)}),
                       }
                 }
               />

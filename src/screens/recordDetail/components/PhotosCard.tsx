@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PhotoGrid} from '../../../components/photos/PhotoGrid';
 import {PhotoViewer} from '../../../components/photos/PhotoViewer';
-import {AppText, Button, Card, SectionHeader} from '../../../components/ui';
+import {Button, Card, SectionHeader} from '../../../components/ui';
 import {listPhotos} from '../../../domain/recordPhotos';
 import type {SectionProps} from '../sectionProps';
 
@@ -46,11 +46,6 @@ export function PhotosCard({record, fields, timeZone}: SectionProps): ReactEleme
           emptyLabels.length > 0
             ? t('review.photos.emptyFields', {labels: emptyLabels.join(', ')})
             : undefined
-        }
-        action={
-          <AppText variant="bodyStrong" color="textSecondary">
-            {t('records.photoCount', {count: photos.length})}
-          </AppText>
         }
       />
       <PhotoGrid

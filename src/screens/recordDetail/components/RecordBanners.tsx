@@ -71,12 +71,18 @@ function MissingPhotosBanner({
     return null;
   }
   const isOnThisDevice = photos.some(photo => photo.localUri && !photo.remoteKey);
-  return (
+  return isOnThisDevice ? (
+    <Banner
+      icon={CloudUpload}
+      title={t('sync.photoProgress', {sentCount: receivedCount, totalCount: photos.length})}
+      message={t('review.notice.photosOnThisDevice')}
+    />
+  ) : (
     <Banner
       tone="warning"
       icon={CloudUpload}
       title={t('review.notice.photosReceived', {receivedCount, count: photos.length})}
-      message={t(`review.notice.${isOnThisDevice ? 'photosOnThisDevice' : 'photosOnOtherDevice'}`)}
+      message={t('review.notice.photosOnOtherDevice')}
     />
   );
 }

@@ -3,26 +3,23 @@ import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SetupSteps} from '../../../components/SetupSteps';
 import {FirstSyncState} from '../../../components/sync/FirstSyncState';
 import {EmptyState, SectionHeader, Stack} from '../../../components/ui';
 import {canManageProject} from '../../../domain/permissions';
 import {selectHasLoadedProject, selectProject, selectRecords, useAppSelector} from '../../../redux';
-import type {ProjectTabProps} from '../../../types/navigation';
+import type {SetupActions} from '../useSetupSteps';
+import {SetupSteps} from './SetupSteps';
 
-interface RecordListPlaceholderProps extends Pick<ProjectTabProps, 'projectId' | 'onSelectTab'> {
-  hasTemplates: boolean;
-  onCreateRecord: () => void;
+interface RecordListPlaceholderProps extends SetupActions {
   onClearFilters: () => void;
 }
 
 /** Says why the list has no rows, and what to do next. */
 export function RecordListPlaceholder({
-  hasTemplates,
   onClearFilters,
   ...setupProps
 }: RecordListPlaceholderProps): ReactElement {
-  const {projectId, onCreateRecord} = setupProps;
+  const {projectId, hasTemplates, onCreateRecord} = setupProps;
   const {t} = useTranslation();
   const project = useAppSelector(state => selectProject(state, projectId));
   const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, projectId));
@@ -46,7 +43,7 @@ export function RecordListPlaceholder({
   }
   if (canManageProject(project.role)) {
     return (
-      <Stack gap="lg">
+      <Stack gap="md">
         <SectionHeader title={t('records.empty.title')} caption={t('records.empty.setupMessage')} />
         <SetupSteps {...setupProps} />
       </Stack>

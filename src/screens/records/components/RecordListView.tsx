@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useMemo, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {RecordCard} from '../../../components/records/RecordCard';
 import {AppText, Banner, SkeletonList, useListContentStyle} from '../../../components/ui';
 import {useSyncRefresh} from '../../../components/useSyncRefresh';
@@ -53,6 +54,7 @@ export function RecordListView({
 }: RecordListViewProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const timeZone = useTimeZone(projectId);
   const userId = useAppSelector(state => selectUser(state)?.id);
   const hasRecords = useAppSelector(state => selectRecords(state, projectId).length > 0);
@@ -66,7 +68,7 @@ export function RecordListView({
   const [listHeight, setListHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const scrollToControls = () =>
-    listRef.current?.scrollToOffset({offset: headerHeight, animated: true});
+    listRef.current?.scrollToOffset({offset: headerHeight, animated: !isMotionReduced});
   const contentStyle = {
     ...useListContentStyle({hasFloatingButton: true}),
     // The header can always scroll away, so the controls stay still when a filter shortens the list.

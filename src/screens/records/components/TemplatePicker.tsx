@@ -25,7 +25,6 @@ export function TemplatePicker({
       actions={templates.map(template => ({
         icon: ClipboardPlus,
         label: template.name,
-        description: t('records.templateVersion', {version: template.currentVersion}),
         onPress: () => onSelect(template.id),
       }))}
       onClose={onClose}

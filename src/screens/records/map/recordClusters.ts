@@ -17,7 +17,7 @@ export interface MapSize {
   height: number;
 }
 
-export type ClusterIndex = Supercluster<{record: LocatedRecord}>;
+type ClusterIndex = Supercluster<{record: LocatedRecord}>;
 
 /** The map's tile size, which makes the radius a distance in points on the screen. */
 const TILE_SIZE = 256;

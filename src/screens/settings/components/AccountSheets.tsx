@@ -1,15 +1,7 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Banner,
-  Button,
-  ButtonRow,
-  PasswordField,
-  Sheet,
-  TextField,
-  useToast,
-} from '../../../components/ui';
+import {FormSheet} from '../../../components/FormSheet';
+import {PasswordField, TextField, useToast} from '../../../components/ui';
 import {useTextField, useValidatedForm} from '../../../components/useValidatedForm';
 import {
   MIN_PASSWORD_LENGTH,
@@ -39,7 +31,12 @@ export function DisplayNameSheet({currentName, onClose}: DisplayNameSheetProps):
   });
   const nameField = useTextField(form.control, 'displayName');
   return (
-    <FormSheet title={t('settings.changeName')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('settings.changeName')}
+      form={form}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
       <TextField
         {...nameField}
         label={t('auth.name')}
@@ -77,7 +74,13 @@ export function PasswordSheet({onClose}: {onClose: () => void}): ReactElement {
   const currentPasswordField = useTextField(form.control, 'currentPassword');
   const newPasswordField = useTextField(form.control, 'newPassword');
   return (
-    <FormSheet title={t('settings.changePassword')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t('settings.changePassword')}
+      subtitle={t('settings.passwordNotice')}
+      form={form}
+      submitLabel={t('common.save')}
+      onClose={onClose}
+    >
       <PasswordField
         {...currentPasswordField}
         {...form.getNextKeyProps('newPassword')}
@@ -92,36 +95,6 @@ export function PasswordSheet({onClose}: {onClose: () => void}): ReactElement {
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      <AppText color="textSecondary">{t('settings.passwordNotice')}</AppText>
     </FormSheet>
-  );
-}
-
-interface FormSheetProps {
-  title: string;
-  form: {submit: () => void; isSubmitting: boolean; formError?: string};
-  onClose: () => void;
-  children: ReactNode;
-}
-
-function FormSheet({title, form, onClose, children}: FormSheetProps): ReactElement {
-  const {t} = useTranslation();
-  return (
-    <Sheet
-      visible
-      title={title}
-      onClose={onClose}
-      footer={
-        <>
-          {form.formError !== undefined && <Banner tone="danger" message={form.formError} />}
-          <ButtonRow>
-            <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-            <Button label={t('common.save')} loading={form.isSubmitting} onPress={form.submit} />
-          </ButtonRow>
-        </>
-      }
-    >
-      {children}
-    </Sheet>
   );
 }

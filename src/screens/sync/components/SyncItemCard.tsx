@@ -61,7 +61,7 @@ const STATE_TONES: Record<SyncItemState, Tone> = {
 export function SyncItemCard({item}: {item: SyncItem}): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
-  const reason = useReason(item);
+  const reason = useItemReason(item);
   const tone = STATE_TONES[item.state];
   const kindLabel = t(`sync.kind.${item.kind}`);
   // An item has no title once its record has left the device.
@@ -82,7 +82,9 @@ export function SyncItemCard({item}: {item: SyncItem}): ReactElement {
             </AppText>
           </Row>
         </Stack>
-        <DiscardButton item={titledItem} />
+        <Stack style={styles.discard}>
+          <DiscardButton item={titledItem} />
+        </Stack>
       </Row>
       {reason !== undefined && (
         <AppText tone={tone === 'danger' ? tone : undefined}>{reason}</AppText>
@@ -93,7 +95,7 @@ export function SyncItemCard({item}: {item: SyncItem}): ReactElement {
   );
 }
 
-function useReason({kind, state, error, nextAttemptAt}: SyncItem): string | undefined {
+function useItemReason({kind, state, error, nextAttemptAt}: SyncItem): string | undefined {
   const {t} = useTranslation();
   const {formatTime} = useFormatters();
   if (kind === 'review' && error?.code === 'conflict') {
@@ -183,4 +185,5 @@ function RecoveryActions({item}: {item: SyncItem}): ReactElement {
 
 const useStyles = createStylesHook(({spacing}) => ({
   card: {gap: spacing.md},
+  discard: {marginHorizontal: -spacing.md},
 }));
