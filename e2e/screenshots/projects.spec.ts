@@ -9,9 +9,11 @@ import {
 } from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
-import {removeAgent, submitPothole} from '../support/syncQueue';
-import {publishPotholeTemplate} from '../support/recordForm';
 import {openProject, openTab, signIn} from '../support/navigation';
+import {configureDevice, publishPotholeTemplate, startRecord} from '../support/recordForm';
+import {createPothole} from '../support/records';
+import {removeAgent, submitPothole} from '../support/syncQueue';
+import {holdRequests} from './routes';
 
 test('project list, form and home', async ({team, openDevice}) => {
   await createProject(team.admin, {
@@ -50,6 +52,65 @@ test('project list, form and home', async ({team, openDevice}) => {
   await fillInput(page, 'To km', '1');
   await pressButton(page, 'Save');
   await captureScreen(page, 'project-form-errors');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'project-form-discard');
+});
+
+test('project list: loading, error and search', async ({team, openDevice}) => {
+  for (const routeNumber of [40, 45, 57, 85, 95]) {
+    await createProject(team.admin, {
+      name: `Route ${routeNumber} upkeep`,
+      contractNumber: `CM-${routeNumber}-0001`,
+      timeZone: 'America/Mexico_City',
+    });
+  }
+  const page = await openDevice();
+  const failRequests = await holdRequests(page, '**/projects');
+  await signIn(page, team.admin);
+  await page.getByRole('heading', {name: 'Projects'}).waitFor();
+  await captureScreen(page, 'projects-loading');
+  failRequests();
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen(page, 'projects-error');
+  await page.unroute('**/projects');
+  await pressButton(page, 'Retry');
+  await page.getByRole('searchbox').fill('bridge');
+  await captureScreen(page, 'projects-no-match');
+  await pressButton(page, 'New project');
+  await captureScreen(page, 'project-form-new');
+});
+
+test('the next setup step', async ({team, openProjectAs}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H', {km: 14.2});
+  const page = await openProjectAs(team.admin);
+  await page.getByText('Approve the record').waitFor();
+  await captureScreen(page, 'project-home-next-step');
+});
+
+test('sync on Wi-Fi only, and a retry', async ({team, openProjectAs}) => {
+  await publishPotholeTemplate(team);
+  const page = await openProjectAs(team.agent);
+  await waitUntilSynced(page);
+  await chooseProjectAction(page, 'Settings');
+  await page.getByRole('switch', {name: 'Sync on Wi-Fi only'}).click();
+  await pressButton(page, 'Back');
+  await configureDevice(page, {connectionType: 'cellular'});
+  await startRecord(page, 'Pothole');
+  await page.getByRole('radio', {name: 'Low'}).click();
+  await pressButton(page, 'Close');
+  await submitPothole(page, 'High');
+  await page.getByRole('status').last().waitFor({state: 'detached'});
+  await captureScreen(page, 'sync-banner-wifi');
+
+  await getSyncBanner(page).click();
+  await page.route('**/records/*/photos*', route => route.abort());
+  await pressButton(page, 'Use mobile data this time');
+  await page.getByText('Will retry').waitFor();
+  await captureScreen(page, 'sync-queue-retrying');
+  await pressButton(page, 'Back');
+  await chooseProjectAction(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await captureScreen(page, 'settings-sign-out-pending');
 });
 
 test('members', async ({team, openProjectAs}) => {

@@ -7,8 +7,9 @@ import {CHANGES_URL, rewriteChanges} from '../support/changeFeed';
 import {getFieldButton, openTemplate} from '../support/editors';
 import {test} from '../support/fixtures';
 import {openProject, openTab, restartApp, scrollBy, signIn} from '../support/navigation';
-import {publishPotholeTemplate} from '../support/recordForm';
-import {approveRecord, createPothole, openRecord} from '../support/records';
+import {publishPotholeTemplate, startRecord} from '../support/recordForm';
+import {approveRecord, createPothole, getRecordCard, openRecord} from '../support/records';
+import {fulfillProblem, holdRequests} from './routes';
 
 test('unreadable storage at start-up', async ({openDevice}) => {
   const page = await openDevice();
@@ -90,12 +91,7 @@ test('a record that is not on the device', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.supervisor);
   await waitUntilSynced(page);
   await openRecord(page, 'No. 1,');
-  const notFound = {
-    status: 404,
-    json: {status: 404, code: 'not_found', title: 'Not Found'},
-    headers: {'Access-Control-Allow-Origin': '*'},
-  };
-  await page.route(`**/records/${id}/*`, route => route.fulfill(notFound));
+  await page.route(`**/records/${id}/*`, route => fulfillProblem(route, 404, 'not_found'));
   await rewriteChanges(page, () => ({tombstones: [{entity: 'record', id}]}));
   await approveRecord(page);
   await page.getByText('Not accepted').first().waitFor();
@@ -103,17 +99,39 @@ test('a record that is not on the device', async ({team, openProjectAs}) => {
   await openProject(page, team.project.name);
   await page.getByText('No records yet').waitFor();
 
-  let releaseRequest = () => {};
-  const release = new Promise<void>(resolve => (releaseRequest = resolve));
-  await page.route(`**/records/${id}`, route => release.then(() => route.abort()));
+  const failRequest = await holdRequests(page, `**/records/${id}`);
   await getSyncBanner(page).click();
   await page.getByRole('button', {name: 'Open: Review'}).click();
   await captureScreen(page, 'record-loading');
-  releaseRequest();
+  failRequest();
   await page.getByText('This record cannot be opened').waitFor();
   await captureScreen(page, 'record-fetch-error');
-  await page.route(`**/records/${id}`, route => route.fulfill(notFound));
+  await page.route(`**/records/${id}`, route => fulfillProblem(route, 404, 'not_found'));
   await pressButton(page, 'Retry');
   await page.getByRole('button', {name: 'Go back'}).waitFor();
   await captureScreen(page, 'record-not-found');
+});
+
+test('a record that the server rejects', async ({team, openProjectAs}) => {
+  await publishPotholeTemplate(team);
+  const page = await openProjectAs(team.agent);
+  await page.route('**/records/*', route => fulfillProblem(route, 422, 'validation_failed'));
+  await startRecord(page, 'Pothole');
+  await page.getByRole('radio', {name: 'High'}).click();
+  await pressButton(page, 'Save draft');
+  await getRecordCard(page, /^Pothole.*Not accepted/).click();
+  await page.getByRole('status').waitFor({state: 'detached'});
+  await captureScreen(page, 'record-rejected');
+  await pressButton(page, 'Edit');
+  await captureScreen(page, 'form-rejected');
+});
+
+test('a project that is deleted while it is open', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.agent);
+  await waitUntilSynced(page);
+  await getData(
+    team.admin.api.DELETE('/projects/{id}', {params: createOperationParams(team.project.id)}),
+  );
+  await page.getByText('This project is no longer available').waitFor();
+  await captureScreen(page, 'project-missing');
 });

@@ -7,6 +7,7 @@ import {createRoadGeoJson, getRoadPosition} from '../../dev/seed/road';
 import {fillInput, pressButton} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {test as baseTest} from '../support/fixtures';
+import {openProject} from '../support/navigation';
 import {
   acceptPrivacyNotice,
   applyCurrentLocation,
@@ -92,8 +93,13 @@ test('record form: other field types', async ({team, openProjectAs}) => {
   await captureMainScreen(page, 'form-dates');
 
   await pressButton(page, 'Tap to sign');
+  await pressButton(page, 'Done');
+  await captureMainScreen(page, 'form-signature-empty');
   await drawSignature(page);
   await captureScreen(page, 'form-signature-pad');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'form-signature-discard');
+  await pressButton(page, 'Keep editing');
   await pressButton(page, 'Done');
   await scrollToTop(getFieldCard(page, 'Foreman'));
   await captureScreen(page, 'form-signature');
@@ -150,6 +156,20 @@ test('record form: permissions denied', async ({team, openProjectAs}) => {
   await captureScreen(page, 'form-location-denied');
   await scrollToTop(getFieldCard(page, 'Photos'));
   await captureScreen(page, 'form-camera-denied');
+});
+
+test('record form: no map', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.agent);
+  await configureDevice(page, {hasMapTiles: false});
+  await startRecord(page, 'Pothole repair');
+  await pressButton(page, 'Pick on map');
+  await captureScreen(page, 'form-map-picker-no-tiles');
+
+  await page.goto(`${page.url()}&hasMapsKey=false`);
+  await openProject(page, team.project.name);
+  await startRecord(page, 'Pothole repair');
+  await pressButton(page, 'Pick on map');
+  await captureScreen(page, 'form-map-picker-unavailable');
 });
 
 test('record form: returned record', async ({team, templates, openProjectAs}) => {

@@ -1,11 +1,12 @@
 import {uploadFile} from '../../dev/seed/account';
 import {publishContractTemplates} from '../../dev/seed/contractTemplates';
 import {generatePhoto} from '../../dev/seed/photos';
+import {publishTemplate} from '../../dev/seed/projects';
 import {createRecord, reviewRecord, toChoices} from '../../dev/seed/records';
 import {createRoadGeoJson, getRoadPosition} from '../../dev/seed/road';
 import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
-import {CHANGES_URL} from '../support/changeFeed';
+import {CHANGES_URL, rewriteChanges} from '../support/changeFeed';
 import {test} from '../support/fixtures';
 import {openProject, scrollBy, signIn} from '../support/navigation';
 import {publishPotholeTemplate, submitRecord, takePhoto} from '../support/recordForm';
@@ -16,17 +17,24 @@ import {
   openRecord,
   updateRecord,
 } from '../support/records';
+import {holdRequests} from './routes';
 
 test('records list, filters and map', async ({contract, openProjectAs}) => {
   const page = await openProjectAs(contract.supervisor);
   await waitUntilSynced(page);
   await captureMainScreen(page, 'records');
-  await scrollBy(page, 230);
-  await captureScreen(page, 'records-scrolled');
-  await scrollBy(page, -230);
+  await scrollBy(page, 700);
+  await captureMainScreen(page, 'records-scrolled');
+  await scrollBy(page, -5000);
 
   await pressButton(page, 'New record');
   await captureScreen(page, 'records-template-picker');
+  await pressButton(page, 'Close');
+  await page.getByRole('button', {name: 'Sort by'}).click();
+  await captureScreen(page, 'records-sort');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Template');
+  await captureScreen(page, 'records-template-filter');
   await pressButton(page, 'Close');
   await pressButton(page, 'Date');
   await captureScreen(page, 'records-date-filter');
@@ -84,13 +92,11 @@ test('records of an agent, in Spanish', async ({contract, openProjectAs}) => {
 test('records list before the first sync', async ({team, openDevice}) => {
   await publishPotholeTemplate(team);
   const page = await openDevice();
-  let releaseRequests = () => {};
-  const release = new Promise<void>(resolve => (releaseRequests = resolve));
-  await page.route(CHANGES_URL, route => release.then(() => route.abort()));
+  const failRequests = await holdRequests(page, CHANGES_URL);
   await signIn(page, team.agent);
   await openProject(page, team.project.name);
   await captureScreen(page, 'records-loading');
-  releaseRequests();
+  failRequests();
   await page.getByText('Could not load this project').waitFor();
   await captureScreen(page, 'records-error');
   await page.context().setOffline(true);
@@ -139,6 +145,9 @@ test('record detail and review', async ({team, openProjectAs}) => {
   const page = await openProjectAs(supervisor);
   await openRecord(page, 'No. 1,');
   await captureMainScreen(page, 'record');
+  await page.getByRole('button', {name: 'Photo 2 of 3'}).click();
+  await captureScreen(page, 'record-photo-viewer');
+  await pressButton(page, 'Close');
   await scrollBy(page, 600);
   await captureScreen(page, 'record-values');
   await scrollBy(page, 2000);
@@ -165,11 +174,18 @@ test('record detail and review', async ({team, openProjectAs}) => {
   await page.route('**/history', route => route.abort());
   await openRecord(page, 'No. 2,');
   await captureScreen(page, 'record-warnings');
+  await page.getByRole('button', {name: 'Photo 2 of 3'}).click();
+  await captureScreen(page, 'record-photo-viewer-missing');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Approve');
+  await captureScreen(page, 'record-approve-missing-photos');
+  await pressButton(page, 'Cancel');
   await scrollBy(page, 2000);
   await captureScreen(page, 'record-history-error');
   await page.context().setOffline(true);
   await captureScreen(page, 'record-history-offline');
   await pressButton(page, 'More actions');
+  await captureScreen(page, 'record-menu');
   await page.getByRole('button', {name: 'Exclude record'}).click();
   await fillInput(page, 'Reason', 'Duplicate of No. 1');
   await captureScreen(page, 'record-exclude');
@@ -210,6 +226,52 @@ test('rejected review and batch results', async ({team, openProjectAs}) => {
   await openProject(page, team.project.name);
   await pressButton(page, 'Show map');
   await captureScreen(page, 'map-unavailable');
+});
+
+test('older records', async ({team, openDevice}) => {
+  const template = await publishPotholeTemplate(team);
+  for (const km of [14.2, 22.8, 31.5]) {
+    const values = {location: {position: getRoadPosition(km)}};
+    await createPothole(team.agent, template, 'H', {km, values});
+  }
+  const page = await openDevice();
+  await rewriteChanges(page, () => ({hasOlderRecords: true}));
+  await page.route('**/queries/run', route => route.abort());
+  await signIn(page, team.supervisor);
+  await openProject(page, team.project.name);
+  await page.getByText('Could not load older records').waitFor();
+  await pressButton(page, 'Show map');
+  await captureMainScreen(page, 'map-older-error');
+  await pressButton(page, 'Show list');
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'records-older-error');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'records-older-offline');
+});
+
+test('long texts and many photos', async ({team, openProjectAs}) => {
+  const template = await publishTemplate(team.admin, team.project.id, {
+    name: 'Inspection of retaining walls and slope protection works',
+    fields: [
+      {key: 'finding', label: 'Main finding and the action that the crew recommends', type: 'text'},
+      {key: 'photos', label: 'General views of the wall and of its drainage', type: 'photo'},
+    ],
+  });
+  const text =
+    'The gabion wall has settled about 40 cm at its north end, and water now runs over the shoulder. Close the lane before the rains.';
+  const photo = {fieldKey: 'photos', bytes: await generatePhoto('crack', 1)};
+  await createRecord(team.agent, template, {
+    km: 31.24,
+    values: {finding: {text}},
+    photos: Array.from({length: 7}, () => photo),
+  });
+  const page = await openProjectAs(team.supervisor);
+  await getRecordCard(page, 'No. 1,').waitFor();
+  await captureScreen(page, 'records-long-text');
+  await openRecord(page, 'No. 1,');
+  await captureScreen(page, 'record-long-text');
+  await scrollBy(page, 500);
+  await captureScreen(page, 'record-many-photos');
 });
 
 test('conflict', async ({team, openProjectAs}) => {
