@@ -243,7 +243,7 @@ test.describe('current km', () => {
 
     await requestCurrentKm(page);
 
-    await expect(page.getByText('The GPS is not exact enough')).toBeVisible();
+    await expect(page.getByText('The GPS is not accurate enough')).toBeVisible();
   });
 
   test('a blocked permission leads to the system settings', async ({team, openProjectAs}) => {

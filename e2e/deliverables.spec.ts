@@ -161,9 +161,9 @@ test('a saved query replaces the filters of a deliverable', async ({team, openPr
   const page = await openProjectAs(team.supervisor);
   await openNewDeliverable(page);
 
-  await pressButton(page, 'Saved query');
+  await pressButton(page, 'Saved (1)');
   await page.getByRole('radio', {name: 'Minor potholes'}).click();
-  await expect(page.getByText('also take records that are not approved')).toBeVisible();
+  await expect(page.getByText('also include records that are not approved')).toBeVisible();
   const card = await pressGenerate(page, 'XLSX');
 
   const {Pothole: rows} = await readSheetRows(await downloadJobFile(card));

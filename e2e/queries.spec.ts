@@ -190,7 +190,7 @@ test.describe('over sample records', () => {
       'Not approved: 6.5 m²',
       'High: 0.3 m² approved, 4.5 m² not approved',
       'Sum: 1,207.05 m²',
-      'Mean: 241.41 m²',
+      'Average:  241.41 m²',
       'Minimum: 0.1 m²',
       'Maximum: 1,200.25 m²',
     ]) {

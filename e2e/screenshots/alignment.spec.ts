@@ -14,6 +14,7 @@ import {
   uploadSeedRoad,
 } from '../support/alignment';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {getSheet} from '../support/editors';
 import {test} from '../support/fixtures';
 import {openProject} from '../support/navigation';
 
@@ -46,9 +47,12 @@ test('road line import', async ({team, openProjectAs}) => {
   await page.getByRole('button', {name: /^Kilometre posts/}).click();
   await captureScreen(page, 'road-line-posts');
   await pressButton(page, 'Apply');
-  await enterPosts(page, createPostsCsv([18, 24, 30, 40]));
-  await page.getByRole('button', {name: 'Show all 4'}).scrollIntoViewIfNeeded();
+  await enterPosts(page, createPostsCsv([14, 18, 24, 30, 34, 40, 44]));
+  await page.getByRole('button', {name: 'Show all 7'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'road-line-post-issues');
+  await pressButton(page, 'Show all 7');
+  await captureScreen(page, 'road-line-all-post-issues');
+  await pressButton(getSheet(page, '7 posts disagree'), 'Close');
 
   await saveRoadFile(page);
   await page.getByText('Road line saved').waitFor({state: 'hidden'});
@@ -86,4 +90,21 @@ test('current km', async ({team, openProjectAs}) => {
   await moveDeviceToKm(page, 12.345, 80);
   await page.getByRole('button', {name: 'You are at km'}).click();
   await captureScreen(page, 'current-km-inaccurate');
+});
+
+test('road line import in Spanish', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin, {
+    locale: 'es-MX',
+    viewport: {width: 360, height: 740},
+  });
+  await pressButton(page, 'Menú del proyecto');
+  await pressButton(page, 'Trazo');
+  await captureScreen(page, 'road-line-empty-es');
+  await chooseRoadFile(page, 'Elegir archivo', createRoadGeoJson());
+  await page.getByText('Hacia el noroeste').waitFor();
+  await captureScreen(page, 'road-line-preview-es');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Invertir sentido');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'road-line-preview-offline-es');
 });

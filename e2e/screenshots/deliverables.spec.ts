@@ -36,9 +36,11 @@ test('generating and sharing', async ({backend, logins, openProjectAs}) => {
   await captureMainScreen(page, 'deliverable-new');
   await scrollBy(page, 2000);
   await captureScreen(page, 'deliverable-new-team');
-  await pressButton(page, 'Saved query');
+  await pressButton(page, 'Saved (1)');
+  await captureScreen(page, 'deliverable-new-saved-queries');
   await page.getByRole('radio', {name: 'Severe potholes'}).click();
   await page.getByText('not approved').waitFor();
+  await scrollBy(page, -2000);
   await captureScreen(page, 'deliverable-new-saved-query');
   await pressGenerate(page, 'XLSX');
   await generateFile(page, 'KML');
@@ -152,4 +154,17 @@ test('selections that cannot be generated', async ({team, openProjectAs}) => {
   await page.context().setOffline(false);
   await page.getByText('2,340 records match').waitFor();
   await captureScreen(page, 'deliverable-new-too-many');
+});
+
+test('before the first approval', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Deliverables');
+  await page.getByRole('button', {name: 'Go to Records'}).waitFor();
+  await captureScreen(page, 'deliverables-no-records');
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  await page.getByRole('button', {name: 'Review records'}).waitFor();
+  await captureScreen(page, 'deliverables-awaiting-review');
+  await pressButton(page, 'New deliverable');
+  await getCount(page).waitFor();
+  await captureScreen(page, 'deliverable-new-awaiting-review');
 });

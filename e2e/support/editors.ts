@@ -98,7 +98,7 @@ export async function chooseTemplateAction(page: Page, action: string): Promise<
 export async function dragField(page: Page, label: string, y: number): Promise<void> {
   const row = page
     .getByRole('listitem')
-    .filter({has: page.getByText(new RegExp(`^${label}( \\*)?$`))});
+    .filter({has: page.getByText(new RegExp(`^${label}(\\s\\*)?$`))});
   const handle = row.getByTestId('drag-handle');
   await handle.hover();
   const {x, width} = (await handle.boundingBox())!;

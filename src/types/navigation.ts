@@ -1,6 +1,6 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
-import type {CodePurpose, QueryFilters} from './api';
+import type {CodePurpose, DeliverableFormat, QueryFilters} from './api';
 import type {QueryDraft, RecordScope} from './entities';
 
 export type ProjectTabKey =
@@ -26,8 +26,8 @@ export type RootStackParamList = {
   TemplateEditor: {projectId: string; templateId: string};
   CatalogEditor: {projectId: string; catalogId: string};
   CatalogImport: {projectId: string; catalogId: string};
-  /** `filters` are those of an exported query. */
-  NewDeliverable: {projectId: string; filters?: QueryFilters};
+  /** `filters` are those of an exported query or of an earlier deliverable. */
+  NewDeliverable: {projectId: string; filters?: QueryFilters; format?: DeliverableFormat};
   Alignment: {projectId: string};
   ReportSettings: {projectId: string};
   SyncQueue: {projectId: string} | undefined;

@@ -15,6 +15,7 @@ export function EditorUnavailable({message}: {message?: string}): ReactElement {
         tone="neutral"
         title={t('templates.unavailable.title')}
         message={message ?? t('templates.unavailable.message')}
+        action={{label: t('templates.unavailable.action'), onPress: navigation.goBack}}
       />
     </Screen>
   );

@@ -47,7 +47,7 @@ export function describeCondition(condition: Condition, context: FieldContext): 
   const value =
     condition.number === undefined
       ? (item?.label ?? condition.code)
-      : `${formatQuantity(condition.number)} ${source?.unit ?? ''}`.trim();
+      : `${formatQuantity(condition.number)}\u00a0${source?.unit ?? ''}`.trim();
   const operator = t(`templates.condition.operators.${condition.operator}`);
   return t('templates.condition.summary', {source: source?.label, operator, value});
 }
@@ -81,7 +81,10 @@ export function describeProperty(
         : t('templates.condition.always');
     case 'formula':
       return field.formula
-        ? `${describeFormula(field.formula, fields)} (${formatQuantity(0, field.formula.decimals)})`
+        ? t('templates.changes.formula', {
+            formula: describeFormula(field.formula, fields),
+            count: field.formula.decimals,
+          })
         : none;
   }
 }

@@ -32,13 +32,15 @@ export function DateFilterSheet({
   const {t} = useTranslation();
   const {formatCalendarDate} = useFormatters();
   const {DateTimePicker, clock} = usePlatform();
-  const [basis, setBasis] = useState(filter?.basis ?? 'created');
+
   const [editedEnd, setEditedEnd] = useState<RangeEnd>();
+  const basis = filter?.basis ?? 'created';
   const range = filter ? resolveDateRange(filter, clock.now(), timeZone) : {};
 
   function changeBasis(nextBasis: DateFilter['basis']) {
-    setBasis(nextBasis);
-    onChange(filter && {...filter, basis: nextBasis});
+    // Without a range, the approval date still selects the records that have one.
+    const isUnrestricted = nextBasis === 'created' && !range.from && !range.to;
+    onChange(isUnrestricted ? undefined : {...filter, basis: nextBasis});
   }
 
   function changeDate(end: RangeEnd, date: string) {

@@ -1,4 +1,4 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {getMemberName} from '../../domain/memberships';
@@ -15,10 +15,7 @@ import {
 import {KilometerFilterChip} from './KilometerFilterChip';
 
 /** Every filter of a query or deliverable. The chips wrap, so that no active filter is out of view. */
-export function QueryFilterChips({
-  children,
-  ...chipProps
-}: FilterChipProps & {children?: ReactNode}): ReactElement {
+export function QueryFilterChips(chipProps: FilterChipProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.chips}>
@@ -28,7 +25,6 @@ export function QueryFilterChips({
       <KilometerFilterChip {...chipProps} />
       <AuthorFilterChip {...chipProps} />
       <CatalogFilterChips {...chipProps} />
-      {children}
     </View>
   );
 }

@@ -14,7 +14,7 @@ export const alignment = {
     },
     automatic: {
       title: 'Records get their km',
-      message: 'And the side of the road, also with no signal.',
+      message: 'And the side of the road, even without signal.',
     },
   },
   chooseFile: 'Choose a file',
@@ -69,7 +69,7 @@ export const alignment = {
     title_one: '{{count}} post disagrees',
     title_other: '{{count}} posts disagree',
     caption: 'Check the km and the coordinates in your list of posts.',
-    showAll: 'Show all {{value}}',
+
     used: 'Used',
     unused: 'Left out',
     off_line: 'More than 100 m from the line.',
@@ -138,7 +138,7 @@ export const alignment = {
         'Half or more disagree with the distances along it. Check that they are in km, not metres, and that their numbering does not restart.',
     },
     calibration_required: {
-      title: 'Tramo cannot tell where the km starts',
+      title: 'The starting km is unknown',
       message: 'Paste at least two kilometre posts, or give the project its first and last km.',
     },
     range_mismatch: {
@@ -154,7 +154,7 @@ export const alignment = {
     detail: '{{time}} · GPS ±{{meters}} m',
     too_far: {title: 'You are off this road', detail: 'More than {{meters}} m from the road line.'},
     inaccurate: {
-      title: 'The GPS is not exact enough',
+      title: 'The GPS is not accurate enough',
       detail: 'It is off by more than {{meters}} m. Tap to try again.',
     },
     noFix: {title: 'No GPS signal', detail: 'Tap to try again under open sky.'},

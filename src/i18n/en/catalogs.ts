@@ -10,12 +10,17 @@ export const catalogs = {
   emptyTitle: 'No catalogs yet',
   emptyMessage:
     'A catalog is a list that agents pick from instead of typing, such as severities or pay items.',
+  nextStep: {
+    title: 'Next: design a template',
+    message: 'Its list fields offer the items of your catalogs.',
+    action: 'Go to Templates',
+  },
   itemCount_one: '{{value}} item',
   itemCount_other: '{{value}} items',
   usedBy: 'Used by',
   templateCount_one: 'In {{count}} template',
   templateCount_other: 'In {{count}} templates',
-  unused: 'Not in any template',
+  unused: 'No template uses this catalog yet.',
   rename: 'Rename catalog',
   labels: {
     label: 'Items, one per line',

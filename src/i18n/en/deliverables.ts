@@ -3,11 +3,23 @@ export const deliverables = {
   new: 'New deliverable',
   offline: 'Generating, opening and sharing files needs a connection.',
   volume: 'Volume {{number}} of {{total}}',
-  withdrawn:
-    'These files were removed because an author had their data deleted. Generate them again.',
+  withdrawn: 'These files were removed because an author had their data deleted.',
+  defaultFilters: 'All approved records',
+  regenerate: 'Generate again',
   empty: {
     title: 'No deliverables yet',
-    message: 'Turn approved records into a photo report, a spreadsheet or a map.',
+    file: {
+      message: 'Reports are made from approved records. File the first record to get started.',
+      action: 'Go to Records',
+    },
+    review: {
+      message: 'Reports are made from approved records, and yours are waiting for review.',
+      action: 'Review records',
+    },
+    generate: {
+      message: 'Turn approved records into a photo report, a spreadsheet or a map.',
+      action: 'New deliverable',
+    },
   },
   format: {
     label: 'Format',
@@ -15,10 +27,16 @@ export const deliverables = {
     xlsx: {name: 'XLSX', content: 'Spreadsheet'},
     kml: {name: 'KML', content: 'Map'},
   },
-  status: {queued: 'Queued', running: 'Generating', done: 'Done', failed: 'Failed'},
+  status: {
+    queued: 'Queued',
+    running: 'Generating',
+    done: 'Done',
+    failed: 'Failed',
+    withdrawn: 'Removed',
+  },
   form: {
     records: 'Records to include',
-    savedQuery: 'Saved query',
+
     generate: 'Generate {{format}}',
     offline: 'Files are made on the server. Connect to count the records and generate.',
   },
@@ -29,7 +47,12 @@ export const deliverables = {
     noRecords: 'No records match, so there is nothing to generate. Change the filters.',
     tooManyRecords:
       '{{value}} records match, and a file holds up to {{limit}}. Narrow the dates or the km range.',
-    unapproved: 'These filters also take records that are not approved.',
+    unapproved: 'These filters also include records that are not approved.',
+    awaitingReview: {
+      title: 'No approved records yet',
+      message: 'Approve the submitted ones in Records, or include them as they are.',
+      action: 'Include submitted records',
+    },
     approvedOnly: 'Use approved records only',
     submitted_one: '{{count}} submitted record is left out.',
     submitted_other: '{{count}} submitted records are left out.',

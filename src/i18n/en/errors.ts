@@ -31,8 +31,7 @@ export const errors = {
   too_many_photos: 'A PDF holds up to 40,000 photos. Narrow the filters.',
   too_much_content:
     'These records hold too much text or too many photos for one deliverable. Narrow the filters.',
-  records_changed:
-    'A record was excluded or edited and no longer matches the filters. Generate a new deliverable.',
+  records_changed: 'A record was excluded or edited and no longer matches the filters.',
   link_revoked: 'This link has been revoked.',
   invalid_alignment: 'The road line could not be read from this file.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
@@ -47,7 +46,7 @@ export const errors = {
   photo_file_missing: 'A photo is no longer on this phone, so it cannot be sent.',
   has_dependents: 'Other unsent work needs this. Discard that work first.',
   project_not_synced: 'This project has not been sent yet. Sync it first.',
-  offline: 'The server could not be reached. This needs a connection.',
+  offline: 'The server could not be reached. Check your connection.',
   timeout: 'This took too long. Try again.',
   storageFull: 'This phone is out of space, so nothing was saved. Free up space and try again.',
   fileNotFound: 'The file is no longer on this phone.',

@@ -17,7 +17,7 @@ export const filters = {
     label: 'Catalog value',
     chooseField: 'Choose a field',
     unknownField: 'Removed field',
-    inactive: 'Deactivated',
+    inactive: 'Inactive',
   },
   date: {
     label: 'Date',

@@ -2,7 +2,7 @@ export const queries = {
   new: 'New query',
   clear: 'Clear the query',
   export: 'Export',
-  showAll: 'Show all {{count}}',
+
   views: {label: 'View of the results', overview: 'Overview', trends: 'Trends', totals: 'Totals'},
   empty: {
     title: 'Nothing to query yet',
@@ -23,14 +23,14 @@ export const queries = {
   },
   km: {
     title: 'Along the road',
-    caption: 'Records that start in each {{length}}',
+    caption: 'Records per {{length}} of road',
     hotspots: 'Busiest sections',
     none: 'None of these records has a kilometre point.',
     withoutKm_one: '{{count}} record has no kilometre point.',
     withoutKm_other: '{{count}} records have no kilometre point.',
   },
   weeks: {
-    title: 'Created by week',
+    title: 'Created per week',
     description: 'Week of {{date}}: {{records}}',
     earlier: 'Earlier weeks',
     later: 'Later weeks',
@@ -40,7 +40,7 @@ export const queries = {
     approved: 'Approved',
     unapproved: 'Not approved',
     sum: 'Sum',
-    mean: 'Mean',
+    mean: 'Average',
     min: 'Minimum',
     max: 'Maximum',
     subtotal: '{{label}}: {{approved}} {{unit}} approved, {{unapproved}} {{unit}} not approved',

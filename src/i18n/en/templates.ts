@@ -7,7 +7,11 @@ export const templates = {
   nameTaken: 'Another template has this name.',
   blank: 'Blank template',
   emptyTitle: 'No templates — administrators design the first',
-  emptyMessage: 'Start from a blank one, or add a ready-made one below and adjust it.',
+  emptyMessage: 'Add a ready-made one, or tap + for a blank one.',
+  nextStep: {
+    title: 'Next: file a record',
+    message: 'You and your agents can start now.',
+  },
   archived: 'Archived',
   fieldCount_one: '{{count}} field',
   fieldCount_other: '{{count}} fields',
@@ -16,6 +20,7 @@ export const templates = {
     unpublished: 'Not published',
     hasDraft: 'Draft changes',
     archived: 'Archived',
+    archivedVersion: 'Version {{version}} · Archived',
     published: 'Version {{version}} · Published',
     draft: 'Draft of version {{version}} · Saved',
     unsavedDraft: 'Draft not saved',
@@ -23,6 +28,7 @@ export const templates = {
   unavailable: {
     title: 'This cannot be edited',
     message: 'Only the project’s administrators edit templates and catalogs.',
+    action: 'Go back',
   },
   starters: {
     title: 'Ready-made templates',
@@ -52,6 +58,11 @@ export const templates = {
     title: 'Someone else published version {{version}}',
     message: 'Your draft started before that. Publishing it replaces their changes.',
     action: 'Use version {{version}} instead',
+  },
+  otherDraft: {
+    title: 'Someone else changed this draft',
+    message: 'You are seeing your copy. Editing or publishing it replaces their changes.',
+    action: 'Switch to their draft',
   },
   superseded: {
     title: '{{name}} was published twice',
@@ -89,7 +100,7 @@ export const templates = {
     },
     number: {
       name: 'Number',
-      description: 'Or a calculation',
+      description: 'Or a formula',
     },
     list: {
       name: 'List',
@@ -109,11 +120,11 @@ export const templates = {
     },
     date: {
       name: 'Date',
-      description: 'Starts as today',
+      description: 'From a calendar',
     },
     time: {
       name: 'Time',
-      description: 'Starts as now',
+      description: 'Hour and minute',
     },
     signature: {
       name: 'Signature',
@@ -132,12 +143,13 @@ export const templates = {
     chooseCatalog: 'Choose a catalog',
     emptyCatalog: 'This catalog has no active items, so agents have nothing to choose.',
     unit: 'Unit',
+    unitPlaceholder: 'Optional, for totals in reports',
     optional: 'Optional',
     min: 'Minimum',
     max: 'Maximum',
     minPhotos: 'Minimum photos',
     maxPhotos: 'Maximum photos',
-    noLimit: 'No limit',
+    noLimit: 'None',
     wholeNumber: 'Enter a whole number.',
     condition: 'When to show it',
     formula: 'Calculation',
@@ -194,7 +206,7 @@ export const templates = {
     mixedUnits: 'This sum mixes different units, and they are not converted.',
   },
   references: {
-    title: 'This affects other rules',
+    title: 'This affects other fields',
     message: 'Conditions and calculations can only use matching fields above them.',
     condition: 'Will always be shown',
     formula: 'Will be typed, not calculated',
@@ -238,7 +250,10 @@ export const templates = {
     changed: 'Changed',
     reordered: 'Order of the fields',
     none: 'None',
+    formula_one: '{{formula}} ({{count}}\u00a0decimal)',
+    formula_other: '{{formula}} ({{count}}\u00a0decimals)',
     property: '{{property}}: {{previous}} → {{next}}',
+    rule: '{{property}}: {{previous}}\n→ {{next}}',
     retyped: 'Gets its own column and totals in reports',
   },
 };

@@ -5,10 +5,10 @@ export const alignment: typeof english = {
   previewTitle: 'Revisa el trazo',
   notSaved: 'Sin guardar',
   unavailable: 'Solo los administradores del proyecto cambian el trazo.',
-  offline: 'No tienes conexión. La necesitas para cambiar el trazo.',
+  offline: 'Para cambiar el trazo necesitas conexión.',
   introduction: {
-    title: 'Deja que el GPS llene el km',
-    message: 'Sube el trazo de la carretera una vez y nadie tendrá que adivinar el cadenamiento.',
+    title: 'El GPS calcula el cadenamiento',
+    message: 'Sube el trazo de la carretera una vez y nadie tendrá que adivinar el km.',
     file: {title: 'Elige el trazo', message: 'Un archivo KML, KMZ, GeoJSON o GPX de hasta 20 MB.'},
     posts: {
       title: 'Agrega postes de kilometraje',
@@ -16,7 +16,7 @@ export const alignment: typeof english = {
     },
     automatic: {
       title: 'Los registros reciben su km',
-      message: 'Y el lado del camino, también sin señal.',
+      message: 'Y el lado del camino, incluso sin señal.',
     },
   },
   chooseFile: 'Elegir archivo',
@@ -72,12 +72,12 @@ export const alignment: typeof english = {
     title_one: '{{count}} poste no concuerda',
     title_other: '{{count}} postes no concuerdan',
     caption: 'Revisa el km y las coordenadas en tu lista de postes.',
-    showAll: 'Ver los {{value}}',
+
     used: 'Se usa',
     unused: 'Se omite',
     off_line: 'A más de 100 m del trazo.',
     out_of_order: 'No está entre el poste anterior y el siguiente.',
-    spacing: 'A más de 100 m de donde lo ubican sus vecinos.',
+    spacing: 'A más de 100 m de donde lo ubican los postes contiguos.',
   },
   fix: {
     chooseFile: 'Elegir otro archivo',
@@ -109,7 +109,7 @@ export const alignment: typeof english = {
       message: 'Pueden ser UTM. Exporta de nuevo el archivo en latitud y longitud (WGS 84).',
     },
     gap: {
-      title: 'La línea tiene un hueco',
+      title: 'El trazo está interrumpido',
       message: 'Hay {{distance}} entre dos partes de la carretera. Dibuja la parte que falta.',
     },
     branch: {
@@ -141,7 +141,7 @@ export const alignment: typeof english = {
         'La mitad o más no concuerda con las distancias. Revisa que estén en km, no en metros, y que su numeración no se reinicie.',
     },
     calibration_required: {
-      title: 'Tramo no sabe dónde empieza el km',
+      title: 'Falta indicar en qué km empieza el trazo',
       message:
         'Pega al menos dos postes de kilometraje o indica el km inicial y final del proyecto.',
     },
@@ -162,7 +162,7 @@ export const alignment: typeof english = {
       detail: 'Su error supera los {{meters}} m. Toca para reintentar.',
     },
     noFix: {title: 'Sin señal de GPS', detail: 'Toca para reintentar a cielo abierto.'},
-    switchedOff: {title: 'La ubicación está apagada', detail: 'Enciéndela y toca aquí.'},
+    switchedOff: {title: 'La ubicación está desactivada', detail: 'Actívala y toca aquí.'},
     denied: {title: 'Sin permiso de ubicación', detail: 'Toca para permitirla.'},
   },
 };

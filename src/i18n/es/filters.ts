@@ -11,19 +11,19 @@ export const filters: typeof english = {
   removedMember: 'Ya no es miembro',
   km: {
     label: 'Tramo',
-    caption: 'Un trabajo a lo largo de un tramo cuenta si alguna parte cae en el rango.',
+    caption: 'Un trabajo con km inicial y final cuenta si alguna parte cae en este tramo.',
     from: 'Desde el km {{km}}',
     to: 'Hasta el km {{km}}',
   },
   catalog: {
-    label: 'Valor de catálogo',
+    label: 'Catálogo',
     chooseField: 'Elige un campo',
     unknownField: 'Campo eliminado',
-    inactive: 'Desactivado',
+    inactive: 'Inactivo',
   },
   date: {
     label: 'Fecha',
-    basis: {label: 'Contar por', created: 'Fecha de creación', approved: 'Fecha de aprobación'},
+    basis: {label: 'Tipo de fecha', created: 'De captura', approved: 'De aprobación'},
     approvedRange: 'Aprobados: {{range}}',
     preset: {
       today: 'Hoy',
@@ -34,7 +34,7 @@ export const filters: typeof english = {
     },
     from: 'Desde',
     to: 'Hasta',
-    any: 'Cualquier fecha',
+    any: 'Sin límite',
     since: 'Desde el {{date}}',
     until: 'Hasta el {{date}}',
   },

@@ -4,7 +4,7 @@ export const queries: typeof english = {
   new: 'Nueva consulta',
   clear: 'Limpiar la consulta',
   export: 'Exportar',
-  showAll: 'Ver los {{count}}',
+
   views: {
     label: 'Vista de los resultados',
     overview: 'Resumen',
@@ -30,14 +30,14 @@ export const queries: typeof english = {
   },
   km: {
     title: 'A lo largo del camino',
-    caption: 'Registros que empiezan en cada {{length}}',
+    caption: 'Registros por tramo de {{length}}',
     hotspots: 'Tramos con más registros',
     none: 'Ninguno de estos registros tiene cadenamiento.',
     withoutKm_one: '{{count}} registro no tiene cadenamiento.',
     withoutKm_other: '{{count}} registros no tienen cadenamiento.',
   },
   weeks: {
-    title: 'Creados por semana',
+    title: 'Capturas por semana',
     description: 'Semana del {{date}}: {{records}}',
     earlier: 'Semanas anteriores',
     later: 'Semanas siguientes',

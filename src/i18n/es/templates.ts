@@ -9,7 +9,11 @@ export const templates: typeof english = {
   nameTaken: 'Otra plantilla ya tiene este nombre.',
   blank: 'Plantilla en blanco',
   emptyTitle: 'No hay plantillas: los administradores diseñan la primera',
-  emptyMessage: 'Empieza con una en blanco, o agrega una de las siguientes y ajústala.',
+  emptyMessage: 'Agrega una de estas, o toca + para una en blanco.',
+  nextStep: {
+    title: 'Ahora captura un registro',
+    message: 'Tú y tus agentes ya pueden usar las plantillas publicadas.',
+  },
   archived: 'Archivadas',
   fieldCount_one: '{{count}} campo',
   fieldCount_other: '{{count}} campos',
@@ -18,17 +22,19 @@ export const templates: typeof english = {
     unpublished: 'Sin publicar',
     hasDraft: 'Con borrador',
     archived: 'Archivada',
+    archivedVersion: 'Versión {{version}} · Archivada',
     published: 'Versión {{version}} · Publicada',
-    draft: 'Borrador de la versión {{version}} · Guardado',
+    draft: 'Borrador guardado · Versión {{version}}',
     unsavedDraft: 'Borrador sin guardar',
   },
   unavailable: {
     title: 'Esto no se puede editar',
     message: 'Solo los administradores del proyecto editan plantillas y catálogos.',
+    action: 'Regresar',
   },
   starters: {
     title: 'Plantillas listas para usar',
-    caption: 'Con un toque se publica, junto con sus catálogos.',
+    caption: 'Se publican al tocarlas, con sus catálogos.',
     add: 'Agregar {{name}}',
     open: 'Abrir {{name}}',
     alreadyAdded: 'Ya agregada',
@@ -55,6 +61,11 @@ export const templates: typeof english = {
     title: 'Alguien más publicó la versión {{version}}',
     message: 'Tu borrador empezó antes. Si lo publicas, reemplazará sus cambios.',
     action: 'Usar la versión {{version}}',
+  },
+  otherDraft: {
+    title: 'Alguien más cambió este borrador',
+    message: 'Estás viendo tu copia. Si la editas o la publicas, reemplazará sus cambios.',
+    action: 'Pasar a su borrador',
   },
   superseded: {
     title: '{{name}} se publicó dos veces',
@@ -92,7 +103,7 @@ export const templates: typeof english = {
     },
     number: {
       name: 'Número',
-      description: 'O un cálculo',
+      description: 'O una fórmula',
     },
     list: {
       name: 'Lista',
@@ -112,11 +123,11 @@ export const templates: typeof english = {
     },
     date: {
       name: 'Fecha',
-      description: 'Propone la de hoy',
+      description: 'Con calendario',
     },
     time: {
       name: 'Hora',
-      description: 'Propone la actual',
+      description: 'Hora y minutos',
     },
     signature: {
       name: 'Firma',
@@ -127,7 +138,7 @@ export const templates: typeof english = {
     newTitle: 'Nuevo campo',
     editTitle: 'Editar campo',
     save: 'Guardar campo',
-    label: 'Etiqueta',
+    label: 'Nombre del campo',
     type: 'Tipo',
     required: 'Obligatorio',
     requiredHint: 'Se necesita para enviar el registro',
@@ -135,6 +146,7 @@ export const templates: typeof english = {
     chooseCatalog: 'Elige un catálogo',
     emptyCatalog: 'Este catálogo no tiene elementos activos: los agentes no tendrán qué elegir.',
     unit: 'Unidad',
+    unitPlaceholder: 'Opcional, para los totales',
     optional: 'Opcional',
     min: 'Mínimo',
     max: 'Máximo',
@@ -159,7 +171,7 @@ export const templates: typeof english = {
     chooseSource: 'Elige un campo',
     sourceRequired: 'Elige un campo.',
     note: 'Mientras está oculto, el campo no es obligatorio ni se guarda.',
-    emptyTitle: 'Aún no hay de qué depender',
+    emptyTitle: 'Falta un campo del cual depender',
     emptyMessage:
       'Un campo puede depender de una lista o un número que esté más arriba. Agrega uno o baja este campo.',
     operators: {
@@ -197,19 +209,19 @@ export const templates: typeof english = {
     mixedUnits: 'Esta suma mezcla unidades distintas y no se convierten.',
   },
   references: {
-    title: 'Esto afecta otras reglas',
+    title: 'Esto afecta a otros campos',
     message:
       'Las condiciones y los cálculos solo pueden usar campos compatibles que estén más arriba.',
     condition: 'Se mostrará siempre',
     formula: 'Se capturará, ya no se calculará',
-    save: 'Guardar de todos modos',
-    move: 'Mover de todos modos',
-    delete: 'Eliminar de todos modos',
+    save: 'Guardar',
+    move: 'Mover',
+    delete: 'Eliminar',
   },
   pdf: {
     layout: 'Diseño de página',
     photosPerPage: 'Fotos por página',
-    note: 'Aplica al siguiente PDF, sin necesidad de publicar.',
+    note: 'Se aplica al siguiente PDF, sin necesidad de publicar.',
     thumbnail: 'Página de muestra: {{layout}}, fotos por página: {{photosPerPage}}',
     layouts: {
       table: {
@@ -222,7 +234,7 @@ export const templates: typeof english = {
       },
       photoSheet: {
         name: 'Reporte fotográfico',
-        description: 'Las fotos llenan la página, bajo unas líneas de cada registro.',
+        description: 'Las fotos llenan la página, debajo de los datos clave de cada registro.',
       },
     },
   },
@@ -242,7 +254,10 @@ export const templates: typeof english = {
     changed: 'Modificado',
     reordered: 'Orden de los campos',
     none: 'Ninguno',
+    formula_one: '{{formula}} ({{count}}\u00a0decimal)',
+    formula_other: '{{formula}} ({{count}}\u00a0decimales)',
     property: '{{property}}: {{previous}} → {{next}}',
+    rule: '{{property}}: {{previous}}\n→ {{next}}',
     retyped: 'Tendrá su propia columna y totales en los reportes',
   },
 };

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileUp from 'lucide-react-native/icons/file-up';
+import Trash from 'lucide-react-native/icons/trash';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -91,6 +92,7 @@ function RemoveButton({projectId, disabled}: {projectId: string; disabled: boole
 
   async function removeAlignment(): Promise<void> {
     const isConfirmed = await confirm({
+      icon: Trash,
       title: t('alignment.removal.title'),
       message: t('alignment.removal.message'),
       confirmLabel: t('common.remove'),

@@ -16,27 +16,47 @@ import {
   Stack,
   useListContentStyle,
 } from '../../components/ui';
+import {useCanManageProject} from '../../components/useCanManageProject';
 import {useSyncRefresh} from '../../components/useSyncRefresh';
-import {canManageProject} from '../../domain/permissions';
 import {
   selectDeliverables,
   selectHasLoadedProject,
   selectIsOnline,
-  selectProject,
+  selectRecords,
   useAppSelector,
 } from '../../redux';
 import {createStylesHook} from '../../theme';
+import type {RecordStatus} from '../../types/api';
+import type {ProjectRecord} from '../../types/entities';
 import type {ProjectTabProps} from '../../types/navigation';
 import {JobCard} from './components/JobCard';
 
-export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElement {
+type NextStep = 'file' | 'review' | 'generate';
+
+/** Returns what a project needs next to get its first deliverable. */
+function getNextStep(records: readonly ProjectRecord[]): NextStep {
+  const hasStatus = (status: RecordStatus) =>
+    records.some(record => record.status === status && record.exclusionReason === undefined);
+  if (hasStatus('approved')) {
+    return 'generate';
+  }
+  return hasStatus('submitted') ? 'review' : 'file';
+}
+
+export function DeliverablesTab({
+  projectId,
+  header,
+  onSelectTab,
+  onStatusFilterChange,
+}: ProjectTabProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const navigation = useNavigation();
   const jobs = useAppSelector(state => selectDeliverables(state, projectId));
   const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, projectId));
   const isOnline = useAppSelector(selectIsOnline);
-  const role = useAppSelector(state => selectProject(state, projectId)?.role);
+  const canManage = useCanManageProject(projectId);
+  const nextStep = useAppSelector(state => getNextStep(selectRecords(state, projectId)));
   const openNewDeliverable = () => navigation.navigate('NewDeliverable', {projectId});
 
   const listHeader = (
@@ -47,8 +67,7 @@ export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElem
           title={t('projects.tabs.deliverables')}
           caption={t('deliverables.caption')}
           action={
-            role &&
-            canManageProject(role) && (
+            canManage && (
               <Button
                 variant="text"
                 icon={FileSliders}
@@ -65,12 +84,20 @@ export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElem
       </Stack>
     </>
   );
+  const stepHandlers: Record<NextStep, () => void> = {
+    file: () => onSelectTab('records'),
+    review: () => {
+      onStatusFilterChange(['submitted']);
+      onSelectTab('records');
+    },
+    generate: openNewDeliverable,
+  };
   const emptyState = (
     <EmptyState
       icon={FileText}
       title={t('deliverables.empty.title')}
-      message={t('deliverables.empty.message')}
-      action={{label: t('deliverables.new'), onPress: openNewDeliverable}}
+      message={t(`deliverables.empty.${nextStep}.message`)}
+      action={{label: t(`deliverables.empty.${nextStep}.action`), onPress: stepHandlers[nextStep]}}
     />
   );
 
@@ -89,7 +116,7 @@ export function DeliverablesTab({projectId, header}: ProjectTabProps): ReactElem
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={useListContentStyle({hasFloatingButton: true})}
       />
-      {jobs.length > 0 && (
+      {(jobs.length > 0 || nextStep !== 'generate') && (
         <FloatingButton label={t('deliverables.new')} onPress={openNewDeliverable} />
       )}
     </>

@@ -9,18 +9,16 @@ import {
   Footer,
   Screen,
   ScrollContent,
-  SectionHeader,
   Stack,
   TopBar,
   useErrorToast,
 } from '../../components/ui';
 import {DEFAULT_DELIVERABLE_FILTERS, getRecordCountProblem} from '../../domain/deliverables';
 import {createDeliverable, previewDeliverable, useAppDispatch} from '../../redux';
-import type {DeliverableFormat} from '../../types/api';
 import type {ScreenProps} from '../../types/navigation';
 import {FormatPicker} from './components/FormatPicker';
 import {PreviewCard} from './components/PreviewCard';
-import {SavedQueryChip} from './components/SavedQueryChip';
+import {SelectionHeading} from './components/SelectionHeading';
 
 export function NewDeliverableScreen({
   navigation,
@@ -31,7 +29,7 @@ export function NewDeliverableScreen({
   const dispatch = useAppDispatch();
   const showError = useErrorToast();
   const [filters, setFilters] = useState(route.params.filters ?? DEFAULT_DELIVERABLE_FILTERS);
-  const [format, setFormat] = useState<DeliverableFormat>('pdf');
+  const [format, setFormat] = useState(route.params.format ?? 'pdf');
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   const request = useMemo(() => ({projectId, queryFilters: filters}), [projectId, filters]);
@@ -73,10 +71,8 @@ export function NewDeliverableScreen({
       <ScrollContent>
         <FormatPicker value={format} onSelect={setFormat} />
         <Stack gap="xs">
-          <SectionHeader title={t('deliverables.form.records')} />
-          <QueryFilterChips {...chipProps}>
-            <SavedQueryChip {...chipProps} />
-          </QueryFilterChips>
+          <SelectionHeading {...chipProps} />
+          <QueryFilterChips {...chipProps} />
         </Stack>
         <PreviewCard {...chipProps} format={format} preview={preview} />
         <TeamSyncList projectId={projectId} />

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
@@ -17,6 +18,8 @@ import type {DeliverableJob} from '../../types/api';
 export interface JobActions {
   isBusy: boolean;
   retryJob: () => void;
+  /** Starts a new deliverable with the filters and format of this one. */
+  regenerateJob: () => void;
   extendLink: () => void;
   revokeLink: () => void;
   deleteJob: () => void;
@@ -30,6 +33,7 @@ export function useJobActions(
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -90,6 +94,12 @@ export function useJobActions(
   return {
     isBusy,
     retryJob: () => runAction(() => dispatch(retryDeliverable(job.id))),
+    regenerateJob: () =>
+      navigation.navigate('NewDeliverable', {
+        projectId: job.projectId,
+        filters: job.queryFilters,
+        format: job.format,
+      }),
     extendLink: () => runAction(extendLink),
     revokeLink: () => runAction(revokeLink),
     deleteJob: () => runAction(deleteJob),

@@ -5,6 +5,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, View} from 'react-native';
 import {useMembers} from '../../components/members/useMembers';
+import {FirstSyncState} from '../../components/sync/FirstSyncState';
 import {
   Banner,
   EmptyState,
@@ -12,7 +13,6 @@ import {
   ListGroup,
   ScrollContent,
   SectionHeader,
-  SkeletonList,
 } from '../../components/ui';
 import {useSyncRefresh} from '../../components/useSyncRefresh';
 import {selectHasLoadedProject, useAppSelector} from '../../redux';
@@ -54,7 +54,7 @@ export function MembersTab({projectId, header}: ProjectTabProps): ReactElement {
             message={t('members.transferMessage')}
           />
         )}
-        {!hasLoaded && memberships.length === 0 && <SkeletonList rowCount={3} />}
+        {!hasLoaded && memberships.length === 0 && <FirstSyncState projectId={projectId} />}
         {groups.map(({status, members}) => (
           <ListGroup key={status} title={t(`members.status.${status}`)}>
             {members.map(membership => (

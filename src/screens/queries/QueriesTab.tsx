@@ -23,6 +23,7 @@ import {useQueryResult} from './useQueryResult';
 export function QueriesTab({
   projectId,
   header,
+  onSelectTab,
   queryDraft,
   onQueryDraftChange,
 }: ProjectTabProps): ReactElement {
@@ -50,10 +51,10 @@ export function QueriesTab({
 
   const query = (
     <Stack gap="md" style={styles.row}>
-      <View>
+      <Stack gap="xs">
         <QueryHeading {...draftProps} onClear={clearQuery} />
         <QueryFilterChips {...chipProps} />
-      </View>
+      </Stack>
       <QueryResults
         {...chipProps}
         result={result}
@@ -62,6 +63,7 @@ export function QueriesTab({
         sort={sort}
         onSortChange={setSort}
         onClear={clearQuery}
+        onOpenRecords={() => onSelectTab('records')}
         saveButton={<SaveQueryButton {...draftProps} />}
       />
     </Stack>

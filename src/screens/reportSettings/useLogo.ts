@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
@@ -54,6 +55,7 @@ export function useLogo(projectId: string, party: LogoParty): LogoActions {
 
   async function removeLogo(): Promise<void> {
     const isConfirmed = await confirm({
+      icon: Trash,
       title: t('reportSettings.logo.removeTitle'),
       message: t('reportSettings.logo.removeMessage'),
       confirmLabel: t('common.remove'),

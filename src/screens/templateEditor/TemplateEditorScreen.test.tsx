@@ -141,6 +141,28 @@ test('a version published during an edit is announced and does not replace the e
   expect(screen.getByText('Thickness')).toBeTruthy();
 });
 
+describe('when someone else stores a draft after an edit', () => {
+  async function storeOtherDraft() {
+    const app = await openEditor();
+    await editDepth(app, 'Label', 'Thickness');
+    const draftFields = [...getDraftFields(app)!, defineField('Lane', {type: 'text', order: 3})];
+    await runAction(app, () => app.dispatch(updateTemplate(template.id, {draftFields})));
+    return app;
+  }
+
+  test('the editor offers their draft', async () => {
+    const app = await storeOtherDraft();
+    await pressControl(app, 'Switch to their draft');
+    expect(screen.getByText('Lane')).toBeTruthy();
+  });
+
+  test('publishing warns that it replaces their changes', async () => {
+    const app = await storeOtherDraft();
+    await pressControl(app, 'Publish');
+    expect(screen.getByText('Someone else changed this draft')).toBeTruthy();
+  });
+});
+
 test('a stored draft of an earlier version can give way to the current one', async () => {
   const {app} = await startApp({role: 'admin', isOnline: false});
   await publishFields(app, [{key: 'lane', label: 'Lane', type: 'text'}]);

@@ -102,7 +102,12 @@ function TemplateEditor({template}: {template: Template}): ReactElement {
               label={t('templates.fields.add')}
               onPress={() => actions.checkCapacity() && setOpenSheet('type')}
             />
-            <Button size="large" label={t('templates.publish.action')} onPress={startPublishing} />
+            <Button
+              variant={draft ? 'primary' : 'secondary'}
+              size="large"
+              label={t('templates.publish.action')}
+              onPress={startPublishing}
+            />
           </ButtonRow>
         </Footer>
       }

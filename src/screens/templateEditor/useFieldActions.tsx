@@ -1,5 +1,6 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Eye from 'lucide-react-native/icons/eye';
+import Trash from 'lucide-react-native/icons/trash';
 import Unlink from 'lucide-react-native/icons/unlink';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -108,6 +109,7 @@ export function useFieldActions({getLatestFields, saveFields}: DraftState): Fiel
         checkCapacity() && saveFields(restoreField(getLatestFields(), previousFields, key).fields);
       if (await applyEdit(deleteField(previousFields, key), 'delete')) {
         showToast({
+          icon: Trash,
           tone: 'neutral',
           title: t('templates.fields.deleted', {label}),
           action: {label: t('common.undo'), onPress: undo},

@@ -1,3 +1,4 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useTranslation} from 'react-i18next';
 import {useConfirm, useErrorToast} from '../../components/ui';
 import {updateTemplate, useAppDispatch} from '../../redux';
@@ -30,6 +31,7 @@ export function useDiscardDraft(
   const confirm = useConfirm();
   return async () => {
     const isConfirmed = await confirm({
+      icon: RotateCcw,
       destructive: true,
       title: t('templates.menu.discardTitle'),
       message: t('templates.menu.discardMessage', {version: template.currentVersion}),

@@ -1,5 +1,6 @@
 import {useLayoutEffect, useRef, useState} from 'react';
 import {useErrorToast} from '../../components/ui';
+import {listFieldChanges} from '../../domain/templates/fieldChanges';
 import {
   getStoredDraft,
   keepIfChanged,
@@ -18,6 +19,9 @@ export interface DraftState {
   isOutdated: boolean;
   /** Their publish removed the stored draft, so it exists only on this screen until the next edit. */
   isUnsaved: boolean;
+  /** Someone else stored a draft after the last edit on this screen. */
+  hasOtherDraft: boolean;
+  showOtherDraft: () => void;
   /** For callbacks that outlive their render, such as Undo. */
   getLatestFields: () => Field[];
   /** Shows `fields` at once and stores them. Resolves to false, and reverts, when that fails. */
@@ -34,12 +38,19 @@ export function useTemplateDraft(template: Template): DraftState {
     selectTemplateVersion(state, template.currentVersionId ?? ''),
   );
   const [localDraft, setLocalDraft] = useState<TemplateDraft>();
-  const draft = localDraft
-    ? keepIfChanged(localDraft, currentVersion)
-    : getStoredDraft(template, currentVersion);
+  const [lastWrittenDraft, setLastWrittenDraft] = useState<TemplateDraft>();
+  const storedDraft = getStoredDraft(template, currentVersion);
+  const draft = localDraft ? keepIfChanged(localDraft, currentVersion) : storedDraft;
   const fields = (draft ?? currentVersion)?.fields ?? NO_FIELDS;
   const baseVersionId = draft ? draft.baseVersionId : template.currentVersionId;
   const isOutdated = baseVersionId !== template.currentVersionId;
+
+  const isWriting = localDraft !== lastWrittenDraft;
+  const hasOtherDraft =
+    localDraft !== undefined &&
+    !isWriting &&
+    storedDraft !== undefined &&
+    listFieldChanges(fields, storedDraft.fields).length > 0;
 
   const latest = useRef({fields, baseVersionId, currentVersion, localDraft});
   useLayoutEffect(() => {
@@ -53,6 +64,7 @@ export function useTemplateDraft(template: Template): DraftState {
     setLocalDraft(edited);
     try {
       await dispatch(updateTemplate(template.id, toDraftProperties(nextDraft)));
+      setLastWrittenDraft(nextDraft);
       // Without changes to protect, the screen follows the stored template again.
       setLocalDraft(current => (current === edited ? nextDraft : current));
       return true;
@@ -69,6 +81,8 @@ export function useTemplateDraft(template: Template): DraftState {
     currentVersion,
     isOutdated,
     isUnsaved: isOutdated && template.draftFields === undefined,
+    hasOtherDraft,
+    showOtherDraft: () => setLocalDraft(undefined),
     getLatestFields: () => latest.current.fields,
     saveFields,
   };

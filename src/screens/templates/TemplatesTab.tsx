@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import LayoutTemplate from 'lucide-react-native/icons/layout-template';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RefreshControl, View} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {NameSheet} from '../../components/editors/NameSheet';
 import {usePendingIds} from '../../components/editors/usePendingIds';
+import {FirstSyncState} from '../../components/sync/FirstSyncState';
 import {
+  Banner,
   Card,
-  EmptyState,
   FloatingButton,
   ScrollContent,
   SectionHeader,
-  SkeletonList,
   Stack,
 } from '../../components/ui';
 import {useSyncRefresh} from '../../components/useSyncRefresh';
@@ -20,6 +20,7 @@ import {
   saveTemplate,
   selectHasLoadedProject,
   selectPublishNotices,
+  selectRecords,
   selectTemplates,
   useAppDispatch,
   useAppSelector,
@@ -34,7 +35,7 @@ import {useStarterTemplates} from './useStarterTemplates';
 
 const DEFAULT_SETTINGS = {pdfLayout: 'card', photosPerPage: 4, archived: false} as const;
 
-export function TemplatesTab({projectId, header}: ProjectTabProps): ReactElement {
+export function TemplatesTab({projectId, header, onSelectTab}: ProjectTabProps): ReactElement {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
@@ -42,6 +43,7 @@ export function TemplatesTab({projectId, header}: ProjectTabProps): ReactElement
   const templates = useAppSelector(state => selectTemplates(state, projectId));
   const notices = useAppSelector(state => selectPublishNotices(state, projectId));
   const hasLoaded = useAppSelector(state => selectHasLoadedProject(state, projectId));
+  const hasRecords = useAppSelector(state => selectRecords(state, projectId).length > 0);
   const pendingIds = usePendingIds(projectId);
   const [openSheet, setOpenSheet] = useState<'new' | 'name' | null>(null);
 
@@ -70,33 +72,36 @@ export function TemplatesTab({projectId, header}: ProjectTabProps): ReactElement
   const activeTemplates = templates.filter(template => !template.archived);
   const archivedTemplates = templates.filter(template => template.archived);
   const isEmpty = hasLoaded && activeTemplates.length === 0;
+  const isReadyForFirstRecord =
+    hasLoaded && !hasRecords && activeTemplates.some(template => template.currentVersion > 0);
 
   return (
     <>
       <ScrollContent hasFloatingButton refreshControl={<RefreshControl {...refreshProps} />}>
         <View>
           {header}
-          {!isEmpty && (
-            <SectionHeader title={t('templates.title')} caption={t('templates.caption')} />
-          )}
+          <SectionHeader
+            title={t(isEmpty ? 'templates.emptyTitle' : 'templates.title')}
+            caption={t(isEmpty ? 'templates.emptyMessage' : 'templates.caption')}
+          />
         </View>
         {notices.map(notice => (
           <PublishNoticeBanner key={notice.templateId} notice={notice} />
         ))}
         {activeTemplates.length > 0 && renderCards(activeTemplates)}
-        {activeTemplates.length === 0 && !hasLoaded && <SkeletonList rowCount={3} />}
+        {isReadyForFirstRecord && (
+          <Banner
+            icon={ClipboardList}
+            title={t('templates.nextStep.title')}
+            message={t('templates.nextStep.message')}
+            action={{label: t('common.openRecords'), onPress: () => onSelectTab('records')}}
+          />
+        )}
+        {activeTemplates.length === 0 && !hasLoaded && <FirstSyncState projectId={projectId} />}
         {isEmpty && (
-          <>
-            <EmptyState
-              icon={LayoutTemplate}
-              title={t('templates.emptyTitle')}
-              message={t('templates.emptyMessage')}
-              action={{label: t('templates.blank'), onPress: () => setOpenSheet('name')}}
-            />
-            <Card>
-              <StarterList starters={starters} />
-            </Card>
-          </>
+          <Card>
+            <StarterList starters={starters} />
+          </Card>
         )}
         {archivedTemplates.length > 0 && (
           <>

@@ -56,7 +56,7 @@ function RoadIllustration(): ReactElement {
         viewBox={`0 0 600 ${ILLUSTRATION_HEIGHT}`}
         preserveAspectRatio="xMidYMid slice"
       >
-        <Path d={ROAD_PATH} fill="none" stroke={tones.neutral.solid} strokeWidth={22} />
+        <Path d={ROAD_PATH} fill="none" stroke={colors.asphalt} strokeWidth={22} />
         <Path
           d={ROAD_PATH}
           fill="none"

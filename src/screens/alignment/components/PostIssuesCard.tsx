@@ -1,30 +1,19 @@
-import {Fragment, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {KilometerBadge} from '../../../components/KilometerBadge';
-import {
-  AppText,
-  Badge,
-  Button,
-  Card,
-  Divider,
-  ListSheet,
-  Row,
-  SectionHeader,
-  Stack,
-} from '../../../components/ui';
+import {TruncatedList} from '../../../components/TruncatedList';
+import {AppText, Badge, Card, Divider, Row, SectionHeader, Stack} from '../../../components/ui';
 import {formatPosition} from '../../../domain/coordinates';
 import {createStylesHook} from '../../../theme';
 import type {ReferencePost} from '../../../types/api';
 
 type PostWithIssue = Required<ReferencePost> & {key: string};
 
-const MAX_INLINE_POST_COUNT = 3;
-
 /** The posts that disagree with the line or their neighbors. Renders nothing without any. */
 export function PostIssuesCard({posts}: {posts: ReferencePost[]}): ReactElement | null {
+  const styles = useStyles();
   const {t} = useTranslation();
-  const [isListOpen, setIsListOpen] = useState(false);
+
   const postsWithIssue = posts.flatMap(({issue, ...post}, index) =>
     issue ? [{...post, issue, key: String(index)}] : [],
   );
@@ -35,30 +24,14 @@ export function PostIssuesCard({posts}: {posts: ReferencePost[]}): ReactElement 
   const title = t('alignment.issues.title', {count});
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SectionHeader title={title} caption={t('alignment.issues.caption')} />
-      <View>
-        {postsWithIssue.slice(0, MAX_INLINE_POST_COUNT).map(post => (
-          <Fragment key={post.key}>
-            <Divider />
-            <PostIssueRow post={post} />
-          </Fragment>
-        ))}
-      </View>
-      {count > MAX_INLINE_POST_COUNT && (
-        <Button
-          variant="tinted"
-          label={t('alignment.issues.showAll', {value: count})}
-          onPress={() => setIsListOpen(true)}
-        />
-      )}
-      <ListSheet
-        visible={isListOpen}
+      <TruncatedList
         title={title}
         items={postsWithIssue}
         getKey={post => post.key}
         renderItem={post => <PostIssueRow post={post} />}
-        onClose={() => setIsListOpen(false)}
+        Separator={Divider}
       />
     </Card>
   );
@@ -84,4 +57,7 @@ function PostIssueRow({post}: {post: PostWithIssue}): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({spacing}) => ({row: {paddingVertical: spacing.md}}));
+const useStyles = createStylesHook(({spacing}) => ({
+  card: {gap: spacing.xs},
+  row: {paddingVertical: spacing.md},
+}));

@@ -11,22 +11,28 @@ interface CatalogItemRowProps {
   onPress?: () => void;
 }
 
+/** A longer code goes above the label, which it would otherwise squeeze. */
+const MAX_INLINE_CODE_LENGTH = 8;
+
 export function CatalogItemRow({item, onPress}: CatalogItemRowProps): ReactElement {
   const {code, label, active, previousLabel} = item;
   const styles = useStyles();
   const {t} = useTranslation();
   const hasOwnCode = code !== label;
   const inactiveLabel = t('catalogs.items.inactive');
+  const isCodeInline = code.length <= MAX_INLINE_CODE_LENGTH;
+  const codeBadge = hasOwnCode && (
+    <View style={[styles.code, !isCodeInline && styles.longCode]}>
+      <AppText variant="captionStrong" tone="neutral" align="center">
+        {code}
+      </AppText>
+    </View>
+  );
   const content = (
     <Row gap="md" style={styles.row}>
-      {hasOwnCode && (
-        <View style={styles.code}>
-          <AppText variant="captionStrong" tone="neutral" align="center" numberOfLines={2}>
-            {code}
-          </AppText>
-        </View>
-      )}
+      {isCodeInline && codeBadge}
       <Stack fill gap="xxs">
+        {!isCodeInline && codeBadge}
         <AppText variant="value" color={active ? 'text' : 'textSecondary'}>
           {label}
         </AppText>
@@ -54,7 +60,7 @@ const useStyles = createStylesHook(({radii, sizes, spacing, tones}) => ({
   row: {minHeight: sizes.mainButton, paddingVertical: spacing.md},
   code: {
     minWidth: 44,
-    maxWidth: '36%',
+
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.badge,
@@ -62,4 +68,5 @@ const useStyles = createStylesHook(({radii, sizes, spacing, tones}) => ({
     borderColor: tones.neutral.border,
     backgroundColor: tones.neutral.background,
   },
+  longCode: {alignSelf: 'flex-start', maxWidth: '100%', marginBottom: spacing.xxs},
 }));

@@ -12,10 +12,17 @@ export function CatalogUsage({catalog}: {catalog: Catalog}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const templates = useCatalogUsage(catalog);
+  if (templates.length === 0) {
+    return (
+      <AppText color="textSecondary" style={[styles.container, styles.title]}>
+        {t('catalogs.unused')}
+      </AppText>
+    );
+  }
   return (
     <Stack style={styles.container}>
       <AppText variant="overline" color="textSecondary" style={styles.title}>
-        {t(templates.length > 0 ? 'catalogs.usedBy' : 'catalogs.unused')}
+        {t('catalogs.usedBy')}
       </AppText>
       <ChipRow>
         {templates.map(({id, projectId, name}) => (

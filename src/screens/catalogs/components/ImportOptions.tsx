@@ -40,7 +40,7 @@ export function ImportOptions({result, onChange}: ImportOptionsProps): ReactElem
               <ListRow
                 key={column}
                 title={title}
-                value={option?.label}
+                subtitle={option?.label}
                 aria-label={`${title}: ${option?.label ?? ''}`}
                 onPress={() => setPickedColumn(column)}
               />

@@ -65,6 +65,7 @@ export function ImportTextStep({
         <Card>
           <TextField
             label={t('catalogs.import.text')}
+            placeholder={`D01, ${t('catalogs.import.example.firstLabel')}`}
             multiline
             autoCapitalize="none"
             autoCorrect={false}
@@ -113,8 +114,8 @@ const useStyles = createStylesHook(({colors, radii, spacing, tones}) => ({
     borderColor: tones.neutral.border,
     backgroundColor: colors.surface,
   },
-  header: {backgroundColor: tones.success.background},
-  row: {borderTopWidth: 1, borderTopColor: tones.neutral.border},
+  header: {gap: 0, backgroundColor: tones.success.background},
+  row: {gap: 0, borderTopWidth: 1, borderTopColor: tones.neutral.border},
   cell: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
   codeCell: {flex: 1, borderRightWidth: 1, borderRightColor: tones.neutral.border},
   labelCell: {flex: 2},

@@ -100,7 +100,7 @@ export function FileActions({file, format, volumeLabel, hasLink}: FileActionsPro
               loading={runningAction === action}
               disabled={!isOnline || (runningAction ?? action) !== action}
               onPress={() => runAction(action)}
-              style={styles.button}
+              style={hasLink ? styles.button : styles.onlyButton}
             />
           );
         })}
@@ -121,5 +121,12 @@ const useStyles = createStylesHook(({colors, spacing}) => ({
   },
   volume: {paddingTop: spacing.sm},
   buttons: {marginHorizontal: -spacing.sm},
-  button: {flexGrow: 1, minWidth: '30%', flexDirection: 'column', gap: spacing.xxs},
+  button: {
+    flexGrow: 1,
+    minWidth: '32%',
+    flexDirection: 'column',
+    gap: spacing.xxs,
+    paddingHorizontal: spacing.xxs,
+  },
+  onlyButton: {flexGrow: 1},
 }));

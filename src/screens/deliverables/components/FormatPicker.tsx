@@ -4,7 +4,7 @@ import {AppText, Card, Icon, Row, Stack} from '../../../components/ui';
 import {DELIVERABLE_FORMATS} from '../../../domain/deliverables';
 import {createStylesHook} from '../../../theme';
 import type {DeliverableFormat} from '../../../types/api';
-import {FORMAT_ICONS} from '../formatIcons';
+import {FORMAT_APPEARANCE} from '../formatAppearance';
 
 interface FormatPickerProps {
   value: DeliverableFormat;
@@ -30,7 +30,7 @@ export function FormatPicker({value, onSelect}: FormatPickerProps): ReactElement
             onPress={() => onSelect(format)}
             style={styles.tile}
           >
-            <Icon icon={FORMAT_ICONS[format]} size={28} color={isSelected ? 'accent' : 'text'} />
+            <Icon {...FORMAT_APPEARANCE[format]} size={28} />
             <Stack align="center">
               <AppText variant="cardTitle" color={isSelected ? 'accent' : 'heading'}>
                 {name}
@@ -49,7 +49,8 @@ export function FormatPicker({value, onSelect}: FormatPickerProps): ReactElement
 const useStyles = createStylesHook(({radii, spacing}) => ({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+    // Just under a third, so that the tiles are equal until their text needs more.
+    minWidth: '31.4%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xxs,

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import FileX from 'lucide-react-native/icons/file-x';
 import LoaderCircle from 'lucide-react-native/icons/loader-circle';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,21 +17,23 @@ import {
 } from '../../../components/ui';
 import {useNow} from '../../../components/useNow';
 import {useTimeZone} from '../../../components/useTimeZone';
-import {getLinkState} from '../../../domain/deliverables';
+import {DEFAULT_DELIVERABLE_FILTERS, getLinkState} from '../../../domain/deliverables';
+import {isSameFilters} from '../../../domain/queries/queryFilters';
 import {useFormatters} from '../../../i18n';
 import {createStylesHook, type Tone} from '../../../theme';
 import type {DeliverableJob, DeliverableStatus} from '../../../types/api';
-import {FORMAT_ICONS} from '../formatIcons';
+import {FORMAT_APPEARANCE} from '../formatAppearance';
 import {useJobActions} from '../useJobActions';
 import {FileActions} from './FileActions';
 import {JobMenu} from './JobMenu';
 import {JobState} from './JobState';
 
-const STATUS_BADGES: Record<DeliverableStatus, {tone: Tone; icon: IconComponent}> = {
+const STATUS_BADGES: Record<DeliverableStatus | 'withdrawn', {tone: Tone; icon: IconComponent}> = {
   queued: {tone: 'neutral', icon: Clock},
   running: {tone: 'info', icon: LoaderCircle},
   done: {tone: 'success', icon: Check},
   failed: {tone: 'danger', icon: CircleAlert},
+  withdrawn: {tone: 'neutral', icon: FileX},
 };
 
 export function JobCard({job}: {job: DeliverableJob}): ReactElement {
@@ -41,7 +44,8 @@ export function JobCard({job}: {job: DeliverableJob}): ReactElement {
   const timeZone = useTimeZone(job.projectId);
   const linkState = getLinkState(job, useNow());
   const actions = useJobActions(job, linkState, timeZone);
-  const {format, status, recordCount, files} = job;
+  const {format, recordCount, files} = job;
+  const status = job.withdrawnAt ? 'withdrawn' : job.status;
   const title = `${t(`deliverables.format.${format}.name`)} · ${t(`deliverables.format.${format}.content`)}`;
   const details = [
     formatDateTime(job.createdAt, timeZone),
@@ -52,7 +56,7 @@ export function JobCard({job}: {job: DeliverableJob}): ReactElement {
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <Row gap="md" align="flex-start">
-        <IconTile icon={FORMAT_ICONS[format]} size={48} />
+        <IconTile {...FORMAT_APPEARANCE[format]} size={48} />
         <Stack fill gap="xs">
           <AppText role="heading" variant="cardTitle">
             {title}
@@ -69,11 +73,13 @@ export function JobCard({job}: {job: DeliverableJob}): ReactElement {
         </Stack>
       </Row>
       <Stack gap="xxs">
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {job.name}
+        <AppText variant="bodyStrong" numberOfLines={3}>
+          {isSameFilters(job.queryFilters, DEFAULT_DELIVERABLE_FILTERS)
+            ? t('deliverables.defaultFilters')
+            : describeFilters(job.queryFilters)}
         </AppText>
-        <AppText color="textSecondary" numberOfLines={3}>
-          {describeFilters(job.queryFilters)}
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          {job.name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {details.filter(Boolean).join(' · ')}

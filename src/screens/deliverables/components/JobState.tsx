@@ -41,6 +41,14 @@ export function JobState({job, linkState, timeZone, actions}: JobStateProps): Re
   const {formatDate} = useFormatters();
   const isOnline = useAppSelector(selectIsOnline);
   const buttonProps = {variant: 'tinted', loading: actions.isBusy, disabled: !isOnline} as const;
+  const regenerateButton = (
+    <Button
+      {...buttonProps}
+      icon={RotateCw}
+      label={t('deliverables.regenerate')}
+      onPress={actions.regenerateJob}
+    />
+  );
 
   if (job.status === 'queued' || job.status === 'running') {
     return (
@@ -56,7 +64,9 @@ export function JobState({job, linkState, timeZone, actions}: JobStateProps): Re
     return (
       <>
         <Note tone="danger" icon={FileX} text={translateError(t, {code: job.error})} />
-        {job.error !== 'records_changed' && (
+        {job.error === 'records_changed' ? (
+          regenerateButton
+        ) : (
           <Button
             {...buttonProps}
             icon={RotateCw}
@@ -68,8 +78,14 @@ export function JobState({job, linkState, timeZone, actions}: JobStateProps): Re
     );
   }
   if (!linkState) {
-    return <Note tone="danger" icon={FileX} text={t('deliverables.withdrawn')} />;
+    return (
+      <>
+        <Note icon={FileX} text={t('deliverables.withdrawn')} />
+        {regenerateButton}
+      </>
+    );
   }
+
   const linkDate = formatDate(job.linkRevokedAt ?? job.linkExpiresAt, timeZone);
   return (
     <>

@@ -16,7 +16,7 @@ export function Note({icon, text, tone = 'warning'}: NoteProps): ReactElement {
       <View style={styles.icon}>
         <Icon icon={icon} size={16} tone={tone} />
       </View>
-      <AppText tone={tone} style={styles.text}>
+      <AppText tone={tone === 'danger' ? tone : undefined} style={styles.text}>
         {text}
       </AppText>
     </Row>

@@ -1,27 +1,17 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import ImageOff from 'lucide-react-native/icons/image-off';
 import Images from 'lucide-react-native/icons/images';
-import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {FilterChipProps} from '../../../components/filters/FilterChips';
 import {RecordCount} from '../../../components/records/RecordCount';
 import type {LiveSummary} from '../../../components/records/useLiveSummary';
-import {STATUS_APPEARANCE} from '../../../components/StatusChip';
-import {Badge, Banner, Card, Row, Skeleton, Stack} from '../../../components/ui';
+import {Badge, Banner, Card, Row, Skeleton} from '../../../components/ui';
 import {allowsUnapprovedRecords, getRecordCountProblem} from '../../../domain/deliverables';
 import {MAX_DELIVERABLE_RECORD_COUNT} from '../../../domain/limits';
 import {translateError, useFormatters} from '../../../i18n';
-import {
-  selectIsOnline,
-  selectMembers,
-  selectSyncSummary,
-  selectUser,
-  useAppSelector,
-} from '../../../redux';
+import {selectIsOnline, useAppSelector} from '../../../redux';
 import type {DeliverableFormat, DeliverablePreview} from '../../../types/api';
-import {Note} from './Note';
+import {Omissions} from './Omissions';
 
 interface PreviewCardProps extends FilterChipProps {
   format: DeliverableFormat;
@@ -65,6 +55,7 @@ export function PreviewCard({
 
   const {recordCount, photoCount} = result;
   const problem = getRecordCountProblem(result);
+  const isAwaitingReview = recordCount === 0 && result.omittedSubmittedCount > 0;
   return (
     <Card>
       <Row wrap justify="space-between">
@@ -80,7 +71,17 @@ export function PreviewCard({
           />
         )}
       </Row>
-      {problem && (
+      {isAwaitingReview && (
+        <Banner
+          title={t('deliverables.preview.awaitingReview.title')}
+          message={t('deliverables.preview.awaitingReview.message')}
+          action={{
+            label: t('deliverables.preview.awaitingReview.action'),
+            onPress: () => onChange({...filters, statuses: ['submitted', 'approved']}),
+          }}
+        />
+      )}
+      {problem && !isAwaitingReview && (
         <Banner
           tone="danger"
           message={t(`deliverables.preview.${problem}`, {
@@ -101,41 +102,5 @@ export function PreviewCard({
         />
       )}
     </Card>
-  );
-}
-
-interface OmissionsProps {
-  projectId: string;
-  format: DeliverableFormat;
-  preview: DeliverablePreview;
-}
-
-function Omissions({projectId, format, preview}: OmissionsProps): ReactElement | null {
-  const {t} = useTranslation();
-  const userId = useAppSelector(state => selectUser(state)?.id);
-  const {pendingItemCount} = useAppSelector(state => selectSyncSummary(state, projectId));
-  const teamPendingCount = useAppSelector(state => selectMembers(state, projectId))
-    .filter(member => member.status === 'active' && member.userId !== userId)
-    .reduce((total, {pendingCount = 0}) => total + pendingCount, 0);
-  const {submitted, returned} = STATUS_APPEARANCE;
-  const skippedCount = format === 'kml' ? preview.withoutCoordinatesCount : 0;
-
-  const omissions = (
-    [
-      {key: 'submitted', icon: submitted.icon, count: preview.omittedSubmittedCount},
-      {key: 'returned', icon: returned.icon, count: preview.omittedReturnedCount},
-      {key: 'missingPhotos', icon: ImageOff, count: preview.missingPhotoCount},
-      {key: 'withoutCoordinates', icon: MapPinOff, count: skippedCount},
-      {key: 'teamPending', icon: CloudUpload, count: teamPendingCount},
-      {key: 'ownPending', icon: CloudUpload, count: pendingItemCount},
-    ] as const
-  ).filter(({count}) => count > 0);
-
-  return omissions.length === 0 ? null : (
-    <Stack gap="sm">
-      {omissions.map(({key, icon, count}) => (
-        <Note key={key} icon={icon} text={t(`deliverables.preview.${key}`, {count})} />
-      ))}
-    </Stack>
   );
 }

@@ -30,6 +30,7 @@ export function CatalogChart({
 }: FilterChipProps & {counts: readonly CatalogCount[]}): ReactElement | null {
   const styles = useStyles();
   const {t} = useTranslation();
+  const {formatNumber} = useFormatters();
   const [chosenKey, setChosenKey] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
   const fields = rankChartFields(useQueryFields(projectId), counts);
@@ -39,13 +40,20 @@ export function CatalogChart({
     return null;
   }
   const bars = listCatalogBars(counts, field.key);
+  // A record can hold several values of a multi-list, so its bars are no shares of a whole.
+  const recordCount =
+    field.type === 'list' ? bars.reduce((total, {count}) => total + count, 0) : undefined;
+  const caption =
+    recordCount === undefined
+      ? field.templateName
+      : `${field.templateName} · ${t('records.count', {count: recordCount, value: formatNumber(recordCount)})}`;
   const title = t('queries.catalog.title', {field: field.label});
 
   return (
     <Card role="group" aria-label={title} style={styles.card}>
       <SectionHeader
         title={title}
-        caption={field.templateName}
+        caption={caption}
         action={
           fields.length > 1 && (
             <FilterChip label={t('queries.catalog.field')} onPress={() => setIsChoosing(true)} />
@@ -54,12 +62,14 @@ export function CatalogChart({
       />
       <TruncatedList
         title={title}
+        subtitle={caption}
         items={bars}
         getKey={bar => bar.code}
         renderItem={(bar, closeSheet) => (
           <BarRow
             bar={bar}
             maxCount={bars[0]?.count ?? 0}
+            recordCount={recordCount}
             isSelected={isNarrowedToCode(filters, field.key, bar.code)}
             onPress={() => {
               closeSheet();
@@ -91,11 +101,19 @@ export function CatalogChart({
 interface BarRowProps {
   bar: CatalogBar;
   maxCount: number;
+  /** Shows the bar as a percentage of this count. */
+  recordCount?: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
-function BarRow({bar: {label, count}, maxCount, isSelected, onPress}: BarRowProps): ReactElement {
+function BarRow({
+  bar: {label, count},
+  maxCount,
+  recordCount,
+  isSelected,
+  onPress,
+}: BarRowProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const value = useFormatters().formatNumber(count);
@@ -119,7 +137,14 @@ function BarRow({bar: {label, count}, maxCount, isSelected, onPress}: BarRowProp
           </AppText>
           {isSelected && <Icon icon={X} size={14} color="accent" />}
         </Row>
-        <AppText variant="cardTitle">{value}</AppText>
+        {recordCount !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {Math.round((100 * count) / recordCount)}%
+          </AppText>
+        )}
+        <AppText variant="cardTitle" align="right" style={styles.count}>
+          {value}
+        </AppText>
       </Row>
       <StackedBar parts={[{tone: 'info', value: count}]} maxValue={maxCount} />
     </Touchable>
@@ -130,4 +155,5 @@ const useStyles = createStylesHook(({sizes, spacing}) => ({
   card: {gap: spacing.sm},
   row: {minHeight: sizes.touchTarget, gap: spacing.xs, paddingVertical: 6},
   label: {flexShrink: 1},
+  count: {minWidth: spacing.xxl, fontVariant: ['tabular-nums']},
 }));

@@ -21,8 +21,8 @@ export function WeekChart({weeks}: {weeks: readonly WeekCount[]}): ReactElement 
   const [requestedPageIndex, setPageIndex] = useState(0);
   const lastPageIndex = Math.ceil(weeks.length / WEEKS_PER_PAGE) - 1;
   const pageIndex = Math.min(requestedPageIndex, lastPageIndex);
-  const startIndex = Math.max(weeks.length - (pageIndex + 1) * WEEKS_PER_PAGE, 0);
-  const page = weeks.slice(startIndex, startIndex + WEEKS_PER_PAGE);
+  const endIndex = weeks.length - pageIndex * WEEKS_PER_PAGE;
+  const page = weeks.slice(Math.max(endIndex - WEEKS_PER_PAGE, 0), endIndex);
   const [firstWeek] = page;
   if (!firstWeek) {
     return null;

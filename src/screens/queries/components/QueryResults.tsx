@@ -42,6 +42,7 @@ interface QueryResultsProps extends FilterChipProps {
   sort: QuerySort;
   onSortChange: (sort: QuerySort) => void;
   onClear: () => void;
+  onOpenRecords: () => void;
   saveButton: ReactNode;
 }
 
@@ -53,6 +54,7 @@ export function QueryResults({
   sort,
   onSortChange,
   onClear,
+  onOpenRecords,
   saveButton,
   ...chipProps
 }: QueryResultsProps): ReactElement {
@@ -74,6 +76,7 @@ export function QueryResults({
           icon={ChartColumn}
           title={t('queries.empty.title')}
           message={t('queries.empty.message')}
+          action={{label: t('common.openRecords'), onPress: onOpenRecords}}
         />
       </>
     );

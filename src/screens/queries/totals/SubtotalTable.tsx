@@ -36,16 +36,18 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
         gap="xs"
         style={styles.row}
       >
-        <Row wrap>
+        <Row wrap gap="xs">
           <AppText variant="bodyStrong" style={styles.label}>
             {label}
           </AppText>
-          <AppText variant="label" tone="success" align="right" style={styles.cell}>
-            {approved}
-          </AppText>
-          <AppText variant="bodyStrong" tone="warning" align="right" style={styles.cell}>
-            {unapproved}
-          </AppText>
+          <Row style={styles.cells}>
+            <AppText variant="label" tone="success" align="right" style={styles.cell}>
+              {approved}
+            </AppText>
+            <AppText variant="bodyStrong" tone="warning" align="right" style={styles.cell}>
+              {unapproved}
+            </AppText>
+          </Row>
         </Row>
         <StackedBar
           parts={[
@@ -60,12 +62,12 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
   }
 
   const title = t('queries.catalog.title', {field: group.field.label});
-  return (
-    <Stack style={styles.table}>
-      <Row wrap>
-        <AppText role="heading" variant="label" color="heading" style={styles.label}>
-          {title}
-        </AppText>
+  const header = (
+    <Row wrap gap="xs" style={styles.header}>
+      <AppText role="heading" variant="label" color="heading" style={styles.label}>
+        {group.field.label}
+      </AppText>
+      <Row style={styles.cells}>
         {(['approved', 'unapproved'] as const).map(column => (
           <AppText
             key={column}
@@ -78,9 +80,14 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
           </AppText>
         ))}
       </Row>
+    </Row>
+  );
+  return (
+    <Stack style={styles.table}>
       <TruncatedList
         title={title}
-        subtitle={`${t('queries.totals.approved')} · ${t('queries.totals.unapproved')} (${field.unit})`}
+        subtitle={`${field.label} (${field.unit})`}
+        header={header}
         items={subtotals}
         getKey={subtotal => subtotal.code ?? ''}
         renderItem={renderSubtotal}
@@ -90,13 +97,15 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
 }
 
 const useStyles = createStylesHook(({colors, spacing}) => ({
+  header: {paddingBottom: spacing.xs},
   table: {
-    gap: spacing.xs,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
   row: {paddingVertical: 6},
-  label: {flexGrow: 1, flexShrink: 1, flexBasis: '30%'},
-  cell: {minWidth: '26%', marginLeft: 'auto', fontVariant: ['tabular-nums']},
+  label: {flexShrink: 1},
+  // Below a long label, the figures wrap together and stay in their columns.
+  cells: {marginLeft: 'auto'},
+  cell: {minWidth: 76, fontVariant: ['tabular-nums']},
 }));

@@ -1,6 +1,6 @@
 import ImageIcon from 'lucide-react-native/icons/image';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -77,7 +77,7 @@ export function PartyCard({project, party, control}: PartyCardProps): ReactEleme
           {hasLogo && (
             <IconButton
               variant="plain"
-              icon={Trash2}
+              icon={Trash}
               label={t(`reportSettings.${party}.removeLogo`)}
               disabled={!isOnline || isSaving}
               onPress={removeLogo}

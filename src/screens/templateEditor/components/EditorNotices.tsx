@@ -29,6 +29,14 @@ export function EditorNotices({template, draftState}: EditorNoticesProps): React
           }}
         />
       )}
+      {draftState.hasOtherDraft && (
+        <Banner
+          tone="warning"
+          title={t('templates.otherDraft.title')}
+          message={t('templates.otherDraft.message')}
+          action={{label: t('templates.otherDraft.action'), onPress: draftState.showOtherDraft}}
+        />
+      )}
       {draftState.isOutdated && (
         <Banner
           tone="warning"

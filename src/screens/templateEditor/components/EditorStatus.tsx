@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -13,13 +14,20 @@ const APPEARANCE = {
   draft: {icon: Pencil, tone: 'warning'},
   unsavedDraft: {icon: CircleAlert, tone: 'danger'},
   published: {icon: CircleCheck, tone: 'success'},
+  archivedVersion: {icon: Archive, tone: 'neutral'},
 } as const;
 
-function getStatus({draft, isUnsaved, currentVersion}: DraftState): keyof typeof APPEARANCE {
+function getStatus(
+  {archived}: Template,
+  {draft, isUnsaved, currentVersion}: DraftState,
+): keyof typeof APPEARANCE {
   if (draft) {
     return isUnsaved ? 'unsavedDraft' : 'draft';
   }
-  return currentVersion ? 'published' : 'unpublished';
+  if (!currentVersion) {
+    return 'unpublished';
+  }
+  return archived ? 'archivedVersion' : 'published';
 }
 
 interface EditorStatusProps {
@@ -29,7 +37,7 @@ interface EditorStatusProps {
 
 export function EditorStatus({template, draftState}: EditorStatusProps): ReactElement {
   const {t} = useTranslation();
-  const status = getStatus(draftState);
+  const status = getStatus(template, draftState);
   const version = template.currentVersion + (draftState.draft ? 1 : 0);
   return (
     <Row gap="xs">

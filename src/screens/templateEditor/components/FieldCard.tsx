@@ -74,11 +74,11 @@ export function FieldCard({
       >
         <IconTile icon={FIELD_TYPE_ICONS[field.type]} size={40} />
         <Stack fill gap="xxs">
-          <AppText variant="cardTitle" numberOfLines={2}>
+          <AppText variant="cardTitle">
             {field.label}
             {field.required && (
               <AppText variant="cardTitle" tone="danger">
-                {' *'}
+                {'\u00a0*'}
               </AppText>
             )}
           </AppText>

@@ -4,9 +4,9 @@ import {PdfThumbnail} from '../../../components/editors/PdfThumbnail';
 import {
   AppText,
   Card,
+  Field,
   Row,
   ScrollContent,
-  SectionHeader,
   Stack,
   Stepper,
   Touchable,
@@ -27,30 +27,10 @@ export function PdfSettings({template}: {template: Template}): ReactElement {
   return (
     <ScrollContent>
       <Card>
-        <Row gap="lg">
-          <Stack
-            accessible
-            role="img"
-            aria-label={t('templates.pdf.thumbnail', {layout: layoutName, photosPerPage})}
-          >
-            <PdfThumbnail layout={pdfLayout} photosPerPage={photosPerPage} width={136} />
-          </Stack>
-          <Stack fill gap="sm">
-            <SectionHeader
-              title={layoutName}
-              caption={t(`templates.pdf.layouts.${pdfLayout}.description`)}
-            />
-            <AppText variant="caption" color="textSecondary">
-              {t('templates.pdf.note')}
-            </AppText>
-          </Stack>
-        </Row>
-      </Card>
-      <Card>
-        <Stack gap="sm">
-          <AppText variant="label" color="heading">
-            {t('templates.pdf.layout')}
-          </AppText>
+        <Field
+          label={t('templates.pdf.layout')}
+          hint={t(`templates.pdf.layouts.${pdfLayout}.description`)}
+        >
           <Row role="radiogroup" aria-label={t('templates.pdf.layout')} align="stretch">
             {LAYOUTS.map(layout => (
               <Touchable
@@ -72,7 +52,7 @@ export function PdfSettings({template}: {template: Template}): ReactElement {
               </Touchable>
             ))}
           </Row>
-        </Stack>
+        </Field>
         <Stepper
           label={t('templates.pdf.photosPerPage')}
           value={photosPerPage}
@@ -81,6 +61,18 @@ export function PdfSettings({template}: {template: Template}): ReactElement {
           onChange={value => saveSettings({photosPerPage: value})}
         />
       </Card>
+      <Stack gap="sm" align="center">
+        <Stack
+          accessible
+          role="img"
+          aria-label={t('templates.pdf.thumbnail', {layout: layoutName, photosPerPage})}
+        >
+          <PdfThumbnail layout={pdfLayout} photosPerPage={photosPerPage} width={136} />
+        </Stack>
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t('templates.pdf.note')}
+        </AppText>
+      </Stack>
     </ScrollContent>
   );
 }

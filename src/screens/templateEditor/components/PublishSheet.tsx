@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FieldChangeList} from '../../../components/editors/FieldChangeList';
 import {createFieldKey} from '../../../components/editors/fieldTypes';
-import {Banner, Button, Sheet, useErrorToast, useToast} from '../../../components/ui';
+import {AppText, Banner, Button, Sheet, useErrorToast, useToast} from '../../../components/ui';
 import {assignVersionKeys} from '../../../domain/templates/fieldKeys';
 import {
   publishTemplate,
@@ -36,7 +36,7 @@ export function PublishSheet({
   const versions = useAppSelector(state => selectTemplateVersions(state, template.projectId));
   // Holds the sheet's content still while the new version becomes the current one.
   const [publishedState, setPublishedState] = useState<DraftState | null>(null);
-  const {fields, currentVersion, isOutdated} = publishedState ?? draftState;
+  const {fields, currentVersion, isOutdated, hasOtherDraft} = publishedState ?? draftState;
   const version = (currentVersion?.version ?? 0) + 1;
 
   async function publishVersion() {
@@ -69,7 +69,7 @@ export function PublishSheet({
     <Sheet
       visible
       title={title}
-      subtitle={t(currentVersion ? 'templates.publish.next' : 'templates.publish.first')}
+
       onClose={onClose}
       footer={
         <Button
@@ -80,6 +80,16 @@ export function PublishSheet({
         />
       }
     >
+      <AppText color="textSecondary" align="center">
+        {t(currentVersion ? 'templates.publish.next' : 'templates.publish.first')}
+      </AppText>
+      {hasOtherDraft && (
+        <Banner
+          tone="warning"
+          title={t('templates.otherDraft.title')}
+          message={t('templates.otherDraft.message')}
+        />
+      )}
       {isOutdated && (
         <Banner
           tone="warning"

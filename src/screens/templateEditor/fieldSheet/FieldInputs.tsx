@@ -78,30 +78,21 @@ export function CatalogInput({
   );
 }
 
-/** `children` share the row of the unit input. */
-export function UnitInput({
-  fieldForm,
-  children,
-}: FieldInputProps & {children: ReactElement}): ReactElement {
+export function UnitInput({fieldForm}: FieldInputProps): ReactElement {
   const {form, update, errors, inputRefs} = fieldForm;
   const {t} = useTranslation();
   return (
     <Stack gap="xxs">
-      <Row gap="md" align="flex-start">
-        <Stack fill>{children}</Stack>
-        <Stack fill>
-          <TextField
-            ref={inputRefs.unit}
-            label={t('templates.field.unit')}
-            placeholder={t('templates.field.optional')}
-            autoCapitalize="none"
-            autoCorrect={false}
-            value={form.unit}
-            error={errors.unit}
-            onChangeText={unit => update({unit})}
-          />
-        </Stack>
-      </Row>
+      <TextField
+        ref={inputRefs.unit}
+        label={t('templates.field.unit')}
+        placeholder={t('templates.field.unitPlaceholder')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={form.unit}
+        error={errors.unit}
+        onChangeText={unit => update({unit})}
+      />
       <ChipRow>
         {SUGGESTED_UNITS.map(unit => (
           <Chip

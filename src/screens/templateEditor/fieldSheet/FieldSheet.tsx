@@ -76,15 +76,6 @@ export function FieldSheet({
     }
   }
 
-  const typeField = (
-    <SelectField
-      label={t('templates.field.type')}
-      icon={FIELD_TYPE_ICONS[form.type]}
-      value={t(`templates.types.${form.type}.name`)}
-      onPress={() => setOpenSheet('type')}
-    />
-  );
-
   return (
     <>
       <Sheet
@@ -103,11 +94,14 @@ export function FieldSheet({
           error={errors.label}
           onChangeText={label => update({label})}
         />
-        {form.type === 'number' ? (
-          <UnitInput fieldForm={fieldForm}>{typeField}</UnitInput>
-        ) : (
-          typeField
-        )}
+        <SelectField
+          label={t('templates.field.type')}
+          icon={FIELD_TYPE_ICONS[form.type]}
+          value={t(`templates.types.${form.type}.name`)}
+          onPress={() => setOpenSheet('type')}
+        />
+
+        {form.type === 'number' && <UnitInput fieldForm={fieldForm} />}
         {holdsChoices(editedField) && (
           <CatalogInput
             projectId={projectId}
