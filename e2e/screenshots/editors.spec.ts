@@ -1,6 +1,7 @@
-import {createCatalog} from '../../dev/seed/projects';
+import {createCatalog, publishTemplate} from '../../dev/seed/projects';
 import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {CHANGES_URL} from '../support/changeFeed';
 import {
   addField,
   addStarter,
@@ -20,8 +21,8 @@ import {
   startField,
 } from '../support/editors';
 import {test} from '../support/fixtures';
-import {openProject, openTab} from '../support/navigation';
-import {publishPotholeTemplate} from '../support/recordForm';
+import {openProject, openTab, signIn} from '../support/navigation';
+import {configureDevice, publishPotholeTemplate} from '../support/recordForm';
 
 test('designing a template', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);
@@ -50,7 +51,12 @@ test('designing a template', async ({team, openProjectAs}) => {
   await pressButton(page, 'Add field');
   await captureScreen(page, 'field-types');
   await pressButton(page, 'Close');
-  await addField(page, 'Number', 'Length', () => fillInput(page, 'Unit', 'm'));
+  await addField(page, 'Number', 'Length', async () => {
+    await fillInput(page, 'Unit', 'm');
+    await page.getByRole('button', {name: 'Calculation'}).click();
+    await captureScreen(page, 'field-formula-empty');
+    await pressButton(page, 'Cancel');
+  });
   await addField(page, 'Number', 'Width', async () => {
     await page.getByRole('checkbox', {name: 'cm', exact: true}).click();
     await fillInput(page, 'Minimum', '50');
@@ -89,6 +95,7 @@ test('editing a published template', async ({team, openProjectAs}) => {
   for (const name of ['Pothole repair', 'Drainage cleaning', 'Incident']) {
     await addStarter(page, name);
   }
+  await page.getByRole('status').waitFor({state: 'hidden'});
   await pressButton(page, 'New template');
   await captureScreen(page, 'template-new');
   await pressButton(getSheet(page, 'New template'), 'Blank template');
@@ -121,12 +128,15 @@ test('editing a published template', async ({team, openProjectAs}) => {
   await addField(page, 'Signature', 'Supervisor’s signature');
   await chooseFieldAction(page, 'Remarks', 'Delete');
   await captureScreen(page, 'field-deleted');
+  await page.getByRole('status').waitFor({state: 'hidden'});
   await pressButton(page, 'Publish');
   await captureMainScreen(page, 'template-publish');
   await pressButton(page, 'Close');
   await pressButton(page, 'Template menu');
   await captureScreen(page, 'template-menu');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard draft');
+  await captureScreen(page, 'template-discard-draft');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
 
   await openCard(page, 'Incident');
@@ -165,6 +175,18 @@ test('two administrators publish', async ({team, openProjectAs}) => {
   await captureScreen(otherPage, 'template-outdated');
 });
 
+test('two administrators edit one draft', async ({team, openProjectAs}) => {
+  await publishPotholeTemplate(team);
+  const [page, otherPage] = [await openProjectAs(team.admin), await openProjectAs(team.admin)];
+  await openTemplate(page, 'Pothole');
+  await openTemplate(otherPage, 'Pothole');
+  await addField(page, 'Text', 'Remarks');
+  await getFieldButton(otherPage, 'Remarks').waitFor();
+  await addField(otherPage, 'Number', 'Depth');
+  await page.getByText('Someone else changed this draft').waitFor();
+  await captureScreen(page, 'template-other-draft');
+});
+
 test('catalogs', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);
   await openTab(page, 'Catalogs');
@@ -177,8 +199,11 @@ test('catalogs', async ({team, openProjectAs}) => {
   await captureScreen(page, 'catalog-editor-empty');
   await pressButton(page, 'Add item');
   await captureScreen(page, 'catalog-item-new');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'catalog-item-error');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
+  await captureScreen(page, 'catalogs-first');
 
   await addStarter(page, 'Pavement inspection');
   await openCatalog(page, 'Pavement distress');
@@ -213,16 +238,17 @@ test('catalogs', async ({team, openProjectAs}) => {
   await captureScreen(page, 'catalog-import-column');
 });
 
-test('editors in Spanish', async ({team, openDevice}) => {
+test('editors in Spanish', async ({team, openProjectAs}) => {
   await createCatalog(team.admin, team.project.id, 'Conceptos de obra', {
     'N-CSV-CAR-2-02-003': 'Bacheo superficial aislado con mezcla asfáltica en caliente',
   });
-  const page = await openDevice({locale: 'es-MX'});
-  await page.getByRole('textbox').first().fill(team.admin.email);
-  await fillInput(page, 'Contraseña', team.admin.password);
-  await pressButton(page, 'Iniciar sesión');
-  await openProject(page, team.project.name);
+  const page = await openProjectAs(team.admin, {
+    locale: 'es-MX',
+    viewport: {width: 360, height: 740},
+  });
   await openTab(page, 'Plantillas');
+  await page.getByText('Plantillas listas para usar').waitFor();
+  await captureScreen(page, 'templates-empty-es');
   await pressButton(page, 'Agregar Limpieza de drenaje');
   await page.getByRole('status').waitFor();
   await openCard(page, 'Limpieza de drenaje');
@@ -233,11 +259,73 @@ test('editors in Spanish', async ({team, openDevice}) => {
   await page.getByRole('button', {name: 'Tipo: Número'}).click();
   await captureScreen(page, 'field-types-es');
   await pressButton(page, 'Número');
+  await page.getByRole('button', {name: 'Cálculo'}).click();
+  await captureScreen(page, 'field-formula-es');
+  await pressButton(page, 'Aplicar');
+  await pressButton(page, 'Guardar campo');
+  await getFieldButton(page, 'Causa de la obstrucción').click();
+  await page.getByRole('switch', {name: 'Obligatorio'}).click();
+  await page.getByRole('button', {name: 'Cuándo mostrarlo'}).click();
+  await captureScreen(page, 'field-condition-es');
+  await pressButton(page, 'Mostrar siempre');
+  await pressButton(page, 'Guardar campo');
+  await pressButton(page, 'Publicar');
+  await captureScreen(page, 'template-publish-es');
   await pressButton(page, 'Cerrar');
   await openTab(page, 'PDF');
   await captureScreen(page, 'template-pdf-es');
-  await page.getByRole('button').first().click();
+  await pressButton(page, 'Atrás');
+  await captureScreen(page, 'templates-es');
   await openTab(page, 'Catálogos');
   await openCard(page, 'Conceptos de obra');
   await captureScreen(page, 'catalog-editor-es');
+  await pressButton(page, 'Agregar');
+  await captureScreen(page, 'catalog-item-es');
+  await pressButton(page, 'Cerrar');
+  await configureDevice(page, {
+    clipboardText:
+      'Clave,Concepto\nN-CSV-CAR-2-02-002,Sellado de grietas aisladas\n,Bacheo profundo',
+  });
+  await pressButton(page, 'Importar');
+  await pressButton(page, 'Pegar del portapapeles');
+  await captureScreen(page, 'catalog-import-es');
+});
+
+test('long names in the editors', async ({team, openProjectAs}) => {
+  const name = 'Inspection of bridges, box culverts and retaining walls after the rainy season';
+  const label = 'Condition of the expansion joints and the bearings at both abutments';
+  const catalogId = await createCatalog(team.admin, team.project.id, label, {J1: label});
+  await publishTemplate(team.admin, team.project.id, {
+    name,
+    fields: [
+      {key: 'joints', label, type: 'list', catalogId, required: true},
+      {
+        key: 'photos',
+        label: 'Photos',
+        type: 'photo',
+        condition: {fieldKey: 'joints', operator: 'is', code: 'J1'},
+      },
+    ],
+  });
+  const page = await openProjectAs(team.admin);
+  await waitUntilSynced(page);
+  await openTab(page, 'Catalogs');
+  await captureScreen(page, 'catalogs-long-text');
+  await openTab(page, 'Templates');
+  await captureScreen(page, 'templates-long-text');
+  await openCard(page, name);
+  await captureScreen(page, 'template-editor-long-text');
+});
+
+test('editors offline before the first sync', async ({team, openDevice}) => {
+  const page = await openDevice();
+  await page.route(CHANGES_URL, route => route.abort());
+  await signIn(page, team.admin);
+  await openProject(page, team.project.name);
+  await openTab(page, 'Catalogs');
+  await page.getByText('Could not load this project').waitFor();
+  await captureScreen(page, 'catalogs-error');
+  await page.context().setOffline(true);
+  await openTab(page, 'Templates');
+  await captureScreen(page, 'templates-not-downloaded');
 });

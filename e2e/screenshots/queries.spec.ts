@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
-import {pressButton, waitUntilSynced} from '../support/account';
+import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {test} from '../support/fixtures';
 import {openTab, scrollBy, switchToSpanish} from '../support/navigation';
 import {filterByKm, getBar, getCount, openSavedQueries} from '../support/queries';
+import {createWorkHistory} from '../support/workHistory';
 
 const QUERY_URL = '**/queries/run';
 
@@ -81,4 +82,63 @@ test('queries in Spanish', async ({contract, openProjectAs}) => {
   await openTab(page, 'Totales');
   await scrollBy(page, 450);
   await captureScreen(page, 'queries-totals-es');
+  await openTab(page, 'Tendencias');
+  await captureScreen(page, 'queries-trends-es');
+  await scrollBy(page, -2000);
+  await pressButton(page, 'Fecha');
+  await page.getByRole('radio', {name: 'De aprobación'}).click();
+  await captureScreen(page, 'queries-date-es');
+});
+
+test('charts that overflow', async ({team, openProjectAs}) => {
+  await createWorkHistory(team);
+  const page = await openProjectAs(team.supervisor);
+  await openTab(page, 'Queries');
+  await waitForCount(page);
+  await scrollBy(page, 330);
+  await captureScreen(page, 'queries-long-text');
+  await pressButton(page, 'Show all 10');
+  await captureMainScreen(page, 'queries-all-bars');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Totals');
+  await pressButton(page, 'Show all 10');
+  await captureMainScreen(page, 'queries-all-subtotals');
+  await pressButton(page, 'Close');
+  await openTab(page, 'Trends');
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'queries-weeks');
+  await pressButton(page, 'Earlier weeks');
+  await captureScreen(page, 'queries-weeks-earlier');
+  await page.setViewportSize({width: 320, height: 568});
+  await pressButton(page, 'Later weeks');
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'queries-weeks-small');
+});
+
+test('filter and saved query sheets', async ({team, openProjectAs}) => {
+  await createWorkHistory(team);
+  const page = await openProjectAs(team.supervisor);
+  await openTab(page, 'Queries');
+  await waitForCount(page);
+  await pressButton(page, 'Agent');
+  await captureScreen(page, 'queries-agent');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Date');
+  await page.getByRole('radio', {name: 'Date approved'}).click();
+  await page.getByRole('radio', {name: 'This month'}).click();
+  await pressButton(page, 'Date: Approved: This month');
+  await captureMainScreen(page, 'queries-date');
+  await pressButton(page, 'Done');
+
+  await pressButton(page, 'Save query');
+  await fillInput(page, 'Query name', 'Routine maintenance approved for this month’s invoice');
+  await captureScreen(page, 'queries-name');
+  await pressButton(page, 'Save');
+  await page.getByRole('status').waitFor();
+  await page.getByRole('status').waitFor({state: 'hidden'});
+  await pressButton(page, 'Save query');
+  await captureScreen(page, 'queries-save-choice');
+  await pressButton(page, 'Close');
+  await (await openSavedQueries(page)).getByRole('button', {name: /^Delete/}).click();
+  await captureScreen(page, 'queries-delete');
 });

@@ -21,6 +21,9 @@ test('report settings', async ({team, openProjectAs}) => {
   await captureScreen(page, 'report-settings-sign-offs');
   await page.getByRole('img', {name: /first page/}).scrollIntoViewIfNeeded();
   await captureMainScreen(page, 'report-settings');
+  await pressButton(page, 'Remove logo of the contractor');
+  await captureScreen(page, 'report-settings-remove-logo');
+  await pressButton(page, 'Cancel');
 
   await page.context().setOffline(true);
   await fillInput(page, 'Client name', 'Western Highways Authority '.repeat(8));

@@ -1,0 +1,68 @@
+import {getData} from '../../dev/seed/account';
+import {
+  chooseMemberAction,
+  createProject,
+  fillInput,
+  pressButton,
+  waitUntilSynced,
+} from '../support/account';
+import {captureScreen} from '../support/captureScreen';
+import {test} from '../support/fixtures';
+import {openProject, openTab, scrollBy, signIn} from '../support/navigation';
+
+test('a project with one member', async ({team, openDevice}) => {
+  const page = await openDevice();
+  await signIn(page, team.admin);
+  await createProject(page, 'Route 57 upkeep');
+  await openProject(page, 'Route 57 upkeep');
+  await waitUntilSynced(page);
+  await openTab(page, 'Members');
+  await captureScreen(page, 'members-alone');
+});
+
+test('member actions', async ({team, openProjectAs}) => {
+  const {admin, agent, project} = team;
+  const params = {path: {id: project.id}, query: {pendingCount: 6}};
+  await getData(agent.api.GET('/projects/{id}/changes', {params}));
+  const page = await openProjectAs(admin);
+  await openTab(page, 'Members');
+
+  await chooseMemberAction(page, admin.displayName, 'Change role');
+  await captureScreen(page, 'members-role');
+  await page.getByRole('radio', {name: 'Agent'}).click();
+  await captureScreen(page, 'members-last-administrator');
+  await pressButton(page.getByRole('dialog'), 'Close');
+
+  await page.getByRole('button', {name: agent.displayName}).click();
+  await captureScreen(page, 'members-actions');
+  await pressButton(page, 'Remove member');
+  await captureScreen(page, 'members-remove-pending');
+  await pressButton(page, 'Remove');
+
+  await pressButton(page, 'Invite member');
+  await fillInput(page, 'E-mail', admin.email);
+  await pressButton(page, 'Send invitation');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'members-invite-error');
+  await fillInput(
+    page,
+    'E-mail',
+    'maria.guadalupe.hernandez.villanueva@conservacion-del-nevado.example',
+  );
+  await pressButton(page, 'Send invitation');
+  await page.getByText('Invitation sent').waitFor();
+  await page.getByRole('status').waitFor({state: 'hidden'});
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'members-long-text');
+});
+
+test('inviting offline, in Spanish', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin, {
+    locale: 'es-MX',
+    viewport: {width: 360, height: 740},
+  });
+  await openTab(page, 'Miembros');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Invitar miembro');
+  await captureScreen(page, 'members-invite-offline-es');
+});
