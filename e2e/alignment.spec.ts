@@ -155,7 +155,7 @@ test.describe('alignment screen', () => {
     await page.getByText('To the north-west').waitFor();
     await page.context().setOffline(true);
     await pressButton(page, 'Flip direction');
-    await expect(page.getByRole('alert')).toContainText('needs a connection');
+    await expect(page.getByRole('alert')).toContainText('could not be reached');
 
     await page.context().setOffline(false);
 
