@@ -287,6 +287,24 @@ for (const {state, text, button} of RECOVERABLE_STATES) {
   });
 }
 
+test('a job whose records changed can be generated again in its format', async ({
+  team,
+  openDevice,
+}) => {
+  await createJob(team, 'kml');
+  const page = await openDevice();
+  await rewriteFeedJobs(page, jobs =>
+    jobs.map(job => ({...job, status: 'failed', error: 'records_changed', files: []})),
+  );
+  await signIn(page, team.supervisor);
+  await openProject(page, team.project.name);
+  await openTab(page, 'Deliverables');
+
+  await pressButton(page, 'Generate again');
+
+  await expect(page.getByRole('button', {name: 'Generate KML'})).toBeEnabled();
+});
+
 test('an administrator reaches the report settings from the tab', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);
   await openTab(page, 'Deliverables');

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {validateName} from '../../domain/names';
-import {Banner, Button, Sheet, TextField} from '../ui';
-import {useGuardedClose} from '../useDiscardGuard';
+import {FormSheet} from '../FormSheet';
+import {TextField} from '../ui';
 import {useTextField, useValidatedForm} from '../useValidatedForm';
 
 interface NameSheetProps {
@@ -37,21 +37,8 @@ export function NameSheet({
     },
   });
   const nameField = useTextField(form.control, 'name');
-  const requestClose = useGuardedClose(form.isDirty, onClose);
   return (
-    <Sheet
-      visible
-      title={title}
-      onClose={requestClose}
-      footer={
-        <Button
-          size="large"
-          label={submitLabel}
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
-    >
+    <FormSheet title={title} form={form} submitLabel={submitLabel} onClose={onClose}>
       <TextField
         {...nameField}
         label={label}
@@ -59,7 +46,6 @@ export function NameSheet({
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      {form.formError !== undefined && <Banner tone="danger" message={form.formError} />}
-    </Sheet>
+    </FormSheet>
   );
 }

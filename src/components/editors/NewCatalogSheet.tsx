@@ -10,8 +10,8 @@ import {
 } from '../../domain/limits';
 import {validateName} from '../../domain/names';
 import {saveCatalog, selectCatalogs, useAppDispatch, useAppSelector} from '../../redux';
-import {Banner, Button, Sheet, TextField} from '../ui';
-import {useGuardedClose} from '../useDiscardGuard';
+import {FormSheet} from '../FormSheet';
+import {TextField} from '../ui';
 import {useTextField, useValidatedForm} from '../useValidatedForm';
 
 interface NewCatalogSheetProps {
@@ -55,24 +55,13 @@ export function NewCatalogSheet({
   });
   const nameField = useTextField(form.control, 'name');
   const labelsField = useTextField(form.control, 'labels');
-  const requestClose = useGuardedClose(form.isDirty, onClose);
 
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={t('catalogs.create')}
-      onClose={requestClose}
-      footer={
-        <>
-          {form.formError !== undefined && <Banner tone="danger" message={form.formError} />}
-          <Button
-            size="large"
-            label={t('catalogs.createAction')}
-            loading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }
+      form={form}
+      submitLabel={t('catalogs.createAction')}
+      onClose={onClose}
     >
       <TextField
         {...nameField}
@@ -89,6 +78,6 @@ export function NewCatalogSheet({
         autoFocus={initialName !== ''}
         multiline
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -47,7 +47,7 @@ export function DeliverablesTab({
   projectId,
   header,
   onSelectTab,
-  onStatusFilterChange,
+  onRecordsViewChange,
 }: ProjectTabProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -87,7 +87,7 @@ export function DeliverablesTab({
   const stepHandlers: Record<NextStep, () => void> = {
     file: () => onSelectTab('records'),
     review: () => {
-      onStatusFilterChange(['submitted']);
+      onRecordsViewChange({filters: {statuses: ['submitted']}, isMapShown: false});
       onSelectTab('records');
     },
     generate: openNewDeliverable,

@@ -163,6 +163,13 @@ describe('when someone else stores a draft after an edit', () => {
   });
 });
 
+test('an edit whose stored draft someone else discarded is marked as not saved', async () => {
+  const app = await openEditor();
+  await editDepth(app, 'Label', 'Thickness');
+  await runAction(app, () => app.dispatch(updateTemplate(template.id, {draftFields: undefined})));
+  expect(screen.getByText('Draft not saved')).toBeTruthy();
+});
+
 test('a stored draft of an earlier version can give way to the current one', async () => {
   const {app} = await startApp({role: 'admin', isOnline: false});
   await publishFields(app, [{key: 'lane', label: 'Lane', type: 'text'}]);

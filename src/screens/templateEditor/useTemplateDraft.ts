@@ -17,7 +17,7 @@ export interface DraftState {
   currentVersion?: TemplateVersion;
   /** Someone else published after the draft started. */
   isOutdated: boolean;
-  /** Their publish removed the stored draft, so it exists only on this screen until the next edit. */
+  /** Someone published or discarded the stored draft. Until the next edit, only this screen has it. */
   isUnsaved: boolean;
   /** Someone else stored a draft after the last edit on this screen. */
   hasOtherDraft: boolean;
@@ -45,7 +45,7 @@ export function useTemplateDraft(template: Template): DraftState {
   const baseVersionId = draft ? draft.baseVersionId : template.currentVersionId;
   const isOutdated = baseVersionId !== template.currentVersionId;
 
-  const isWriting = localDraft !== lastWrittenDraft;
+  const isWriting = localDraft !== undefined && localDraft !== lastWrittenDraft;
   const hasOtherDraft =
     localDraft !== undefined &&
     !isWriting &&
@@ -80,7 +80,7 @@ export function useTemplateDraft(template: Template): DraftState {
     draft,
     currentVersion,
     isOutdated,
-    isUnsaved: isOutdated && template.draftFields === undefined,
+    isUnsaved: draft !== undefined && !isWriting && storedDraft === undefined,
     hasOtherDraft,
     showOtherDraft: () => setLocalDraft(undefined),
     getLatestFields: () => latest.current.fields,
