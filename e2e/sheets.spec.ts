@@ -2,6 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 import {pressButton} from './support/account';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
+import {createTouchInput} from './support/touch';
 
 const STEP_COUNT = 10;
 
@@ -15,22 +16,18 @@ async function dragSheet(sheet: Locator, distance: number): Promise<() => Promis
   await title.hover();
   const {x, y, width, height} = (await title.boundingBox())!;
   const page = sheet.page();
-  const session = await page.context().newCDPSession(page);
-  const sendTouch = (type: 'touchStart' | 'touchMove', offset: number) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [{x: x + width / 2, y: y + height / 2 + offset}],
-    });
+  const {sendEvent} = await createTouchInput(page);
+  const getPoints = (offset: number) => [{x: x + width / 2, y: y + height / 2 + offset}];
 
-  await sendTouch('touchStart', 0);
+  await sendEvent('touchStart', getPoints(0));
   for (let step = 1; step <= STEP_COUNT; step++) {
-    await sendTouch('touchMove', (distance * step) / STEP_COUNT);
+    await sendEvent('touchMove', getPoints((distance * step) / STEP_COUNT));
   }
   return async () => {
     // A pause and a last small move bring the velocity to zero, so that only the distance counts.
     await page.waitForTimeout(200);
-    await sendTouch('touchMove', distance + 1);
-    await session.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await sendEvent('touchMove', getPoints(distance + 1));
+    await sendEvent('touchEnd');
   };
 }
 

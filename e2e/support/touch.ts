@@ -5,12 +5,15 @@ export interface Point {
   y: number;
 }
 
+type TouchEventType = 'touchStart' | 'touchMove' | 'touchEnd';
+
 interface PointerPath {
   from: Point;
   to: Point;
 }
 
 interface TouchInput {
+  sendEvent(type: TouchEventType, points?: Point[]): Promise<unknown>;
   /** Moves one pointer along each path, all at the same time. */
   drag(...paths: PointerPath[]): Promise<void>;
   doubleTap(point: Point): Promise<void>;
@@ -25,13 +28,14 @@ function interpolatePoint({from, to}: PointerPath, progress: number): Point {
 /** Sends touch events through CDP, because Playwright's touchscreen only taps. */
 export async function createTouchInput(page: Page): Promise<TouchInput> {
   const session = await page.context().newCDPSession(page);
-  const sendEvent = (type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[] = []) =>
+  const sendEvent = (type: TouchEventType, points: Point[] = []) =>
     session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map((point, id) => ({...point, id})),
     });
 
   return {
+    sendEvent,
     async drag(...paths) {
       const getPoints = (progress: number) => paths.map(path => interpolatePoint(path, progress));
       await sendEvent('touchStart', getPoints(0));
