@@ -15,6 +15,7 @@ import {
   selectSyncSummary,
   selectTemplate,
   syncNow,
+  updateTemplate,
 } from '../../src/redux';
 import type {Field} from '../../src/types/api';
 import {getData, type Account} from '../seed/account';
@@ -113,6 +114,28 @@ describe('the app against the server', {timeout: 300_000}, () => {
     await admin.setOnline(true);
     assert.deepEqual(selectSyncItems(admin.state), []);
     assert.ok((await getRecord(team.admin, recordId)).photos[0]?.remoteKey);
+  });
+
+  test("queued template edits do not undo another device's edit of other properties", async () => {
+    const {team, admin, templateId, fields} = await setUp();
+    const otherDevice = await startApp(team.admin);
+    await admin.setOnline(false);
+    await admin.dispatch(updateTemplate(templateId, {photosPerPage: 2}));
+    await admin.dispatch(updateTemplate(templateId, {pdfLayout: 'table'}));
+    await admin.dispatch(updateTemplate(templateId, {name: 'Crack'}));
+    await otherDevice.dispatch(updateTemplate(templateId, {archived: true, draftFields: fields}));
+    await syncApps(otherDevice);
+
+    await admin.setOnline(true);
+
+    const {name, pdfLayout, photosPerPage, archived, draftFields} = selectTemplate(
+      admin.state,
+      templateId,
+    )!;
+    assert.deepEqual(
+      {name, pdfLayout, photosPerPage, archived, draftFields},
+      {name: 'Crack', pdfLayout: 'table', photosPerPage: 2, archived: true, draftFields: fields},
+    );
   });
 
   test('a PUT that is sent ten times at once makes one record', async () => {

@@ -290,6 +290,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/EntityId'
         - $ref: '#/components/parameters/OperationId'
+        - $ref: '#/components/parameters/KeptKeys'
       requestBody:
         required: true
         content:
@@ -324,6 +325,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/EntityId'
         - $ref: '#/components/parameters/OperationId'
+        - $ref: '#/components/parameters/KeptKeys'
       requestBody:
         required: true
         content:
@@ -595,6 +597,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/EntityId'
         - $ref: '#/components/parameters/OperationId'
+        - $ref: '#/components/parameters/KeptKeys'
       requestBody:
         required: true
         content:
@@ -618,6 +621,7 @@ paths:
       parameters:
         - $ref: '#/components/parameters/EntityId'
         - $ref: '#/components/parameters/OperationId'
+        - $ref: '#/components/parameters/KeptKeys'
       requestBody:
         required: true
         content:
@@ -1101,6 +1105,19 @@ components:
       description: The operationId of a queued write. A replay returns the original outcome.
       schema:
         $ref: '#/components/schemas/Id'
+    KeptKeys:
+      name: keep
+      in: query
+      description: >-
+        The properties of the body that the user did not edit. An existing entity keeps its values for them,
+        so that a queued edit does not undo that of another user.
+      explode: false
+      schema:
+        type: array
+        x-go-type-skip-optional-pointer: true
+        maxItems: 10
+        items:
+          type: string
   responses:
     ProblemResponse:
       description: The request was rejected or failed.

@@ -31,6 +31,7 @@ interface OperationTarget {
   /** The operationId. */
   id: string;
   entityId: string;
+  keptKeys?: string[];
 }
 
 function toWrite(
@@ -39,7 +40,8 @@ function toWrite(
   target: OperationTarget,
   data?: object,
 ): AxiosRequestConfig {
-  return {method, url, data, headers: {'Idempotency-Key': target.id}};
+  const params = {keep: target.keptKeys?.join(',') || undefined};
+  return {method, url, params, data, headers: {'Idempotency-Key': target.id}};
 }
 
 /** The reads of the change feed and the writes that go through the operation queue. */

@@ -19,6 +19,8 @@ export type Write = {
   entityId: string;
   /** For a record, the updatedAt of the server copy that the user saw. */
   baseUpdatedAt?: string;
+  /** The properties of `input` that the user did not edit, for which the server keeps its values. */
+  keptKeys?: string[];
 } & (
   | {type: 'saveProject'; input: ProjectInput}
   | {type: 'saveReportSettings'; input: ReportSettings}

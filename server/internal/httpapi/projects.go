@@ -8,12 +8,12 @@ func (h *handler) ListProjects(ctx context.Context, _ ListProjectsRequestObject)
 }
 
 func (h *handler) SaveProject(ctx context.Context, request SaveProjectRequestObject) (SaveProjectResponseObject, error) {
-	access, err := h.service.SaveProject(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body)
+	access, err := h.service.SaveProject(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body, request.Params.Keep)
 	return SaveProject200JSONResponse(access), err
 }
 
 func (h *handler) SaveReportSettings(ctx context.Context, request SaveReportSettingsRequestObject) (SaveReportSettingsResponseObject, error) {
-	project, err := h.service.SaveReportSettings(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body)
+	project, err := h.service.SaveReportSettings(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body, request.Params.Keep)
 	return SaveReportSettings200JSONResponse(project), err
 }
 

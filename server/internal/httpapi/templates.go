@@ -3,7 +3,7 @@ package httpapi
 import "context"
 
 func (h *handler) SaveTemplate(ctx context.Context, request SaveTemplateRequestObject) (SaveTemplateResponseObject, error) {
-	template, err := h.service.SaveTemplate(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body)
+	template, err := h.service.SaveTemplate(ctx, getActor(ctx), request.Params.IdempotencyKey, request.ID, *request.Body, request.Params.Keep)
 	return SaveTemplate200JSONResponse(template), err
 }
 

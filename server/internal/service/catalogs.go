@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"slices"
 
 	"tramo/server/internal/model"
 	"tramo/server/internal/store"
@@ -13,7 +14,7 @@ const maxCatalogItemCount = 10_000
 
 // SaveCatalog creates or renames a catalog, and adds or updates the given items. It deletes no item.
 func (s *Service) SaveCatalog(
-	ctx context.Context, actor model.Actor, operationID, catalogID model.ID, input model.CatalogInput,
+	ctx context.Context, actor model.Actor, operationID, catalogID model.ID, input model.CatalogInput, keptKeys []string,
 ) (model.CatalogResult, error) {
 	return applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (result model.CatalogResult, err error) {
 		if _, err := lockProjectAs(ctx, tx, actor, input.ProjectID, model.RoleAdmin); err != nil {
@@ -24,7 +25,9 @@ func (s *Service) SaveCatalog(
 			return result, err
 		}
 		result.Catalog = model.Catalog{ID: catalogID, ProjectID: input.ProjectID}
-		if result.Catalog.Name, err = requireName("name", input.Name); err != nil {
+		if isStored := err == nil; isStored && slices.Contains(keptKeys, "name") {
+			result.Catalog.Name = stored.Name
+		} else if result.Catalog.Name, err = requireName("name", input.Name); err != nil {
 			return result, err
 		}
 		if result.Items, err = buildCatalogItems(ctx, tx, catalogID, input.Items); err != nil {

@@ -24,12 +24,8 @@ func (s *Service) ListProjects(ctx context.Context, actor model.Actor) (model.Pr
 
 // SaveProject edits a project, or creates it with the actor as its administrator.
 func (s *Service) SaveProject(
-	ctx context.Context, actor model.Actor, operationID, projectID model.ID, input model.ProjectInput,
+	ctx context.Context, actor model.Actor, operationID, projectID model.ID, input model.ProjectInput, keptKeys []string,
 ) (model.ProjectAccess, error) {
-	input, err := normalizeProjectInput(input)
-	if err != nil {
-		return model.ProjectAccess{}, err
-	}
 	return applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (model.ProjectAccess, error) {
 		if _, err := tx.GetProject(ctx, projectID); errors.Is(err, store.ErrNotFound) {
 			return s.createProject(ctx, tx, actor, projectID, input)
@@ -40,14 +36,20 @@ func (s *Service) SaveProject(
 		if err != nil {
 			return access, err
 		}
-		applyProjectInput(&access.Project, input)
+		edit, err := keepStoredProperties(input, access.Project, keptKeys)
+		if err != nil {
+			return access, err
+		}
+		if err := applyProjectInput(&access.Project, edit); err != nil {
+			return access, err
+		}
 		return access, tx.UpdateProject(ctx, access.Project)
 	})
 }
 
 // SaveReportSettings sets the layout of the project's deliverables.
 func (s *Service) SaveReportSettings(
-	ctx context.Context, actor model.Actor, operationID, projectID model.ID, settings model.ReportSettings,
+	ctx context.Context, actor model.Actor, operationID, projectID model.ID, settings model.ReportSettings, keptKeys []string,
 ) (model.Project, error) {
 	settings.ContractorName = normalizeName(settings.ContractorName)
 	settings.ClientName = normalizeName(settings.ClientName)
@@ -60,7 +62,9 @@ func (s *Service) SaveReportSettings(
 		if err != nil {
 			return model.Project{}, err
 		}
-		access.Project.ReportSettings = settings
+		if access.Project.ReportSettings, err = keepStoredProperties(settings, access.Project.ReportSettings, keptKeys); err != nil {
+			return model.Project{}, err
+		}
 		return access.Project, tx.UpdateProject(ctx, access.Project)
 	})
 }
@@ -120,7 +124,9 @@ func (s *Service) createProject(
 	if input.Language != nil {
 		project.ReportSettings.Language = *input.Language
 	}
-	applyProjectInput(&project, input)
+	if err := applyProjectInput(&project, input); err != nil {
+		return model.ProjectAccess{}, err
+	}
 	if err := tx.InsertProject(ctx, project); err != nil {
 		return model.ProjectAccess{}, err
 	}
@@ -135,13 +141,18 @@ func (s *Service) createProject(
 	return model.ProjectAccess{Project: project, MembershipID: membership.ID, Role: membership.Role}, tx.SaveMembership(ctx, membership)
 }
 
-func applyProjectInput(project *model.Project, input model.ProjectInput) {
+func applyProjectInput(project *model.Project, input model.ProjectInput) error {
+	input, err := normalizeProjectInput(input)
+	if err != nil {
+		return err
+	}
 	project.Name = input.Name
 	project.ContractNumber = input.ContractNumber
 	project.RoadName = input.RoadName
 	project.KmStart = input.KmStart
 	project.KmEnd = input.KmEnd
 	project.TimeZone = input.TimeZone
+	return nil
 }
 
 func normalizeProjectInput(input model.ProjectInput) (model.ProjectInput, error) {

@@ -13,7 +13,7 @@ import (
 
 // SaveTemplate creates or edits a template. Its draft is validated only when it is published.
 func (s *Service) SaveTemplate(
-	ctx context.Context, actor model.Actor, operationID, templateID model.ID, input model.TemplateInput,
+	ctx context.Context, actor model.Actor, operationID, templateID model.ID, input model.TemplateInput, keptKeys []string,
 ) (model.Template, error) {
 	return applyOperation(ctx, s, actor, operationID, func(tx *store.Tx) (model.Template, error) {
 		if _, err := lockProjectAs(ctx, tx, actor, input.ProjectID, model.RoleAdmin); err != nil {
@@ -23,16 +23,22 @@ func (s *Service) SaveTemplate(
 		if err := requireProjectOrMissing(err, template.ProjectID, input.ProjectID); err != nil {
 			return template, err
 		}
-		if template.Name, err = requireName("name", input.Name); err != nil {
+		edit := input
+		if isStored := err == nil; isStored {
+			if edit, err = keepStoredProperties(input, template, keptKeys); err != nil {
+				return template, err
+			}
+		}
+		if template.Name, err = requireName("name", edit.Name); err != nil {
 			return template, err
 		}
 		template.ID = templateID
 		template.ProjectID = input.ProjectID
-		template.PdfLayout = input.PdfLayout
-		template.PhotosPerPage = input.PhotosPerPage
-		template.Archived = input.Archived
-		template.DraftFields = input.DraftFields
-		template.DraftBaseVersionID = input.DraftBaseVersionID
+		template.PdfLayout = edit.PdfLayout
+		template.PhotosPerPage = edit.PhotosPerPage
+		template.Archived = edit.Archived
+		template.DraftFields = edit.DraftFields
+		template.DraftBaseVersionID = edit.DraftBaseVersionID
 		return template, tx.SaveTemplate(ctx, template)
 	})
 }

@@ -4,20 +4,29 @@ import type {UserApi} from '../../api/userApi';
 import type {FilePath} from '../../platform/services';
 import type {AlignmentPreview, Project, ProjectInput, ReportSettings} from '../../types/api';
 import {removeProject, storeProject} from '../entities/projectRows';
-import {queueWrite} from '../queue/operations';
+import {listUnchangedKeys, queueWrite} from '../queue/operations';
 import {createOnlineThunk} from '../onlineThunk';
 import {selectLanguage} from '../settings/selectors';
 import type {ActiveSession, AsyncThunk} from '../thunk';
+import {selectProject} from './selectors';
 
 export function saveProject(id: string, project: ProjectInput): AsyncThunk {
   return (dispatch, getState) => {
     const input = {language: selectLanguage(getState()), ...project};
-    return dispatch(queueWrite({type: 'saveProject', projectId: id, entityId: id, input}));
+    const keptKeys = listUnchangedKeys(project, selectProject(getState(), id));
+    return dispatch(
+      queueWrite({type: 'saveProject', projectId: id, entityId: id, input, keptKeys}),
+    );
   };
 }
 
 export function saveReportSettings(projectId: string, input: ReportSettings): AsyncThunk {
-  return queueWrite({type: 'saveReportSettings', projectId, entityId: projectId, input});
+  return (dispatch, getState) => {
+    const keptKeys = listUnchangedKeys(input, selectProject(getState(), projectId)?.reportSettings);
+    return dispatch(
+      queueWrite({type: 'saveReportSettings', projectId, entityId: projectId, input, keptKeys}),
+    );
+  };
 }
 
 /** Also discards the user's pending work in the project. */

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import {v4 as createUuid} from 'uuid';
 import type {Operation, OperationType, Write} from '../../storage/operations';
 import type {Transaction} from '../../storage/transaction';
@@ -55,12 +56,31 @@ export function putQueue(transaction: Transaction, entityId: string, queue: Oper
   }
 }
 
+/** The `keptKeys` of an edit of `shown`, which is undefined for a new entity. */
+export function listUnchangedKeys(input: object, shown: object | undefined): string[] {
+  const shownValues = new Map(Object.entries(shown ?? {}));
+  return Object.entries(input)
+    .filter(([key, value]) => shown && isDeepEqual(value, shownValues.get(key)))
+    .map(([key]) => key);
+}
+
+/** A write also carries the edits queued before it, since it can replace their operations. */
+function narrowKeptKeys(write: Write, queue: Operation[]): string[] | undefined {
+  const earlier = queue.filter(({type}) => type === write.type);
+  return write.keptKeys?.filter(key => earlier.every(({keptKeys}) => keptKeys?.includes(key)));
+}
+
 /** Appends `write`, in place of the operations that it makes redundant. */
 export function enqueue(transaction: Transaction, write: Write, now: number): void {
   const queue = (transaction.get('operations', write.entityId) ?? []).filter(
     operation => !isWithdrawn(operation, write),
   );
-  const operation: Operation = {...write, id: createUuid(), queuedAt: new Date(now).toISOString()};
+  const operation: Operation = {
+    ...write,
+    keptKeys: narrowKeptKeys(write, queue),
+    id: createUuid(),
+    queuedAt: new Date(now).toISOString(),
+  };
   const [head] = listActiveOperations(queue);
   const last = queue[queue.length - 1];
 

@@ -2,19 +2,22 @@ import {v4 as createUuid} from 'uuid';
 import {createValidationError} from '../../api/errors';
 import {validateTemplateFields} from '../../domain/templateValidation';
 import type {Write} from '../../storage/operations';
-import type {TemplateInput, TemplateVersionInput} from '../../types/api';
-import {enqueue, queueWrite} from '../queue/operations';
+import type {Template, TemplateInput, TemplateVersionInput} from '../../types/api';
+import {enqueue, listUnchangedKeys, queueWrite} from '../queue/operations';
 import {createSessionThunk, requireEntity, type AsyncThunk} from '../thunk';
 import {selectTemplate} from './selectors';
 
-function buildSaveWrite(id: string, template: TemplateInput): Write {
+function buildSaveWrite(id: string, template: TemplateInput, shown?: Template): Write {
   const {projectId, name, pdfLayout, photosPerPage, archived} = template;
-  const draft = {
-    draftFields: template.draftFields,
-    draftBaseVersionId: template.draftBaseVersionId,
-  };
-  const input = {projectId, name, pdfLayout, photosPerPage, archived, ...draft};
-  return {type: 'saveTemplate', projectId, entityId: id, input};
+  const {draftFields, draftBaseVersionId} = template;
+  const settings = {name, pdfLayout, photosPerPage, archived};
+  const keptKeys = listUnchangedKeys({...settings, draftFields}, shown);
+  // A draft and its base version are kept or replaced together.
+  if (keptKeys.includes('draftFields')) {
+    keptKeys.push('draftBaseVersionId');
+  }
+  const input = {projectId, ...settings, draftFields, draftBaseVersionId};
+  return {type: 'saveTemplate', projectId, entityId: id, input, keptKeys};
 }
 
 export function saveTemplate(id: string, template: TemplateInput): AsyncThunk {
@@ -26,7 +29,11 @@ export function updateTemplate(id: string, changes: Partial<TemplateInput>): Asy
   return createSessionThunk(({commit, device, getState}) =>
     commit(transaction => {
       const template = requireEntity(selectTemplate(getState(), id), id);
-      enqueue(transaction, buildSaveWrite(id, {...template, ...changes}), device.clock.now());
+      enqueue(
+        transaction,
+        buildSaveWrite(id, {...template, ...changes}, template),
+        device.clock.now(),
+      );
     }),
   );
 }
