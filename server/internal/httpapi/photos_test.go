@@ -2,9 +2,11 @@ package httpapi_test
 
 import (
 	"bytes"
+	"errors"
 	"image"
 	"image/color"
 	"image/png"
+	"io"
 	"os"
 	"path/filepath"
 	"strings"
@@ -208,15 +210,82 @@ func TestPhotoRemovedFromRecordIsKept(t *testing.T) {
 
 func TestDeletingDraftRemovesItsFiles(t *testing.T) {
 	f := newRecordFixture(t)
-	input := f.newInputWithPhoto(f.jpeg)
-	input.Status = model.RecordInputStatusDraft
-	draft := f.agent.CreateRecord(input)
-	f.agent.UploadPhoto(draft.ID, input.Photos[0].ID, f.jpeg).RequireSuccess()
+	draft := f.createDraftWithPhoto()
+	f.agent.UploadPhoto(draft.ID, draft.Photos[0].ID, f.jpeg).RequireSuccess()
 	f.server.RunDueJobs()
 
 	f.agent.Delete("/records/" + draft.ID).RequireSuccess()
 
 	assert.Empty(t, f.listStoredFiles(t))
+}
+
+// uploadWithPause uploads f.jpeg as the photo of record, and calls duringPause halfway through.
+func (f *recordFixture) uploadWithPause(t *testing.T, record model.Record, duringPause func()) error {
+	t.Helper()
+	reader, writer := io.Pipe()
+	result := make(chan error)
+	go func() {
+		_, err := f.server.App.Service.UploadPhoto(t.Context(), f.getAgentActor(), record.ID, record.Photos[0].ID, reader)
+		reader.Close()
+		result <- err
+	}()
+	_, err := writer.Write(f.jpeg[:len(f.jpeg)/2])
+	require.NoError(t, err)
+	duringPause()
+	_, err = writer.Write(f.jpeg[len(f.jpeg)/2:])
+	require.NoError(t, errors.Join(err, writer.Close()))
+	return <-result
+}
+
+func (f *recordFixture) createDraftWithPhoto() model.Record {
+	input := f.newInputWithPhoto(f.jpeg)
+	input.Status = model.RecordInputStatusDraft
+	return f.agent.CreateRecord(input)
+}
+
+func TestUploadToDraftDeletedMeanwhileStoresNothing(t *testing.T) {
+	f := newRecordFixture(t)
+	draft := f.createDraftWithPhoto()
+
+	err := f.uploadWithPause(t, draft, func() { f.agent.Delete("/records/" + draft.ID).RequireSuccess() })
+
+	assert.Error(t, err)
+	assert.Empty(t, f.listStoredFiles(t))
+}
+
+func TestUploadToDeletedDraftKeepsThePhotoThatReusedItsID(t *testing.T) {
+	f := newRecordFixture(t)
+	draft := f.createDraftWithPhoto()
+	expected := imagingtest.EncodeJPEG(t, imagingtest.NewImage(64, 48, color.White))
+	input := f.newInputWithPhoto(expected)
+	input.Photos[0].ID = draft.Photos[0].ID
+	var filePath string
+
+	err := f.uploadWithPause(t, draft, func() {
+		f.agent.Delete("/records/" + draft.ID).RequireSuccess()
+		filePath = getFilePath(f.agent.UploadPhoto(f.agent.CreateRecord(input).ID, input.Photos[0].ID, expected))
+	})
+
+	assert.Error(t, err)
+	assert.Equal(t, expected, f.supervisor.Get(filePath).RequireSuccess().Body)
+}
+
+func TestUploadOfMemberRemovedMeanwhileIsRejected(t *testing.T) {
+	f := newRecordFixture(t)
+
+	err := f.uploadWithPause(t, f.createDraftWithPhoto(), func() { f.admin.Delete("/memberships/" + f.agent.MembershipID).RequireSuccess() })
+
+	assert.True(t, model.HasCode(err, model.ProblemCodeForbidden), "the error is %v", err)
+}
+
+func TestPhotoRemovedFromRecordBeforeItsUploadIsKept(t *testing.T) {
+	f := newRecordFixture(t)
+	draft := f.createDraftWithPhoto()
+	f.edit(draft, f.newDraftInput()).RequireSuccess()
+
+	upload := f.agent.UploadPhoto(draft.ID, draft.Photos[0].ID, f.jpeg)
+
+	assert.Equal(t, f.jpeg, f.agent.Get(getFilePath(upload)).Body)
 }
 
 func TestJobCreatesRenditions(t *testing.T) {

@@ -41,8 +41,7 @@ func (f *recordFixture) saveConcurrently(t *testing.T, save func(index int) erro
 
 // saveNewRecord calls the service, so that a test controls the context of the request.
 func (f *recordFixture) saveNewRecord(ctx context.Context, operationID model.ID, input model.RecordInput) error {
-	actor := model.Actor{UserID: f.agent.User.ID, DisplayName: f.agent.User.DisplayName}
-	_, err := f.server.App.Service.SaveRecord(ctx, actor, operationID, model.NewID(), input)
+	_, err := f.server.App.Service.SaveRecord(ctx, f.getAgentActor(), operationID, model.NewID(), input)
 	return err
 }
 
@@ -101,4 +100,12 @@ func TestCanceledSaveDoesNotFailItsBatch(t *testing.T) {
 	for index := 0; index < len(errs); index += 2 {
 		assert.NoError(t, errs[index])
 	}
+}
+
+func TestSaveOfNonMemberLooksUpNoCatalogItem(t *testing.T) {
+	f := newRecordFixture(t)
+	f.server.DB.MustExec(`RENAME TABLE catalog_items TO unavailable_items`)
+	defer f.server.DB.MustExec(`RENAME TABLE unavailable_items TO catalog_items`)
+
+	f.server.Register("Eva Soto").Put("/records/"+model.NewID(), f.newInput()).RequireProblem(model.ProblemCodeForbidden)
 }

@@ -71,6 +71,10 @@ func (f *recordFixture) newInputWithPhoto(file []byte) model.RecordInput {
 	return input
 }
 
+func (f *recordFixture) getAgentActor() model.Actor {
+	return model.Actor{UserID: f.agent.User.ID, DisplayName: f.agent.User.DisplayName}
+}
+
 // edit sends input as the agent's edit of the copy record.
 func (f *recordFixture) edit(record model.Record, input model.RecordInput) apitest.Response {
 	input.UpdatedAt = &record.UpdatedAt

@@ -8,7 +8,10 @@ import (
 	"tramo/server/internal/store"
 )
 
-var errNotMember = model.NewError(model.ProblemCodeForbidden, "the user is not a member of the project")
+var (
+	errNotMember = model.NewError(model.ProblemCodeForbidden, "the user is not a member of the project")
+	errNotAuthor = model.NewError(model.ProblemCodeForbidden, "the user is not the author of the record")
+)
 
 // requireRole returns the actor's membership if it is active and has at least minimumRole. An unknown
 // project is forbidden too, so that the response does not reveal which ids exist.

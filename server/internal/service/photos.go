@@ -34,8 +34,20 @@ func (s *Service) UploadPhoto(
 	if err != nil {
 		return model.PhotoUploadResult{}, err
 	}
-	contentType, err := s.storeOriginal(photo, content)
+	file, err := s.files.CreateTemporary()
 	if err != nil {
+		return model.PhotoUploadResult{}, err
+	}
+	defer file.Discard()
+	contentType, err := receiveImage(file, content, photo.Sha256)
+	if err != nil {
+		return model.PhotoUploadResult{}, err
+	}
+	// During the transfer, the record can have been deleted and photoID given to the file of another.
+	if _, err := s.getPhotoForUpload(ctx, actor, recordID, photoID); err != nil {
+		return model.PhotoUploadResult{}, err
+	}
+	if err := file.Commit(getPhotoFileName(photo, originalRendition)); err != nil {
 		return model.PhotoUploadResult{}, err
 	}
 	err = s.writeRecord(ctx, &recordWrite{
@@ -43,25 +55,27 @@ func (s *Service) UploadPhoto(
 		recordID:  recordID,
 		photoIDs:  []model.ID{photoID},
 		apply: func(_ context.Context, tx *store.Tx, state batchState) (store.RecordChange, error) {
-			return s.publishPhoto(tx, state, photoID, contentType)
+			return s.publishPhoto(tx, state.Records[recordID], state.Photos[photoID], contentType)
 		},
 	})
-	if model.HasCode(err, model.ProblemCodeNotFound) {
-		err = errors.Join(err, s.removePhotoFiles(photo))
-	}
 	return model.PhotoUploadResult{RemoteKey: photoKeyPrefix + photoID}, err
 }
 
 func (s *Service) getPhotoForUpload(ctx context.Context, actor model.Actor, recordID, photoID model.ID) (store.Photo, error) {
-	photo, authorID, err := s.store.GetPhotoWithAuthor(ctx, recordID, photoID)
-	if err != nil {
-		return photo, err
+	photo, err := s.store.GetAuthoredPhoto(ctx, recordID, photoID)
+	switch {
+	case err != nil:
+		return store.Photo{}, err
+	case photo.AuthorID != actor.UserID:
+		return store.Photo{}, errNotAuthor
+	case !photo.IsAuthorMember:
+		return store.Photo{}, errNotMember
 	}
-	return photo, requireAuthor(ctx, s.store.Queries, actor, photo.ProjectID, authorID)
+	return photo.Photo, nil
 }
 
-// storeOriginal streams content to the file store, and keeps it only if it is the expected image.
-func (s *Service) storeOriginal(photo store.Photo, content io.Reader) (contentType string, err error) {
+// receiveImage streams content to file, and rejects it unless it is the image with expectedSha256.
+func receiveImage(file io.ReadWriteSeeker, content io.Reader, expectedSha256 string) (contentType string, err error) {
 	reader := bufio.NewReaderSize(io.LimitReader(content, imaging.MaxFileBytes+1), sniffedByteCount)
 	start, err := reader.Peek(sniffedByteCount)
 	if err != nil && !errors.Is(err, io.EOF) {
@@ -71,11 +85,6 @@ func (s *Service) storeOriginal(photo store.Photo, content io.Reader) (contentTy
 		return "", model.NewError(model.ProblemCodeInvalidImage, "the file is %s, expected image/jpeg or image/png", contentType)
 	}
 
-	file, err := s.files.CreateTemporary()
-	if err != nil {
-		return "", err
-	}
-	defer file.Discard()
 	hash := sha256.New()
 	// A multipart part yields 4 KB at a time, which would take one system call each.
 	writer := bufio.NewWriterSize(io.MultiWriter(file, hash), writeBufferBytes)
@@ -89,16 +98,14 @@ func (s *Service) storeOriginal(photo store.Photo, content io.Reader) (contentTy
 	if byteCount > imaging.MaxFileBytes {
 		return "", &http.MaxBytesError{Limit: imaging.MaxFileBytes}
 	}
-	if hex.EncodeToString(hash.Sum(nil)) != photo.Sha256 {
+	if hex.EncodeToString(hash.Sum(nil)) != expectedSha256 {
 		return "", model.NewError(model.ProblemCodeHashMismatch, "the SHA-256 of the file differs from the one that the record lists")
 	}
 	if _, err := file.Seek(0, io.SeekStart); err != nil {
 		return "", err
 	}
-	if _, err := imaging.ReadHeader(file); err != nil {
-		return "", convertImageError(err)
-	}
-	return contentType, file.Commit(getPhotoFileName(photo, originalRendition))
+	_, err = imaging.ReadHeader(file)
+	return contentType, convertImageError(err)
 }
 
 func convertImageError(err error) error {
@@ -115,10 +122,9 @@ func convertImageError(err error) error {
 
 // publishPhoto advances the change feed but not updatedAt, so that the arrival of a photo puts no edit
 // or review in conflict.
-func (s *Service) publishPhoto(tx *store.Tx, state batchState, photoID model.ID, contentType string) (store.RecordChange, error) {
-	photo := state.Photos[photoID]
-	record := state.Records[photo.RecordID]
+func (s *Service) publishPhoto(tx *store.Tx, record *model.Record, photo store.Photo, contentType string) (store.RecordChange, error) {
 	if record == nil {
+		// The periodic clean-up removes the file.
 		return store.RecordChange{}, model.NewError(model.ProblemCodeNotFound, "the record was deleted during the upload")
 	}
 	if photo.StoredAt != nil {

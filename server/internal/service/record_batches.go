@@ -129,23 +129,22 @@ func applyRecordWrites(ctx context.Context, tx *store.Tx, writes []*recordWrite)
 // lockBatchState takes two round trips for any number of writes.
 func lockBatchState(ctx context.Context, tx *store.Tx, writes []*recordWrite) (state batchState, err error) {
 	keys := store.RecordBatchKeys{ProjectID: writes[0].projectID}
-	var inputs []model.RecordInput
+	var saves []*recordSave
 	for _, write := range writes {
 		keys.RecordIDs, keys.PhotoIDs = append(keys.RecordIDs, write.recordID), append(keys.PhotoIDs, write.photoIDs...)
 		if save := write.save; save != nil {
 			keys.UserIDs, keys.VersionIDs = append(keys.UserIDs, save.userID), append(keys.VersionIDs, save.input.TemplateVersionID)
-			inputs = append(inputs, save.input)
+			saves = append(saves, save)
 		}
 	}
 	if state.RecordBatch, err = tx.LockRecordBatch(ctx, keys); err != nil {
 		return state, err
 	}
 	var itemKeys []store.CatalogItemKey
-	for _, input := range inputs {
-		for _, field := range state.Versions[input.TemplateVersionID].Fields {
-			for _, choice := range getValue(input.Values[field.Key].Choices) {
-				itemKeys = append(itemKeys, getCatalogItemKey(field, choice))
-			}
+	for _, save := range saves {
+		// A non-member must not be able to delay the batch with a large lookup.
+		if state.IsActiveMember[save.userID] {
+			itemKeys = append(itemKeys, listCatalogItemKeys(state.Versions[save.input.TemplateVersionID].Fields, save.input.Values)...)
 		}
 	}
 	state.catalogItems, err = tx.FindCatalogItems(ctx, itemKeys)

@@ -6,6 +6,10 @@ import (
 	"tramo/server/internal/store"
 )
 
+// maxChoiceBytes bounds the codes and labels that a record holds. The size of the request does not,
+// since the labels come from the catalogs.
+const maxChoiceBytes = 1 << 20
+
 // validRecordInput is a normalized input that satisfies its template version.
 type validRecordInput struct {
 	model.RecordInput
@@ -22,7 +26,25 @@ func validateRecordInput(state batchState, input model.RecordInput) (validRecord
 	if err := rejectFieldErrors(rules.ValidateRecord(version.Fields, input)); err != nil {
 		return validRecordInput{}, err
 	}
-	return validRecordInput{input, version}, applyCatalogLabels(state.catalogItems, version.Fields, input.Values)
+	if err := applyCatalogLabels(state.catalogItems, version.Fields, input.Values); err != nil {
+		return validRecordInput{}, err
+	}
+	return validRecordInput{input, version}, rejectOversizedChoices(input.Values)
+}
+
+func rejectOversizedChoices(values model.FieldValues) error {
+	byteCount := 0
+	for _, value := range values {
+		for _, choice := range getValue(value.Choices) {
+			byteCount += len(choice.Code) + len(choice.Label)
+		}
+	}
+	if byteCount <= maxChoiceBytes {
+		return nil
+	}
+	rejection := model.NewError(model.ProblemCodeLimitExceeded, "the chosen catalog items have %d bytes, expected at most %d", byteCount, maxChoiceBytes)
+	rejection.Limit = new(maxChoiceBytes)
+	return rejection
 }
 
 // copyTo replaces the content of record, and returns the photos that it lists for the first time.
@@ -41,6 +63,16 @@ func (input validRecordInput) copyTo(record *model.Record, storedPhotos map[mode
 
 func getCatalogItemKey(field model.Field, choice model.CatalogChoice) store.CatalogItemKey {
 	return store.CatalogItemKey{CatalogID: getValue(field.CatalogID), Code: choice.Code}
+}
+
+func listCatalogItemKeys(fields []model.Field, values model.FieldValues) []store.CatalogItemKey {
+	var keys []store.CatalogItemKey
+	for _, field := range fields {
+		for _, choice := range getValue(values[field.Key].Choices) {
+			keys = append(keys, getCatalogItemKey(field, choice))
+		}
+	}
+	return keys
 }
 
 // applyCatalogLabels sets the label of each choice from its catalog. It accepts an inactive item,

@@ -120,7 +120,10 @@ func (s *Service) DeleteRecord(ctx context.Context, actor model.Actor, operation
 		if err != nil {
 			return none, ignoreIfDeleted(ctx, tx, err, model.TombstoneEntityRecord, recordID)
 		}
-		if err := requireAuthor(ctx, tx.Queries, actor, record.ProjectID, record.AuthorID); err != nil {
+		if record.AuthorID != actor.UserID {
+			return none, errNotAuthor
+		}
+		if _, err := requireRole(ctx, tx.Queries, actor, record.ProjectID, model.RoleAgent); err != nil {
 			return none, err
 		}
 		if record.Status != model.RecordStatusDraft {
@@ -150,14 +153,6 @@ func (s *Service) deleteRecords(ctx context.Context, tx *store.Tx, records []mod
 			}
 		}
 	})
-	return err
-}
-
-func requireAuthor(ctx context.Context, queries *store.Queries, actor model.Actor, projectID, authorID model.ID) error {
-	if authorID != actor.UserID {
-		return model.NewError(model.ProblemCodeForbidden, "the user is not the author of the record")
-	}
-	_, err := requireRole(ctx, queries, actor, projectID, model.RoleAgent)
 	return err
 }
 

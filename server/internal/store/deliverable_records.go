@@ -11,9 +11,8 @@ import (
 )
 
 const (
-	// deliverableRecordBatchSize keeps a statement under 5 MB when every record has 200 photos.
-	deliverableRecordBatchSize = 200
-	maxConcurrentBatchCount    = 4
+	sourceBatchSize         = 200
+	maxConcurrentBatchCount = 4
 )
 
 // DeliverableRecord is a record as the files of a deliverable show it.
@@ -38,7 +37,7 @@ type DeliverablePhoto struct {
 // ListDeliverableSources is ListRecordsByID in concurrent batches, since decoding the records of a
 // deliverable takes as long as rendering them.
 func (s *Store) ListDeliverableSources(ctx context.Context, projectID model.ID, recordIDs []model.ID) ([]model.Record, error) {
-	idBatches := slices.Collect(slices.Chunk(recordIDs, deliverableRecordBatchSize))
+	idBatches := slices.Collect(slices.Chunk(recordIDs, sourceBatchSize))
 	batches := make([][]model.Record, len(idBatches))
 	var group errgroup.Group
 	group.SetLimit(maxConcurrentBatchCount)
@@ -66,17 +65,11 @@ func (tx *Tx) LockDeliverableSources(ctx context.Context, records []DeliverableR
 
 // InsertDeliverableRecords stores the content of a finished deliverable.
 func (tx *Tx) InsertDeliverableRecords(ctx context.Context, records []DeliverableRecord) error {
-	for batch := range slices.Chunk(records, deliverableRecordBatchSize) {
-		rows := make([][]any, len(batch))
-		for index, record := range batch {
-			rows[index] = []any{record.DeliverableID, record.RecordID, record.AuthorID, record.Label, record.Photos}
-		}
-		err := tx.insertRows(ctx, `INSERT INTO deliverable_records (deliverable_id, record_id, author_id, label, photos) VALUES %s`, rows)
-		if err != nil {
-			return err
-		}
+	rows := make([][]any, len(records))
+	for index, record := range records {
+		rows[index] = []any{record.DeliverableID, record.RecordID, record.AuthorID, record.Label, record.Photos}
 	}
-	return nil
+	return tx.insertRows(ctx, `INSERT INTO deliverable_records (deliverable_id, record_id, author_id, label, photos) VALUES %s`, rows)
 }
 
 // DeleteDeliverableRecords forgets the content of a deliverable.

@@ -4,7 +4,9 @@ import "context"
 
 type Pipeline = pipeline
 
-func (p *pipeline) Exec(statement string, args ...any) { p.exec(statement, args...) }
+const MaxPacketBytes = maxPacketBytes
+
+func (p *pipeline) Exec(text string, args ...any) { p.exec(text, args...) }
 
 func (p *pipeline) List(destination any, query string, args ...any) {
 	p.list(destination, query, args...)

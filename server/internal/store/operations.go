@@ -8,8 +8,8 @@ import (
 	"tramo/server/internal/model"
 )
 
-// ErrOperationApplied is returned when the user has already applied the operation.
-var ErrOperationApplied = errors.New("operation already applied")
+// errOperationApplied replaces the duplicate key error, after which Transact would start again.
+var errOperationApplied = errors.New("operation already applied")
 
 // Operation is an applied write of a user.
 type Operation struct {
@@ -19,7 +19,8 @@ type Operation struct {
 	Outcome model.Outcome
 }
 
-// InsertOperations stores operations in the transaction that applies them.
+// InsertOperations stores operations in the transaction that applies them. It fails when a user has
+// already applied one.
 func (tx *Tx) InsertOperations(ctx context.Context, now time.Time, operations ...Operation) error {
 	rows := make([][]any, len(operations))
 	for index, operation := range operations {
@@ -27,7 +28,7 @@ func (tx *Tx) InsertOperations(ctx context.Context, now time.Time, operations ..
 	}
 	err := tx.insertRows(ctx, `INSERT INTO operations (user_id, id, project_id, outcome, created_at) VALUES %s`, rows)
 	if hasErrorNumber(err, errorNumberDuplicateKey) {
-		return ErrOperationApplied
+		return errOperationApplied
 	}
 	return err
 }

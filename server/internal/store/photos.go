@@ -20,8 +20,8 @@ type Photo struct {
 }
 
 const (
-	photoColumns = `id, project_id, record_id, sha256, content_type, stored_at, is_rendition_pending`
-	selectPhotos = `SELECT ` + photoColumns + ` FROM photos `
+	photoColumns = `p.id, p.project_id, p.record_id, p.sha256, p.content_type, p.stored_at, p.is_rendition_pending`
+	selectPhotos = `SELECT ` + photoColumns + ` FROM photos p `
 )
 
 // GetPhoto returns one photo.
@@ -31,16 +31,23 @@ func (q *Queries) GetPhoto(ctx context.Context, photoID model.ID) (Photo, error)
 	return photo, err
 }
 
-// GetPhotoWithAuthor returns one photo of a record, and the author of the record.
-func (q *Queries) GetPhotoWithAuthor(ctx context.Context, recordID, photoID model.ID) (photo Photo, authorID model.ID, err error) {
-	var row struct {
-		Photo
-		AuthorID model.ID
-	}
-	err = q.get(ctx, &row, `
-		SELECT `+photoColumns+`, (SELECT author_id FROM records WHERE id = ?) AS author_id
-		FROM photos WHERE id = ? AND record_id = ?`, recordID, photoID, recordID)
-	return row.Photo, row.AuthorID, err
+// AuthoredPhoto is a photo with the author of its record.
+type AuthoredPhoto struct {
+	Photo
+	AuthorID model.ID
+	// IsAuthorMember means that the author is an active member of the project.
+	IsAuthorMember bool
+}
+
+// GetAuthoredPhoto returns one photo of a record.
+func (q *Queries) GetAuthoredPhoto(ctx context.Context, recordID, photoID model.ID) (AuthoredPhoto, error) {
+	var photo AuthoredPhoto
+	err := q.get(ctx, &photo, `
+		SELECT `+photoColumns+`, r.author_id, m.id IS NOT NULL AS is_author_member
+		FROM photos p JOIN records r ON r.id = p.record_id
+			LEFT JOIN memberships m ON m.user_id = r.author_id AND m.project_id = r.project_id AND m.status = 'active'
+		WHERE p.id = ? AND p.record_id = ?`, photoID, recordID)
+	return photo, err
 }
 
 // insertPhotos registers photos whose files are yet to be uploaded.

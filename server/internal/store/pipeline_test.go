@@ -2,6 +2,7 @@ package store_test
 
 import (
 	"fmt"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -26,6 +27,19 @@ func TestPipelineScansEachQueryIntoItsDestination(t *testing.T) {
 	require.NoError(t, database.RunPipeline(t.Context(), &p))
 
 	require.Equal(t, [][]valueRow{{{"first"}}, nil, {{"last"}}}, [][]valueRow{first, empty, last})
+}
+
+func TestPipelineKeepsItsOrderAcrossPackets(t *testing.T) {
+	database := openStore(t, apitest.BorrowDatabase(t))
+	var p store.Pipeline
+	var first, last []valueRow
+	p.List(&first, `SELECT ? AS value`, "first")
+	p.Exec(`SET @text = ?`, strings.Repeat("x", store.MaxPacketBytes))
+	p.List(&last, `SELECT LEFT(@text, 3) AS value`)
+
+	require.NoError(t, database.RunPipeline(t.Context(), &p))
+
+	require.Equal(t, []valueRow{{"first"}, {"xxx"}}, append(first, last...))
 }
 
 func TestPipelineReportsAnErrorAtAnyIndex(t *testing.T) {

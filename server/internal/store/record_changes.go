@@ -19,8 +19,8 @@ type RecordChange struct {
 	Events         []RecordEvent
 }
 
-// SaveRecords writes changes to distinct records of one project, in two round trips. It gives each
-// record the next Sequence and, at its first submission, the next RecordNumber. It locks the
+// SaveRecords writes changes to distinct records of one project, in two pipelines. It gives each record
+// the next Sequence and, at its first submission, the next RecordNumber. It locks the
 // project's counter, so call it last.
 func (tx *Tx) SaveRecords(ctx context.Context, changes ...RecordChange) error {
 	if len(changes) == 0 {

@@ -31,7 +31,7 @@ type projectCounters struct {
 	RecordNumber int
 }
 
-// reserveCounters runs p and then, in the same round trip, reserves sequences and record numbers. It
+// reserveCounters runs p and, as its last step, reserves sequences and record numbers. It
 // returns the first of each.
 func (tx *Tx) reserveCounters(
 	ctx context.Context, p *pipeline, projectID model.ID, sequenceCount, numberCount int,
