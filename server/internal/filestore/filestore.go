@@ -28,9 +28,9 @@ const (
 	fileMode           = 0o640
 )
 
-// Name returns the name of a file that belongs to the row ownerID. The suffix distinguishes the
+// BuildName returns the name of a file that belongs to the row ownerID. The suffix distinguishes the
 // files of one owner.
-func Name(projectID string, kind Kind, ownerID, suffix string) string {
+func BuildName(projectID string, kind Kind, ownerID, suffix string) string {
 	return path.Join(projectID, string(kind), ownerID+suffix)
 }
 

@@ -12,7 +12,7 @@ import (
 	"tramo/server/internal/model"
 )
 
-var photoName = filestore.Name(model.NewID(), filestore.KindPhoto, model.NewID(), ".jpg")
+var photoName = filestore.BuildName(model.NewID(), filestore.KindPhoto, model.NewID(), ".jpg")
 
 func openStore(t *testing.T) (*filestore.Store, string) {
 	t.Helper()

@@ -44,7 +44,7 @@ func TestFeedWithoutChangesHasEmptyListsAndSameCursor(t *testing.T) {
 	}`, snapshot.Cursor, snapshot.Epoch), string(response.Body))
 }
 
-func TestAgentFeedLeavesOutWhatBelongsToOthers(t *testing.T) {
+func TestAgentFeedOmitsTheEntitiesOfOthers(t *testing.T) {
 	f := newRecordFixture(t)
 	cursor := f.agent.Pull(f.projectID, "").Cursor
 	own := f.agent.CreateRecord(f.newInput())

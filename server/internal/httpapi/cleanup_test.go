@@ -14,18 +14,18 @@ import (
 	"tramo/server/internal/store"
 )
 
-// writeStrayFile writes a file that no row refers to, and returns its path.
-func writeStrayFile(t *testing.T, server *apitest.Server, name string) string {
+// writeOrphanedFile writes a file that no row refers to, and returns its path.
+func writeOrphanedFile(t *testing.T, server *apitest.Server, name string) string {
 	t.Helper()
 	path := filepath.Join(server.Config.FilesDirectory, name)
 	require.NoError(t, os.MkdirAll(filepath.Dir(path), 0o750))
-	require.NoError(t, os.WriteFile(path, []byte("stray"), 0o600))
+	require.NoError(t, os.WriteFile(path, []byte("orphaned"), 0o600))
 	return path
 }
 
-func writeStrayPhoto(t *testing.T, server *apitest.Server, projectID model.ID) string {
+func writeOrphanedPhoto(t *testing.T, server *apitest.Server, projectID model.ID) string {
 	t.Helper()
-	return writeStrayFile(t, server, filestore.Name(projectID, filestore.KindPhoto, model.NewID(), ""))
+	return writeOrphanedFile(t, server, filestore.BuildName(projectID, filestore.KindPhoto, model.NewID(), ""))
 }
 
 func cleanUpAfter(t *testing.T, server *apitest.Server, delay time.Duration) {
@@ -38,9 +38,9 @@ func cleanUpAfter(t *testing.T, server *apitest.Server, delay time.Duration) {
 func TestCleanupRemovesExactlyTheFilesWithoutARow(t *testing.T) {
 	f := newPopulatedFixture(t)
 	usedFiles := f.listStoredFiles(t)
-	writeStrayFile(t, f.server, "tmp/upload")
+	writeOrphanedFile(t, f.server, "tmp/upload")
 	for _, kind := range []filestore.Kind{filestore.KindPhoto, filestore.KindDeliverable, filestore.KindLogo} {
-		writeStrayFile(t, f.server, filestore.Name(f.projectID, kind, model.NewID(), ".bin"))
+		writeOrphanedFile(t, f.server, filestore.BuildName(f.projectID, kind, model.NewID(), ".bin"))
 	}
 
 	cleanUpAfter(t, f.server, 2*oneDay)
@@ -51,7 +51,7 @@ func TestCleanupRemovesExactlyTheFilesWithoutARow(t *testing.T) {
 func TestCleanupKeepsRecentFiles(t *testing.T) {
 	t.Parallel()
 	server, _, projectID := startProject(t, apitest.WithoutWorker())
-	photoPath, temporaryPath := writeStrayPhoto(t, server, projectID), writeStrayFile(t, server, "tmp/upload")
+	photoPath, temporaryPath := writeOrphanedPhoto(t, server, projectID), writeOrphanedFile(t, server, "tmp/upload")
 
 	cleanUpAfter(t, server, time.Hour)
 
@@ -62,7 +62,7 @@ func TestCleanupKeepsRecentFiles(t *testing.T) {
 func TestCleanupKeepsTheFilesOfAProjectThatTheDatabaseNeverHeld(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t, apitest.WithoutWorker())
-	path := writeStrayPhoto(t, server, model.NewID())
+	path := writeOrphanedPhoto(t, server, model.NewID())
 
 	cleanUpAfter(t, server, 2*oneDay)
 
@@ -73,7 +73,7 @@ func TestCleanupRemovesWhatADeletedProjectLeft(t *testing.T) {
 	t.Parallel()
 	server, admin, projectID := startProject(t, apitest.WithoutWorker())
 	admin.Delete("/projects/" + projectID).RequireSuccess()
-	path := writeStrayPhoto(t, server, projectID)
+	path := writeOrphanedPhoto(t, server, projectID)
 
 	cleanUpAfter(t, server, 2*oneDay)
 
@@ -83,7 +83,7 @@ func TestCleanupRemovesWhatADeletedProjectLeft(t *testing.T) {
 func TestCleanupKeepsFilesWithoutARowFor30DaysAfterARestore(t *testing.T) {
 	t.Parallel()
 	server, _, projectID := startProject(t, apitest.WithoutWorker())
-	path := writeStrayPhoto(t, server, projectID)
+	path := writeOrphanedPhoto(t, server, projectID)
 	require.NoError(t, store.New(server.DB).ResetEpoch(t.Context(), server.Clock.Now()))
 
 	cleanUpAfter(t, server, 29*oneDay)

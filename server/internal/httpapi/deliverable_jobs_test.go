@@ -49,7 +49,7 @@ func (f *recordFixture) blockPrintRendition(t *testing.T, photoID model.ID) (unb
 // It holds the job at that point by serving the logo through a named pipe.
 func (f *recordFixture) interruptRendering(t *testing.T, interrupt func()) {
 	t.Helper()
-	f.uploadLogo(f.admin, "client", f.jpeg).RequireSuccess()
+	f.uploadLogo("client", f.jpeg).RequireSuccess()
 	path := f.listProjectFiles(t, "logos")[0]
 	logo, err := os.ReadFile(path)
 	require.NoError(t, err)
@@ -105,7 +105,7 @@ func TestJobOfAKilledWorkerEndsInOneCorrectFileAfterItsLease(t *testing.T) {
 	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
 }
 
-func TestJobThatKeepsKillingItsWorkerFails(t *testing.T) {
+func TestJobFailsAfterItsWorkerCrashedRepeatedly(t *testing.T) {
 	f := newRecordFixture(t)
 	f.submitWithPhotos(0, 0)
 	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
@@ -134,17 +134,14 @@ func TestConcurrentWorkersWriteOneFile(t *testing.T) {
 	f.submitWithPhotos(1, 1)
 	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
 
-	var workers sync.WaitGroup
-	for range 4 {
-		workers.Go(func() { assert.NoError(t, f.server.App.Worker.RunDueJobs(t.Context())) })
-	}
-	workers.Wait()
+	errs := callConcurrently(4, func(int) error { return f.server.App.Worker.RunDueJobs(t.Context()) })
 
+	assert.NoError(t, errors.Join(errs...))
 	assert.Equal(t, model.DeliverableStatusDone, f.getDeliverable(job.ID).Status)
 	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
 }
 
-func TestSmallJobFinishesWhileLargePDFsAreStuck(t *testing.T) {
+func TestSmallJobFinishesWhileLargePDFsAreBlocked(t *testing.T) {
 	f := newRecordFixture(t)
 	f.allowPhotoCount(200)
 	record := f.submitWithPhotos(200, 1)

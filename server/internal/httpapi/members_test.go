@@ -9,14 +9,6 @@ import (
 	"tramo/server/internal/model"
 )
 
-// startProject starts a server with one project and returns its administrator.
-func startProject(t *testing.T, options ...apitest.Option) (*apitest.Server, *apitest.Client, model.ID) {
-	t.Helper()
-	server := apitest.NewServer(t, options...)
-	admin := server.Register("Ana Ruiz")
-	return server, admin, admin.CreateProject().ID
-}
-
 func sendRoleChange(actor, member *apitest.Client, previousRole, role model.Role) apitest.Response {
 	return actor.Put("/memberships/"+member.MembershipID+"/role", model.RoleInput{Role: role, PreviousRole: previousRole})
 }
@@ -149,7 +141,7 @@ func TestConcurrentRequestsLeaveOneAdministrator(t *testing.T) {
 			func() apitest.Response { return sendRoleChange(second, second, model.RoleAdmin, model.RoleAgent) },
 		}
 
-		responses := sendConcurrently(len(requests), func(index int) apitest.Response { return requests[index]() })
+		responses := callConcurrently(len(requests), func(index int) apitest.Response { return requests[index]() })
 
 		require.Equal(t, 1, countSuccesses(responses))
 	}

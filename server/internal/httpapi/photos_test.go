@@ -3,14 +3,12 @@ package httpapi_test
 import (
 	"bytes"
 	"errors"
-	"image"
 	"image/color"
 	"image/png"
 	"io"
 	"os"
 	"path/filepath"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -101,11 +99,9 @@ func TestConcurrentUploadsAllReachTheRecord(t *testing.T) {
 	}
 	record := f.agent.CreateRecord(input)
 
-	var uploads sync.WaitGroup
-	for _, photo := range input.Photos {
-		uploads.Go(func() { f.agent.UploadPhoto(record.ID, photo.ID, f.jpeg) })
-	}
-	uploads.Wait()
+	callConcurrently(len(input.Photos), func(index int) apitest.Response {
+		return f.agent.UploadPhoto(record.ID, input.Photos[index].ID, f.jpeg)
+	})
 
 	for _, photo := range f.agent.GetRecord(record.ID).Photos {
 		assert.NotNil(t, photo.RemoteKey)
@@ -190,7 +186,7 @@ func TestUploadOverPixelLimitIsRejected(t *testing.T) {
 	assert.Equal(t, new(imaging.MaxPixelCount), upload.RequireProblem(model.ProblemCodeLimitExceeded).Limit)
 }
 
-func TestPhotoIDCannotStandForAnotherFile(t *testing.T) {
+func TestPhotoIDCannotBeReusedForAnotherFile(t *testing.T) {
 	f := newRecordFixture(t)
 	input := f.newInputWithPhoto(f.jpeg)
 	returned := f.supervisor.Return(f.agent.CreateRecord(input), "Again")
@@ -286,35 +282,6 @@ func TestPhotoRemovedFromRecordBeforeItsUploadIsKept(t *testing.T) {
 	upload := f.agent.UploadPhoto(draft.ID, draft.Photos[0].ID, f.jpeg)
 
 	assert.Equal(t, f.jpeg, f.agent.Get(getFilePath(upload)).Body)
-}
-
-func TestJobCreatesRenditions(t *testing.T) {
-	f := newRecordFixture(t)
-	f.createRecordWithPhoto(f.jpeg)
-
-	f.server.RunDueJobs()
-
-	assert.Len(t, f.listStoredFiles(t), 3)
-}
-
-func TestMissingThumbnailIsCreatedUprightOnRequest(t *testing.T) {
-	f := newRecordFixture(t)
-	const rotatedClockwise = 6
-	_, upload := f.createRecordWithPhoto(imagingtest.AddOrientation(f.jpeg, rotatedClockwise))
-
-	response := f.agent.Get(getFilePath(upload) + "?rendition=thumbnail").RequireSuccess()
-
-	assert.Equal(t, image.Pt(240, 320), imagingtest.Decode(t, response.Body).Bounds().Size())
-}
-
-func TestRenditionJobOfTruncatedPhotoIsNotRepeated(t *testing.T) {
-	f := newRecordFixture(t)
-	_, upload := f.createRecordWithPhoto(f.jpeg[:len(f.jpeg)/2])
-	upload.RequireSuccess()
-
-	require.ErrorIs(t, f.server.App.Worker.RunDueJobs(t.Context()), imaging.ErrInvalidImage)
-
-	require.NoError(t, f.server.App.Worker.RunDueJobs(t.Context()))
 }
 
 func TestUnknownFileKeyIsNotFound(t *testing.T) {

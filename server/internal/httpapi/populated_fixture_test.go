@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"net/http"
 	"strings"
 	"testing"
 
@@ -35,7 +34,7 @@ func populateProject(base *recordFixture) *populatedFixture {
 	f.savedQueryID = f.addSavedQuery()
 	f.job = f.addFinishedJob(model.QueryFilters{})
 	f.shareURL = apitest.Decode[model.ShareLink](f.supervisor.Post("/files/"+*f.job.FileKey+"/link", nil)).URL
-	f.logoKey = *apitest.Decode[model.Project](f.admin.Upload(http.MethodPut, f.getProjectPath()+"/logos/client", f.jpeg, nil)).ClientLogoKey
+	f.logoKey = *apitest.Decode[model.Project](f.uploadLogo("client", f.jpeg)).ClientLogoKey
 	return f
 }
 
@@ -71,12 +70,7 @@ func (f *populatedFixture) newJobInput(filters model.QueryFilters) model.Deliver
 }
 
 func (f *populatedFixture) addFinishedJob(filters model.QueryFilters) model.DeliverableJob {
-	input := f.newJobInput(filters)
-	f.supervisor.Post("/deliverables", input).RequireSuccess()
+	job := f.queueDeliverable(f.newJobInput(filters))
 	f.server.RunDueJobs()
-	return f.reloadJob(input.ID)
-}
-
-func (f *populatedFixture) reloadJob(jobID model.ID) model.DeliverableJob {
-	return apitest.Decode[model.DeliverableJob](f.admin.Get("/deliverables/" + jobID))
+	return f.getDeliverable(job.ID)
 }

@@ -94,7 +94,7 @@ func TestConcurrentDuplicatesOfAnOperationShareOneOutcome(t *testing.T) {
 	user := apitest.NewServer(t).Register("Ana Ruiz")
 	path, operationID := "/projects/"+model.NewID(), apitest.WithOperationID(model.NewID())
 
-	responses := sendConcurrently(10, func(int) apitest.Response { return user.Put(path, apitest.NewProjectInput(), operationID) })
+	responses := callConcurrently(10, func(int) apitest.Response { return user.Put(path, apitest.NewProjectInput(), operationID) })
 
 	for _, response := range responses {
 		require.Equal(t, listProjects(user), []model.ProjectAccess{apitest.Decode[model.ProjectAccess](response)})

@@ -65,7 +65,7 @@ func TestQueryFollowsEditOfRecord(t *testing.T) {
 	}
 }
 
-func TestQueryLeavesOutDeletedDraft(t *testing.T) {
+func TestQueryOmitsDeletedDraft(t *testing.T) {
 	f := newRecordFixture(t)
 	f.agent.Delete("/records/" + f.agent.CreateRecord(f.newDraftInput()).ID).RequireSuccess()
 	filters := model.QueryFilters{Statuses: &[]model.RecordStatus{model.RecordStatusDraft}}

@@ -71,7 +71,7 @@ func TestConcurrentCodeRequestsForOneEmailStopAtFive(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 
-	responses := sendConcurrently(8, func(int) apitest.Response { return sendCodeRequest(server, "ana@example.com") })
+	responses := callConcurrently(8, func(int) apitest.Response { return sendCodeRequest(server, "ana@example.com") })
 
 	require.Equal(t, 5, countSuccesses(responses))
 }

@@ -4,9 +4,12 @@ import (
 	"image/color"
 	"testing"
 
+	"github.com/stretchr/testify/require"
+
 	"tramo/server/internal/apitest"
 	"tramo/server/internal/imaging/imagingtest"
 	"tramo/server/internal/model"
+	"tramo/server/internal/store"
 )
 
 // recordFixture is a project with a team and the published template "Pothole".
@@ -79,6 +82,19 @@ func (f *recordFixture) getAgentActor() model.Actor {
 func (f *recordFixture) edit(record model.Record, input model.RecordInput) apitest.Response {
 	input.UpdatedAt = &record.UpdatedAt
 	return f.agent.Put("/records/"+record.ID, input)
+}
+
+// storeRecords writes to the database, to arrange states that would take many requests.
+func (f *recordFixture) storeRecords(t *testing.T, records []model.Record) {
+	t.Helper()
+	require.NoError(t, store.New(f.server.DB).Transact(t.Context(), func(tx *store.Tx) error {
+		changes := make([]store.RecordChange, len(records))
+		for index, record := range records {
+			record.ProjectID = f.projectID
+			changes[index].Record = &record
+		}
+		return tx.SaveRecords(t.Context(), changes...)
+	}))
 }
 
 func (f *recordFixture) saveCatalogItems(items ...model.CatalogItemInput) apitest.Response {

@@ -11,8 +11,6 @@ import (
 	"tramo/server/internal/model"
 )
 
-const oneDay = 24 * time.Hour
-
 func sendRefresh(server *apitest.Server, session model.Session) apitest.Response {
 	return server.Anonymous().Post("/auth/refresh", model.RefreshRequest{RefreshToken: session.RefreshToken})
 }
@@ -46,7 +44,7 @@ func TestEveryResponseToConcurrentRefreshesIsUsable(t *testing.T) {
 	server := apitest.NewServer(t)
 	session := server.Register("Ana Ruiz").Session
 
-	responses := sendConcurrently(5, func(int) apitest.Response { return sendRefresh(server, session) })
+	responses := callConcurrently(5, func(int) apitest.Response { return sendRefresh(server, session) })
 
 	for _, response := range responses {
 		sendRefresh(server, apitest.Decode[model.Session](response)).RequireSuccess()

@@ -6,7 +6,6 @@ import (
 	"regexp"
 	"strings"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -17,7 +16,7 @@ import (
 	"tramo/server/internal/report/reporttest"
 )
 
-const overAYear = 367 * 24 * time.Hour
+const overAYear = 367 * oneDay
 
 // newSharedKML returns a finished KML of one record with one photo, and the paths of its two links.
 func newSharedKML(t *testing.T, f *recordFixture) (job model.DeliverableJob, filePath, photoPath string) {
@@ -131,7 +130,7 @@ func TestExpiredLinksShowAPageInTheLanguageOfTheProject(t *testing.T) {
 	}
 }
 
-func TestExtensionRevivesTheSameLink(t *testing.T) {
+func TestExtensionReactivatesTheSameLink(t *testing.T) {
 	f := newRecordFixture(t)
 	job, filePath, _ := newSharedKML(t, f)
 	f.server.Clock.Advance(overAYear)

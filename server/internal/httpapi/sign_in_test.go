@@ -1,9 +1,7 @@
 package httpapi_test
 
 import (
-	"net/http"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -12,27 +10,6 @@ import (
 	"tramo/server/internal/apitest"
 	"tramo/server/internal/model"
 )
-
-// sendConcurrently calls send count times at once and returns the responses.
-func sendConcurrently(count int, send func(index int) apitest.Response) []apitest.Response {
-	responses := make([]apitest.Response, count)
-	var group sync.WaitGroup
-	for index := range responses {
-		group.Go(func() { responses[index] = send(index) })
-	}
-	group.Wait()
-	return responses
-}
-
-func countSuccesses(responses []apitest.Response) int {
-	successCount := 0
-	for _, response := range responses {
-		if response.StatusCode < http.StatusMultipleChoices {
-			successCount++
-		}
-	}
-	return successCount
-}
 
 func sendLogin(server *apitest.Server, email, password string) apitest.Response {
 	return server.Anonymous().Post("/auth/login", model.LoginRequest{Email: email, Password: password})
@@ -149,7 +126,7 @@ func TestLinkWorksOnceUnderConcurrentUse(t *testing.T) {
 	server := apitest.NewServer(t)
 	token := server.RequestCode(server.Register("Ana Ruiz").User.Email).Token
 
-	responses := sendConcurrently(6, func(int) apitest.Response { return sendLinkToken(server, token) })
+	responses := callConcurrently(6, func(int) apitest.Response { return sendLinkToken(server, token) })
 
 	require.Equal(t, 1, countSuccesses(responses))
 }
@@ -191,7 +168,7 @@ func TestFiveWrongGuessesDisableTheCodeButNotTheLink(t *testing.T) {
 	email := server.Register("Ana Ruiz").User.Email
 	secrets := server.RequestCode(email)
 
-	sendConcurrently(5, func(int) apitest.Response { return sendCode(server, email, "wrong") })
+	callConcurrently(5, func(int) apitest.Response { return sendCode(server, email, "wrong") })
 
 	sendCode(server, email, secrets.Code).RequireProblem(model.ProblemCodeInvalidCode)
 	sendLinkToken(server, secrets.Token).RequireSuccess()

@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -49,12 +48,7 @@ func TestPublishingReportsVersionPublishedInBetween(t *testing.T) {
 func TestConcurrentPublishesGetDistinctNumbers(t *testing.T) {
 	f := newRecordFixture(t)
 
-	numbers := make([]int, 4)
-	var requests sync.WaitGroup
-	for index := range numbers {
-		requests.Go(func() { numbers[index] = f.admin.PublishVersion(f.version.TemplateID, f.version.Fields...).Version })
-	}
-	requests.Wait()
+	numbers := callConcurrently(4, func(int) int { return f.admin.PublishVersion(f.version.TemplateID, f.version.Fields...).Version })
 
 	assert.ElementsMatch(t, []int{2, 3, 4, 5}, numbers)
 }

@@ -72,7 +72,7 @@ func getVolumeFileName(job store.Deliverable, number int) string {
 func getAttemptPrefix(job store.Deliverable) string { return "-" + *job.AttemptID + "-" }
 
 func getDeliverableFileName(job store.Deliverable, suffix string) string {
-	return filestore.Name(job.ProjectID, filestore.KindDeliverable, job.ID, suffix)
+	return filestore.BuildName(job.ProjectID, filestore.KindDeliverable, job.ID, suffix)
 }
 
 // removeDeliverableFiles removes the files of job whose suffix starts with prefix.

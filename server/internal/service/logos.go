@@ -108,5 +108,5 @@ func parseLogoKey(key string) (projectID, logoID model.ID) {
 }
 
 func getLogoFileName(projectID, logoID model.ID) string {
-	return filestore.Name(projectID, filestore.KindLogo, logoID, ".png")
+	return filestore.BuildName(projectID, filestore.KindLogo, logoID, ".png")
 }

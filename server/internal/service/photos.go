@@ -147,7 +147,7 @@ func markPhotoReceived(photo *model.Photo, storedAt time.Time) {
 }
 
 func getPhotoFileName(photo store.Photo, rendition rendition) string {
-	return filestore.Name(photo.ProjectID, filestore.KindPhoto, photo.ID, string(rendition))
+	return filestore.BuildName(photo.ProjectID, filestore.KindPhoto, photo.ID, string(rendition))
 }
 
 func (s *Service) removePhotoFiles(photo store.Photo) error {
