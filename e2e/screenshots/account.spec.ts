@@ -57,6 +57,9 @@ test('an expired sign-in link', async ({backend, team, openDevice}) => {
   await launchWithSignInLink(page, link);
   await page.getByText('This link has expired').waitFor();
   await captureScreen(page, 'sign-in-link-expired');
+  await pressButton(page, 'Ask for a new link');
+  await page.getByRole('heading', {name: 'Sign in without a password'}).waitFor();
+  await captureScreen(page, 'sign-in-request-link');
 });
 
 test('an expired session', async ({team, openProjectAs}) => {

@@ -80,6 +80,13 @@ test('project list: loading, error and search', async ({team, openDevice}) => {
   await captureScreen(page, 'project-form-new');
 });
 
+test('leaving a project', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.agent);
+  await waitUntilSynced(page);
+  await chooseProjectAction(page, 'Leave project');
+  await captureScreen(page, 'project-leave');
+});
+
 test('the next setup step', async ({team, openProjectAs}) => {
   await createPothole(team.agent, await publishPotholeTemplate(team), 'H', {km: 14.2});
   const page = await openProjectAs(team.admin);

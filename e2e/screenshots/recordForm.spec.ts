@@ -158,6 +158,24 @@ test('record form: permissions denied', async ({team, openProjectAs}) => {
   await captureScreen(page, 'form-camera-denied');
 });
 
+test('record form: photo limits', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.agent);
+  const photo = await generatePhoto('pothole', 1);
+  const getGalleryButton = (label: string) =>
+    getFieldCard(page, label).getByRole('button', {name: 'Choose from gallery'});
+  await startRecord(page, 'Pothole repair');
+  await supplyImages(getGalleryButton('Before'), [photo, photo, photo, photo]);
+  await page.getByText('No more photos fit').waitFor();
+  await scrollToTop(getFieldCard(page, 'Before'));
+  await captureScreen(page, 'form-photos-full');
+
+  await configureDevice(page, {isStorageFull: true});
+  await supplyImages(getGalleryButton('During'), [photo]);
+  await page.getByText('the photo was not added').waitFor();
+  await scrollToTop(getFieldCard(page, 'During'));
+  await captureScreen(page, 'form-photo-not-stored');
+});
+
 test('record form: no map', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.agent);
   await configureDevice(page, {hasMapTiles: false});

@@ -148,7 +148,7 @@ test('record detail and review', async ({team, openProjectAs}) => {
   await page.getByRole('button', {name: 'Photo 2 of 3'}).click();
   await captureScreen(page, 'record-photo-viewer');
   await pressButton(page, 'Close');
-  await scrollBy(page, 600);
+  await page.getByRole('heading', {name: 'Location'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'record-values');
   await scrollBy(page, 2000);
   await captureMainScreen(page, 'record-history');

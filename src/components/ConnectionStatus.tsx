@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {selectIsOnline, useAppSelector} from '../redux';
+import {selectIsServerReachable, useAppSelector} from '../redux';
 import {createStylesHook} from '../theme';
 import {AppText, Row} from './ui';
 
@@ -9,11 +9,11 @@ import {AppText, Row} from './ui';
 export function ConnectionStatus({detail}: {detail?: string}): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
-  const isOnline = useAppSelector(selectIsOnline);
-  const status = t(isOnline ? 'projects.online' : 'projects.offline');
+  const isReachable = useAppSelector(selectIsServerReachable);
+  const status = t(isReachable ? 'projects.online' : 'projects.offline');
   return (
     <Row>
-      <View style={[styles.dot, isOnline && styles.onlineDot]} />
+      <View style={[styles.dot, isReachable && styles.onlineDot]} />
       <AppText variant="bodyStrong" color="textSecondary" numberOfLines={1} style={styles.text}>
         {detail ? `${status} · ${detail}` : status}
       </AppText>

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useAppConfig, usePlatform, type MapViewProps} from '../platform';
 import {createStylesHook} from '../theme';
+import {MapButton} from './MapButton';
 import {MapLoadNotice} from './MapLoadNotice';
-import {Footer, IconButton, Overlay, Screen, TopBar} from './ui';
+import {Footer, Overlay, Screen, TopBar} from './ui';
 
 interface ExpandableMapProps extends Omit<MapViewProps, 'ref' | 'style' | 'isInteractive'> {
   height: number;
@@ -41,13 +42,11 @@ export function ExpandableMap({
         {...mapProps}
       />
       {hasMapsKey && (
-        <View style={styles.expandButton}>
-          <IconButton
-            icon={Maximize2}
-            label={t('review.location.expand')}
-            onPress={() => setIsExpanded(true)}
-          />
-        </View>
+        <MapButton
+          icon={Maximize2}
+          label={t('review.location.expand')}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
       <Overlay visible={isExpanded} placement="fullScreen" label={title} onClose={collapse}>
         <Screen footer={<Footer>{children}</Footer>}>
@@ -59,14 +58,7 @@ export function ExpandableMap({
   );
 }
 
-const useStyles = createStylesHook(({colors, radii, spacing}) => ({
+const useStyles = createStylesHook(({colors, radii}) => ({
   frame: {overflow: 'hidden', borderRadius: radii.input, backgroundColor: colors.skeleton},
   map: {flex: 1},
-  expandButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    borderRadius: radii.button,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -21,7 +21,7 @@ const useStyles = createStylesHook(({sizes, spacing}) => ({
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
-    // Screens put a button in the top right corner of a map.
+    // Leaves room for a `MapButton`.
     right: sizes.touchTarget + spacing.lg,
     pointerEvents: 'none',
   },

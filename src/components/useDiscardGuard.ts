@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useConfirm} from './ui';
 
 /** Returns a function that asks whether to discard unsaved input and resolves to the answer. */
-export function useConfirmDiscard(): () => Promise<boolean> {
+function useConfirmDiscard(): () => Promise<boolean> {
   const {t} = useTranslation();
   const confirm = useConfirm();
   return useCallback(

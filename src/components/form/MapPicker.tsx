@@ -67,7 +67,8 @@ export function MapPicker(props: MapPickerProps): ReactElement {
   );
 }
 
-function findLatestPosition(records: readonly ServerRecord[]): Position[] {
+/** Returns the position of the newest record that has one, as a list of at most one. */
+function listLatestPosition(records: readonly ServerRecord[]): Position[] {
   const {lat, lng} = records.find(record => record.lat !== undefined) ?? {};
   return lat === undefined || lng === undefined ? [] : [{lat, lng}];
 }
@@ -90,12 +91,12 @@ function PickerContent({
   const records = useAppSelector(state => selectRecords(state, projectId));
   const mapRef = useRef<MapViewHandle>(null);
   const [initialRegion] = useState(() => {
-    const isOnEarth =
+    const isInRange =
       initialPosition &&
       Math.abs(initialPosition.lat) <= 90 &&
       Math.abs(initialPosition.lng) <= 180;
     return computeRegion(
-      isOnEarth ? [initialPosition] : (polylines[0]?.positions ?? findLatestPosition(records)),
+      isInRange ? [initialPosition] : (polylines[0]?.positions ?? listLatestPosition(records)),
     );
   });
   const [region, setRegion] = useState(initialRegion);

@@ -53,7 +53,7 @@ export const projects = {
     next: 'Next step to your first report',
     done: 'Done',
     catalog: {title: 'Add a catalog', message: 'The choices of a list, such as severity.'},
-    template: {title: 'Design a template', message: 'The fields that the crew fills in.'},
+    template: {title: 'Design a template', message: 'Ready-made, or with your own fields.'},
     record: {title: 'File a record', message: 'On the road, with or without signal.'},
     approval: {title: 'Approve the record', message: 'Check its values and photos.'},
     deliverable: {title: 'Generate a PDF', message: 'A photo report to share with the client.'},

@@ -50,7 +50,7 @@ export const settings = {
     title: 'Delete your data',
     closureTitle: 'Your account will close at once',
     closure: 'You leave every project, and its administrators are told by e-mail.',
-    removalTitle: 'Your data will be deleted on {{date}}',
+    removalTitle: 'Deletion on {{date}}',
     removal: 'Your records, their photos and the deliverables that contain them.',
     pending: 'Not sent yet: {{items}}. This will be lost.',
     impact: 'What will be deleted',
@@ -66,6 +66,6 @@ export const settings = {
     confirm: 'Delete my data',
     rejectedTitle: 'Transfer the role first',
     rejectedMessage:
-      'You are the only administrator of “{{name}}”. Make someone else an administrator, then ask again.',
+      'You are the only administrator of “{{name}}”. Make someone else an administrator, then ask again. If nobody else uses the project, you can delete it from its menu instead.',
   },
 };

@@ -55,7 +55,7 @@ export const projects: typeof english = {
     next: 'Siguiente paso para tu primer reporte',
     done: 'Listo',
     catalog: {title: 'Agrega un catálogo', message: 'Las opciones de una lista, como severidad.'},
-    template: {title: 'Diseña una plantilla', message: 'Los campos que llena la cuadrilla.'},
+    template: {title: 'Diseña una plantilla', message: 'Lista para usar o con tus propios campos.'},
     record: {title: 'Captura un registro', message: 'En la carretera, con o sin señal.'},
     approval: {title: 'Aprueba el registro', message: 'Revisa sus datos y sus fotos.'},
     deliverable: {title: 'Genera un PDF', message: 'Un reporte fotográfico para el cliente.'},

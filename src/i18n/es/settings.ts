@@ -52,7 +52,7 @@ export const settings: typeof english = {
     title: 'Eliminar tus datos',
     closureTitle: 'Tu cuenta se cerrará de inmediato',
     closure: 'Saldrás de todos los proyectos y se avisará por correo a sus administradores.',
-    removalTitle: 'Tus datos se eliminarán el {{date}}',
+    removalTitle: 'Eliminación el {{date}}',
     removal: 'Tus registros, sus fotos y los entregables que los contienen.',
     pending: 'Falta subir: {{items}}. Se perderá.',
     impact: 'Qué se eliminará',
@@ -68,6 +68,6 @@ export const settings: typeof english = {
     confirm: 'Eliminar mis datos',
     rejectedTitle: 'Primero transfiere el rol',
     rejectedMessage:
-      'Eres el único administrador de “{{name}}”. Nombra a otro administrador y vuelve a solicitarlo.',
+      'Eres el único administrador de “{{name}}”. Nombra a otro administrador y vuelve a solicitarlo. Si nadie más usa el proyecto, puedes eliminarlo desde su menú.',
   },
 };

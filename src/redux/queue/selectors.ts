@@ -25,6 +25,12 @@ const STATE_RANKS: Record<SyncItemState, number> = {
 
 export const selectIsOnline = (state: RootState): boolean => state.queue.network.isConnected;
 
+/** False without a network, and while the last pull got no response. */
+export function selectIsServerReachable(state: RootState): boolean {
+  const errorCode = state.queue.retries[PULL_RETRY_KEY]?.errorCode;
+  return selectIsOnline(state) && errorCode !== 'offline' && errorCode !== 'timeout';
+}
+
 /** True while "Sync on Wi-Fi only" holds the queue on a metered connection. */
 export function selectIsQueueHeld({queue, settings}: RootState): boolean {
   const {isConnected, isUnmeteredWifi} = queue.network;

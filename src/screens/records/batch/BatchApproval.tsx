@@ -38,23 +38,23 @@ export function BatchApproval(props: BatchApprovalProps): ReactElement {
       label={t('records.batch.start')}
       onClose={props.onClose}
     >
-      <Selection {...props} isApproving={isApproving} onApprove={approve} />
+      <RecordSelection {...props} isApproving={isApproving} onApprove={approve} />
     </Overlay>
   );
 }
 
-interface SelectionProps extends BatchApprovalProps {
+interface RecordSelectionProps extends BatchApprovalProps {
   isApproving: boolean;
   onApprove: (records: ProjectRecord[]) => void;
 }
 
-function Selection({
+function RecordSelection({
   projectId,
   records,
   isApproving,
   onApprove,
   onClose,
-}: SelectionProps): ReactElement {
+}: RecordSelectionProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
   const timeZone = useTimeZone(projectId);

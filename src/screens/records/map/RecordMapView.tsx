@@ -10,7 +10,8 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
+import {useWindowDimensions, type LayoutChangeEvent} from 'react-native';
+import {MapButton} from '../../../components/MapButton';
 import {MapLoadNotice} from '../../../components/MapLoadNotice';
 import {describeRecord} from '../../../components/records/describeRecord';
 import {RecordCard} from '../../../components/records/RecordCard';
@@ -19,7 +20,6 @@ import {
   Card,
   CardSeparator,
   EmptyState,
-  IconButton,
   ListSheet,
   ScrollContent,
   Stack,
@@ -161,9 +161,7 @@ export function RecordMapView({
             style={styles.map}
           />
           {hasMapsKey && (
-            <View style={styles.fitButton}>
-              <IconButton icon={Scan} label={t('records.map.fit')} onPress={fitRecords} />
-            </View>
+            <MapButton icon={Scan} label={t('records.map.fit')} onPress={fitRecords} />
           )}
         </Stack>
         {hasMapsKey && <MapSummary list={list} locatedRecords={records} />}
@@ -183,15 +181,8 @@ export function RecordMapView({
   );
 }
 
-const useStyles = createStylesHook(({colors, radii, spacing}) => ({
+const useStyles = createStylesHook(({spacing}) => ({
   view: {paddingHorizontal: spacing.gutter, paddingTop: spacing.xs},
   card: {flex: 1, gap: 0, padding: 0, overflow: 'hidden'},
   map: {flex: 1},
-  fitButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    borderRadius: radii.button,
-    backgroundColor: colors.surface,
-  },
 }));
