@@ -4,7 +4,6 @@ import {createRoadGeoJson} from '../dev/seed/road';
 import type {Team} from '../dev/seed/team';
 import {MAX_ALIGNMENT_FILE_BYTES} from '../src/domain/limits';
 import type {AlignmentSummary} from '../src/types/api';
-import {chooseProjectAction, fillInput, pressButton} from './support/account';
 import {
   chooseRoadFile,
   createGapGeoJson,
@@ -19,9 +18,10 @@ import {
   saveRoadFile,
   uploadSeedRoad,
 } from './support/alignment';
-import {readDeviceActivity} from './support/device';
+import {fillInput, pressButton} from './support/controls';
+import {configureDevice, readDeviceActivity} from './support/device';
 import {expect, test} from './support/fixtures';
-import {configureDevice} from './support/recordForm';
+import {chooseProjectAction} from './support/projects';
 
 async function previewFile(page: Page, file: Buffer): Promise<void> {
   await openAlignmentScreen(page);

@@ -1,12 +1,13 @@
 import {createCatalog} from '../dev/seed/projects';
 import {createRecord, toChoices} from '../dev/seed/records';
-import {fillInput, pressButton, waitUntilSynced} from './support/account';
-import {chooseOption, openCatalog, pasteImport} from './support/editors';
+import {chooseOption, fillInput, pressButton} from './support/controls';
+import {openCatalog, pasteImport} from './support/editors';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
 import {publishPotholeTemplate, startRecord} from './support/recordForm';
 import {getRecordCard} from './support/records';
 import {fetchSnapshot} from './support/server';
+import {waitUntilSynced} from './support/syncQueue';
 
 test('an added item and an edited label reach the server', async ({team, openProjectAs}) => {
   await createCatalog(team.admin, team.project.id, 'Severity', {L: 'Low'});

@@ -2,10 +2,11 @@ import type {Page} from '@playwright/test';
 import {toChoices} from '../dev/seed/records';
 import type {Team} from '../dev/seed/team';
 import type {RecordInput} from '../src/types/api';
-import {getSyncBanner, pressButton} from './support/account';
+import {pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {publishPotholeTemplate, submitRecord, takePhoto} from './support/recordForm';
 import {createPothole, getRecordCard, openRecord, updateRecord} from './support/records';
+import {getSyncBanner} from './support/syncQueue';
 
 /** The device submits "High" with a second photo offline, while the server copy becomes "Medium". */
 async function openConflict(page: Page, team: Team, status: RecordInput['status']): Promise<void> {

@@ -5,7 +5,7 @@ import {generatePhoto} from '../dev/seed/photos';
 import {type RecordDefinition, reviewRecord} from '../dev/seed/records';
 import type {Team} from '../dev/seed/team';
 import type {DeliverableFormat, DeliverableJob, PublishResult} from '../src/types/api';
-import {pressButton} from './support/account';
+import {pressButton} from './support/controls';
 import {
   chooseJobAction,
   copyLink,

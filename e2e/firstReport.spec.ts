@@ -1,5 +1,5 @@
 import {createCatalog} from '../dev/seed/projects';
-import {pressButton} from './support/account';
+import {pressButton} from './support/controls';
 import {openNewDeliverable, pressGenerate} from './support/deliverables';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';

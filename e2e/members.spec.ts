@@ -1,17 +1,12 @@
 import type {Page} from '@playwright/test';
 import {listMail} from '../dev/backend/mailInbox';
-import {
-  chooseMemberAction,
-  chooseProjectAction,
-  createAccount,
-  fillInput,
-  getSyncBanner,
-  pressButton,
-  waitUntilSynced,
-} from './support/account';
+import {createAccount} from './support/account';
+import {fillInput, pressButton} from './support/controls';
 import {createUniqueLogins, expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
+import {chooseMemberAction, chooseProjectAction} from './support/projects';
 import {fetchProjects} from './support/server';
+import {getSyncBanner, waitUntilSynced} from './support/syncQueue';
 
 async function inviteMember(page: Page, email: string, role: string): Promise<void> {
   await openTab(page, 'Members');

@@ -1,6 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 import {generatePhoto} from '../dev/seed/photos';
-import {pressButton} from './support/account';
+import {pressButton} from './support/controls';
 import {expect, test as baseTest} from './support/fixtures';
 import {publishPotholeTemplate} from './support/recordForm';
 import {createPothole, openRecord} from './support/records';

@@ -1,12 +1,12 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {generatePhoto} from '../dev/seed/photos';
-import {chooseProjectAction, pressButton} from './support/account';
-import {readDeviceActivity} from './support/device';
+import {pressButton} from './support/controls';
+import {configureDevice, readDeviceActivity} from './support/device';
 import {expect, test} from './support/fixtures';
+import {chooseProjectAction} from './support/projects';
 import {
   acceptPrivacyNotice,
-  configureDevice,
   getFieldCard,
   publishPotholeTemplate,
   startRecord,

@@ -1,17 +1,12 @@
 import {registerAccount} from '../dev/seed/account';
-import {
-  chooseProjectAction,
-  createAccount,
-  createProject,
-  fillInput,
-  getSyncBanner,
-  pressButton,
-  waitUntilSynced,
-} from './support/account';
+import {createAccount} from './support/account';
+import {fillInput, pressButton} from './support/controls';
+import {configureDevice, restartApp} from './support/device';
 import {expect, test} from './support/fixtures';
-import {restartApp, signIn} from './support/navigation';
-import {configureDevice} from './support/recordForm';
+import {signIn} from './support/navigation';
+import {chooseProjectAction, createProject} from './support/projects';
 import {fetchProject, fetchProjects} from './support/server';
+import {getSyncBanner, waitUntilSynced} from './support/syncQueue';
 
 test('acceptance 1: a new account creates a project and is its administrator', async ({
   backend,

@@ -4,18 +4,19 @@ import {createRecord, reviewRecord, toChoices} from '../dev/seed/records';
 import {createRoadGeoJson, getRoadPosition} from '../dev/seed/road';
 import type {Team} from '../dev/seed/team';
 import type {PublishResult} from '../src/types/api';
-import {fillInput, waitUntilSynced} from './support/account';
 import {
   chooseRoadFile,
   moveDeviceToKm,
   openAlignmentScreen,
   saveRoadFile,
 } from './support/alignment';
+import {fillInput} from './support/controls';
 import {downloadJobFile, generateFile, readPdfText, readSheetRows} from './support/deliverables';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
 import {applyCurrentLocation, startRecord, submitRecord, takePhoto} from './support/recordForm';
 import {approveRecord, openRecord} from './support/records';
+import {waitUntilSynced} from './support/syncQueue';
 
 /** An approved repair of 0.200 m³, so that the total differs from every record's own volume. */
 async function createEarlierRepair(team: Team, template: PublishResult): Promise<void> {

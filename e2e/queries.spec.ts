@@ -4,10 +4,11 @@ import {createCatalog, publishTemplate} from '../dev/seed/projects';
 import {createRecord, reviewRecord, toChoices} from '../dev/seed/records';
 import type {Team} from '../dev/seed/team';
 import type {PublishResult, SavedQuery} from '../src/types/api';
-import {fillInput, pressButton, waitUntilSynced} from './support/account';
+import {fillInput, pressButton} from './support/controls';
 import {downloadJobFile, pressGenerate, readPdfText, readSheetRows} from './support/deliverables';
+import {restartApp} from './support/device';
 import {expect, test} from './support/fixtures';
-import {openProject, openTab, restartApp} from './support/navigation';
+import {openProject, openTab} from './support/navigation';
 import {
   filterByCatalog,
   filterByDate,
@@ -21,6 +22,7 @@ import {
 } from './support/queries';
 import {approveRecord, openRecord} from './support/records';
 import {fetchSnapshot} from './support/server';
+import {waitUntilSynced} from './support/syncQueue';
 
 /** The list is virtualized, so this device is tall enough to show every sample record. */
 const TALL_DEVICE = {viewport: {width: 390, height: 1800}};

@@ -1,9 +1,9 @@
 import type {Page} from '@playwright/test';
-import {pressButton, waitUntilSynced} from './support/account';
-import {getSheet} from './support/editors';
+import {getSheet, pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
 import {getCount} from './support/queries';
+import {waitUntilSynced} from './support/syncQueue';
 import {ACTIVITIES, createWorkHistory} from './support/workHistory';
 
 /** The lists are virtualized, so this device is tall enough to show every row. */

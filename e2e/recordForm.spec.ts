@@ -3,13 +3,13 @@ import {publishContractTemplates} from '../dev/seed/contractTemplates';
 import {getRoadPosition} from '../dev/seed/road';
 import {formatPosition} from '../src/domain/coordinates';
 import {parseKilometerPoint} from '../src/domain/kilometerPoint';
-import {pressButton} from './support/account';
 import {uploadSeedRoad} from './support/alignment';
+import {pressButton} from './support/controls';
+import {configureDevice, restartApp} from './support/device';
 import {expect, test} from './support/fixtures';
-import {openProject, restartApp} from './support/navigation';
+import {openProject} from './support/navigation';
 import {
   applyCurrentLocation,
-  configureDevice,
   drawSignature,
   getFieldCard,
   publishPotholeTemplate,

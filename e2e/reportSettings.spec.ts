@@ -5,10 +5,11 @@ import {downloadFile, generateDeliverable} from '../dev/seed/deliverables';
 import {publishTemplate} from '../dev/seed/projects';
 import {createRecord} from '../dev/seed/records';
 import type {Team} from '../dev/seed/team';
-import {fillInput, pressButton, waitUntilSynced} from './support/account';
+import {fillInput, pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {chooseLogo, createLogo, openReportSettings} from './support/reportSettings';
 import {fetchProject} from './support/server';
+import {waitUntilSynced} from './support/syncQueue';
 
 const A4_WIDTH_POINTS = 595.28;
 

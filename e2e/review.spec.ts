@@ -1,6 +1,6 @@
 import {generatePhoto} from '../dev/seed/photos';
 import {reviewRecord, toChoices} from '../dev/seed/records';
-import {fillInput, pressButton, waitUntilSynced} from './support/account';
+import {fillInput, pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {publishPotholeTemplate, submitRecord} from './support/recordForm';
 import {
@@ -12,6 +12,7 @@ import {
   returnRecord,
   updateRecord,
 } from './support/records';
+import {waitUntilSynced} from './support/syncQueue';
 
 test('acceptance 6: returning needs a comment, and the agent sees it', async ({
   team,

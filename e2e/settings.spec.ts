@@ -1,14 +1,11 @@
 import type {Page} from '@playwright/test';
 import {getData} from '../dev/seed/account';
-import {
-  chooseMemberAction,
-  chooseProjectAction,
-  fillInput,
-  pressButton,
-  waitUntilSynced,
-} from './support/account';
+import {fillInput, pressButton} from './support/controls';
+import {restartApp} from './support/device';
 import {expect, test} from './support/fixtures';
-import {restartApp, signIn} from './support/navigation';
+import {signIn} from './support/navigation';
+import {chooseMemberAction, chooseProjectAction} from './support/projects';
+import {waitUntilSynced} from './support/syncQueue';
 
 async function requestDeletion(page: Page): Promise<void> {
   await chooseProjectAction(page, 'Settings');

@@ -1,5 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
-import {pressButton} from './support/account';
+import {pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
 import {createTouchInput} from './support/touch';

@@ -1,13 +1,10 @@
 import {getData, registerAccount} from '../dev/seed/account';
-import {
-  fillInput,
-  launchWithSignInLink,
-  pressButton,
-  requestCode,
-  waitUntilSynced,
-} from './support/account';
+import {launchWithSignInLink, requestCode} from './support/account';
+import {fillInput, pressButton} from './support/controls';
+import {restartApp} from './support/device';
 import {expect, test} from './support/fixtures';
-import {restartApp, signIn} from './support/navigation';
+import {signIn} from './support/navigation';
+import {waitUntilSynced} from './support/syncQueue';
 
 const PROJECT_LIST_HEADING = {name: 'Projects', exact: true};
 const LINK_BUTTON_LABEL = 'E-mail me a sign-in link';

@@ -1,13 +1,13 @@
 import type {Page} from '@playwright/test';
 import {addMember} from '../dev/seed/projects';
 import type {Team} from '../dev/seed/team';
-import {getSyncBanner, pressButton, waitUntilSynced} from './support/account';
+import {pressButton} from './support/controls';
 import {readDeviceActivity} from './support/device';
 import {expect, test} from './support/fixtures';
 import {publishPotholeTemplate} from './support/recordForm';
 import {getRecordCard} from './support/records';
 import {fetchSnapshot} from './support/server';
-import {removeAgent, submitPothole} from './support/syncQueue';
+import {getSyncBanner, removeAgent, submitPothole, waitUntilSynced} from './support/syncQueue';
 
 test.beforeEach(({team}) => publishPotholeTemplate(team));
 

@@ -1,26 +1,27 @@
 import type {Page} from '@playwright/test';
 import {publishTemplate} from '../dev/seed/projects';
 import {createRecord} from '../dev/seed/records';
-import {createProject, fillInput, pressButton, waitUntilSynced} from './support/account';
+import {chooseOption, fillInput, getSheet, pressButton} from './support/controls';
+import {restartApp} from './support/device';
 import {
   addField,
   addStarter,
   chooseFieldAction,
-  chooseOption,
   createCatalogForField,
   createTemplate,
   dragField,
   getFieldButton,
-  getSheet,
   openCatalog,
   openTemplate,
   publishDraft,
 } from './support/editors';
 import {expect, test} from './support/fixtures';
-import {openProject, openTab, restartApp, signIn} from './support/navigation';
+import {openProject, openTab, signIn} from './support/navigation';
+import {createProject} from './support/projects';
 import {startRecord, submitRecord} from './support/recordForm';
 import {getRecordCard, openRecord} from './support/records';
 import {fetchSnapshot} from './support/server';
+import {waitUntilSynced} from './support/syncQueue';
 
 const NOTE_TEMPLATE = {
   name: 'Pothole',

@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {publishTemplate} from '../dev/seed/projects';
-import {fillInput, pressButton} from './support/account';
+import {fillInput, pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {startRecord, submitRecord} from './support/recordForm';
 import {waitForServerRecord} from './support/server';

@@ -1,14 +1,10 @@
-import {
-  chooseProjectAction,
-  fillInput,
-  launchWithSignInLink,
-  pressButton,
-  requestCode,
-  waitUntilSynced,
-} from '../support/account';
+import {launchWithSignInLink, requestCode} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {signIn} from '../support/navigation';
+import {chooseProjectAction} from '../support/projects';
+import {waitUntilSynced} from '../support/syncQueue';
 import {fulfillProblem, holdRequests} from './routes';
 
 test('sign-in and registration', async ({backend, logins, openDevice}) => {

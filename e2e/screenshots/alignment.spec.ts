@@ -1,6 +1,5 @@
 import type {Route} from '@playwright/test';
 import {createRoadGeoJson} from '../../dev/seed/road';
-import {pressButton, waitUntilSynced} from '../support/account';
 import {
   chooseRoadFile,
   createGapGeoJson,
@@ -14,9 +13,10 @@ import {
   uploadSeedRoad,
 } from '../support/alignment';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
-import {getSheet} from '../support/editors';
+import {getSheet, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {openProject} from '../support/navigation';
+import {waitUntilSynced} from '../support/syncQueue';
 
 test('road line import', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);

@@ -3,8 +3,8 @@ import {getData} from '../../dev/seed/account';
 import {generateDeliverable} from '../../dev/seed/deliverables';
 import {seedContract} from '../../dev/seed/seedContract';
 import type {DeliverableJob, DeliverablePreview} from '../../src/types/api';
-import {pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {pressButton} from '../support/controls';
 import {
   chooseJobAction,
   generateFile,
@@ -18,6 +18,7 @@ import {openProject, openTab, scrollBy, signIn, switchToSpanish} from '../suppor
 import {publishPotholeTemplate} from '../support/recordForm';
 import {createPothole} from '../support/records';
 import {getCount} from '../support/queries';
+import {waitUntilSynced} from '../support/syncQueue';
 
 const PREVIEW_URL = '**/deliverables/preview';
 

@@ -1,7 +1,8 @@
-import {pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen} from '../support/captureScreen';
+import {pressButton} from '../support/controls';
+import {configureDevice} from '../support/device';
 import {test} from '../support/fixtures';
-import {configureDevice} from '../support/recordForm';
+import {waitUntilSynced} from '../support/syncQueue';
 
 test('a map whose tiles do not load', async ({contract, openProjectAs}) => {
   const page = await openProjectAs(contract.supervisor);

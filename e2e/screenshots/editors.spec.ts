@@ -1,17 +1,16 @@
 import {createCatalog, publishTemplate} from '../../dev/seed/projects';
-import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {CHANGES_URL} from '../support/changeFeed';
+import {chooseOption, fillInput, getSheet, pressButton} from '../support/controls';
+import {configureDevice} from '../support/device';
 import {
   addField,
   addStarter,
   chooseFieldAction,
-  chooseOption,
   chooseTemplateAction,
   createTemplate,
   dragField,
   getFieldButton,
-  getSheet,
   openCard,
   openCatalog,
   openTemplate,
@@ -22,7 +21,8 @@ import {
 } from '../support/editors';
 import {test} from '../support/fixtures';
 import {openProject, openTab, signIn} from '../support/navigation';
-import {configureDevice, publishPotholeTemplate} from '../support/recordForm';
+import {publishPotholeTemplate} from '../support/recordForm';
+import {waitUntilSynced} from '../support/syncQueue';
 
 test('designing a template', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);

@@ -1,14 +1,10 @@
 import {getData} from '../../dev/seed/account';
-import {
-  chooseMemberAction,
-  createProject,
-  fillInput,
-  pressButton,
-  waitUntilSynced,
-} from '../support/account';
 import {captureScreen} from '../support/captureScreen';
+import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {openProject, openTab, scrollBy, signIn} from '../support/navigation';
+import {chooseMemberAction, createProject} from '../support/projects';
+import {waitUntilSynced} from '../support/syncQueue';
 
 test('a project with one member', async ({team, openDevice}) => {
   const page = await openDevice();

@@ -1,18 +1,13 @@
 import {createProject} from '../../dev/seed/projects';
-import {
-  chooseMemberAction,
-  chooseProjectAction,
-  fillInput,
-  getSyncBanner,
-  pressButton,
-  waitUntilSynced,
-} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {fillInput, pressButton} from '../support/controls';
+import {configureDevice} from '../support/device';
 import {test} from '../support/fixtures';
 import {openProject, openTab, signIn} from '../support/navigation';
-import {configureDevice, publishPotholeTemplate, startRecord} from '../support/recordForm';
+import {chooseMemberAction, chooseProjectAction} from '../support/projects';
+import {publishPotholeTemplate, startRecord} from '../support/recordForm';
 import {createPothole} from '../support/records';
-import {removeAgent, submitPothole} from '../support/syncQueue';
+import {getSyncBanner, removeAgent, submitPothole, waitUntilSynced} from '../support/syncQueue';
 import {holdRequests} from './routes';
 
 test('project list, form and home', async ({team, openDevice}) => {

@@ -1,9 +1,10 @@
 import type {Page} from '@playwright/test';
-import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {openTab, scrollBy, switchToSpanish} from '../support/navigation';
 import {filterByKm, getBar, getCount, openSavedQueries} from '../support/queries';
+import {waitUntilSynced} from '../support/syncQueue';
 import {createWorkHistory} from '../support/workHistory';
 
 const QUERY_URL = '**/queries/run';

@@ -1,14 +1,16 @@
 import {createOperationParams, getData} from '../../dev/seed/account';
 import {publishTemplate} from '../../dev/seed/projects';
 import type {ProjectList, Role} from '../../src/types/api';
-import {getSyncBanner, pressButton, waitUntilSynced} from '../support/account';
 import {captureScreen} from '../support/captureScreen';
 import {CHANGES_URL, rewriteChanges} from '../support/changeFeed';
+import {pressButton} from '../support/controls';
+import {restartApp} from '../support/device';
 import {getFieldButton, openTemplate} from '../support/editors';
 import {test} from '../support/fixtures';
-import {openProject, openTab, restartApp, scrollBy, signIn} from '../support/navigation';
+import {openProject, openTab, scrollBy, signIn} from '../support/navigation';
 import {publishPotholeTemplate, startRecord} from '../support/recordForm';
 import {approveRecord, createPothole, getRecordCard, openRecord} from '../support/records';
+import {getSyncBanner, waitUntilSynced} from '../support/syncQueue';
 import {fulfillProblem, holdRequests} from './routes';
 
 test('unreadable storage at start-up', async ({openDevice}) => {

@@ -4,14 +4,14 @@ import {publishContractTemplates} from '../../dev/seed/contractTemplates';
 import {generatePhoto} from '../../dev/seed/photos';
 import {createRecord, reviewRecord, toChoices} from '../../dev/seed/records';
 import {createRoadGeoJson, getRoadPosition} from '../../dev/seed/road';
-import {fillInput, pressButton} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {fillInput, pressButton} from '../support/controls';
+import {configureDevice} from '../support/device';
 import {test as baseTest} from '../support/fixtures';
 import {openProject} from '../support/navigation';
 import {
   acceptPrivacyNotice,
   applyCurrentLocation,
-  configureDevice,
   drawSignature,
   getFieldCard,
   startRecord,

@@ -4,9 +4,9 @@ import {generatePhoto} from '../../dev/seed/photos';
 import {publishTemplate} from '../../dev/seed/projects';
 import {createRecord, reviewRecord, toChoices} from '../../dev/seed/records';
 import {createRoadGeoJson, getRoadPosition} from '../../dev/seed/road';
-import {fillInput, pressButton, waitUntilSynced} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {CHANGES_URL, rewriteChanges} from '../support/changeFeed';
+import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {openProject, scrollBy, signIn} from '../support/navigation';
 import {publishPotholeTemplate, submitRecord, takePhoto} from '../support/recordForm';
@@ -17,6 +17,7 @@ import {
   openRecord,
   updateRecord,
 } from '../support/records';
+import {waitUntilSynced} from '../support/syncQueue';
 import {holdRequests} from './routes';
 
 test('records list, filters and map', async ({contract, openProjectAs}) => {

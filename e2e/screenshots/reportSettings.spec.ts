@@ -1,5 +1,5 @@
-import {fillInput, pressButton} from '../support/account';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {chooseLogo, createLogo, openReportSettings} from '../support/reportSettings';
 

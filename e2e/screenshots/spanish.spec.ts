@@ -1,8 +1,8 @@
 // Spanish text is longer, so these scenes use the smallest screen.
 import {toChoices} from '../../dev/seed/records';
 import {getRoadPosition} from '../../dev/seed/road';
-import {pressButton} from '../support/account';
 import {captureScreen} from '../support/captureScreen';
+import {pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {scrollBy} from '../support/navigation';
 import {publishPotholeTemplate, takePhoto} from '../support/recordForm';

@@ -1,14 +1,7 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Page} from '@playwright/test';
 import {receiveSignInCode} from '../../dev/backend/mailInbox';
 import type {Credentials} from '../../dev/seed/account';
-
-export async function pressButton(scope: Page | Locator, name: string): Promise<void> {
-  await scope.getByRole('button', {name, exact: true}).click();
-}
-
-export async function fillInput(scope: Page | Locator, name: string, text: string): Promise<void> {
-  await scope.getByRole('textbox', {name, exact: true}).fill(text);
-}
+import {fillInput, pressButton} from './controls';
 
 /** Starts a code flow with the Sign-in button `entryLabel`, and returns what the e-mail holds. */
 export async function requestCode(
@@ -45,30 +38,4 @@ export async function launchWithSignInLink(page: Page, link: string): Promise<vo
   await page.goto(link);
   const appUrl = await page.getByRole('link', {name: 'Open Tramo'}).getAttribute('href');
   await page.goto(`${previewUrl}#/${appUrl!.replace('tramo://', '')}`);
-}
-
-export async function createProject(page: Page, name: string): Promise<void> {
-  await pressButton(page, 'New project');
-  await fillInput(page, 'Project name', name);
-  await fillInput(page, 'Contract number', 'CM-15-0042');
-  await pressButton(page, 'Create project');
-}
-
-export async function chooseProjectAction(page: Page, label: string): Promise<void> {
-  await pressButton(page, 'Project menu');
-  await pressButton(page.getByRole('dialog'), label);
-}
-
-export async function chooseMemberAction(page: Page, name: string, label: string): Promise<void> {
-  await page.getByRole('button', {name}).click();
-  await pressButton(page.getByRole('dialog'), label);
-}
-
-export function getSyncBanner(page: Page): Locator {
-  return page.getByRole('button', {name: /^Sync status/});
-}
-
-/** Waits until the open project has nothing pending. */
-export async function waitUntilSynced(page: Page): Promise<void> {
-  await getSyncBanner(page).getByText('Everything is up to date').waitFor({timeout: 60_000});
 }

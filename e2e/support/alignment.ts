@@ -3,9 +3,10 @@ import {uploadFile} from '../../dev/seed/account';
 import {createRoadGeoJson, getRoadPosition, roadKmEnd, roadKmStart} from '../../dev/seed/road';
 import type {Team} from '../../dev/seed/team';
 import type {Position} from '../../src/types/api';
-import {chooseProjectAction, fillInput, pressButton} from './account';
-import {supplyFile} from './device';
-import {acceptPrivacyNotice, configureDevice} from './recordForm';
+import {fillInput, pressButton} from './controls';
+import {configureDevice, supplyFile} from './device';
+import {chooseProjectAction} from './projects';
+import {acceptPrivacyNotice} from './recordForm';
 
 const STEP_KM = 0.05;
 

@@ -3,10 +3,10 @@ import {XMLParser} from 'fast-xml-parser';
 import readWorkbook, {type SheetData} from 'read-excel-file/node';
 import {extractText} from 'unpdf';
 import type {ChangePage, DeliverableJob} from '../../src/types/api';
-import {pressButton} from './account';
 import {rewriteChanges} from './changeFeed';
+import {pressButton} from './controls';
+import {configureDevice} from './device';
 import {openTab} from './navigation';
-import {configureDevice} from './recordForm';
 
 const SNAPSHOT_URL = /\/changes\?(?!.*since=)/;
 

@@ -1,11 +1,7 @@
 import {expect, type Locator, type Page} from '@playwright/test';
-import {fillInput, pressButton} from './account';
+import {fillInput, getSheet, pressButton} from './controls';
+import {configureDevice} from './device';
 import {openTab} from './navigation';
-import {configureDevice} from './recordForm';
-
-export function getSheet(page: Page, title: string | RegExp): Locator {
-  return page.getByRole('dialog', {name: title});
-}
 
 /** Opens the template or catalog whose card starts with `name`. */
 export async function openCard(page: Page, name: string): Promise<void> {
@@ -71,12 +67,6 @@ export async function createCatalogForField(page: Page, labels: string[]): Promi
   await pressButton(page, 'New catalog');
   await fillInput(page, 'Items, one per line', labels.join('\n'));
   await pressButton(page, 'Create catalog');
-}
-
-/** Presses the select field `label`, and then the option `optionName`. */
-export async function chooseOption(page: Page, label: string, optionName: string): Promise<void> {
-  await page.getByRole('button', {name: `${label}:`}).click();
-  await page.getByRole('radio', {name: optionName}).click();
 }
 
 /** The name of a field's card is "<label>, <required>, <type and settings>, <formula>, <condition>". */

@@ -1,5 +1,5 @@
 import type {Locator, Page} from '@playwright/test';
-import {fillInput, pressButton} from './account';
+import {fillInput, pressButton} from './controls';
 
 export function getCount(page: Page): Locator {
   return page.getByRole('heading', {name: /^[\d,]+ records?$/});

@@ -1,5 +1,4 @@
 import {expect, type Locator, type Page} from '@playwright/test';
-import type {BrowserSettings} from '../../dev/fakes/browser/controls';
 import {generatePhoto} from '../../dev/seed/photos';
 import {createCatalog, publishTemplate} from '../../dev/seed/projects';
 import type {Team} from '../../dev/seed/team';
@@ -19,10 +18,6 @@ export async function publishPotholeTemplate({admin, project}: Team): Promise<Pu
       {key: 'photos', label: 'Photos', type: 'photo', min: 1},
     ],
   });
-}
-
-export function configureDevice(page: Page, settings: Partial<BrowserSettings>): Promise<void> {
-  return page.evaluate(changes => window.fakeDevice.configure(changes), settings);
 }
 
 export async function startRecord(page: Page, templateName: string): Promise<void> {

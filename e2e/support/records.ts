@@ -3,7 +3,7 @@ import {type Account, createOperationParams, getData} from '../../dev/seed/accou
 import {generatePhoto} from '../../dev/seed/photos';
 import {createRecord, type RecordDefinition, toChoices} from '../../dev/seed/records';
 import type {PublishResult, RecordInput, ServerRecord} from '../../src/types/api';
-import {fillInput, pressButton} from './account';
+import {fillInput, pressButton} from './controls';
 
 /** A card's name is "<title>, No. <number>, <status>, km <km>, <date and author>, <sync state>". */
 export function getRecordCard(page: Page, name: string | RegExp): Locator {

@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import sharp from 'sharp';
-import {chooseProjectAction} from './account';
 import {supplyFile} from './device';
+import {chooseProjectAction} from './projects';
 
 /** A 240 × 120 PNG of an emblem on a transparent background. */
 export function createLogo(color: string): Promise<Buffer> {
