@@ -76,3 +76,13 @@ func TestProjectEditIsValidatedWithItsKeptProperties(t *testing.T) {
 
 	response.RequireFieldError("kmEnd", model.FieldErrorCodeBelowMinimum)
 }
+
+func TestKeptKeyInAnotherCaseErasesNothing(t *testing.T) {
+	f := newRecordFixture(t)
+	input := apitest.NewProjectInput()
+	input.RoadName = new("Route 57")
+
+	access := apitest.Decode[model.ProjectAccess](f.admin.Put("/projects/"+f.projectID+"?keep=roadname", input))
+
+	assert.Equal(t, input.RoadName, access.Project.RoadName)
+}

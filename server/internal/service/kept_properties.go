@@ -16,8 +16,11 @@ func keepStoredProperties[Input any](input Input, stored any, keptKeys []string)
 		return input, err
 	}
 	for _, key := range keptKeys {
-		// A missing property becomes null, which decodes as absent.
-		properties[key] = storedProperties[key]
+		if value, isStored := storedProperties[key]; isStored {
+			properties[key] = value
+		} else {
+			delete(properties, key)
+		}
 	}
 	var merged Input
 	err := convertThroughJSON(properties, &merged)
