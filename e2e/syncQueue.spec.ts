@@ -68,7 +68,7 @@ test('a failed photo upload stays pending in the banner', async ({team, openProj
 
   await submitPothole(page, 'High');
 
-  await expect(getSyncBanner(page)).toContainText(/1 photo pending.*The server is not answering/);
+  await expect(getSyncBanner(page)).toContainText(/1 photo pending.*No answer from the server/);
   const [record] = (await fetchSnapshot(team)).records;
   expect(record?.photos.map(photo => photo.remoteKey)).toEqual([undefined]);
 });
