@@ -13,9 +13,10 @@ import {
   uploadSeedRoad,
 } from '../support/alignment';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
-import {getSheet, pressButton} from '../support/controls';
+import {fillInput, getSheet, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {openProject} from '../support/navigation';
+import {chooseProjectAction} from '../support/projects';
 import {waitUntilSynced} from '../support/syncQueue';
 
 test('road line import', async ({team, openProjectAs}) => {
@@ -107,4 +108,16 @@ test('road line import in Spanish', async ({team, openProjectAs}) => {
   await pressButton(page, 'Invertir sentido');
   await page.getByRole('alert').waitFor();
   await captureScreen(page, 'road-line-preview-offline-es');
+});
+
+test('road line after a change of the km range', async ({team, openProjectAs}) => {
+  await uploadSeedRoad(team);
+  const page = await openProjectAs(team.admin);
+  await chooseProjectAction(page, 'Edit project');
+  await fillInput(page, 'To km', '50');
+  await pressButton(page, 'Save');
+  await openAlignmentScreen(page);
+  await page.getByText('km range has changed').waitFor();
+  await page.getByRole('status').waitFor({state: 'hidden'});
+  await captureScreen(page, 'road-line-stale');
 });

@@ -13,6 +13,7 @@ test('a project with one member', async ({team, openDevice}) => {
   await openProject(page, 'Route 57 upkeep');
   await waitUntilSynced(page);
   await openTab(page, 'Members');
+  await page.getByRole('status').waitFor({state: 'hidden'});
   await captureScreen(page, 'members-alone');
 });
 
@@ -61,4 +62,20 @@ test('inviting offline, in Spanish', async ({team, openProjectAs}) => {
   await page.context().setOffline(true);
   await pressButton(page, 'Invitar miembro');
   await captureScreen(page, 'members-invite-offline-es');
+});
+
+test('giving up the administrator role', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Members');
+  await chooseMemberAction(page, team.supervisor.displayName, 'Change role');
+  await page.getByRole('radio', {name: 'Administrator'}).click();
+  await page.getByText('Role changed').waitFor();
+  await page.getByRole('status').waitFor({state: 'hidden'});
+
+  await chooseMemberAction(page, team.admin.displayName, 'Change role');
+  await page.getByRole('radio', {name: 'Agent'}).click();
+  await captureScreen(page, 'members-demote-self');
+  await pressButton(page, 'Cancel');
+  await chooseMemberAction(page, team.admin.displayName, 'Leave project');
+  await captureScreen(page, 'members-leave');
 });

@@ -4,6 +4,8 @@ import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {openTab, scrollBy, switchToSpanish} from '../support/navigation';
 import {filterByKm, getBar, getCount, openSavedQueries} from '../support/queries';
+import {publishPotholeTemplate} from '../support/recordForm';
+import {createPothole} from '../support/records';
 import {waitUntilSynced} from '../support/syncQueue';
 import {createWorkHistory} from '../support/workHistory';
 
@@ -72,6 +74,11 @@ test('queries of a new project', async ({team, openProjectAs}) => {
   await captureScreen(page, 'queries-empty');
   await openSavedQueries(page);
   await captureScreen(page, 'queries-saved-empty');
+  await pressButton(page, 'Close');
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  await openTab(page, 'Totals');
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'queries-totals-empty');
 });
 
 test('queries in Spanish', async ({contract, openProjectAs}) => {

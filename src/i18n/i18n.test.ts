@@ -44,6 +44,12 @@ test.each([
   expect(translateFieldError(t, {code: 'too_few_photos', limit})).toBe(expected);
 });
 
+test('a length limit has a thousands separator', () => {
+  expect(translateFieldError(t, {code: 'too_long', limit: 2000})).toBe(
+    'Use at most 2,000 characters.',
+  );
+});
+
 test('formats an instant in the given time zone', () => {
   expect(formatters.formatDateTime('2026-04-01T05:30:00Z', 'America/Mexico_City')).toBe(
     '31 Mar 2026, 23:30',

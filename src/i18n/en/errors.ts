@@ -59,7 +59,7 @@ export const fieldErrors = {
   required: 'Fill in this field.',
   invalid: 'This value is not valid.',
   too_short: 'Use at least {{limit}} characters.',
-  too_long: 'Use at most {{limit}} characters.',
+  too_long: 'Use at most {{limit, number}} characters.',
   below_minimum: 'Enter {{limit}} or more.',
   above_maximum: 'Enter {{limit}} or less.',
   too_few_photos_one: 'Add at least {{limit}} photo.',

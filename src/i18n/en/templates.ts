@@ -7,7 +7,7 @@ export const templates = {
   nameTaken: 'Another template has this name.',
   blank: 'Blank template',
   emptyTitle: 'No templates — administrators design the first',
-  emptyMessage: 'Add a ready-made one, or tap + for a blank one.',
+  emptyMessage: 'Add a ready-made one, or create your own.',
   nextStep: {
     title: 'Next: file a record',
     message: 'You and your agents can start now.',

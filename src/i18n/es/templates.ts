@@ -9,7 +9,7 @@ export const templates: typeof english = {
   nameTaken: 'Otra plantilla ya tiene este nombre.',
   blank: 'Plantilla en blanco',
   emptyTitle: 'No hay plantillas: los administradores diseñan la primera',
-  emptyMessage: 'Agrega una de estas, o toca + para una en blanco.',
+  emptyMessage: 'Agrega una de estas o crea la tuya.',
   nextStep: {
     title: 'Ahora captura un registro',
     message: 'Tú y tus agentes ya pueden usar las plantillas publicadas.',

@@ -11,7 +11,7 @@ import type {WeekCount} from '../../../types/api';
 import {ColumnChart} from './ColumnChart';
 
 const WEEKS_PER_PAGE = 10;
-const MAX_TICK_COUNT = 5;
+const MAX_TICK_COUNT = 4;
 
 /** Records by the week of their creation, latest weeks first. All pages share one scale. */
 export function WeekChart({weeks}: {weeks: readonly WeekCount[]}): ReactElement | null {

@@ -40,7 +40,7 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
           <AppText variant="bodyStrong" style={styles.label}>
             {label}
           </AppText>
-          <Row style={styles.cells}>
+          <Row gap="md" style={styles.cells}>
             <AppText variant="label" tone="success" align="right" style={styles.cell}>
               {approved}
             </AppText>
@@ -67,12 +67,12 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
       <AppText role="heading" variant="label" color="heading" style={styles.label}>
         {group.field.label}
       </AppText>
-      <Row style={styles.cells}>
+      <Row gap="md" style={styles.cells}>
         {(['approved', 'unapproved'] as const).map(column => (
           <AppText
             key={column}
             variant="captionStrong"
-            color="textSecondary"
+            tone={column === 'approved' ? 'success' : 'warning'}
             align="right"
             style={styles.cell}
           >
