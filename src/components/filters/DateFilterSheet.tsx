@@ -32,7 +32,6 @@ export function DateFilterSheet({
   const {t} = useTranslation();
   const {formatCalendarDate} = useFormatters();
   const {DateTimePicker, clock} = usePlatform();
-
   const [editedEnd, setEditedEnd] = useState<RangeEnd>();
   const basis = filter?.basis ?? 'created';
   const range = filter ? resolveDateRange(filter, clock.now(), timeZone) : {};

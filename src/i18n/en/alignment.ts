@@ -69,7 +69,6 @@ export const alignment = {
     title_one: '{{count}} post disagrees',
     title_other: '{{count}} posts disagree',
     caption: 'Check the km and the coordinates in your list of posts.',
-
     used: 'Used',
     unused: 'Left out',
     off_line: 'More than 100 m from the line.',

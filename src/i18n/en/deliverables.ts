@@ -36,7 +36,6 @@ export const deliverables = {
   },
   form: {
     records: 'Records to include',
-
     generate: 'Generate {{format}}',
     offline: 'Files are made on the server. Connect to count the records and generate.',
   },

@@ -2,7 +2,6 @@ export const queries = {
   new: 'New query',
   clear: 'Clear the query',
   export: 'Export',
-
   views: {label: 'View of the results', overview: 'Overview', trends: 'Trends', totals: 'Totals'},
   empty: {
     title: 'Nothing to query yet',

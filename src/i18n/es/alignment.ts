@@ -72,7 +72,6 @@ export const alignment: typeof english = {
     title_one: '{{count}} poste no concuerda',
     title_other: '{{count}} postes no concuerdan',
     caption: 'Revisa el km y las coordenadas en tu lista de postes.',
-
     used: 'Se usa',
     unused: 'Se omite',
     off_line: 'A más de 100 m del trazo.',

@@ -38,7 +38,6 @@ export const deliverables: typeof english = {
   },
   form: {
     records: 'Registros a incluir',
-
     generate: 'Generar {{format}}',
     offline:
       'Los archivos se generan en el servidor. Conéctate para contar los registros y generar.',

@@ -4,7 +4,6 @@ export const queries: typeof english = {
   new: 'Nueva consulta',
   clear: 'Limpiar la consulta',
   export: 'Exportar',
-
   views: {
     label: 'Vista de los resultados',
     overview: 'Resumen',

@@ -13,7 +13,6 @@ type PostWithIssue = Required<ReferencePost> & {key: string};
 export function PostIssuesCard({posts}: {posts: ReferencePost[]}): ReactElement | null {
   const styles = useStyles();
   const {t} = useTranslation();
-
   const postsWithIssue = posts.flatMap(({issue, ...post}, index) =>
     issue ? [{...post, issue, key: String(index)}] : [],
   );

@@ -60,7 +60,6 @@ const useStyles = createStylesHook(({radii, sizes, spacing, tones}) => ({
   row: {minHeight: sizes.mainButton, paddingVertical: spacing.md},
   code: {
     minWidth: 44,
-
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.badge,

@@ -69,7 +69,6 @@ export function PublishSheet({
     <Sheet
       visible
       title={title}
-
       onClose={onClose}
       footer={
         <Button

@@ -100,7 +100,6 @@ export function FieldSheet({
           value={t(`templates.types.${form.type}.name`)}
           onPress={() => setOpenSheet('type')}
         />
-
         {form.type === 'number' && <UnitInput fieldForm={fieldForm} />}
         {holdsChoices(editedField) && (
           <CatalogInput
