@@ -24,6 +24,11 @@ type ServerState = Pick<
 /** Holds after every step. */
 export function checkDevice({ledger, projectId}: World, {name, app, isOnlyDevice}: Actor): void {
   assert.equal(selectSignOutReason(app.state), null, `${name} was signed out by a fault`);
+  // Selectors are memoized per auth state, so a copy of it builds the list from the tables alone.
+  assert.deepEqual(
+    selectRecords(app.state, projectId),
+    selectRecords({...app.state, auth: {...app.state.auth}}, projectId),
+  );
   for (const {id, type, error} of app.state.entities.operations.values().flat()) {
     assert.ok(
       !(error && ledger.appliedOperationIds.has(id)),
