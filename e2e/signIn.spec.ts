@@ -1,9 +1,12 @@
 import {getData, registerAccount} from '../dev/seed/account';
+import {generatePhoto} from '../dev/seed/photos';
 import {launchWithSignInLink, requestCode} from './support/account';
 import {fillInput, pressButton} from './support/controls';
 import {restartApp} from './support/device';
 import {expect, test} from './support/fixtures';
-import {signIn} from './support/navigation';
+import {openProject, signIn} from './support/navigation';
+import {acceptPrivacyNotice, publishPotholeTemplate, startRecord} from './support/recordForm';
+import {openRecord} from './support/records';
 import {waitUntilSynced} from './support/syncQueue';
 
 const PROJECT_LIST_HEADING = {name: 'Projects', exact: true};
@@ -62,6 +65,29 @@ test('a revoked session returns to Sign-in with an inline error', async ({team, 
 
   await expect(page.getByRole('alert')).toContainText('Your session has ended');
   await expect(page.getByRole('button', {name: 'Sign in', exact: true})).toBeVisible();
+});
+
+test('a session that ends behind the camera keeps the photo', async ({team, openProjectAs}) => {
+  await publishPotholeTemplate(team);
+  const page = await openProjectAs(team.agent);
+  await startRecord(page, 'Pothole');
+  const camera = page.waitForEvent('filechooser');
+  await pressButton(page, 'Take photo');
+  await acceptPrivacyNotice(page);
+  await page.context().setOffline(true);
+  const body = {currentPassword: team.agent.password, newPassword: 'a-new-password'};
+  await getData(team.agent.api.PUT('/me/password', {body}));
+  const rejectedRefresh = page.waitForResponse('**/auth/refresh');
+  await page.context().setOffline(false);
+  await rejectedRefresh;
+
+  const buffer = await generatePhoto('pothole', 1);
+  await (await camera).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
+  await signIn(page, {...team.agent, password: body.newPassword});
+
+  await openProject(page, team.project.name);
+  await openRecord(page, /^Pothole/);
+  await expect(page.getByRole('button', {name: 'Photo 1 of 1'})).toBeVisible();
 });
 
 test('the e-mailed code signs in after a mistyped one', async ({backend, logins, openDevice}) => {

@@ -40,7 +40,14 @@ export interface SyncEngine {
   requestPush(): void;
 }
 
+/** Delays the sign-out of an expired session until unsaved input is stored. */
+export interface SessionHold {
+  requestRelease(): void;
+  released: Promise<void>;
+}
+
 export interface ActiveSession extends UserSession {
+  holds: Set<SessionHold>;
   sync: SyncEngine;
   abort(): void;
 }

@@ -11,7 +11,7 @@ import type {Session} from '../../types/api';
 import {changesStored} from '../entities/slice';
 import {listOrphanedPhotoFiles, removeFiles} from '../photos/cleanUp';
 import {createSignedOutError} from '../thunk';
-import type {AsyncThunk, ThunkContext, UserSession} from '../thunk';
+import type {AsyncThunk, SessionHold, ThunkContext, UserSession} from '../thunk';
 import {signedIn, signedOut, type SignOutReason} from './slice';
 
 /** Runs `task` alone, unless the sign-in of `signal` has ended by then. */
@@ -44,6 +44,16 @@ export function closeSession(signal: AbortSignal, reason: SignOutReason): AsyncT
     });
 }
 
+function closeExpiredSession(signal: AbortSignal, holds: Set<SessionHold>): AsyncThunk {
+  return async dispatch => {
+    for (const hold of holds) {
+      hold.requestRelease();
+      await hold.released;
+    }
+    await dispatch(closeSession(signal, 'sessionExpired'));
+  };
+}
+
 /** Loads the data of the user of `tokens` and starts to sync it. The caller holds `runExclusive`. */
 export function openSession(tokens: Session): AsyncThunk {
   return async (dispatch, getState, context) => {
@@ -58,12 +68,13 @@ export function openSession(tokens: Session): AsyncThunk {
 
     const controller = new AbortController();
     const {signal} = controller;
+    const holds = new Set<SessionHold>();
     const authorizer = createAuthorizer({
       session: tokens,
       refreshSession: createAuthApi(connection, signal).refreshSession,
       storeSession: refreshed =>
         runInSession(context, signal, () => writeSession(device.storage, refreshed)),
-      onExpired: () => dispatch(closeSession(signal, 'sessionExpired')),
+      onExpired: () => dispatch(closeExpiredSession(signal, holds)),
     });
     const api = createUserApi({connection, authorizer, files: device.files, signal});
     const session: UserSession = {
@@ -93,6 +104,7 @@ export function openSession(tokens: Session): AsyncThunk {
     dispatch(signedIn({user: tokens.user, tables}));
     context.session = {
       ...session,
+      holds,
       sync: context.startSync(session),
       abort: () => controller.abort(),
     };

@@ -18,7 +18,7 @@ import type {
 import {removeFiles} from '../photos/cleanUp';
 import {queueActions} from '../queue/slice';
 import {selectLanguage} from '../settings/selectors';
-import {createSessionThunk, type AsyncThunk} from '../thunk';
+import {createSessionThunk, type AppThunk, type AsyncThunk} from '../thunk';
 import {closeSession, openSession} from './session';
 import {loadFailed, loadStarted, profileReceived, signedOut} from './slice';
 
@@ -81,6 +81,23 @@ export function signOut(): AsyncThunk {
         .logout(session.authorizer.getSession().refreshToken)
         .catch(() => undefined);
     }
+  };
+}
+
+/**
+ * Keeps the user's storage writable until the returned function is called, even if the session
+ * expires. An expiry calls `requestRelease`.
+ */
+export function holdSession(requestRelease: () => void): AppThunk<() => void> {
+  return (_dispatch, _getState, {session}) => {
+    let resolveReleased: () => void;
+    const released = new Promise<void>(resolve => (resolveReleased = resolve));
+    const hold = {requestRelease, released};
+    session?.holds.add(hold);
+    return () => {
+      session?.holds.delete(hold);
+      resolveReleased();
+    };
   };
 }
 

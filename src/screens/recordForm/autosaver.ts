@@ -1,12 +1,13 @@
 import type {FormStore} from '../../components/form/formStore';
-import type {Clock, Unsubscribe} from '../../platform';
+import type {Clock} from '../../platform';
 import type {RecordForm} from '../../types/entities';
 
 export type AutosaveState =
   {status: 'unchanged' | 'saving' | 'saved'} | {status: 'failed'; error: unknown};
 
 export interface Autosaver {
-  start(): Unsubscribe;
+  /** Returns the function that stops it, which resolves after the form's tasks and last write. */
+  start(): () => Promise<void>;
   /** Writes the form now. Resolves to the resulting state and never rejects. */
   flush(): Promise<AutosaveState>;
   /**
@@ -79,9 +80,11 @@ export function createAutosaver(options: AutosaverOptions): Autosaver {
     isFinished: () => phase === 'finished',
     start() {
       const unsubscribe = store.subscribe(scheduleWrite);
-      return () => {
+      return async () => {
+        store.cancelTasks();
+        await store.waitForTasks();
         unsubscribe();
-        void flush();
+        await flush();
       };
     },
     async finish(write) {

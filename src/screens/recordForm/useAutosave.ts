@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {FormStore} from '../../components/form/formStore';
 import {useConfirm, useToast} from '../../components/ui';
 import {usePlatform} from '../../platform';
-import {autosaveRecordForm, useAppDispatch} from '../../redux';
+import {autosaveRecordForm, holdSession, useAppDispatch} from '../../redux';
 import {createAutosaver, type Autosaver, type AutosaveState} from './autosaver';
 
 /** Saves the form as it is edited, when the app goes to the background and when the screen closes. */
@@ -26,7 +26,16 @@ export function useAutosave(store: FormStore): {autosaver: Autosaver; autosave: 
   );
   const isLeaving = useRef(false);
 
-  useEffect(() => autosaver.start(), [autosaver]);
+  useEffect(() => {
+    // An expired session closes the form as the agent would, and signs out after its last write.
+    const releaseSession = dispatch(
+      holdSession(() => navigation.isFocused() && navigation.goBack()),
+    );
+    const stopAutosaver = autosaver.start();
+    return () => {
+      void stopAutosaver().then(releaseSession);
+    };
+  }, [autosaver, dispatch, navigation]);
   useEffect(
     () => lifecycle.subscribe(isForeground => !isForeground && autosaver.flush()),
     [lifecycle, autosaver],
