@@ -8,6 +8,7 @@ import type {
   RecordInput,
   ReviewInput,
 } from '../types/api';
+import type {Axis} from './coordinates';
 import {
   checkLength,
   checkRange,
@@ -190,9 +191,13 @@ function checkChoices(choices: CatalogChoice[]): Violation | undefined {
   return codes.size < choices.length ? {code: 'duplicate'} : undefined;
 }
 
-function checkPosition({lat, lng}: Position): Violation | undefined {
-  if (checkRange(lat, -90, 90)) {
-    return {code: 'latitude_out_of_range'};
+export function checkCoordinate(degrees: number, axis: Axis): Violation | undefined {
+  if (axis === 'lat') {
+    return checkRange(degrees, -90, 90) && {code: 'latitude_out_of_range'};
   }
-  return checkRange(lng, -180, 180) ? {code: 'longitude_out_of_range'} : undefined;
+  return checkRange(degrees, -180, 180) && {code: 'longitude_out_of_range'};
+}
+
+function checkPosition({lat, lng}: Position): Violation | undefined {
+  return checkCoordinate(lat, 'lat') ?? checkCoordinate(lng, 'lng');
 }

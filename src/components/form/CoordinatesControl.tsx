@@ -23,7 +23,7 @@ import {MapPicker} from './MapPicker';
 import {PermissionBanner} from './PermissionBanner';
 import {useCaptureAccess} from './useCaptureAccess';
 import {useCardButtonStyle} from './useCardButtonStyle';
-import {useInputError} from './useInputError';
+import {useAxisError, useInputError} from './useInputError';
 import {useLocator} from './useLocator';
 
 interface CoordinatesControlProps {
@@ -42,7 +42,9 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
   const {isDenied} = useCaptureAccess();
   const locator = useLocator();
   const position = useFormSelector(state => state.form.values[field.key]?.position);
-  const error = useInputError(getInputName(field.key), 'coordinates');
+  const fieldError = useInputError(getInputName(field.key), 'coordinates');
+  const axisErrors = {lat: useAxisError(field.key, 'lat'), lng: useAxisError(field.key, 'lng')};
+  const cardError = axisErrors.lat || axisErrors.lng ? undefined : fieldError;
   const [isMapOpen, setIsMapOpen] = useState(false);
 
   function changePosition(nextPosition?: Position) {
@@ -107,7 +109,7 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
   );
 
   return (
-    <FieldCard field={field} accessory={accessory} error={error}>
+    <FieldCard field={field} accessory={accessory} error={cardError}>
       <PermissionBanner permission="location" message={t('form.location.deniedMessage')} />
       <Row wrap>
         {!isDenied.location && (
@@ -137,7 +139,8 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
             <AxisInput
               fieldKey={field.key}
               axis={axis}
-              isInvalid={error !== undefined}
+              error={axisErrors[axis]}
+              isInvalid={(axisErrors[axis] ?? cardError) !== undefined}
               onEdit={locator.cancelRequest}
             />
           </Stack>
@@ -162,11 +165,12 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
 interface AxisInputProps {
   fieldKey: string;
   axis: Axis;
+  error?: string;
   isInvalid: boolean;
   onEdit: () => void;
 }
 
-function AxisInput({fieldKey, axis, isInvalid, onEdit}: AxisInputProps): ReactElement {
+function AxisInput({fieldKey, axis, error, isInvalid, onEdit}: AxisInputProps): ReactElement {
   const {t} = useTranslation();
   const {store} = useFormEnvironment();
   const text = useFormSelector(state => getCoordinateText(state, fieldKey, axis));
@@ -174,6 +178,7 @@ function AxisInput({fieldKey, axis, isInvalid, onEdit}: AxisInputProps): ReactEl
     <NumberField
       allowNegative
       label={t(`form.location.${axis}`)}
+      error={error}
       invalid={isInvalid}
       returnKeyType="done"
       value={text}

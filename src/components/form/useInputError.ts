@@ -1,6 +1,8 @@
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
+import type {Axis} from '../../domain/coordinates';
 import {getInputError} from '../../domain/form/formState';
+import {findAxisError} from '../../domain/form/textInputs';
 import {formatKilometerPoint} from '../../domain/kilometerPoint';
 import {translateFieldError} from '../../i18n';
 import type {FieldError, FieldType} from '../../types/api';
@@ -13,7 +15,7 @@ function describeError(t: TFunction, error: FieldError, type: InputType): string
   if (code === 'required' && type !== 'text' && type !== 'number' && type !== 'photo') {
     return t(`form.required.${type}`);
   }
-  if (code === 'invalid' && (type === 'number' || type === 'coordinates' || type === 'km')) {
+  if (code === 'invalid' && (type === 'number' || type === 'km')) {
     return t(`form.invalid.${type}`);
   }
   if (code === 'below_minimum' && type === 'km') {
@@ -29,4 +31,14 @@ export function useInputError(inputName: string, type: InputType): string | unde
     const error = getInputError(state, inputName);
     return error && describeError(t, error, type);
   });
+}
+
+/** Returns the error of the latitude or longitude input of a coordinates field. */
+export function useAxisError(fieldKey: string, axis: Axis): string | undefined {
+  const {t} = useTranslation();
+  const code = useFormSelector(state => findAxisError(state, fieldKey, axis));
+  if (code === 'required' || code === 'invalid') {
+    return t(`form.${code}.${axis}`);
+  }
+  return code && translateFieldError(t, {code});
 }

@@ -1,6 +1,6 @@
 // Inputs that parse what is typed. The text is kept beside its value, so that an unfinished entry
 // such as "-" or "12+" stays on screen and survives a restart.
-import type {Position} from '../../types/api';
+import type {FieldErrorCode, Position} from '../../types/api';
 import {applyTypedKilometerPoint} from '../automaticKilometerPoint';
 import {
   formatCoordinate,
@@ -11,9 +11,12 @@ import {
 } from '../coordinates';
 import {formatDecimal, parseDecimal} from '../decimal';
 import {formatKilometerPoint, parseKilometerPoint} from '../kilometerPoint';
+import {checkCoordinate} from '../recordValidation';
+import {isBlank} from '../text';
 import {getAxisInputName, getInputName, type KilometerInputName} from './formErrors';
 import {
   applyEdit,
+  getInputError,
   setEntry,
   showInputError,
   updateLinearReference,
@@ -93,6 +96,24 @@ export function setCoordinateText(
 export function commitCoordinateText(state: FormState, key: string, axis: Axis): FormState {
   const pair = parseCoordinatePair(getCoordinateText(state, key, axis));
   return showInputError(pair ? setPosition(state, key, pair) : state, getInputName(key));
+}
+
+/** Attributes a coordinates field's error on screen to `axis`. An empty field keeps its error. */
+export function findAxisError(
+  state: FormState,
+  key: string,
+  axis: Axis,
+): FieldErrorCode | undefined {
+  if (!getInputError(state, getInputName(key))) {
+    return undefined;
+  }
+  const text = getCoordinateText(state, key, axis);
+  if (isBlank(text)) {
+    const otherText = getCoordinateText(state, key, axis === 'lat' ? 'lng' : 'lat');
+    return isBlank(otherText) ? undefined : 'required';
+  }
+  const degrees = parseCoordinate(text, axis);
+  return degrees === null ? 'invalid' : checkCoordinate(degrees, axis)?.code;
 }
 
 export function getKilometerText({form}: FormState, name: KilometerInputName): string {

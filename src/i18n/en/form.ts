@@ -36,12 +36,15 @@ export const form = {
     list: 'Choose an option.',
     multiList: 'Choose at least one option.',
     coordinates: 'Set the position, or enter both latitude and longitude.',
+    lat: 'Enter the latitude too.',
+    lng: 'Enter the longitude too.',
     signature: 'Add the signature.',
     km: 'Enter the km where the work starts.',
   },
   invalid: {
     number: 'Enter a number without thousands separators, such as 1500 or 1.5.',
-    coordinates: 'Enter degrees, such as 19.43 and −99.13.',
+    lat: 'Enter degrees, such as 19.43.',
+    lng: 'Enter degrees, such as −99.13.',
     km: 'Enter it as 12+345 or 12.345.',
   },
   autosave: {
@@ -69,6 +72,7 @@ export const form = {
   },
   unavailable: {
     title: 'This form cannot be opened',
+    action: 'Go back',
     missingTemplate: 'Its template is archived or is not on this phone yet. Sync and try again.',
     locked: 'Only its author can edit a record, and only while it is a draft or has been returned.',
   },

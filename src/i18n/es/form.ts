@@ -38,12 +38,15 @@ export const form: typeof english = {
     list: 'Elige una opción.',
     multiList: 'Elige al menos una opción.',
     coordinates: 'Marca la ubicación o escribe la latitud y la longitud.',
+    lat: 'Escribe también la latitud.',
+    lng: 'Escribe también la longitud.',
     signature: 'Agrega la firma.',
     km: 'Escribe el km donde empieza el trabajo.',
   },
   invalid: {
     number: 'Escribe un número sin separador de miles, como 1500 o 1.5.',
-    coordinates: 'Escribe los grados, como 19.43 y −99.13.',
+    lat: 'Escribe los grados, como 19.43.',
+    lng: 'Escribe los grados, como −99.13.',
     km: 'Escríbelo como 12+345 o 12.345.',
   },
   autosave: {
@@ -71,6 +74,7 @@ export const form: typeof english = {
   },
   unavailable: {
     title: 'No se puede abrir este formulario',
+    action: 'Regresar',
     missingTemplate:
       'Su plantilla está archivada o aún no está en este teléfono. Sincroniza e intenta de nuevo.',
     locked: 'Solo su autor puede editar un registro, y solo mientras es borrador o está devuelto.',

@@ -135,6 +135,27 @@ describe('coordinates', () => {
     expect(await submitForm(app)).toMatchObject({lat: 19.43, lng: -99.13});
   });
 
+  it.each([
+    ['91', '-181', [/^Latitude must be/, /^Longitude must be/]],
+    ['north', '181', [/such as 19.43\.$/, /^Longitude must be/]],
+    ['19', '', [/^Enter the longitude/]],
+  ])('reports the errors of latitude %j and longitude %j together', async (lat, lng, errors) => {
+    const app = await openForm([LOCATION]);
+    typeText('Latitude', lat);
+    typeText('Longitude', lng);
+    await pressControl(app, 'Submit');
+    errors.forEach(error => expect(screen.getByText(error)).toBeOnTheScreen());
+  });
+
+  it('removes the error of the corrected coordinate only', async () => {
+    const app = await openForm([LOCATION]);
+    typeText('Latitude', '91');
+    typeText('Longitude', '-181');
+    await pressControl(app, 'Submit');
+    typeText('Longitude', '-99');
+    expect(screen.getByText(/must be between/)).toHaveTextContent(/^Latitude/);
+  });
+
   it('pastes a pair from the clipboard', async () => {
     const app = await openForm([LOCATION], {clipboardText: '19.43, \u221299.13'});
     await pressControl(app, 'Paste coordinates');
