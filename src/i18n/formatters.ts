@@ -37,11 +37,16 @@ function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Va
   };
 }
 
+export const getNumberFormatter = memoize((language: Language): Formatters['formatNumber'] => {
+  const getNumberFormat = memoize(
+    (maximumFractionDigits: number) =>
+      new Intl.NumberFormat(LOCALES[language], {maximumFractionDigits}),
+  );
+  return (value, maximumFractionDigits = 6) => getNumberFormat(maximumFractionDigits).format(value);
+});
+
 export function createFormatters(language: Language, t: TFunction): Formatters {
   const locale = LOCALES[language];
-  const getNumberFormat = memoize(
-    (maximumFractionDigits: number) => new Intl.NumberFormat(locale, {maximumFractionDigits}),
-  );
   const memoizeDateTimeFormat = (options: Intl.DateTimeFormatOptions) =>
     memoize(
       (timeZone?: string) =>
@@ -54,8 +59,7 @@ export function createFormatters(language: Language, t: TFunction): Formatters {
   const getDayFormat = memoizeDateTimeFormat({day: 'numeric', month: 'short'});
   const getTimeFormat = memoizeDateTimeFormat(TIME_OPTIONS);
 
-  const formatNumber = (value: number, maximumFractionDigits = 6) =>
-    getNumberFormat(maximumFractionDigits).format(value);
+  const formatNumber = getNumberFormatter(language);
   const formatDate = (instant: Instant, timeZone?: string) =>
     getDateFormat(timeZone).format(new Date(instant));
   const formatTime = (instant: Instant, timeZone?: string) =>

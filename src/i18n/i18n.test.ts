@@ -50,6 +50,18 @@ test('a length limit has a thousands separator', () => {
   );
 });
 
+test.each([
+  ['en', 'Enter 1,000,000,000,000 or less.'],
+  ['es', expect.stringContaining('1,000,000,000,000')],
+] as const)('a number in a message is grouped in %s', (language, expected) => {
+  const error = {code: 'above_maximum', limit: 1e12} as const;
+  expect(translateFieldError(createI18n(language).t, error)).toEqual(expected);
+});
+
+test('a record number is not grouped', () => {
+  expect(t('records.number', {number: 12345})).toBe('No. 12345');
+});
+
 test('formats an instant in the given time zone', () => {
   expect(formatters.formatDateTime('2026-04-01T05:30:00Z', 'America/Mexico_City')).toBe(
     '31 Mar 2026, 23:30',

@@ -10,6 +10,7 @@ import {storeRecord} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
 import type {Operation} from '../storage/operations';
 import type {Transaction} from '../storage/transaction';
+import type {ErrorCode} from '../types/entities';
 import {
   canSend,
   isDue,
@@ -46,6 +47,10 @@ function removeOperation(transaction: Transaction, {id, entityId}: Operation): v
   );
 }
 
+function getRejectionCode({type}: Operation, {code}: AppError): ErrorCode {
+  return type === 'saveRecord' && code === 'limit_exceeded' ? 'too_many_choices' : code;
+}
+
 function storeRejection(transaction: Transaction, operation: Operation, error: AppError): void {
   const queue = transaction.get('operations', operation.entityId) ?? [];
   const next = queue[queue.findIndex(({id}) => id === operation.id) + 1];
@@ -56,7 +61,10 @@ function storeRejection(transaction: Transaction, operation: Operation, error: A
   if (isSuperseded && !isAccessError(error)) {
     removeOperation(transaction, operation);
   } else {
-    const syncError = {code: error.code, fieldErrors: error.problem?.errors};
+    const syncError = {
+      code: getRejectionCode(operation, error),
+      fieldErrors: error.problem?.errors,
+    };
     putQueue(
       transaction,
       operation.entityId,

@@ -25,6 +25,8 @@ export type ErrorCode =
   | 'device_storage_full'
   | 'device_storage_failed'
   | 'photo_file_missing'
+  /** The server's `limit_exceeded` for a record: its chosen catalog items are too large. */
+  | 'too_many_choices'
   /** Other pending work requires the entity that was to be discarded. */
   | 'has_dependents'
   | 'project_not_synced'

@@ -5,7 +5,6 @@ import {getInputName} from '../../domain/form/formErrors';
 import {setValue, showInputError} from '../../domain/form/formState';
 import {MAX_TEXT_LENGTH} from '../../domain/limits';
 import {countCodePoints} from '../../domain/text';
-import {useFormatters} from '../../i18n';
 import type {Field} from '../../types/api';
 import {TextField} from '../ui';
 import {useFormEnvironment, useFormSelector} from './FormContext';
@@ -16,13 +15,12 @@ const COUNTER_THRESHOLD = MAX_TEXT_LENGTH * 0.9;
 /** Has no `maxLength`, which would cut pasted text without notice; validation reports the excess. */
 export function TextControl({field}: {field: Field}): ReactElement {
   const {t} = useTranslation();
-  const {formatNumber} = useFormatters();
   const {store} = useFormEnvironment();
   const inputName = getInputName(field.key);
   const text = useFormSelector(state => state.form.values[field.key]?.text ?? '');
   const error = useInputError(inputName, 'text');
   const length = countCodePoints(text);
-  const lengths = {length: formatNumber(length), max: formatNumber(MAX_TEXT_LENGTH)};
+  const lengths = {length, max: MAX_TEXT_LENGTH};
 
   return (
     <TextField

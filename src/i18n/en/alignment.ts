@@ -124,7 +124,7 @@ export const alignment = {
       title: 'The posts cannot be read',
       message: 'Paste up to 5,000 rows, each with a km, a latitude and a longitude.',
       lineMessage:
-        'Line {{lineNumber}}, “{{text}}”, is not a km, a latitude and a longitude in degrees. Correct it or delete it.',
+        'Line {{lineNumber, identifier}}, “{{text}}”, is not a km, a latitude and a longitude in degrees. Correct it or delete it.',
     },
     posts_off_line: {
       title: 'The posts are not on this line',

@@ -93,7 +93,7 @@ export const catalogs = {
     },
     emptyGroup: 'No rows in this group.',
     previousLabel: 'Was: {{label}}',
-    line: 'Line {{lineNumber}}',
+    line: 'Line {{lineNumber, identifier}}',
     reasons: {
       textTooLong: 'The text is over 2 MB. Import it in parts.',
       tooManyItems: 'A catalog holds up to 10,000 items. This line and the rest are left out.',
@@ -102,7 +102,7 @@ export const catalogs = {
       emptyLabel: 'The label is empty.',
       codeTooLong: 'The code is over 64 characters.',
       labelTooLong: 'The label is over 200 characters.',
-      duplicateCode: 'Repeats the code of line {{firstLineNumber}}.',
+      duplicateCode: 'Repeats the code of line {{firstLineNumber, identifier}}.',
     },
   },
 };

@@ -44,6 +44,8 @@ export const errors = {
     'This phone is out of space, so nothing was saved. Free up space and try again.',
   device_storage_failed: 'This could not be saved on the phone. Try again.',
   photo_file_missing: 'A photo is no longer on this phone, so it cannot be sent.',
+  too_many_choices:
+    'This record has too many options chosen in its lists. Edit it to remove some, and put those in another record.',
   has_dependents: 'Other unsent work needs this. Discard that work first.',
   project_not_synced: 'This project has not been sent yet. Sync it first.',
   offline: 'The server could not be reached. Check your connection.',
@@ -59,7 +61,7 @@ export const fieldErrors = {
   required: 'Fill in this field.',
   invalid: 'This value is not valid.',
   too_short: 'Use at least {{limit}} characters.',
-  too_long: 'Use at most {{limit, number}} characters.',
+  too_long: 'Use at most {{limit}} characters.',
   below_minimum: 'Enter {{limit}} or more.',
   above_maximum: 'Enter {{limit}} or less.',
   too_few_photos_one: 'Add at least {{limit}} photo.',

@@ -2,7 +2,7 @@ export const records = {
   new: 'New record',
   chooseTemplate: 'Choose a template',
   templateVersion: 'Version {{version}}',
-  number: 'No. {{number}}',
+  number: 'No. {{number, identifier}}',
   search: 'Search records',
   showMap: 'Show map',
   showList: 'Show list',

@@ -127,7 +127,7 @@ export const alignment: typeof english = {
       title: 'No se pueden leer los postes',
       message: 'Pega hasta 5,000 filas, cada una con km, latitud y longitud.',
       lineMessage:
-        'La línea {{lineNumber}}, “{{text}}”, no es un km con latitud y longitud en grados. Corrígela o bórrala.',
+        'La línea {{lineNumber, identifier}}, “{{text}}”, no es un km con latitud y longitud en grados. Corrígela o bórrala.',
     },
     posts_off_line: {
       title: 'Los postes no están sobre este trazo',

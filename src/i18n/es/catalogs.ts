@@ -97,7 +97,7 @@ export const catalogs: typeof english = {
     },
     emptyGroup: 'No hay filas en este grupo.',
     previousLabel: 'Antes: {{label}}',
-    line: 'Línea {{lineNumber}}',
+    line: 'Línea {{lineNumber, identifier}}',
     reasons: {
       textTooLong: 'El texto pasa de 2 MB. Impórtalo por partes.',
       tooManyItems:
@@ -107,7 +107,7 @@ export const catalogs: typeof english = {
       emptyLabel: 'Falta la descripción.',
       codeTooLong: 'La clave pasa de 64 caracteres.',
       labelTooLong: 'La descripción pasa de 200 caracteres.',
-      duplicateCode: 'Repite la clave de la línea {{firstLineNumber}}.',
+      duplicateCode: 'Repite la clave de la línea {{firstLineNumber, identifier}}.',
     },
   },
 };

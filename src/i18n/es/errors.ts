@@ -44,6 +44,8 @@ export const errors: typeof english.errors = {
     'El teléfono no tiene espacio y no se guardó. Libera espacio e inténtalo de nuevo.',
   device_storage_failed: 'No se pudo guardar en el teléfono. Inténtalo de nuevo.',
   photo_file_missing: 'Una foto ya no está en este teléfono y no se puede subir.',
+  too_many_choices:
+    'Este registro tiene demasiadas opciones elegidas en sus listas. Edítalo para quitar algunas y ponlas en otro registro.',
   has_dependents: 'Otro trabajo sin subir depende de esto. Descártalo primero.',
   project_not_synced: 'Este proyecto aún no se ha subido. Sincronízalo primero.',
   offline: 'No se pudo contactar al servidor. Revisa tu conexión.',

@@ -4,7 +4,7 @@ export const records: typeof english = {
   new: 'Nuevo registro',
   chooseTemplate: 'Elige una plantilla',
   templateVersion: 'Versión {{version}}',
-  number: 'Folio {{number}}',
+  number: 'Folio {{number, identifier}}',
   search: 'Buscar registros',
   showMap: 'Ver mapa',
   showList: 'Ver lista',

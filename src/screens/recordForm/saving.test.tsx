@@ -179,6 +179,15 @@ describe('a reopened record', () => {
     expect(screen.getByText('Enter 50 or less.')).toBeOnTheScreen();
   });
 
+  it('says what to do when the chosen catalog items exceed the limit', async () => {
+    const {app} = await startApp();
+    app.intercept = onRoute(/PUT/, async () => createProblem(422, 'limit_exceeded'));
+    const recordId = await app.saveForm(newRecord, {values: {depth: {number: 8}}});
+    await app.waitUntilIdle();
+    await renderRecordForm(app, recordId);
+    expect(screen.getByText(/too many options chosen/)).toBeOnTheScreen();
+  });
+
   it('has no form once it is approved', async () => {
     const {app, api} = await startApp();
     api.putRecord({id: 'approved', status: 'approved'});
