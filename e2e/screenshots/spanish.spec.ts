@@ -54,6 +54,7 @@ test('an agent in Spanish', async ({team, openProjectAs}) => {
   await page.context().setOffline(true);
   await updateRecord(team.agent, draft, {values: {...values, severity: toChoices('M')}});
   await pressButton(page, 'Editar');
+  await captureScreen(page, 'form-choices-es-small');
   await takePhoto(page, 'Photos');
   await captureScreen(page, 'form-photos-es-small');
   await pressButton(page, 'Foto 2 de 2');

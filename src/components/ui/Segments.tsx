@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {createStylesHook} from '../../theme';
 import {AppText} from './AppText';
@@ -26,8 +26,10 @@ interface SegmentsProps<Value extends string> {
 }
 
 const ICON_SIZE = 16;
+/** The part of the row's width that the segments share equally, whatever their labels. */
+const EQUAL_WIDTH_RATIO = 0.85;
 
-/** Up to four choices side by side. They wrap when their labels do not fit. */
+/** Up to four choices side by side. Only a long label widens its segment, or wraps the row. */
 export function Segments<Value extends string>({
   label,
   options,
@@ -36,9 +38,17 @@ export function Segments<Value extends string>({
   invalid,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const [groupWidth, setGroupWidth] = useState(0);
+  // Set on the content: a segment's own minWidth would not count when the free width is shared.
+  const minWidth = (groupWidth * EQUAL_WIDTH_RATIO) / options.length;
   const isMultiple = Array.isArray(value);
   return (
-    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.group}>
+    <View
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      onLayout={event => setGroupWidth(event.nativeEvent.layout.width)}
+      style={styles.group}
+    >
       {options.map(option => {
         const isSelected = isMultiple ? value.includes(option.value) : value === option.value;
         const icon = option.icon ?? (isSelected ? Check : undefined);
@@ -50,18 +60,14 @@ export function Segments<Value extends string>({
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onSelect(option.value)}
-            style={[
-              styles.segment,
-              {minWidth: `${Math.floor(88 / options.length)}%`},
-              icon && styles.withIcon,
-              invalid && styles.invalid,
-              isSelected && styles.selected,
-            ]}
+            style={[styles.segment, invalid && styles.invalid, isSelected && styles.selected]}
           >
-            {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
-            <AppText variant="label" color={color} align="center" style={styles.label}>
-              {option.label}
-            </AppText>
+            <View style={[styles.content, icon && styles.withIcon, {minWidth}]}>
+              {icon && <Icon icon={icon} size={ICON_SIZE} color={color} />}
+              <AppText variant="label" color={color} align="center" style={styles.label}>
+                {option.label}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
@@ -75,6 +81,13 @@ const useStyles = createStylesHook(({colors, radii, sizes, spacing, tones}) => (
     flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: tones.neutral.border,
+    backgroundColor: colors.inputFill,
+  },
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -82,10 +95,6 @@ const useStyles = createStylesHook(({colors, radii, sizes, spacing, tones}) => (
     paddingVertical: spacing.sm,
     // Reserves the width of the check mark, so that a selection moves no segment.
     paddingHorizontal: spacing.xs + (ICON_SIZE + spacing.xs) / 2,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: tones.neutral.border,
-    backgroundColor: colors.inputFill,
   },
   withIcon: {paddingHorizontal: spacing.xs},
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},

@@ -33,7 +33,7 @@ export function TopBar({title, subtitle, onBack, onClose, actions}: TopBarProps)
           </OverlayTitle>
         )}
         {typeof subtitle === 'string' ? (
-          <AppText color="textSecondary" numberOfLines={1}>
+          <AppText color="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : (

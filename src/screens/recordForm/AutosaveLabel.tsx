@@ -25,7 +25,9 @@ export function AutosaveLabel({status, recordStatus}: AutosaveLabelProps): React
       <AppText
         color="textSecondary"
         tone={status === 'failed' ? 'danger' : undefined}
+        // A second line would move the form each time the status changes.
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.text}
       >
         {status === 'unchanged' ? unchangedText : t(`form.autosave.${status}`)}

@@ -42,7 +42,7 @@ export function EditorStatus({template, draftState}: EditorStatusProps): ReactEl
   return (
     <Row gap="xs">
       <Icon {...APPEARANCE[status]} size={14} />
-      <AppText color="textSecondary" numberOfLines={1} style={styles.text}>
+      <AppText color="textSecondary" numberOfLines={2} style={styles.text}>
         {t(`templates.status.${status}`, {version})}
       </AppText>
     </Row>
