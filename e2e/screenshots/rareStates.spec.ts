@@ -1,17 +1,45 @@
 import {createOperationParams, getData} from '../../dev/seed/account';
 import {publishTemplate} from '../../dev/seed/projects';
+import {reviewRecord} from '../../dev/seed/records';
+import type {Team} from '../../dev/seed/team';
 import type {ProjectList, Role} from '../../src/types/api';
-import {captureScreen} from '../support/captureScreen';
+import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {CHANGES_URL, rewriteChanges} from '../support/changeFeed';
-import {pressButton} from '../support/controls';
-import {restartApp} from '../support/device';
+import {fillInput, pressButton} from '../support/controls';
+import {configureDevice, restartApp} from '../support/device';
 import {getFieldButton, openTemplate} from '../support/editors';
 import {test} from '../support/fixtures';
 import {openProject, openTab, scrollBy, signIn} from '../support/navigation';
+import {chooseProjectAction} from '../support/projects';
 import {publishPotholeTemplate, startRecord} from '../support/recordForm';
-import {approveRecord, createPothole, getRecordCard, openRecord} from '../support/records';
+import {
+  approveRecord,
+  createPothole,
+  getRecordCard,
+  openRecord,
+  updateRecord,
+} from '../support/records';
 import {getSyncBanner, waitUntilSynced} from '../support/syncQueue';
 import {fulfillProblem, holdRequests} from './routes';
+
+async function changeSupervisorRole(team: Team, previousRole: Role, role: Role): Promise<void> {
+  const {projects} = await getData(team.supervisor.api.GET('/projects'));
+  await getData(
+    team.admin.api.PUT('/memberships/{id}/role', {
+      params: createOperationParams(projects[0]!.membershipId),
+      body: {previousRole, role},
+    }),
+  );
+}
+
+test('the splash screen', async ({openDevice}) => {
+  const page = await openDevice();
+  await page.getByRole('button', {name: 'Sign in'}).waitFor();
+  await configureDevice(page, {isStorageStalled: true});
+  await page.reload();
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await captureScreen(page, 'splash');
+});
 
 test('unreadable storage at start-up', async ({openDevice}) => {
   const page = await openDevice();
@@ -52,22 +80,78 @@ test('templates and catalogs before the first sync', async ({team, openDevice}) 
 });
 
 test('an administrator who loses the role while editing', async ({team, openProjectAs}) => {
-  const {admin, supervisor} = team;
   await publishPotholeTemplate(team);
-  const {projects} = await getData(supervisor.api.GET('/projects'));
-  const changeRole = (previousRole: Role, role: Role) =>
-    getData(
-      admin.api.PUT('/memberships/{id}/role', {
-        params: createOperationParams(projects[0]!.membershipId),
-        body: {previousRole, role},
-      }),
-    );
-  await changeRole('supervisor', 'admin');
-  const page = await openProjectAs(supervisor);
+  await changeSupervisorRole(team, 'supervisor', 'admin');
+  const page = await openProjectAs(team.supervisor);
   await openTemplate(page, 'Pothole');
-  await changeRole('admin', 'supervisor');
+  await changeSupervisorRole(team, 'admin', 'supervisor');
   await page.getByText('This cannot be edited').waitFor();
   await captureScreen(page, 'editor-no-permission');
+});
+
+test('an administrator who loses the role in Edit project', async ({team, openProjectAs}) => {
+  await changeSupervisorRole(team, 'supervisor', 'admin');
+  const page = await openProjectAs(team.supervisor);
+  await chooseProjectAction(page, 'Edit project');
+  await page.getByRole('textbox', {name: 'Project name'}).waitFor();
+  await changeSupervisorRole(team, 'admin', 'supervisor');
+  await page.getByText('This cannot be edited').waitFor();
+  await captureScreen(page, 'project-form-unavailable');
+});
+
+test('a draft whose template version is not on the device', async ({team, openDevice}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H', {status: 'draft'});
+  const page = await openDevice();
+  await rewriteChanges(page, () => ({templateVersions: []}));
+  await signIn(page, team.agent);
+  await openProject(page, team.project.name);
+  await getRecordCard(page, 'Pothole · High').click();
+  await pressButton(page, 'Edit');
+  await page.getByText('This form cannot be opened').waitFor();
+  await captureScreen(page, 'form-unavailable');
+});
+
+test('a conflict that ends while it is open', async ({team, openProjectAs}) => {
+  const template = await publishPotholeTemplate(team);
+  const draft = await createPothole(team.agent, template, 'L', {status: 'draft'});
+  const page = await openProjectAs(team.agent);
+  await openRecord(page, 'Pothole · Low');
+  await pressButton(page, 'Edit');
+  await page.getByRole('radio', {name: 'High'}).click();
+  await pressButton(page, 'Close');
+  const submitted = await updateRecord(team.agent, draft, {});
+  await pressButton(page, 'Compare copies');
+  await page.getByRole('button', {name: 'Keep server'}).waitFor();
+  await reviewRecord(team.supervisor, submitted, 'return', 'Check the severity.');
+  await page.getByText('Nothing to compare').waitFor();
+  await page.getByRole('status').waitFor({state: 'detached'});
+  await captureScreen(page, 'conflict-resolved');
+});
+
+test('a review batch that someone else approves', async ({team, openProjectAs}) => {
+  const template = await publishPotholeTemplate(team);
+  const records = [
+    await createPothole(team.agent, template, 'H'),
+    await createPothole(team.agent, template, 'L'),
+  ];
+  const page = await openProjectAs(team.supervisor);
+  await pressButton(page, 'Approve several');
+  for (const record of records) {
+    await reviewRecord(team.admin, record, 'approve');
+  }
+  await page.getByText('Nothing to review').waitFor();
+  await captureScreen(page, 'batch-approval-empty');
+});
+
+test('a latitude and a longitude out of range', async ({team, openProjectAs}) => {
+  await publishPotholeTemplate(team);
+  const page = await openProjectAs(team.agent);
+  await startRecord(page, 'Pothole');
+  await fillInput(page, 'Latitude', '91');
+  await fillInput(page, 'Longitude', '-181');
+  await page.getByRole('radio', {name: 'High'}).click();
+  await page.getByText('Longitude must be').waitFor();
+  await captureMainScreen(page, 'form-coordinate-errors');
 });
 
 test('a template with 200 fields', async ({team, openProjectAs}) => {

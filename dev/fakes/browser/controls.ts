@@ -6,6 +6,8 @@ export interface BrowserSettings extends FakeSettings {
   isStorageFull: boolean;
   /** Rejects every read from storage. */
   isStorageUnreadable: boolean;
+  /** Leaves every read of a single key pending, which keeps the app on its splash screen. */
+  isStorageStalled: boolean;
 }
 
 /** What Playwright and the browser console use to drive the fakes, as `window.fakeDevice`. */

@@ -88,6 +88,9 @@ function installControls(device: FakeDevice): void {
 
   device.storage.failWrite = device.files.failWrite = () => overrides.isStorageFull === true;
   device.storage.failRead = () => overrides.isStorageUnreadable === true;
+  const {getItem} = device.storage;
+  device.storage.getItem = key =>
+    overrides.isStorageStalled ? new Promise(() => {}) : getItem(key);
   configure(JSON.parse(localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}'));
   publishNetworkStatus();
   window.addEventListener('online', publishNetworkStatus);

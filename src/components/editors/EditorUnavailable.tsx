@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen, TopBar} from '../ui';
+import {EmptyState, Screen, ScrollContent, TopBar} from '../ui';
 
 export function EditorUnavailable({message}: {message?: string}): ReactElement {
   const {t} = useTranslation();
@@ -10,13 +10,15 @@ export function EditorUnavailable({message}: {message?: string}): ReactElement {
   return (
     <Screen>
       <TopBar onBack={navigation.goBack} />
-      <EmptyState
-        icon={Lock}
-        tone="neutral"
-        title={t('templates.unavailable.title')}
-        message={message ?? t('templates.unavailable.message')}
-        action={{label: t('templates.unavailable.action'), onPress: navigation.goBack}}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon={Lock}
+          tone="neutral"
+          title={t('templates.unavailable.title')}
+          message={message ?? t('templates.unavailable.message')}
+          action={{label: t('templates.unavailable.action'), onPress: navigation.goBack}}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

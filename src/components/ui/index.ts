@@ -3,7 +3,7 @@ export {Avatar} from './Avatar';
 export {Badge} from './Badge';
 export {Banner, type LabeledAction} from './Banner';
 export {useBottomInset, useListContentStyle} from './bottomInset';
-export {BrandMark} from './BrandMark';
+export {BrandGlyph, BrandMark} from './BrandMark';
 export {Button, ButtonRow} from './Button';
 export {Card, CardSeparator, Divider, SectionHeader} from './Card';
 export {Chip, ChipRow, FilterChip} from './Chips';

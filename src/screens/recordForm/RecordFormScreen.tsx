@@ -34,7 +34,7 @@ export function RecordFormScreen({navigation, route}: ScreenProps<'RecordForm'>)
                 ? translateError(t, result.error)
                 : t(`form.unavailable.${result.status}`)
             }
-            action={{label: t('common.back'), onPress: navigation.goBack}}
+            action={{label: t('form.unavailable.action'), onPress: navigation.goBack}}
           />
         ) : (
           <SkeletonList rowCount={3} />

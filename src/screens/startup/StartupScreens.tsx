@@ -1,24 +1,26 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {
-  BrandMark,
+  BrandGlyph,
   EmptyState,
   Screen,
   ScrollContent,
-  Stack,
   type LabeledAction,
 } from '../../components/ui';
 import {restoreSession, useAppDispatch} from '../../redux';
+import {createStylesHook} from '../../theme';
 
+/** Matches the native launch screen, so that the start shows one picture until the data is loaded. */
 export function SplashScreen(): ReactElement {
+  const styles = useStyles();
+  const {t} = useTranslation();
   return (
-    <Screen>
-      <Stack fill align="center" justify="center">
-        <BrandMark size={96} />
-      </Stack>
-    </Screen>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.splash}>
+      <StatusBar barStyle="light-content" />
+      <BrandGlyph size={144} />
+    </View>
   );
 }
 
@@ -52,6 +54,7 @@ interface FailureScreenProps {
 }
 
 function FailureScreen(props: FailureScreenProps): ReactElement {
+  const styles = useStyles();
   return (
     <Screen>
       <ScrollContent contentContainerStyle={styles.content}>
@@ -61,6 +64,12 @@ function FailureScreen(props: FailureScreenProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({colors}) => ({
+  splash: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
   content: {flexGrow: 1, justifyContent: 'center'},
-});
+}));

@@ -65,6 +65,7 @@ function RecordSelection({
   );
   const isSelected = (record: ProjectRecord) => selectedRevisions[record.id] === record.updatedAt;
   const selectedRecords = records.filter(isSelected);
+  const hasRecords = records.length > 0;
   const count = selectedRecords.length;
   const isAllSelected = count > 0 && count === records.length;
 
@@ -80,7 +81,7 @@ function RecordSelection({
     setSelectedRevisions(Object.fromEntries(entries));
   }
 
-  const footer = (
+  const footer = hasRecords && (
     <Footer>
       <ButtonRow>
         <Button
@@ -104,7 +105,10 @@ function RecordSelection({
     <Screen footer={footer}>
       <TopBar
         title={t('records.batch.start')}
-        subtitle={t('records.batch.selected', {selectedCount: count, totalCount: records.length})}
+        subtitle={
+          hasRecords &&
+          t('records.batch.selected', {selectedCount: count, totalCount: records.length})
+        }
         onClose={onClose}
       />
       <FlashList
@@ -126,6 +130,7 @@ function RecordSelection({
             tone="success"
             title={t('records.batch.emptyTitle')}
             message={t('records.batch.emptyMessage')}
+            action={{label: t('common.done'), onPress: onClose}}
           />
         }
         contentContainerStyle={listStyle}
