@@ -1,7 +1,6 @@
 import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {formatDecimal} from '../../domain/decimal';
 import {getInputName} from '../../domain/form/formErrors';
 import {showInputError} from '../../domain/form/formState';
 import {getNumberText, setNumberText} from '../../domain/form/textInputs';
@@ -12,12 +11,12 @@ import {useInputError} from './useInputError';
 
 function describeRange(t: TFunction, {min, max}: Field): string | undefined {
   if (min === undefined) {
-    return max === undefined ? undefined : t('form.range.max', {max: formatDecimal(max)});
+    return max === undefined ? undefined : t('form.range.max', {max});
   }
   if (max === undefined) {
-    return min === 0 ? undefined : t('form.range.min', {min: formatDecimal(min)});
+    return min === 0 ? undefined : t('form.range.min', {min});
   }
-  return t('form.range.between', {min: formatDecimal(min), max: formatDecimal(max)});
+  return t('form.range.between', {min, max});
 }
 
 export function NumberControl({field}: {field: Field}): ReactElement {
