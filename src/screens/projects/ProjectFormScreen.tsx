@@ -21,6 +21,7 @@ import {
 import {useCanManageProject} from '../../components/useCanManageProject';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useTextField, useValidatedForm} from '../../components/useValidatedForm';
+import {pickEdits} from '../../domain/edits';
 import {toProjectFormValues, toProjectInput, validateProjectForm} from '../../domain/projectForm';
 import {usePlatform} from '../../platform';
 import {saveProject, selectProject, useAppDispatch, useAppSelector} from '../../redux';
@@ -60,13 +61,8 @@ function ProjectForm({projectId, isNew}: {projectId: string; isNew: boolean}): R
       'kmEnd.min_above_max': t('projects.form.kmOrder'),
     },
     onSubmit: async values => {
-      // Another administrator may have changed the other values since the form opened.
-      const edits = Object.entries(values).filter(
-        ([name, value]) => value !== initialValues[name as keyof typeof values],
-      );
-      await dispatch(
-        saveProject(projectId, toProjectInput({...storedValues, ...Object.fromEntries(edits)})),
-      );
+      const edits = pickEdits(initialValues, values);
+      await dispatch(saveProject(projectId, toProjectInput({...storedValues, ...edits})));
       showToast({title: t(isNew ? 'projects.form.created' : 'projects.form.saved')});
       leaveAfterSave();
     },

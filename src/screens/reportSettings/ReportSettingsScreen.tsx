@@ -17,6 +17,7 @@ import {
 import {useCanManageProject} from '../../components/useCanManageProject';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import {useValidatedForm} from '../../components/useValidatedForm';
+import {pickEdits} from '../../domain/edits';
 import {
   isSameReportOptions,
   toReportOptions,
@@ -58,14 +59,16 @@ function ReportSettingsForm({project, onClose}: ReportSettingsFormProps): ReactE
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [initialOptions] = useState(() => toReportOptions(project.reportSettings));
+  const [initialSettings] = useState(project.reportSettings);
+  const initialOptions = toReportOptions(initialSettings);
   const [options, setOptions] = useState(initialOptions);
 
   const form = useValidatedForm({
-    defaultValues: toReportTexts(project.reportSettings),
+    defaultValues: toReportTexts(initialSettings),
     validate: texts => validateReportSettings(toReportSettings(texts, options)),
     onSubmit: async texts => {
-      await dispatch(saveReportSettings(project.id, toReportSettings(texts, options)));
+      const edits = pickEdits(initialSettings, toReportSettings(texts, options));
+      await dispatch(saveReportSettings(project.id, {...project.reportSettings, ...edits}));
       showToast({title: t('reportSettings.saved'), message: t('reportSettings.savedMessage')});
       leaveAfterSave();
     },
