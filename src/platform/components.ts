@@ -37,6 +37,8 @@ export interface MapMarker {
   content: ReactNode;
   /** The point of `content` that lies on `position`. Defaults to `bottom`. */
   anchor?: 'bottom' | 'center';
+  /** A higher one is drawn on top. The SDKs ignore the order of the list. Defaults to 0. */
+  zIndex?: number;
   accessibilityLabel: string;
   onPress?: () => void;
 }

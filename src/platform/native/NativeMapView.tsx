@@ -124,6 +124,7 @@ function NativeMarker({
   position,
   content,
   anchor = 'bottom',
+  zIndex,
   accessibilityLabel,
   onPress,
 }: MapMarker): ReactElement {
@@ -138,6 +139,7 @@ function NativeMarker({
     <Marker
       coordinate={toLatLng(position)}
       anchor={ANCHORS[anchor]}
+      zIndex={zIndex}
       accessibilityLabel={accessibilityLabel}
       tracksViewChanges={isTracked}
       onPress={() => onPress?.()}

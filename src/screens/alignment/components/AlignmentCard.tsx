@@ -56,11 +56,11 @@ export function AlignmentCard({summary, children}: AlignmentCardProps): ReactEle
     .filter(post => post.issue !== undefined)
     .slice(0, MAX_POST_MARKER_COUNT)
     .map(post => createMarker(post.km, post, <WarningSign />));
-  // The km signs come last, so that they are drawn on top. The index keeps duplicated posts distinct.
+  // The index keeps duplicated posts distinct.
   const markers = [
     ...issueMarkers,
-    createMarker(kmStart, start, <KilometerSign km={kmStart} />),
-    createMarker(kmEnd, end, <KilometerSign km={kmEnd} />),
+    {...createMarker(kmStart, start, <KilometerSign km={kmStart} />), zIndex: 1},
+    {...createMarker(kmEnd, end, <KilometerSign km={kmEnd} />), zIndex: 1},
   ].map((marker, index) => ({...marker, id: `${index},${marker.id}`}));
   const polylines = [{id: 'alignment', positions: outline, color: tones.info.solid, width: 5}];
   const region = computeRegionWithSigns(outline);
