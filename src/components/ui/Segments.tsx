@@ -23,6 +23,8 @@ interface SegmentsProps<Value extends string> {
   /** Called with the pressed option, also when it is already selected. */
   onSelect: (value: Value) => void;
   invalid?: boolean;
+  /** Segments in a row. Defaults to all of them. */
+  columnCount?: number;
 }
 
 const ICON_SIZE = 16;
@@ -36,11 +38,12 @@ export function Segments<Value extends string>({
   value,
   onSelect,
   invalid,
+  columnCount = options.length,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
   const [groupWidth, setGroupWidth] = useState(0);
   // Set on the content: a segment's own minWidth would not count when the free width is shared.
-  const minWidth = (groupWidth * EQUAL_WIDTH_RATIO) / options.length;
+  const minWidth = (groupWidth * EQUAL_WIDTH_RATIO) / columnCount;
   const isMultiple = Array.isArray(value);
   return (
     <View
