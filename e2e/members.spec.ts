@@ -32,6 +32,18 @@ test('an invitee who registers joins with the invited role', async ({
   await expect(page.getByRole('button', {name: team.project.name})).toContainText('Supervisor');
 });
 
+test('closing an unsent invitation asks first', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Members');
+  await pressButton(page, 'Invite member');
+  await fillInput(page, 'E-mail', 'ana@crew.example');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
+
+  await expect(page.getByRole('textbox', {name: 'E-mail'})).toHaveValue('ana@crew.example');
+});
+
 test('inviting a current member is rejected beside the email input', async ({
   team,
   openProjectAs,

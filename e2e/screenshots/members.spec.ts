@@ -3,7 +3,7 @@ import {captureScreen} from '../support/captureScreen';
 import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
 import {openProject, openTab, scrollBy, signIn} from '../support/navigation';
-import {chooseMemberAction, createProject} from '../support/projects';
+import {chooseMemberAction, chooseProjectAction, createProject} from '../support/projects';
 import {waitUntilSynced} from '../support/syncQueue';
 
 test('a project with one member', async ({team, openDevice}) => {
@@ -78,4 +78,13 @@ test('giving up the administrator role', async ({team, openProjectAs}) => {
   await pressButton(page, 'Cancel');
   await chooseMemberAction(page, team.admin.displayName, 'Leave project');
   await captureScreen(page, 'members-leave');
+});
+
+test('transferring the role before a data deletion', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await chooseProjectAction(page, 'Settings');
+  await pressButton(page, 'Request data deletion');
+  await page.getByRole('button', {name: 'Go to Members'}).click();
+  await page.getByText('Transfer the administrator role').waitFor();
+  await captureScreen(page, 'members-transfer-role');
 });

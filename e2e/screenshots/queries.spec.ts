@@ -67,6 +67,20 @@ test('queries while loading, failing and offline', async ({contract, openProject
   await captureScreen(page, 'queries-offline');
 });
 
+test('a page of results that fails', async ({team, openProjectAs}) => {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  const page = await openProjectAs(team.supervisor);
+  await waitUntilSynced(page);
+  await page.route(QUERY_URL, route =>
+    route.request().postDataJSON().includeAggregates ? route.continue() : route.abort(),
+  );
+  await openTab(page, 'Queries');
+  await waitForCount(page);
+  await page.getByText('Could not load more records').waitFor();
+  await scrollBy(page, 2000);
+  await captureScreen(page, 'queries-page-error');
+});
+
 test('queries of a new project', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.supervisor);
   await openTab(page, 'Queries');
