@@ -95,6 +95,28 @@ func TestNewRecordDoesNotShiftNextPage(t *testing.T) {
 	assert.Nil(t, secondPage.NextCursor)
 }
 
+func TestPagesOfOneCatalogItemFollowTheUnfilteredOrder(t *testing.T) {
+	f := newRecordFixture(t)
+	for range 2 {
+		// Records with the same creation time, one of which the default statuses leave out.
+		f.agent.CreateRecord(f.newInput())
+		f.agent.CreateRecord(f.newInput())
+		f.agent.CreateRecord(f.newDraftInput())
+		f.server.Clock.Advance(time.Second)
+	}
+	filters := model.QueryFilters{CatalogValues: &[]model.CatalogFilter{{FieldKey: "severity", Codes: []string{"high"}}}}
+
+	for _, sort := range []model.QuerySort{model.QuerySortNewest, model.QuerySortOldest} {
+		request := model.QueryRequest{Filters: filters, Sort: &sort, Limit: new(1)}
+		var records []model.Record
+		for isFirstPage := true; isFirstPage || request.Cursor != nil; isFirstPage = false {
+			page := f.runQuery(f.supervisor, request)
+			records, request.Cursor = append(records, page.Records...), page.NextCursor
+		}
+		assert.Equal(t, f.runQuery(f.supervisor, model.QueryRequest{Sort: &sort}).Records, records, sort)
+	}
+}
+
 func TestQueryCursorOfAnotherSortIsRejected(t *testing.T) {
 	f := newRecordFixture(t)
 	f.agent.CreateRecord(f.newInput())

@@ -156,6 +156,10 @@ func (q *Queries) ListRecordPositions(
 	if sort == model.QuerySortOldest || sort == model.QuerySortKmAscending {
 		direction, operator = "ASC", ">"
 	}
+	isByCreation := sort == model.QuerySortNewest || sort == model.QuerySortOldest
+	if isByCreation && len(query.CatalogValues) == 1 && len(query.CatalogValues[0].Codes) == 1 && !query.hasFactsIndex() {
+		return q.listChoicePositions(ctx, query, direction, operator, after, limit)
+	}
 	var positions []RecordPosition
 	appendPositions := func(where conditions, columns, orderPrefix string) error {
 		var rows []RecordPosition
@@ -167,7 +171,7 @@ func (q *Queries) ListRecordPositions(
 		return err
 	}
 
-	if sort == model.QuerySortNewest || sort == model.QuerySortOldest {
+	if isByCreation {
 		where := query.buildConditions()
 		if after != nil {
 			where.addKeyset("f.created_at", operator, after.CreatedAt, after.RecordID)
@@ -194,6 +198,26 @@ func (q *Queries) ListRecordPositions(
 		where.add(`f.record_id `+operator+` ?`, after.RecordID)
 	}
 	err := appendPositions(where, "f.record_id", "")
+	return positions, err
+}
+
+// listChoicePositions reads the records of one catalog item in the order of record_choices, and so stops
+// at limit. Ordered by the same columns of record_facts, MySQL would read and sort every match.
+func (q *Queries) listChoicePositions(
+	ctx context.Context, query RecordQuery, direction, operator string, after *RecordPosition, limit int,
+) ([]RecordPosition, error) {
+	filter := query.CatalogValues[0]
+	query.CatalogValues = nil
+	where := query.buildConditions()
+	where.add(`c.field_key = ? AND c.code = ?`, filter.FieldKey, filter.Codes[0])
+	if after != nil {
+		where.addKeyset("c.created_at", operator, after.CreatedAt, after.RecordID)
+	}
+	var positions []RecordPosition
+	err := q.list(ctx, &positions, `
+		SELECT c.record_id, c.created_at FROM record_choices c STRAIGHT_JOIN record_facts f
+			ON f.project_id = c.project_id AND f.created_at = c.created_at AND f.record_id = c.record_id
+		WHERE `+where.String()+` ORDER BY c.created_at `+direction+`, c.record_id `+direction+` LIMIT ?`, append(where.args, limit)...)
 	return positions, err
 }
 
