@@ -2,6 +2,8 @@ module tramo/server
 
 go 1.26.0
 
+toolchain go1.26.12
+
 require (
 	github.com/bep/imagemeta v1.2.1
 	github.com/caarlos0/env/v11 v11.4.2
