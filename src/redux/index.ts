@@ -24,6 +24,7 @@ export * from './queue/thunks';
 export * from './records/conflictThunks';
 export * from './records/fetchThunks';
 export * from './records/formThunks';
+export * from './records/holds';
 export * from './records/reviewThunks';
 export * from './records/selectors';
 export type {RootState} from './rootReducer';

@@ -18,6 +18,8 @@ export interface UserSession {
   database: UserDatabase;
   imageCache: ImageCache;
   device: DeviceServices;
+  /** For each screen, the ids of the records that it shows and that must stay in memory. */
+  recordHolds: Set<ReadonlySet<string>>;
   /** Aborted by the sign-out. */
   signal: AbortSignal;
   dispatch: AppDispatch;

@@ -84,6 +84,7 @@ export function openSession(tokens: Session): AsyncThunk {
       database,
       imageCache: createImageCache(device.files, userId, api.downloadFile),
       device,
+      recordHolds: new Set(),
       signal,
       dispatch,
       getState,

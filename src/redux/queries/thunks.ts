@@ -21,12 +21,18 @@ export function deleteSavedQuery(id: string): AsyncThunk {
   });
 }
 
-/** Runs on the server. The records of the result become readable through `selectRecord`. */
-export function runQuery(request: QueryRequest): AsyncThunk<QueryResult> {
+/**
+ * Runs on the server. The records of the result become readable through `selectRecord`. Their ids
+ * are added to `heldIds`, the set that the caller passes to `useRecordHold`.
+ */
+export function runQuery(request: QueryRequest, heldIds?: Set<string>): AsyncThunk<QueryResult> {
   return createOnlineThunk(request.projectId, async ({api, commit}) => {
     const result = await api.runQuery(request);
     await commit(transaction => {
-      result.records.forEach(record => storeFetchedRecord(transaction, record));
+      for (const record of result.records) {
+        heldIds?.add(record.id);
+        storeFetchedRecord(transaction, record);
+      }
     });
     return result;
   });
