@@ -98,6 +98,7 @@ export const catalogs = {
       textTooLong: 'The text is over 2 MB. Import it in parts.',
       tooManyItems: 'A catalog holds up to 10,000 items. This line and the rest are left out.',
       invalidQuotes: 'A quotation mark is not closed.',
+      extraCells: 'The row has too many commas. Put the label in quotation marks.',
       emptyCode: 'The code is empty.',
       emptyLabel: 'The label is empty.',
       codeTooLong: 'The code is over 64 characters.',

@@ -103,6 +103,7 @@ export const catalogs: typeof english = {
       tooManyItems:
         'Un catálogo admite hasta 10,000 elementos. Esta línea y las siguientes quedan fuera.',
       invalidQuotes: 'Hay comillas sin cerrar.',
+      extraCells: 'La fila tiene comas de más. Escribe la descripción entre comillas.',
       emptyCode: 'Falta la clave.',
       emptyLabel: 'Falta la descripción.',
       codeTooLong: 'La clave pasa de 64 caracteres.',
