@@ -24,6 +24,8 @@ describe('parseDecimal', () => {
     ['1.500.000', 1_500_000],
     ['1 500,25', 1500.25],
     ['1\u202f500', 1500],
+    ["1'500.25", 1500.25],
+    ['\u202d12.5\u202c', 12.5],
   ])('parses "%s" as %d in every locale', (text, expected) => {
     expect(['en', 'es-MX', 'de'].map(locale => parseDecimal(text, locale))).toEqual(
       Array(3).fill(expected),
@@ -39,6 +41,7 @@ describe('parseDecimal', () => {
     '12,34.5',
     '1,500,25',
     '1 5',
+    '1\t500',
     '1e3',
     '0x10',
     '5 m',
@@ -55,6 +58,17 @@ describe('parseDecimal', () => {
     ['1.500', 'es-ES', null],
   ])('reads the ambiguous "%s" in %s as %p', (text, locale, expected) => {
     expect(parseDecimal(text, locale)).toBe(expected);
+  });
+
+  test.each([
+    ["1'500,000", 1_500_000],
+    ['1´500,000.50', 1_500_000.5],
+  ])('reads the Mexican millions apostrophe of "%s"', (text, expected) => {
+    expect(parseDecimal(text, 'es-MX')).toBe(expected);
+  });
+
+  test.each(["1'500", '1’500.000'])('rejects the ambiguous apostrophe of "%s"', text => {
+    expect(parseDecimal(text, 'es-MX')).toBeNull();
   });
 
   test('rejects a number that overflows', () => {

@@ -1,17 +1,22 @@
 import Big from 'big.js';
+import {removeInvisibleCharacters} from './text';
 
 const SIGN = /^([-+\u2212\u2013]?)\s*(.*)$/;
 const UNGROUPED = /^(\d*)(?:([.,])(\d*))?$/;
-const GROUPED = /^([1-9]\d{0,2}([.,\s'\u2019])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+const GROUPED = /^([1-9]\d{0,2}([., \u00a0\u2009\u202f'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
+/** Mexico marks millions with an apostrophe: "1'500,000". */
+const MILLIONS_APOSTROPHE = /^(\d{1,3})['’´](?=\d{3},\d{3})/;
+/** "1'500" is 1.5 in Spain and "1'500.000" is 1,500,000 in Colombia; both are 1,500 in Switzerland. */
+const AMBIGUOUS_APOSTROPHE = /^\d{1,3}['’]\d{3}(\.\d{3})?$/;
 
 /**
  * Parses a number with either decimal separator and optional digit grouping.
  * Returns null when `text` is invalid, or when its only separator may be the thousands separator
- * of `locale`: "1,500" in English, "1.500" in German.
+ * of `locale`: "1,500" in English, "1.500" in Spain.
  */
 export function parseDecimal(text: string, locale: string): number | null {
-  const [, sign = '', digits = ''] = SIGN.exec(text.trim()) ?? [];
-  const magnitude = parseMagnitude(digits, locale);
+  const [, sign = '', digits = ''] = SIGN.exec(removeInvisibleCharacters(text).trim()) ?? [];
+  const magnitude = parseMagnitude(digits.replace(MILLIONS_APOSTROPHE, '$1,'), locale);
   if (magnitude === null || !Number.isFinite(magnitude)) {
     return null;
   }
@@ -26,7 +31,7 @@ function parseMagnitude(digits: string, locale: string): number | null {
     const isAmbiguous = grouped !== null && !isDecimalSeparator(separator, locale);
     return isAmbiguous || whole + fraction === '' ? null : Number(`${whole}.${fraction}`);
   }
-  if (grouped) {
+  if (grouped && !AMBIGUOUS_APOSTROPHE.test(digits)) {
     const [, whole = '', , fraction = ''] = grouped;
     return Number(`${whole.replace(/\D/g, '')}.${fraction}`);
   }
