@@ -32,6 +32,8 @@ describe('parseCoordinate', () => {
     ['19 25 48', 19.43],
     [`-0°30'`, -0.5],
     ['95', 95],
+    ['19.43 Sur', -19.43],
+    ['\u202a19.43\u202c', 19.43],
   ])('reads the latitude %s as %d', (text, expected) => {
     expect(parseCoordinate(text, 'lat')).toBe(expected);
   });
@@ -49,6 +51,10 @@ describe('parseCoordinate', () => {
       expect(parseCoordinate(text, 'lat')).toBeNull();
     },
   );
+
+  it('rejects a value that is labelled with the other axis', () => {
+    expect(parseCoordinate('Longitud: -3.7', 'lat')).toBeNull();
+  });
 
   it('reads a decimal comma like a decimal point', () => {
     fc.assert(
@@ -79,12 +85,24 @@ describe('parseCoordinatePair', () => {
     '99.13 O 19.43 N',
     `19°25'48"N 99°07'48"W`,
     `N 19° 25.8' W 99° 7.8'`,
+    '19.43 North, 99.13 West',
+    `Latitud Norte 19°25'48" Longitud Oeste 99°07'48"`,
+    'Longitud: -99.13\nLatitud: 19.43',
+    'lon=-99.13, lat=19.43',
+    'Long 99.13 W Lat 19.43 N',
   ])('reads %s', text => {
     expect(parseCoordinatePair(text)).toEqual({lat: 19.43, lng: -99.13});
   });
 
   it.each(['19,43', '19.43', '19 25 48', '19,43,99', '19.43 N 20.1 S', '19.43, -99.13, 2240'])(
     'rejects %s',
+    text => {
+      expect(parseCoordinatePair(text)).toBeNull();
+    },
+  );
+
+  it.each(['19, 43', '19 43', '-99, 13', '19.43 2'])(
+    'rejects %s, which can be one mistyped coordinate',
     text => {
       expect(parseCoordinatePair(text)).toBeNull();
     },

@@ -1,4 +1,5 @@
 import type {Position} from '../types/api';
+import {removeInvisibleCharacters} from './text';
 
 export type Axis = 'lat' | 'lng';
 
@@ -28,16 +29,28 @@ const ANGLE_PATTERN = new RegExp(
     String.raw`(?:(?: ?° ?| )${NUMBER}(?:(?: ?' ?| )${NUMBER} ?"?| ?')?| ?°)? ?([NSEWO])?$`,
 );
 
+const AXIS_LABELS = /\b(LAT(ITUDE?)?|LNG|LON(G(ITUDE?)?)?)\b\.?\s*[:=]?/gi;
+const HEMISPHERE_WORDS = /\b(NORTH|NORTE|SOUTH|SUR|EAST|ESTE|WEST|OESTE)\b/g;
+/** One coordinate with a stray space, such as "19, 43" or "19.43 2". */
+const SPLIT_COORDINATE = /^[+-]?\d+([.,]\d+)?(,| |, )\d+$/;
+
+/** Returns the axes that labels such as "Lat:" name, in the order of `text`. */
+function listLabelledAxes(text: string): Axis[] {
+  return text.match(AXIS_LABELS)?.map(label => (/^lat/i.test(label) ? 'lat' : 'lng')) ?? [];
+}
+
 /** Replaces the look-alike characters of keyboards and documents with one form each. */
 function normalizeText(text: string): string {
-  return text
+  return removeInvisibleCharacters(text)
     .toUpperCase()
-    .replace(/\b(LAT(ITUDE?)?|LNG|LON(G(ITUDE?)?)?|GEO)\b\.?\s*[:=]?/g, ' ')
+    .replace(AXIS_LABELS, ' ')
+    .replace(/\bGEO:/, ' ')
+    .replace(HEMISPHERE_WORDS, word => word.charAt(0))
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘´]/g, "'")
     .replace(/[″”“]|''/g, '"')
-    .replace(/[()[\]\s\u200b-\u200f]+/g, ' ')
+    .replace(/[()[\]\s]+/g, ' ')
     .trim();
 }
 
@@ -71,40 +84,47 @@ export function roundDegrees(degrees: number): number {
 
 /**
  * Parses decimal degrees or degrees, minutes and seconds. Returns null when `text` is invalid or
- * names a hemisphere of the other axis. The range is left to record validation.
+ * has a hemisphere or label of the other axis. The range is left to record validation.
  */
 export function parseCoordinate(text: string, axis: Axis): number | null {
   // A separator at the end is a decimal fraction that has not been typed yet.
   const angle = parseAngle(normalizeText(text).replace(/(\d)[.,]$/, '$1'));
-  return angle && (angle.axis ?? axis) === axis ? angle.degrees : null;
+  const namedAxis = angle?.axis ?? listLabelledAxes(text)[0] ?? axis;
+  return angle && namedAxis === axis ? angle.degrees : null;
 }
 
-function toPosition(first: Angle | null, second: Angle | null): Position | null {
+function toPosition(first: Angle | null, second: Angle | null, firstAxis: Axis): Position | null {
   if (!first || !second || Boolean(first.axis) !== Boolean(second.axis)) {
     return null;
   }
   if (first.axis && first.axis === second.axis) {
     return null;
   }
-  const [lat, lng] = first.axis === 'lng' ? [second, first] : [first, second];
+  const [lat, lng] = (first.axis ?? firstAxis) === 'lng' ? [second, first] : [first, second];
   return {lat: lat.degrees, lng: lng.degrees};
 }
 
 /**
- * Parses a latitude and a longitude, in that order unless hemisphere letters say otherwise.
+ * Parses a latitude and a longitude, in that order unless hemispheres or labels say otherwise.
  * Returns null when `text` is a single coordinate, such as "19,43", or has several readings.
  */
 export function parseCoordinatePair(text: string): Position | null {
   const normalized = normalizeText(text);
-  if (normalized.length > MAX_PAIR_TEXT_LENGTH || parseAngle(normalized)) {
+  if (
+    normalized.length > MAX_PAIR_TEXT_LENGTH ||
+    parseAngle(normalized) ||
+    SPLIT_COORDINATE.test(normalized)
+  ) {
     return null;
   }
+  const firstAxis = listLabelledAxes(text).join() === 'lng,lat' ? 'lng' : 'lat';
   const readings = new Map<string, Position>();
   for (let index = 1; index < normalized.length; index++) {
     const [before, after] = [normalized.slice(0, index), normalized.slice(index)];
     const separator = /^ ?[,;/] ?|^ /.exec(after)?.[0] ?? '';
     if (separator || /[NSEWO]$/.test(before) || /^[NSEWO]/.test(after)) {
-      const position = toPosition(parseAngle(before), parseAngle(after.slice(separator.length)));
+      const second = parseAngle(after.slice(separator.length));
+      const position = toPosition(parseAngle(before), second, firstAxis);
       if (position) {
         readings.set(`${position.lat} ${position.lng}`, position);
       }
