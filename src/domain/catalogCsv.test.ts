@@ -33,6 +33,17 @@ describe('parseCatalogCsv', () => {
     ['a delimiter hint', 'sep=;\n01;Bache\n1;Señal dañada\n007;Grieta'],
     ['the label first', 'Bache,01\nSeñal dañada,1\nGrieta,007'],
     ['more columns', 'No.,Label,Code\n1,Bache,01\n2,Señal dañada,1\n3,Grieta,007'],
+    ['a row number header', 'Nº;Elemento\n01;Bache\n1;Señal dañada\n007;Grieta'],
+    [
+      'a Markdown table',
+      '| Clave | Nombre |\n| :-- | --- |\n| 01 | Bache |\n| 1 | Señal dañada |\n| 007 | Grieta |',
+    ],
+    ['a unit column', 'Código;Ud;Actividad\n01;m2;Bache\n1;u;Señal dañada\n007;m;Grieta'],
+    [
+      'the columns of a Spanish budget',
+      'Código;Nat;Ud;Resumen\n01;Partida;m2;Bache\n1;Partida;u;Señal dañada\n007;Partida;m;Grieta',
+    ],
+    ['invisible characters', '\u200e01,Bache\n1\u200b,Señal dañada\n007,Grieta'],
     ['decomposed accents', '01,Bache\n1,Sen\u0303al dan\u0303ada\n007,Grieta'],
   ])('reads the same items from text with %s', (_name, text) => {
     expect(parseCatalogCsv(text)).toMatchObject({items: ITEMS, errors: []});
@@ -42,6 +53,8 @@ describe('parseCatalogCsv', () => {
     ['without a header', 'Low\nCrack, deep\nRut, wide'],
     ['with a header', 'Label\nLow\nCrack, deep\nRut, wide'],
     ['with quotes', 'Low\n"Crack, deep"\n"Rut, wide"'],
+    ['with bullets', '•\tLow\n•\tCrack, deep\n•\tRut, wide'],
+    ['beside a unit column', 'Concepto\tUnidad\nLow\tM\nCrack, deep\tM\nRut, wide\tM2'],
   ])('uses each label as its code in a single column %s', (_name, text) => {
     const expected = ['Low', 'Crack, deep', 'Rut, wide'].map(label => ({code: label, label}));
     expect(parseCatalogCsv(text).items).toEqual(expected);
@@ -56,6 +69,17 @@ describe('parseCatalogCsv', () => {
 
   it('keeps the commas of labels that semicolons delimit', () => {
     expect(parseCatalogCsv('A;Crack, deep\nB;Rut, wide').items[0]?.label).toBe('Crack, deep');
+  });
+
+  it.each([
+    ['one line of labels', 'Bajo, Medio, Alto', ['Bajo', 'Medio', 'Alto']],
+    ['one row with a code', 'B,Bache,pieza', ['Bache']],
+    ['a header without rows', 'Clave,Nombre,Unidad', []],
+    ['a catalog of units', 'Clave,Unidad\nM,Metro\nT,Tonelada', ['Metro', 'Tonelada']],
+    ['decimal commas', 'Tubo de 0,90 m\nTubo de 1,05 m', ['Tubo de 0,90 m', 'Tubo de 1,05 m']],
+    ['a quoted first word', 'R1,"STOP" sign\nR2,"YIELD" sign', ['"STOP" sign', '"YIELD" sign']],
+  ])('reads the labels of %s', (_name, text, expectedLabels) => {
+    expect(parseCatalogCsv(text).items.map(item => item.label)).toEqual(expectedLabels);
   });
 
   it('uses the given columns', () => {

@@ -59,7 +59,8 @@ export interface CatalogCsvResult {
 const CODE_WORDS = /^(code|c[oó]d(igo)?|clave|cve|id|key|ref|sku)s?$/;
 const ROW_NUMBER_WORDS = /^(#|n[oº°]?|n[uú]m(ero|ber)?|item|partida)$/;
 const LABEL_WORDS =
-  /^(label|name|nom(bre)?|desc(ription|ripci[oó]n|ripciones)?|etiqueta|concepto|title|t[ií]tulo|text|texto|val(ue|or|ores)?)s?$/;
+  /^(label|name|nom(bre)?|desc(ription|ripci[oó]n|ripciones)?|etiqueta|concepto|denominaci[oó]n|resumen|title|t[ií]tulo|text|texto|val(ue|or|ores)?)s?$/;
+const MEASURE_HEADER = /^(unit|unidad( de medida)?|uds?|quantity|qty|cantidad|price|precio)\.?$/i;
 const MAX_TITLE_ROW_COUNT = 10;
 
 function splitWords(cell: string): string[] {
@@ -100,7 +101,7 @@ function isHeaderRow(row: CsvRow, nextRows: CsvRow[]): boolean {
   // A word above a column of numbers is a header in any language. A short upper-case one, such as
   // "NA", is a code.
   const isAboveNumbers = (cell: string, index: number) =>
-    /[a-zà-ÿ]|^[^ ]{5}/.test(cell) &&
+    /[a-zà-ÿ#º°]|^[^ ]{5}/.test(cell) &&
     nextRows.length > 0 &&
     nextRows.every(next => /^-?\d[\d.,-]*$|^$/.test(next.cells[index] ?? '')) &&
     nextRows.some(next => hasDigit(next.cells[index]));
@@ -108,6 +109,17 @@ function isHeaderRow(row: CsvRow, nextRows: CsvRow[]): boolean {
     namesCodeAndLabel(row) ||
     (!cells.some(hasDigit) && (cells.some(isHeaderWord) || cells.some(isAboveNumbers)))
   );
+}
+
+/** Gives each label of a single line such as "Low, Medium, High" its own row. */
+function expandInlineList(rows: CsvRow[]): CsvRow[] {
+  const [row] = rows;
+  const isLabel = (cell: string) => /[a-zà-ÿ]/.test(cell) && !/\d/.test(cell);
+  if (!row || rows.length > 1 || isHeaderRow(row, [])) {
+    return rows;
+  }
+  const isList = row.cells.length > 2 && row.cells.every(isLabel);
+  return isList ? row.cells.map(cell => ({...row, cells: [cell]})) : rows;
 }
 
 /** Returns the index of the first row of the table, which is its header when it has one. */
@@ -175,7 +187,10 @@ function detectColumns(columns: CatalogCsvColumn[], rows: CsvRow[]): CatalogCsvC
 
   const namedCode = findNamed(CODE_WORDS) ?? findNamed(ROW_NUMBER_WORDS);
   const namedLabel = findNamed(LABEL_WORDS, namedCode);
-  const unnamed = columns.filter(column => column !== namedCode && column !== namedLabel);
+  const others = columns.filter(column => column !== namedCode && column !== namedLabel);
+  // A unit or a price is chosen only when no other column can be the label.
+  const descriptive = others.filter(column => !MEASURE_HEADER.test(column.name));
+  const unnamed = namedLabel || descriptive.length > 0 ? descriptive : others;
   const code = namedCode ?? unnamed.slice(0, 2).find(isCodeLike) ?? unnamed[0] ?? namedLabel;
   const label = namedLabel ?? unnamed.find(column => column !== code) ?? code;
   return {codeIndex: code?.index ?? 0, labelIndex: label?.index ?? 0};
@@ -252,7 +267,7 @@ export function parseCatalogCsv(
   if (new TextEncoder().encode(text).length > MAX_CATALOG_TEXT_BYTES) {
     return {...parseCatalogCsv(''), errors: [{lineNumber: 1, reason: 'textTooLong', text: ''}]};
   }
-  const rows = readCsvRows(text);
+  const rows = expandInlineList(readCsvRows(text));
   const tableStart = findTableStart(rows);
   const [firstRow, ...nextRows] = rows.slice(tableStart);
   const header = firstRow && (hasHeader ?? isHeaderRow(firstRow, nextRows)) ? firstRow : undefined;

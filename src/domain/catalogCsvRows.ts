@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import {normalizePastedLines} from './text';
 
 export interface CsvRow {
   /** The 1-based line on which the row starts. */
@@ -12,15 +13,33 @@ const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROW_COUNT = 200;
 /** A control character that typed text does not contain, so that each line is one cell. */
 const NO_DELIMITER = '\u001d';
+/** Excel's "sep=" hint, a code fence, and the line below the header of a Markdown table. */
+const MARKUP_LINE = /^(sep=.|```\w*|[|: ]*-[-: ]*\|[-|: ]*-[|: ]*)$/gim;
+/** The comma of a measurement such as "1,05 m". */
+const DECIMAL_COMMA = /( \d+),(?=\d+ ?([a-z]{1,2}[23]?\b|%))/g;
 
 export function countFilledCells(row: CsvRow): number {
   return row.cells.filter(Boolean).length;
 }
 
+/**
+ * Papa Parse recognizes an opening quote only at the very start of a cell, and reads a cell such as
+ * `"STOP" sign` as unclosed. This removes the padding of quoted cells, and escapes those cells.
+ */
+function normalizeQuotes(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(
+    `(^|[${delimiter}\\n])[ \\u00a0]*((?:"[^"]*")+)( +[\\wÀ-ÿ(][^${delimiter}\\n]*)?`,
+    'g',
+  );
+  return text.replace(quotedCell, (_match, start: string, quoted: string, rest: string = '') =>
+    rest && !quoted.includes('\n')
+      ? `${start}"${(quoted + rest).replace(/"/g, '""')}"`
+      : start + quoted + rest,
+  );
+}
+
 function splitRows(text: string, delimiter: string, maxRowCount = 0): CsvRow[] {
-  // Papa Parse recognizes an opening quote only at the very start of a cell.
-  const quotedCell = new RegExp(`(^|[${delimiter}\\n])[ \\u00a0]*((?:"[^"]*")+)`, 'g');
-  const source = text.replace(quotedCell, '$1$2');
+  const source = normalizeQuotes(text, delimiter);
   const rows: CsvRow[] = [];
   let lineNumber = 1;
   let offset = 0;
@@ -67,12 +86,8 @@ function detectDelimiter(text: string): string {
 
 /** Splits pasted text into rows of trimmed cells, without the blank rows. */
 export function readCsvRows(text: string): CsvRow[] {
-  // Excel's "sep=" hint and a chat's code fence become blank lines, which keeps the line numbers.
-  const source = text
-    .replace(/^\ufeff/, '')
-    .replace(/\r\n?/g, '\n')
-    .replace(/^(sep=.|```\w*)$/gim, '')
-    .normalize('NFC');
-  const delimiter = detectDelimiter(source);
+  // Markup becomes blank lines, which keeps the line numbers.
+  const source = normalizePastedLines(text).replace(MARKUP_LINE, '').normalize('NFC');
+  const delimiter = detectDelimiter(source.replace(DECIMAL_COMMA, '$1.'));
   return splitRows(source, delimiter);
 }

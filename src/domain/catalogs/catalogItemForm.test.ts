@@ -30,6 +30,10 @@ test('reads one label per line, with its commas, and skips blank and repeated li
   expect(labels).toEqual(['Low', 'Crack, wide']);
 });
 
+test('reads the lines of a bulleted list without their bullets', () => {
+  expect(parseLabelLines('•\tLow\n• High').map(item => item.label)).toEqual(['Low', 'High']);
+});
+
 test.each([
   ['spreadsheet columns', 'L\tLow', 'invalid'],
   ['a long line', 'x'.repeat(201), 'too_long'],

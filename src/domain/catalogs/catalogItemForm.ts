@@ -1,7 +1,7 @@
 import type {CatalogItemInput, FieldError} from '../../types/api';
 import {checkLength, checkRequiredText, toFieldErrors} from '../fieldErrors';
 import {MAX_CATALOG_CODE_LENGTH, MAX_CATALOG_ITEM_COUNT, MAX_LABEL_LENGTH} from '../limits';
-import {countCodePoints, isBlank, truncateText} from '../text';
+import {countCodePoints, isBlank, normalizePastedLines, truncateText} from '../text';
 
 type CatalogItemForm = {code: string; label: string};
 
@@ -29,7 +29,8 @@ export function validateCatalogItem(
 
 /** Reads one label per line. Blank and repeated lines are skipped. */
 export function parseLabelLines(text: string): CatalogItemInput[] {
-  const labels = new Set(text.split(/[\r\n]/).map(line => line.trim()));
+  const lines = normalizePastedLines(text).split('\n');
+  const labels = new Set(lines.map(line => line.trim()));
   labels.delete('');
   return [...labels].map(label => buildCatalogItem({code: '', label}));
 }
