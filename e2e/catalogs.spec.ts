@@ -9,7 +9,7 @@ import {getRecordCard} from './support/records';
 import {fetchSnapshot} from './support/server';
 import {waitUntilSynced} from './support/syncQueue';
 
-test('an added item and an edited label reach the server', async ({team, openProjectAs}) => {
+test('an edited label reaches the server', async ({team, openProjectAs}) => {
   await createCatalog(team.admin, team.project.id, 'Severity', {L: 'Low'});
   const page = await openProjectAs(team.admin);
   await openCatalog(page, 'Severity');
@@ -17,6 +17,17 @@ test('an added item and an edited label reach the server', async ({team, openPro
   await pressButton(page, 'Low, L');
   await fillInput(page, 'Label', 'Minor');
   await pressButton(page, 'Save');
+
+  await expect
+    .poll(async () => (await fetchSnapshot(team)).catalogItems)
+    .toMatchObject([{code: 'L', label: 'Minor'}]);
+});
+
+test('an added item reaches the server', async ({team, openProjectAs}) => {
+  await createCatalog(team.admin, team.project.id, 'Severity', {L: 'Low'});
+  const page = await openProjectAs(team.admin);
+  await openCatalog(page, 'Severity');
+
   await pressButton(page, 'Add item');
   await fillInput(page, 'Label', 'Critical');
   await fillInput(page, 'Code', 'C');
@@ -25,7 +36,7 @@ test('an added item and an edited label reach the server', async ({team, openPro
   await expect
     .poll(async () => (await fetchSnapshot(team)).catalogItems)
     .toMatchObject([
-      {code: 'L', label: 'Minor'},
+      {code: 'L', label: 'Low'},
       {code: 'C', label: 'Critical'},
     ]);
 });

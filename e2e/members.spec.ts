@@ -32,7 +32,10 @@ test('an invitee who registers joins with the invited role', async ({
   await expect(page.getByRole('button', {name: team.project.name})).toContainText('Supervisor');
 });
 
-test('closing an unsent invitation asks first', async ({team, openProjectAs}) => {
+test('closing the invitation sheet asks before it discards a typed email', async ({
+  team,
+  openProjectAs,
+}) => {
   const page = await openProjectAs(team.admin);
   await openTab(page, 'Members');
   await pressButton(page, 'Invite member');
@@ -53,18 +56,25 @@ test('inviting a current member is rejected beside the email input', async ({
   await expect(page.getByRole('alert')).toContainText('already a member');
 });
 
-test('an invitation can be resent, then cancelled', async ({backend, team, openProjectAs}) => {
+test('resending an invitation sends a second message', async ({backend, team, openProjectAs}) => {
   const {email} = createUniqueLogins().agent;
   const page = await openProjectAs(team.admin);
   await inviteMember(page, email, 'Agent');
   await chooseMemberAction(page, email, 'Resend invitation');
   await expect.poll(() => listMail(backend.inboxUrl, email)).toHaveLength(2);
-
-  await chooseMemberAction(page, email, 'Cancel invitation');
-  await expect(page.getByRole('heading', {name: 'Invited'})).toBeHidden();
 });
 
-test('inviting says that it needs a connection', async ({team, openProjectAs}) => {
+test('a cancelled invitation is removed from the list', async ({team, openProjectAs}) => {
+  const {email} = createUniqueLogins().agent;
+  const page = await openProjectAs(team.admin);
+  await inviteMember(page, email, 'Agent');
+  const invitedHeading = page.getByRole('heading', {name: 'Invited'});
+  await expect(invitedHeading).toBeVisible();
+  await chooseMemberAction(page, email, 'Cancel invitation');
+  await expect(invitedHeading).toBeHidden();
+});
+
+test('the invitation sheet reports that the device is offline', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.admin);
   await openTab(page, 'Members');
   await page.context().setOffline(true);

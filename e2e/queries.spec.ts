@@ -192,7 +192,7 @@ test.describe('over sample records', () => {
       'Not approved: 6.5 m²',
       'High: 0.3 m² approved, 4.5 m² not approved',
       'Sum: 1,207.05 m²',
-      'Average:  241.41 m²',
+      'Average: 241.41 m²',
       'Minimum: 0.1 m²',
       'Maximum: 1,200.25 m²',
     ]) {
@@ -232,23 +232,38 @@ test.describe('over sample records', () => {
     expect(savedQuery?.filters).toEqual({date: {basis: 'created', preset: 'last7Days'}});
   });
 
-  test('a saved query can be updated, renamed and deleted', async ({team}) => {
+  test('updating a saved query stores the changed filters', async ({team}) => {
     await saveQuery(page, 'Everything');
     await getBar(page, 'High').click();
     await expect(page.getByText('Changes not saved')).toBeVisible();
     await pressButton(page, 'Save query');
     await pressButton(page, 'Update “Everything”');
 
-    const sheet = await openSavedQueries(page);
-    await pressButton(sheet, 'Rename query: Everything');
+    await expect
+      .poll(() => fetchSavedQueries(team))
+      .toMatchObject([{name: 'Everything', filters: {catalogValues: [{codes: ['H']}]}}]);
+  });
+
+  test('a renamed query keeps its filters', async ({team}) => {
+    await getBar(page, 'High').click();
+    await saveQuery(page, 'High');
+
+    await pressButton(await openSavedQueries(page), 'Rename query: High');
     await fillInput(page, 'Query name', 'Severe');
     await pressButton(page, 'Save');
+
     await expect
       .poll(() => fetchSavedQueries(team))
       .toMatchObject([{name: 'Severe', filters: {catalogValues: [{codes: ['H']}]}}]);
+  });
 
-    await pressButton(sheet, 'Delete: Severe');
+  test('a deleted query is removed from the server', async ({team}) => {
+    await saveQuery(page, 'Everything');
+    await expect.poll(() => fetchSavedQueries(team)).toHaveLength(1);
+
+    await pressButton(await openSavedQueries(page), 'Delete: Everything');
     await pressButton(page, 'Delete');
+
     await expect.poll(() => fetchSavedQueries(team)).toEqual([]);
   });
 });

@@ -1,4 +1,5 @@
 import type {Page} from '@playwright/test';
+import {subDays} from 'date-fns';
 import {getSheet, pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
@@ -102,8 +103,8 @@ test.describe('the approval date', () => {
     await expect(getCount(page)).toHaveAccessibleName('7 records');
   });
 
-  test('leaves out approvals after the end of a fixed range', async () => {
-    const threeDaysAgo = new Date(Date.now() - 3 * 24 * 60 * 60 * 1000);
+  test('excludes approvals after the end of a fixed range', async () => {
+    const threeDaysAgo = subDays(Date.now(), 3);
     await pressButton(page, 'To: Any date');
     await page.getByTestId('date-time-picker').fill(threeDaysAgo.toISOString().slice(0, 10));
     await page.getByRole('button', {name: 'Done', exact: true}).last().click();

@@ -1,4 +1,4 @@
-import {getData, registerAccount} from '../dev/seed/account';
+import {type Account, getData, registerAccount} from '../dev/seed/account';
 import {generatePhoto} from '../dev/seed/photos';
 import {launchWithSignInLink, requestCode} from './support/account';
 import {fillInput, pressButton} from './support/controls';
@@ -11,6 +11,18 @@ import {waitUntilSynced} from './support/syncQueue';
 
 const PROJECT_LIST_HEADING = {name: 'Projects', exact: true};
 const LINK_BUTTON_LABEL = 'E-mail me a sign-in link';
+const NEW_PASSWORD = 'a-new-password';
+
+/** Changes the password to NEW_PASSWORD, which revokes the sessions of the other devices. */
+async function revokeSessions({api, password}: Account): Promise<void> {
+  const body = {currentPassword: password, newPassword: NEW_PASSWORD};
+  await getData(api.PUT('/me/password', {body}));
+}
+
+async function fetchLoginStatus({api, email}: Account, password: string): Promise<number> {
+  const {response} = await api.POST('/auth/login', {body: {email, password}});
+  return response.status;
+}
 
 test('a wrong password is reported inline', async ({backend, logins, openDevice}) => {
   await registerAccount(backend, logins.agent);
@@ -58,8 +70,7 @@ test('a 401 refreshes the access token, and the request is repeated', async ({
 test('a revoked session returns to Sign-in with an inline error', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.agent);
   await waitUntilSynced(page);
-  const body = {currentPassword: team.agent.password, newPassword: 'a-new-password'};
-  await getData(team.agent.api.PUT('/me/password', {body}));
+  await revokeSessions(team.agent);
 
   await restartApp(page);
 
@@ -67,7 +78,10 @@ test('a revoked session returns to Sign-in with an inline error', async ({team, 
   await expect(page.getByRole('button', {name: 'Sign in', exact: true})).toBeVisible();
 });
 
-test('a session that ends behind the camera keeps the photo', async ({team, openProjectAs}) => {
+test('a session revoked while the camera is open keeps the photo', async ({
+  team,
+  openProjectAs,
+}) => {
   await publishPotholeTemplate(team);
   const page = await openProjectAs(team.agent);
   await startRecord(page, 'Pothole');
@@ -75,15 +89,14 @@ test('a session that ends behind the camera keeps the photo', async ({team, open
   await pressButton(page, 'Take photo');
   await acceptPrivacyNotice(page);
   await page.context().setOffline(true);
-  const body = {currentPassword: team.agent.password, newPassword: 'a-new-password'};
-  await getData(team.agent.api.PUT('/me/password', {body}));
+  await revokeSessions(team.agent);
   const rejectedRefresh = page.waitForResponse('**/auth/refresh');
   await page.context().setOffline(false);
   await rejectedRefresh;
 
   const buffer = await generatePhoto('pothole', 1);
   await (await camera).setFiles({name: 'photo.jpg', mimeType: 'image/jpeg', buffer});
-  await signIn(page, {...team.agent, password: body.newPassword});
+  await signIn(page, {...team.agent, password: NEW_PASSWORD});
 
   await openProject(page, team.project.name);
   await openRecord(page, /^Pothole/);
@@ -145,14 +158,11 @@ test('a forgotten password is replaced with a code', async ({backend, logins, op
   const page = await openDevice();
   const {code} = await requestCode(page, backend.inboxUrl, 'Forgot password?', account.email);
   await fillInput(page, 'Code', code);
-  await fillInput(page, 'New password', 'a-new-password');
+  await fillInput(page, 'New password', NEW_PASSWORD);
   await pressButton(page, 'Save and sign in');
   await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 
-  const {response} = await account.api.POST('/auth/login', {
-    body: {email: account.email, password: 'a-new-password'},
-  });
-  expect(response.status).toBe(200);
+  expect(await fetchLoginStatus(account, NEW_PASSWORD)).toBe(200);
 });
 
 test('a password reset link asks for a new password after a restart', async ({
@@ -164,12 +174,9 @@ test('a password reset link asks for a new password after a restart', async ({
   const page = await openDevice();
   const {link} = await requestCode(page, backend.inboxUrl, 'Forgot password?', account.email);
   await launchWithSignInLink(page, link);
-  await fillInput(page, 'New password', 'a-new-password');
+  await fillInput(page, 'New password', NEW_PASSWORD);
   await pressButton(page, 'Save and sign in');
   await expect(page.getByRole('heading', PROJECT_LIST_HEADING)).toBeVisible();
 
-  const {response} = await account.api.POST('/auth/login', {
-    body: {email: account.email, password: 'a-new-password'},
-  });
-  expect(response.status).toBe(200);
+  expect(await fetchLoginStatus(account, NEW_PASSWORD)).toBe(200);
 });

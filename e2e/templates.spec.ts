@@ -185,7 +185,10 @@ test('dragging a field to the bottom edge scrolls the list', async ({team, openP
   await expectFieldOrder(page, [...labels.slice(1), 'A']);
 });
 
-test('declining a drag that breaks a formula returns the field', async ({team, openProjectAs}) => {
+test('declining a drag that breaks a formula restores the field’s index', async ({
+  team,
+  openProjectAs,
+}) => {
   const page = await openProjectAs(team.admin);
   await addStarter(page, 'Pavement inspection');
   await openTemplate(page, 'Pavement inspection');
@@ -231,7 +234,7 @@ test('the server accepts all six starters, and agents can use them', async ({
   await expect(agentPage.getByRole('group', {name: 'Volume: 0.240 m³'})).toBeVisible();
 });
 
-test('an offline publish that replaces another one tells its author', async ({
+test('an offline publish that replaces another one notifies its author', async ({
   team,
   openProjectAs,
 }) => {

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {getData} from '../../dev/seed/account';
 import {generateDeliverable} from '../../dev/seed/deliverables';
 import {seedContract} from '../../dev/seed/seedContract';
+import type {Team} from '../../dev/seed/team';
 import type {DeliverableJob, DeliverablePreview} from '../../src/types/api';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {pressButton} from '../support/controls';
@@ -14,20 +14,30 @@ import {
   rewriteFeedJobs,
 } from '../support/deliverables';
 import {test} from '../support/fixtures';
+import {reportPendingCount} from '../support/members';
 import {openProject, openTab, scrollBy, signIn, switchToSpanish} from '../support/navigation';
+import {getCount} from '../support/queries';
 import {publishPotholeTemplate} from '../support/recordForm';
 import {createPothole} from '../support/records';
-import {getCount} from '../support/queries';
 import {waitUntilSynced} from '../support/syncQueue';
+import {holdRequests} from './routes';
 
 const PREVIEW_URL = '**/deliverables/preview';
 
+async function createPdfJob(team: Team): Promise<DeliverableJob> {
+  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
+  return generateDeliverable(team.supervisor, {
+    id: randomUUID(),
+    projectId: team.project.id,
+    queryFilters: {},
+    format: 'pdf',
+  });
+}
+
 test('generating and sharing', async ({backend, logins, openProjectAs}) => {
   const {admin, agent, secondAgent, project} = await seedContract(backend, logins);
-  for (const [account, pendingCount] of [[agent, 6] as const, [secondAgent, 0] as const]) {
-    const params = {path: {id: project.id}, query: {pendingCount}};
-    await getData(account.api.GET('/projects/{id}/changes', {params}));
-  }
+  await reportPendingCount(agent, project.id, 6);
+  await reportPendingCount(secondAgent, project.id, 0);
   const page = await openProjectAs(admin);
   await waitUntilSynced(page);
   await openTab(page, 'Deliverables');
@@ -66,13 +76,7 @@ test('generating and sharing', async ({backend, logins, openProjectAs}) => {
 });
 
 test('a job that failed because its records changed', async ({team, openDevice}) => {
-  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
-  const job = await generateDeliverable(team.supervisor, {
-    id: randomUUID(),
-    projectId: team.project.id,
-    queryFilters: {},
-    format: 'pdf',
-  });
+  const job = await createPdfJob(team);
   const page = await openDevice();
   await rewriteFeedJobs(page, () => [
     {...job, status: 'failed', error: 'records_changed', files: []},
@@ -85,13 +89,7 @@ test('a job that failed because its records changed', async ({team, openDevice})
 });
 
 test('job states', async ({team, openDevice}) => {
-  await createPothole(team.agent, await publishPotholeTemplate(team), 'H');
-  const job = await generateDeliverable(team.supervisor, {
-    id: randomUUID(),
-    projectId: team.project.id,
-    queryFilters: {},
-    format: 'pdf',
-  });
+  const job = await createPdfJob(team);
   const volumes = [98e6, 41e6].map(sizeBytes => ({key: `${sizeBytes}`, name: job.name, sizeBytes}));
   const states: Partial<DeliverableJob>[] = [
     {status: 'queued', progress: 0, files: [], format: 'xlsx'},
@@ -131,13 +129,11 @@ test('job states', async ({team, openDevice}) => {
 
 test('selections that cannot be generated', async ({team, openProjectAs}) => {
   const page = await openProjectAs(team.supervisor);
-  let releaseRequests = () => {};
-  const release = new Promise<void>(resolve => (releaseRequests = resolve));
-  await page.route(PREVIEW_URL, route => release.then(() => route.abort()));
+  const failRequests = await holdRequests(page, PREVIEW_URL);
   await waitUntilSynced(page);
   await openNewDeliverable(page);
   await captureScreen(page, 'deliverable-new-loading');
-  releaseRequests();
+  failRequests();
   await page.getByText('Could not count the records').waitFor();
   await captureScreen(page, 'deliverable-new-error');
   await page.unroute(PREVIEW_URL);

@@ -1,7 +1,7 @@
-import {getData} from '../../dev/seed/account';
 import {captureScreen} from '../support/captureScreen';
 import {fillInput, pressButton} from '../support/controls';
 import {test} from '../support/fixtures';
+import {reportPendingCount} from '../support/members';
 import {openProject, openTab, scrollBy, signIn} from '../support/navigation';
 import {chooseMemberAction, chooseProjectAction, createProject} from '../support/projects';
 import {waitUntilSynced} from '../support/syncQueue';
@@ -19,8 +19,7 @@ test('a project with one member', async ({team, openDevice}) => {
 
 test('member actions', async ({team, openProjectAs}) => {
   const {admin, agent, project} = team;
-  const params = {path: {id: project.id}, query: {pendingCount: 6}};
-  await getData(agent.api.GET('/projects/{id}/changes', {params}));
+  await reportPendingCount(agent, project.id, 6);
   const page = await openProjectAs(admin);
   await openTab(page, 'Members');
 

@@ -8,6 +8,7 @@ import {publishPotholeTemplate} from '../support/recordForm';
 import {createPothole} from '../support/records';
 import {waitUntilSynced} from '../support/syncQueue';
 import {createWorkHistory} from '../support/workHistory';
+import {holdRequests} from './routes';
 
 const QUERY_URL = '**/queries/run';
 
@@ -55,12 +56,10 @@ test('query results', async ({contract, openProjectAs}) => {
 test('queries while loading, failing and offline', async ({contract, openProjectAs}) => {
   const page = await openProjectAs(contract.admin);
   await waitUntilSynced(page);
-  let releaseRequests = () => {};
-  const release = new Promise<void>(resolve => (releaseRequests = resolve));
-  await page.route(QUERY_URL, route => release.then(() => route.abort()));
+  const failRequests = await holdRequests(page, QUERY_URL);
   await openTab(page, 'Queries');
   await captureScreen(page, 'queries-loading');
-  releaseRequests();
+  failRequests();
   await waitForCount(page);
   await captureScreen(page, 'queries-error');
   await page.context().setOffline(true);

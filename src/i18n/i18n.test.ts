@@ -52,7 +52,7 @@ test('a length limit has a thousands separator', () => {
 
 test.each([
   ['en', 'Enter 1,000,000,000,000 or less.'],
-  ['es', expect.stringContaining('1,000,000,000,000')],
+  ['es', 'Escribe 1,000,000,000,000 o menos.'],
 ] as const)('a number in a message is grouped in %s', (language, expected) => {
   const error = {code: 'above_maximum', limit: 1e12} as const;
   expect(translateFieldError(createI18n(language).t, error)).toEqual(expected);

@@ -15,9 +15,12 @@ function renderAvoider(): void {
   );
 }
 
-afterEach(() => emitKeyboardEvent('keyboardDidHide', 0));
+afterEach(() => {
+  emitKeyboardEvent('keyboardDidHide', 0);
+  jest.restoreAllMocks();
+});
 
-test('on iOS, the bottom inset slides under the keyboard', () => {
+test('on iOS, the padding is the keyboard height minus the bottom inset', () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   renderAvoider();
   emitKeyboardEvent('keyboardWillShow', 336);
@@ -34,6 +37,7 @@ test('on Android, a keyboard that is shown before the mount is avoided', () => {
 test('the padding is removed when the keyboard hides', () => {
   emitKeyboardEvent('keyboardDidShow', 280);
   renderAvoider();
+  expect(screen.getByTestId('avoider')).not.toHaveStyle({paddingBottom: 0});
   emitKeyboardEvent('keyboardDidHide', 0);
   expect(screen.getByTestId('avoider')).toHaveStyle({paddingBottom: 0});
 });

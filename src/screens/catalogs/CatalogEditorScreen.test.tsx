@@ -34,7 +34,7 @@ async function previewImport(app: TestApp, text: string) {
 test('names the templates that use the catalog', async () => {
   await openEditor();
 
-  expect(screen.getByRole('button', {name: 'Pothole'})).toBeTruthy();
+  expect(screen.getByRole('button', {name: 'Pothole'})).toBeOnTheScreen();
 });
 
 test('"Save and add another" stores the item and empties the sheet', async () => {
@@ -58,7 +58,7 @@ test('a new item cannot overwrite a saved code', async () => {
 
   await pressControl(app, 'Save');
 
-  expect(screen.getByText('Another item has this code.')).toBeTruthy();
+  expect(screen.getByText('Another item has this code.')).toBeOnTheScreen();
   expect(getItems(app)).toMatchObject([{label: 'Low'}]);
 });
 
@@ -78,7 +78,7 @@ test('nothing is imported before the confirmation', async () => {
 
   await previewImport(app, 'L,Minor\nH,High');
 
-  expect(screen.getByRole('button', {name: 'Import 2 items'})).toBeTruthy();
+  expect(screen.getByRole('button', {name: 'Import 2 items'})).toBeOnTheScreen();
   expect(getItems(app)).toMatchObject([{label: 'Low'}]);
 });
 
@@ -87,7 +87,7 @@ test('an import whose write failed can be confirmed again', async () => {
   await previewImport(app, 'M,Medium\nH,High');
   app.device.storage.failWrite = () => true;
   await pressControl(app, 'Import 2 items');
-  expect(screen.getByText(/nothing was saved/)).toBeTruthy();
+  expect(screen.getByText(/nothing was saved/)).toBeOnTheScreen();
 
   app.device.storage.failWrite = () => false;
   await pressControl(app, 'Import 2 items');

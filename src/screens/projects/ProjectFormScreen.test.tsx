@@ -4,7 +4,7 @@ import {pressControl, renderScreen, runAction, typeText} from '../../../dev/test
 import {startApp} from '../../../dev/testing/startApp';
 import {selectProject, syncNow} from '../../redux';
 
-it("keeps another administrator's change to a value that was not edited", async () => {
+test("keeps another administrator's change to a value that was not edited", async () => {
   const {app, api} = await startApp({role: 'admin'});
   await renderScreen(app, 'ProjectForm', {projectId: project.id});
   api.project = {...project, roadName: 'Toluca – Zitácuaro'};

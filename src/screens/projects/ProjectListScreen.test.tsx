@@ -13,13 +13,13 @@ async function startWithUnreachableServer() {
   return app;
 }
 
-it('shows "Offline" when the device has a network but the server is unreachable', async () => {
+test('shows "Offline" when the device has a network but the server is unreachable', async () => {
   await startWithUnreachableServer();
 
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
-it('shows "Online" again once the server responds', async () => {
+test('shows "Online" again once the server responds', async () => {
   const app = await startWithUnreachableServer();
 
   app.intercept = (_request, forward) => forward();

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {pressControl, renderScreen, runAction, typeText} from '../../../dev/testing/recordForm';
 import {startApp} from '../../../dev/testing/startApp';
 
-it('keeps a typed name when closing its sheet is cancelled', async () => {
+test('keeps a typed name when closing its sheet is cancelled', async () => {
   const {app} = await startApp();
   await renderScreen(app, 'Settings', undefined);
   await pressControl(app, 'Change name');
