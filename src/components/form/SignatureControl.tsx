@@ -1,6 +1,6 @@
 import Signature from 'lucide-react-native/icons/signature';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getInputName} from '../../domain/form/formErrors';
 import {removePhoto, replaceSignature} from '../../domain/form/formPhotos';
@@ -24,6 +24,15 @@ export function SignatureControl({field}: {field: Field}): ReactElement {
   const signature = useFormSelector(state => getFieldPhotos(state, field.key)[0]);
   const error = useInputError(getInputName(field.key), 'signature');
   const [isSigning, setIsSigning] = useState(false);
+
+  // The strokes exist only in the pad, so an expired session must not close the form before it.
+  useEffect(() => {
+    if (isSigning) {
+      let finishTask: () => void;
+      store.trackTask(new Promise<void>(resolve => (finishTask = resolve)));
+      return () => finishTask();
+    }
+  }, [store, isSigning]);
 
   async function confirmRemoval(photo: FormPhoto) {
     const isConfirmed = await confirm({

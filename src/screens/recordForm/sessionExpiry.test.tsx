@@ -1,8 +1,9 @@
-import {act} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {FakeApi} from '../../../dev/testing/FakeApi';
 import {
   listRecords,
   pressControl,
+  publishFields,
   renderRecordForm,
   typeText,
   waitForAutosave,
@@ -76,4 +77,29 @@ it('keeps a form open that cannot be stored', async () => {
   await expireSession();
   await pressControl(app, 'Keep editing');
   expect(selectAuthStatus(app.state)).toBe('signedIn');
+});
+
+describe('with an open signature pad', () => {
+  beforeEach(async () => {
+    screen.unmount();
+    await publishFields(app, [{key: 'foreman', label: 'Foreman', type: 'signature'}]);
+    await renderRecordForm(app);
+    await pressControl(app, 'Tap to sign');
+    fireEvent.press(screen.getByLabelText('Signature area'));
+    await expireSession();
+    await waitForAutosave(app);
+  });
+
+  it('keeps the signature that is confirmed after the expiry', async () => {
+    await pressControl(app, 'Done');
+    await signInAgain();
+    expect(listRecords(app)).toMatchObject([{photos: [{fieldKey: 'foreman'}]}]);
+  });
+
+  it('signs out once the signature is discarded', async () => {
+    await pressControl(app, 'Close');
+    await pressControl(app, 'Discard');
+    await waitForAutosave(app);
+    expect(selectSignOutReason(app.state)).toBe('sessionExpired');
+  });
 });
