@@ -8,6 +8,7 @@ import {
 } from '../../domain/queries/queryFilters';
 import {selectProject, useAppSelector} from '../../redux';
 import {AppText, Button, ButtonRow, FilterChip, NumberField, Row, Sheet, Stack} from '../ui';
+import {useGuardedClose} from '../useDiscardGuard';
 import {useTextField, useValidatedForm} from '../useValidatedForm';
 import type {FilterChipProps} from './FilterChips';
 import {useFilterDescriptions} from './useFilterDescriptions';
@@ -54,6 +55,7 @@ function KilometerFilterSheet({
   });
   const fromField = useTextField(form.control, 'kmFrom');
   const toField = useTextField(form.control, 'kmTo');
+  const requestClose = useGuardedClose(form.isDirty, onClose);
 
   const footer = (
     <ButtonRow>
@@ -63,7 +65,7 @@ function KilometerFilterSheet({
   );
 
   return (
-    <Sheet visible title={t('filters.km.label')} footer={footer} onClose={onClose}>
+    <Sheet visible title={t('filters.km.label')} footer={footer} onClose={requestClose}>
       <Row gap="md" align="flex-start">
         <Stack fill>
           <NumberField
