@@ -87,6 +87,25 @@ test('acceptance 5: with location denied, a banner appears and typed coordinates
   expect(await waitForServerRecord(team)).toMatchObject({lat: 19.43, lng: -99.13});
 });
 
+for (const [locale, text] of [
+  ['en-US', /^Saved /],
+  ['es-MX', /^Guardado /],
+] as const) {
+  test(`the autosave label fits at 200% text size in ${locale}`, async ({team, openProjectAs}) => {
+    await publishPotholeTemplate(team);
+    const page = await openProjectAs(team.agent, {locale});
+    await startRecord(page, 'Pothole');
+    await page.getByRole('radio', {name: 'High'}).click();
+
+    const overflowWidth = await page.getByText(text).evaluate(label => {
+      label.style.fontSize = `${parseFloat(getComputedStyle(label).fontSize) * 2}px`;
+      return label.scrollWidth - label.clientWidth;
+    });
+
+    expect(overflowWidth).toBe(0);
+  });
+}
+
 test('an unsaved form survives a restart with no network', async ({team, openProjectAs}) => {
   await publishPotholeTemplate(team);
   const page = await openProjectAs(team.agent);
@@ -95,7 +114,7 @@ test('an unsaved form survives a restart with no network', async ({team, openPro
   await page.getByRole('radio', {name: 'High'}).click();
   await takePhoto(page, 'Photos');
   await page.getByRole('textbox', {name: 'Kilometre point'}).fill('14+');
-  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await expect(page.getByText('Saved on phone')).toBeVisible();
 
   await restartApp(page);
   await openProject(page, team.project.name);

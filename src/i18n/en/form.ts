@@ -50,7 +50,7 @@ export const form = {
   autosave: {
     new: 'New record',
     saving: 'Saving…',
-    saved: 'Saved on this phone',
+    saved: 'Saved on phone',
     failed: 'Not saved',
     leaveTitle: 'Leave without saving?',
     leaveMessage: 'Your latest changes could not be saved on this phone and will be lost.',

@@ -52,7 +52,7 @@ export const form: typeof english = {
   autosave: {
     new: 'Nuevo registro',
     saving: 'Guardando…',
-    saved: 'Guardado en el teléfono',
+    saved: 'Guardado aquí',
     failed: 'Sin guardar',
     leaveTitle: '¿Salir sin guardar?',
     leaveMessage: 'Tus últimos cambios no se pudieron guardar en este teléfono y se perderán.',

@@ -101,7 +101,7 @@ describe('a full device', () => {
     const app = await fillDeviceAfterTwoPhotos();
     await pressControl(app, 'Save draft');
     expect(screen.getByText(/out of space/)).toBeOnTheScreen();
-    expect(screen.queryByText(/Draft saved|Saved on this phone/)).toBeNull();
+    expect(screen.queryByText(/Draft saved|Saved on phone/)).toBeNull();
     expect(querySubmitButton()).toBeOnTheScreen();
   });
 
