@@ -1,5 +1,5 @@
-import isDeepEqual from 'fast-deep-equal';
 import {v4 as createUuid} from 'uuid';
+import {pickEdits} from '../../domain/edits';
 import type {Operation, OperationType, Write} from '../../storage/operations';
 import type {Transaction} from '../../storage/transaction';
 import type {SyncError} from '../../types/entities';
@@ -58,10 +58,8 @@ export function putQueue(transaction: Transaction, entityId: string, queue: Oper
 
 /** The `keptKeys` of an edit of `shown`, which is undefined for a new entity. */
 export function listUnchangedKeys(input: object, shown: object | undefined): string[] {
-  const shownValues = new Map(Object.entries(shown ?? {}));
-  return Object.entries(input)
-    .filter(([key, value]) => shown && isDeepEqual(value, shownValues.get(key)))
-    .map(([key]) => key);
+  const edits = shown ? pickEdits(shown, input) : input;
+  return Object.keys(input).filter(key => !(key in edits));
 }
 
 /** A write also carries the edits queued before it, since it can replace their operations. */
