@@ -49,8 +49,15 @@ test('listChangedIds names the rows that differ between any two versions', () =>
   );
 });
 
+function putRows(table: Table<string>, ids: string[]): Table<string> {
+  return table.withChanges(ids.map(id => ({id, row: id})));
+}
+
 test('a changed row keeps its position', () => {
-  const putRows = (table: Table<string>, ids: string[]) =>
-    table.withChanges(ids.map(id => ({id, row: id})));
   expect(putRows(putRows(Table.empty, ['b', 'c']), ['a', 'b']).keys()).toEqual(['b', 'c', 'a']);
+});
+
+test('removed ids leave the index once they are half of it', () => {
+  const table = putRows(Table.empty, ['a', 'b']).withChanges([{id: 'a', row: undefined}]);
+  expect(putRows(table, ['a']).keys()).toEqual(['b', 'a']);
 });

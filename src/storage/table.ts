@@ -9,7 +9,8 @@ export interface TableChange<Row> {
  *
  * Each answered operation and each uploaded photo changes a table. Copying an object of all rows
  * every time would make a queue drain in quadratic time. So the versions of a table share one
- * append-only index of the ids, and a change copies only an array of references.
+ * append-only index of the ids, and a change copies only an array of references. Once half of the
+ * indexed ids belong to removed rows, the next change starts a new index.
  */
 export class Table<Row> {
   static readonly empty = new Table<never>(new Map(), [], [], 0);
@@ -45,10 +46,10 @@ export class Table<Row> {
   }
 
   withChanges(changes: readonly TableChange<Row>[]): Table<Row> {
-    // An empty table starts a new index, which frees the ids of the removed rows.
-    const indexById = this.size > 0 ? this.indexById : new Map<string, number>();
-    const ids = this.size > 0 ? this.ids : [];
-    const rows = this.size > 0 ? this.rows.slice() : [];
+    // Otherwise the ids of removed rows would stay in memory, and slow down every change.
+    const base = this.size * 2 > this.ids.length ? this : this.withNewIndex();
+    const {indexById, ids} = base;
+    const rows = base.rows.slice();
     let {size} = this;
     for (const {id, row} of changes) {
       let index = indexById.get(id);
@@ -72,5 +73,10 @@ export class Table<Row> {
       : [...new Set([...other.keys(), ...this.keys()])].filter(
           id => this.get(id) !== other.get(id),
         );
+  }
+
+  private withNewIndex(): Table<Row> {
+    const ids = this.keys();
+    return new Table(new Map(ids.map((id, index) => [id, index])), ids, this.values(), this.size);
   }
 }

@@ -117,17 +117,19 @@ function getSyncState(
   return hasUploads || listActiveOperations(queue).length > 0 ? 'pending' : 'synced';
 }
 
+/** A record that is only a server copy, as nearly all are. A start builds thousands of them. */
+export function buildSyncedRecord(serverCopy: ServerRecord): ProjectRecord {
+  // In V8, a key added after a spread gives each object its own hidden class, which slows reads.
+  const photos = serverCopy.photos.map((photo): RecordPhoto => ({
+    uploadState: photo.remoteKey ? 'uploaded' : 'pending',
+    ...photo,
+  }));
+  return {syncState: 'synced', ...serverCopy, photos};
+}
+
 /** The server copy with the queued operations and then the autosave applied. */
 export function buildRecord(sources: RecordSources): ProjectRecord | undefined {
   const {serverCopy, queue, autosave, localPhotos} = sources;
-  // Nearly every record is only a server copy, and a start builds thousands of them.
-  if (serverCopy && !queue && !autosave && !localPhotos) {
-    const photos = serverCopy.photos.map((photo): RecordPhoto => ({
-      ...photo,
-      uploadState: photo.remoteKey ? 'uploaded' : 'pending',
-    }));
-    return {...serverCopy, photos, syncState: 'synced'};
-  }
   let record = serverCopy;
   for (const operation of listActiveOperations(queue)) {
     record = applyOperation(record, operation, sources);

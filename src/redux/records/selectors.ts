@@ -1,7 +1,7 @@
 import {isEditableStatus} from '../../domain/permissions';
 import type {Table} from '../../storage/table';
 import {emptyTables, type Tables} from '../../storage/tables';
-import type {Template, TemplateVersion} from '../../types/api';
+import type {ServerRecord, Template, TemplateVersion} from '../../types/api';
 import type {ProjectRecord, RecordConflict} from '../../types/entities';
 import {listEditedIds} from '../entities/projectRows';
 import {createKeyedSelector} from '../memoize';
@@ -13,7 +13,7 @@ import {
   selectTemplateVersion,
   selectTemplateVersions,
 } from '../templates/selectors';
-import {buildRecord, type RecordSources} from './buildRecord';
+import {buildRecord, buildSyncedRecord, type RecordSources} from './buildRecord';
 import {listSaves} from './content';
 import {getServerCopy} from './serverCopies';
 
@@ -40,20 +40,34 @@ function selectSources(state: RootState, id: string): Omit<RecordSources, 'id' |
   };
 }
 
-/** Keeps its reference until this record changes. */
-export const selectRecord = createKeyedSelector(
-  (state, id: string) => {
-    const {operations, forms, localPhotos} = state.entities;
-    // A start runs this for every record, and few of them have local content.
-    return operations.has(id) || forms.has(id)
-      ? Object.values(selectSources(state, id))
-      : [getServerCopy(state.entities, id), localPhotos.get(id)];
-  },
+const selectRecordWithLocalState = createKeyedSelector(
+  (state, id: string) => Object.values(selectSources(state, id)),
   (state, id): ProjectRecord | undefined => {
     const {user} = state.auth;
     return user ? buildRecord({...selectSources(state, id), id, user}) : undefined;
   },
 );
+
+/** Keyed by the server copy and not by its id, so that an entry is freed with its row. */
+const syncedRecords = new WeakMap<ServerRecord, ProjectRecord>();
+
+/** Keeps its reference until this record changes. */
+export function selectRecord(state: RootState, id: string): ProjectRecord | undefined {
+  const {operations, forms, localPhotos} = state.entities;
+  if (operations.has(id) || forms.has(id) || localPhotos.has(id)) {
+    return selectRecordWithLocalState(state, id);
+  }
+  const serverCopy = getServerCopy(state.entities, id);
+  if (!serverCopy) {
+    return undefined;
+  }
+  let record = syncedRecords.get(serverCopy);
+  if (!record) {
+    record = buildSyncedRecord(serverCopy);
+    syncedRecords.set(serverCopy, record);
+  }
+  return record;
+}
 
 /** Omits a record that was only read online. */
 function selectListedRecord(
