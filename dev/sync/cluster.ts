@@ -3,7 +3,7 @@ import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {WebSocket} from 'ws';
 import type {OpenSocket} from '../../src/api/eventSocket';
-import {signIn} from '../../src/redux';
+import {signIn, syncNow} from '../../src/redux';
 import {findFreePort} from '../backend/network';
 import {spawnServer, stopProcess, waitUntilReady} from '../backend/serverProcess';
 import {startTemporaryBackend, type Backend} from '../backend/startBackend';
@@ -93,4 +93,12 @@ export async function startDevice(
   await app.dispatch(signIn({email, password}));
   await app.waitUntilIdle();
   return app;
+}
+
+/** Syncs one app after another, each until its uploads end. */
+export async function syncApps(...apps: TestApp[]): Promise<void> {
+  for (const app of apps) {
+    await app.dispatch(syncNow());
+    await app.waitUntilIdle();
+  }
 }

@@ -1,5 +1,5 @@
 import {clearPhotoCache, selectIsOnline, signIn, signOut, syncNow} from '../../src/redux';
-import type {Action} from './world';
+import type {Action} from './simulation';
 
 /** A device is online about two thirds of the time. */
 export const changeNetwork: Action = async ({random}, {app}) => {
@@ -25,22 +25,22 @@ export const setWrongClock: Action = async ({faults, random}, {app}) => {
   return true;
 };
 
-export const requestSync: Action = async (_world, {app}) => {
+export const requestSync: Action = async (_simulation, {app}) => {
   void app.dispatch(syncNow());
   return true;
 };
 
-export const clearCache: Action = async (_world, {app}) => {
+export const clearCache: Action = async (_simulation, {app}) => {
   await app.dispatch(clearPhotoCache());
   return true;
 };
 
-export const signUserOut: Action = async (_world, {app}) => {
+export const signUserOut: Action = async (_simulation, {app}) => {
   await app.dispatch(signOut());
   return true;
 };
 
-export const signUserIn: Action = async (_world, {app, account: {email, password}}) => {
+export const signUserIn: Action = async (_simulation, {app, account: {email, password}}) => {
   app.device.network.setStatus({isConnected: true});
   await app.dispatch(signIn({email, password}));
   return true;

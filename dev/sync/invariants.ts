@@ -7,8 +7,8 @@ import type {ChangePage, ServerRecord} from '../../src/types/api';
 import {getData} from '../seed/account';
 import {downloadFile} from '../seed/deliverables';
 import {computeSha256} from '../seed/records';
-import {getNote} from './ledger';
-import type {Actor, World} from './world';
+import {getNote} from './history';
+import type {Actor, Simulation} from './simulation';
 
 type ServerState = Pick<
   ChangePage,
@@ -22,7 +22,10 @@ type ServerState = Pick<
 >;
 
 /** Holds after every step. */
-export function checkDevice({ledger, projectId}: World, {name, app, isOnlyDevice}: Actor): void {
+export function checkDevice(
+  {history, projectId}: Simulation,
+  {name, app, isOnlyDevice}: Actor,
+): void {
   assert.equal(selectSignOutReason(app.state), null, `${name} was signed out by a fault`);
   // Selectors are memoized per auth state, so a copy of it builds the list from the tables alone.
   assert.deepEqual(
@@ -31,7 +34,7 @@ export function checkDevice({ledger, projectId}: World, {name, app, isOnlyDevice
   );
   for (const {id, type, error} of app.state.entities.operations.values().flat()) {
     assert.ok(
-      !(error && ledger.appliedOperationIds.has(id)),
+      !(error && history.appliedOperationIds.has(id)),
       `${name} shows an applied ${type} as rejected (${error?.code})`,
     );
   }
@@ -41,7 +44,7 @@ export function checkDevice({ledger, projectId}: World, {name, app, isOnlyDevice
   assert.ok(!(isOnlyDevice && conflict), `${name} has a false conflict on ${getNote(conflict)}`);
 }
 
-export async function readServerState({team, projectId}: World): Promise<ServerState> {
+export async function readServerState({team, projectId}: Simulation): Promise<ServerState> {
   const pages: ChangePage[] = [];
   do {
     const params = {path: {id: projectId}, query: {since: pages.at(-1)?.cursor}};
@@ -63,8 +66,8 @@ function indexById<Row extends {id: string}>(rows: Row[]): Record<string, Row> {
 }
 
 /** The device holds exactly the server copies that its role can read, and has nothing left to send. */
-export function checkAgreement(
-  {projectId, catalogId}: World,
+export function checkConvergence(
+  {projectId, catalogId}: Simulation,
   {name, app, account}: Actor,
   server: ServerState,
 ): void {
@@ -91,24 +94,24 @@ export function checkAgreement(
     // The name is part of both values, so that the diff shows it.
     assert.deepEqual({name, [key]: getActual(key)}, {name, [key]: expected[key]});
   }
-  const stuckItems = selectSyncItems(app.state).filter(
+  const pendingItems = selectSyncItems(app.state).filter(
     ({state}) => state !== 'conflict' && state !== 'rejected',
   );
-  assert.deepEqual({name, stuckItems}, {name, stuckItems: []});
+  assert.deepEqual({name, pendingItems}, {name, pendingItems: []});
 }
 
 /** Every confirmed save is on the server, superseded by its user, or visible on a device. */
-export function checkSaves({actors, ledger, projectId}: World, server: ServerState): void {
+export function checkSaves({actors, history, projectId}: Simulation, server: ServerState): void {
   const localRecords = actors.flatMap(({app}) =>
     selectRecords(app.state, projectId).filter(record => record.syncState !== 'synced'),
   );
   const listHashes = ({photos}: Pick<ServerRecord, 'photos'>) => photos.map(photo => photo.sha256);
-  for (const [note, form] of ledger.confirmedSaves) {
+  for (const [note, form] of history.confirmedSaves) {
     const record = [...server.records, ...localRecords].find(
       candidate => getNote(candidate) === note,
     );
     assert.ok(
-      record || ledger.supersededNotes.has(note),
+      record || history.supersededNotes.has(note),
       `The save ${note} of ${form.recordId} is lost`,
     );
     if (record?.id === form.recordId) {
@@ -121,22 +124,22 @@ export function checkSaves({actors, ledger, projectId}: World, server: ServerSta
   const versionIds = server.templateVersions.map(version => version.id);
   const codes = server.catalogItems.map(item => item.code);
   assert.deepEqual(
-    ledger.confirmedVersionIds.filter(id => !versionIds.includes(id)),
+    history.confirmedVersionIds.filter(id => !versionIds.includes(id)),
     [],
     'A published version is lost',
   );
   assert.deepEqual(
-    ledger.confirmedCodes.filter(code => !codes.includes(code)),
+    history.confirmedCodes.filter(code => !codes.includes(code)),
     [],
     'A catalog item is lost',
   );
 }
 
-export function checkReviews({ledger}: World): void {
-  for (const [operationId, note] of ledger.reviewedNotes) {
+export function checkReviews({history}: Simulation): void {
+  for (const [operationId, note] of history.reviewedNotes) {
     assert.equal(
       note,
-      ledger.seenNotes.get(operationId),
+      history.seenNotes.get(operationId),
       'A review was applied to content that the reviewer did not see',
     );
   }
@@ -144,7 +147,7 @@ export function checkReviews({ledger}: World): void {
 
 /** Each photo has one original in the file directory, with the hash that its record lists. */
 export async function checkPhotos(
-  {team: {admin}, projectId}: World,
+  {team: {admin}, projectId}: Simulation,
   server: ServerState,
   filesDirectory: string,
 ): Promise<void> {

@@ -21,12 +21,12 @@ import {
 import type {Role} from '../../src/types/api';
 import type {ProjectRecord, RecordForm} from '../../src/types/entities';
 import {createJpeg} from './cluster';
-import {getNote} from './ledger';
-import type {Action, Actor, World} from './world';
+import {getNote} from './history';
+import type {Action, Actor, Simulation} from './simulation';
 
 /** Picks among the newest matches, so that devices often work on the same record. */
 function pickRecord(
-  {projectId, random}: World,
+  {projectId, random}: Simulation,
   {app, account}: Actor,
   isMatch: (record: ProjectRecord, userId: string, role: Role) => boolean,
 ): ProjectRecord | undefined {
@@ -45,8 +45,10 @@ export const openNewRecord: Action = async ({projectId, templateId}, actor) => {
   return templateVersionId !== undefined;
 };
 
-export const openStoredRecord: Action = async (world, actor) => {
-  const record = pickRecord(world, actor, (candidate, userId) => canEditRecord(userId, candidate));
+export const openStoredRecord: Action = async (simulation, actor) => {
+  const record = pickRecord(simulation, actor, (candidate, userId) =>
+    canEditRecord(userId, candidate),
+  );
   if (record) {
     actor.openForm = await actor.app.dispatch(openRecordForm({recordId: record.id}));
   }
@@ -54,7 +56,7 @@ export const openStoredRecord: Action = async (world, actor) => {
 };
 
 async function editForm(
-  {catalogId, ledger, random}: World,
+  {catalogId, history, random}: Simulation,
   {app}: Actor,
   form: RecordForm,
 ): Promise<RecordForm> {
@@ -64,19 +66,19 @@ async function editForm(
     photos.push(await app.capturePhoto(await createJpeg()));
   }
   const values = {
-    note: {text: ledger.createToken()},
+    note: {text: history.createUniqueText()},
     ...(item && {severity: {choices: [{code: item.code, label: item.label}]}}),
   };
   return {...form, values, photos, km: Math.round(random.nextNumber(0, 50_000)) / 1000};
 }
 
-export const saveOpenForm: Action = async (world, actor) => {
+export const saveOpenForm: Action = async (simulation, actor) => {
   const {app, openForm} = actor;
   if (!openForm) {
     return false;
   }
-  const form = await editForm(world, actor, openForm);
-  const mode = world.random.pickItem([
+  const form = await editForm(simulation, actor, openForm);
+  const mode = simulation.random.pickItem([
     'autosave',
     'draft',
     'draft',
@@ -85,25 +87,25 @@ export const saveOpenForm: Action = async (world, actor) => {
   ] as const);
   await app.dispatch(mode === 'autosave' ? autosaveRecordForm(form) : saveRecord(form, mode));
   actor.openForm = undefined;
-  world.ledger.confirmedSaves.set(getNote(form)!, form);
-  world.ledger.supersededNotes.add(getNote(openForm));
+  simulation.history.confirmedSaves.set(getNote(form)!, form);
+  simulation.history.supersededNotes.add(getNote(openForm));
   return true;
 };
 
-export const deleteDraft: Action = async (world, actor) => {
-  const record = pickRecord(world, actor, (candidate, userId) =>
+export const deleteDraft: Action = async (simulation, actor) => {
+  const record = pickRecord(simulation, actor, (candidate, userId) =>
     canDeleteRecord(userId, candidate),
   );
   if (record) {
     await actor.app.dispatch(deleteRecord(record.id));
-    world.ledger.supersededNotes.add(getNote(record));
+    simulation.history.supersededNotes.add(getNote(record));
   }
   return record !== undefined;
 };
 
-export const reviewSubmittedRecord: Action = async (world, actor) => {
+export const reviewSubmittedRecord: Action = async (simulation, actor) => {
   const record = pickRecord(
-    world,
+    simulation,
     actor,
     (candidate, userId, role) =>
       canReviewRecord(role, candidate) &&
@@ -112,17 +114,17 @@ export const reviewSubmittedRecord: Action = async (world, actor) => {
       !(actor.isOnlyDevice && candidate.authorId === userId),
   );
   if (record) {
-    const decision = world.random.pickItem(['approve', 'return', 'return'] as const);
+    const decision = simulation.random.pickItem(['approve', 'return', 'return'] as const);
     await actor.app.dispatch(reviewRecord(record, {decision, comment: 'Checked'}));
     const operation = actor.app.state.entities.operations.get(record.id)?.at(-1);
-    world.ledger.seenNotes.set(operation?.id ?? '', getNote(record));
+    simulation.history.seenNotes.set(operation?.id ?? '', getNote(record));
   }
   return record !== undefined;
 };
 
-export const toggleExclusion: Action = async (world, actor) => {
+export const toggleExclusion: Action = async (simulation, actor) => {
   const record = pickRecord(
-    world,
+    simulation,
     actor,
     ({status}, _userId, role) => canSupervise(role) && status !== 'draft',
   );
@@ -134,14 +136,14 @@ export const toggleExclusion: Action = async (world, actor) => {
   return record !== undefined;
 };
 
-export const chooseCopy: Action = async (world, actor) => {
-  const record = pickRecord(world, actor, ({syncState}) => syncState === 'conflict');
+export const chooseCopy: Action = async (simulation, actor) => {
+  const record = pickRecord(simulation, actor, ({syncState}) => syncState === 'conflict');
   const conflict = record && selectConflict(actor.app.state, record.id);
   if (conflict) {
-    const choice = world.random.pickItem(['mine', 'mine', 'server'] as const);
+    const choice = simulation.random.pickItem(['mine', 'mine', 'server'] as const);
     await actor.app.dispatch(resolveConflict(conflict.mine.id, choice));
     if (choice === 'server' || !conflict.isServerLocked) {
-      world.ledger.supersededNotes.add(
+      simulation.history.supersededNotes.add(
         getNote(choice === 'server' ? conflict.mine : conflict.server),
       );
     }

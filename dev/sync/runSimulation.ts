@@ -1,24 +1,24 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {selectAuthStatus, selectRecords, syncNow, toAppError} from '../../src/redux';
+import {selectAuthStatus, selectRecords, toAppError} from '../../src/redux';
 import type {ErrorCode} from '../../src/types/entities';
 import {getData} from '../seed/account';
 import {addMember, createCatalog, publishTemplate} from '../seed/projects';
 import {createRandom} from '../seed/random';
-import {createUniqueTeam, startDevice, type Cluster} from './cluster';
+import {createUniqueTeam, startDevice, syncApps, type Cluster} from './cluster';
 import * as deviceActions from './deviceActions';
 import {FaultInjector, type FaultCounts} from './faults';
 import {
-  checkAgreement,
+  checkConvergence,
   checkDevice,
   checkPhotos,
   checkReviews,
   checkSaves,
   readServerState,
 } from './invariants';
-import {Ledger} from './ledger';
+import {History} from './history';
 import * as projectActions from './projectActions';
 import * as recordActions from './recordActions';
-import type {Action, Actor, World} from './world';
+import type {Action, Actor, Simulation} from './simulation';
 
 const OPERATION_COUNT = 100;
 
@@ -76,7 +76,7 @@ interface RunResult {
   faultCounts: FaultCounts;
 }
 
-async function createWorld(cluster: Cluster, seed: number): Promise<World> {
+async function createSimulation(cluster: Cluster, seed: number): Promise<Simulation> {
   const team = await createUniqueTeam(cluster);
   const projectId = team.project.id;
   const catalogId = await createCatalog(team.admin, projectId, 'Severity', {L: 'Low', H: 'High'});
@@ -90,14 +90,14 @@ async function createWorld(cluster: Cluster, seed: number): Promise<World> {
   });
   // Faults have their own generator, since the order of requests varies between runs of a seed.
   const faults = new FaultInjector(createRandom(seed + 1_000_000));
-  const ledger = new Ledger();
+  const history = new History();
   const names = ['admin', 'admin', 'supervisor', 'agent', 'agent', 'secondAgent'] as const;
   const actors = await Promise.all(
     names.map(async (name, index): Promise<Actor> => {
       const app = await startDevice(cluster, team[name]);
       const injectFaults = faults.createInterceptor();
       app.intercept = (request, forward) =>
-        injectFaults(request, () => ledger.observe(request, forward));
+        injectFaults(request, () => history.recordOutcome(request, forward));
       app.device.storage.failWrite = faults.failWrite;
       const isOnlyDevice = names.indexOf(name) === names.lastIndexOf(name);
       return {name: `${name} (device ${index})`, account: team[name], app, isOnlyDevice};
@@ -110,20 +110,20 @@ async function createWorld(cluster: Cluster, seed: number): Promise<World> {
     templateId: template.id,
     actors,
     faults,
-    ledger,
+    history,
     random: createRandom(seed),
   };
 }
 
-function chooseAction({random}: World, {app, openForm}: Actor): Action {
+function chooseAction({random}: Simulation, {app, openForm}: Actor): Action {
   if (selectAuthStatus(app.state) !== 'signedIn') {
     return deviceActions.signUserIn;
   }
   return openForm ? recordActions.saveOpenForm : random.pickItem(actions);
 }
 
-/** Lets time pass for every device. Requests are often still in flight afterwards. */
-async function advanceClocks({actors, random}: World): Promise<void> {
+/** Advances the clock of every device. Requests are often still in flight afterwards. */
+async function advanceClocks({actors, random}: Simulation): Promise<void> {
   const durationMs = random.pickItem([0, 0, 0, 1_000, 1_000, 5_000, 31_000]);
   await Promise.all(actors.map(({app}) => app.clock.advance(durationMs)));
   const isWaiting = random.nextNumber(0, 1) < 0.3;
@@ -132,24 +132,26 @@ async function advanceClocks({actors, random}: World): Promise<void> {
     : sleep(random.nextNumber(0, 3)));
 }
 
-async function runActions(world: World): Promise<{operationCount: number; conflictCount: number}> {
+async function runActions(
+  simulation: Simulation,
+): Promise<{operationCount: number; conflictCount: number}> {
   const conflictIds = new Set<string>();
   let operationCount = 0;
   while (operationCount < OPERATION_COUNT) {
-    const actor = world.random.pickItem(world.actors);
-    const action = chooseAction(world, actor);
-    const isDone = await action(world, actor).catch(error => {
+    const actor = simulation.random.pickItem(simulation.actors);
+    const action = chooseAction(simulation, actor);
+    const isDone = await action(simulation, actor).catch(error => {
       if (!EXPECTED_ERROR_CODES.includes(toAppError(error).code)) {
         throw error;
       }
     });
     if (isDone) {
       operationCount += Number(writeActions.has(action));
-      await advanceClocks(world);
+      await advanceClocks(simulation);
     }
-    for (const checked of world.actors) {
-      checkDevice(world, checked);
-      selectRecords(checked.app.state, world.projectId)
+    for (const checked of simulation.actors) {
+      checkDevice(simulation, checked);
+      selectRecords(checked.app.state, simulation.projectId)
         .filter(record => record.syncState === 'conflict')
         .forEach(record => conflictIds.add(record.id));
     }
@@ -158,53 +160,50 @@ async function runActions(world: World): Promise<{operationCount: number; confli
 }
 
 /** Syncs until a round changes nothing on any device. */
-async function syncAll({actors}: World): Promise<void> {
+async function syncUntilStable({actors}: Simulation): Promise<void> {
   const listTables = () => actors.map(({app}) => app.state.entities);
   for (let isChanging = true; isChanging;) {
     const before = listTables();
-    for (const {app} of actors) {
-      await app.dispatch(syncNow());
-      await app.waitUntilIdle();
-    }
+    await syncApps(...actors.map(({app}) => app));
     isChanging = listTables().some((tables, index) => tables !== before[index]);
   }
 }
 
 /** Ends the faults, and restarts each app so that only what it stored is checked. */
-async function endFaults(world: World): Promise<void> {
-  const {actors, faults, projectId, team} = world;
+async function endFaults(simulation: Simulation): Promise<void> {
+  const {actors, faults, projectId, team} = simulation;
   faults.isEnabled = false;
   for (const actor of actors) {
     actor.app.device.network.setStatus({isConnected: true});
     await actor.app.launch();
     if (selectAuthStatus(actor.app.state) !== 'signedIn') {
-      await deviceActions.signUserIn(world, actor);
+      await deviceActions.signUserIn(simulation, actor);
     }
   }
-  await syncAll(world);
+  await syncUntilStable(simulation);
   if ((await getData(team.secondAgent.api.GET('/projects'))).projects.length === 0) {
     await addMember(team.admin, projectId, team.secondAgent, 'agent');
   }
-  await syncAll(world);
+  await syncUntilStable(simulation);
 }
 
 /** Runs six devices of a new team under faults, and rejects when an invariant does not hold. */
 export async function runSimulation(cluster: Cluster, seed: number): Promise<RunResult> {
-  const world = await createWorld(cluster, seed);
+  const simulation = await createSimulation(cluster, seed);
   try {
-    const counts = await runActions(world);
-    await endFaults(world);
-    const server = await readServerState(world);
-    for (const actor of world.actors) {
-      checkDevice(world, actor);
-      checkAgreement(world, actor, server);
+    const counts = await runActions(simulation);
+    await endFaults(simulation);
+    const server = await readServerState(simulation);
+    for (const actor of simulation.actors) {
+      checkDevice(simulation, actor);
+      checkConvergence(simulation, actor, server);
     }
-    checkSaves(world, server);
-    checkReviews(world);
-    await checkPhotos(world, server, cluster.environment.FILES_DIRECTORY!);
+    checkSaves(simulation, server);
+    checkReviews(simulation);
+    await checkPhotos(simulation, server, cluster.environment.FILES_DIRECTORY!);
     const photoCount = server.records.flatMap(record => record.photos).length;
-    return {...counts, photoCount, faultCounts: world.faults.counts};
+    return {...counts, photoCount, faultCounts: simulation.faults.counts};
   } finally {
-    world.actors.forEach(({app}) => app.kill());
+    simulation.actors.forEach(({app}) => app.kill());
   }
 }

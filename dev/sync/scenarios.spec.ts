@@ -14,7 +14,6 @@ import {
   selectSyncItems,
   selectSyncSummary,
   selectTemplate,
-  syncNow,
   updateTemplate,
 } from '../../src/redux';
 import type {Field} from '../../src/types/api';
@@ -22,27 +21,27 @@ import {getData, type Account} from '../seed/account';
 import {dropRequest, onRoute} from '../testing/http';
 import type {TestApp, VersionTarget} from '../testing/TestApp';
 import {backUpDatabase} from './backup';
-import {createJpeg, createUniqueTeam, startCluster, startDevice, type Cluster} from './cluster';
+import {
+  createJpeg,
+  createUniqueTeam,
+  startCluster,
+  startDevice,
+  syncApps,
+  type Cluster,
+} from './cluster';
 
 let cluster: Cluster;
 const apps: TestApp[] = [];
 
 const values = {severity: {choices: [{code: 'H', label: 'High'}]}};
 
-async function startApp(account: Account): Promise<TestApp> {
+async function startTestDevice(account: Account): Promise<TestApp> {
   const app = await startDevice(cluster, account);
   apps.push(app);
   return app;
 }
 
-async function syncApps(...syncedApps: TestApp[]): Promise<void> {
-  for (const app of syncedApps) {
-    await app.dispatch(syncNow());
-    await app.waitUntilIdle();
-  }
-}
-
-async function capturePhotos(app: TestApp, count: number) {
+async function captureJpegs(app: TestApp, count: number) {
   return Promise.all(Array.from({length: count}, async () => app.capturePhoto(await createJpeg())));
 }
 
@@ -51,7 +50,7 @@ function getRecord({api}: Account, id: string) {
 }
 
 /** Queues a catalog, a template and its first version on the administrator's device. */
-async function designTemplate(app: TestApp, projectId: string) {
+async function queueTemplate(app: TestApp, projectId: string) {
   const [catalogId, templateId] = [randomUUID(), randomUUID()];
   const fields: Field[] = [
     {key: 'severity', label: 'Severity', type: 'list', required: true, order: 0, catalogId},
@@ -87,16 +86,16 @@ async function createProjectWithRecord(app: TestApp): Promise<string> {
       timeZone: 'America/Mexico_City',
     }),
   );
-  const {target} = await designTemplate(app, projectId);
-  return app.saveForm(target, {values, photos: await capturePhotos(app, 1)});
+  const {target} = await queueTemplate(app, projectId);
+  return app.saveForm(target, {values, photos: await captureJpegs(app, 1)});
 }
 
 async function setUp() {
   const team = await createUniqueTeam(cluster);
-  const admin = await startApp(team.admin);
-  const design = await designTemplate(admin, team.project.id);
+  const admin = await startTestDevice(team.admin);
+  const queuedTemplate = await queueTemplate(admin, team.project.id);
   await syncApps(admin);
-  return {team, admin, agent: await startApp(team.agent), ...design};
+  return {team, admin, agent: await startTestDevice(team.agent), ...queuedTemplate};
 }
 
 describe('the app against the server', {timeout: 300_000}, () => {
@@ -118,7 +117,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
 
   test("queued template edits do not undo another device's edit of other properties", async () => {
     const {team, admin, templateId, fields} = await setUp();
-    const otherDevice = await startApp(team.admin);
+    const otherDevice = await startTestDevice(team.admin);
     await admin.setOnline(false);
     await admin.dispatch(updateTemplate(templateId, {photosPerPage: 2}));
     await admin.dispatch(updateTemplate(templateId, {pdfLayout: 'table'}));
@@ -156,7 +155,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
     assert.equal(selectRecord(agent.state, recordId)?.syncState, 'synced');
   });
 
-  describe('with the network cut after photo 3 of 7 and the record approved', () => {
+  describe('with a connection failure after photo 3 of 7 and the record approved', () => {
     async function approveIncompleteRecord() {
       const {team, admin, agent, target} = await setUp();
       let uploadCount = 0;
@@ -165,7 +164,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
       );
       const recordId = await agent.saveForm(target, {
         values,
-        photos: await capturePhotos(agent, 7),
+        photos: await captureJpegs(agent, 7),
       });
       await agent.waitUntilIdle();
       await syncApps(admin);
@@ -228,7 +227,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
 
   test('the author of an offline publish is told that it superseded another', async () => {
     const {team, admin, target, templateId, fields} = await setUp();
-    const otherAdmin = await startApp(team.admin);
+    const otherAdmin = await startTestDevice(team.admin);
     await admin.setOnline(false);
     for (const app of [admin, otherAdmin]) {
       await app.dispatch(
@@ -246,7 +245,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
   test('a capture time after the upload time is flagged', async () => {
     const {agent, target} = await setUp();
     agent.clock.setTime(Date.UTC(2099, 0));
-    const recordId = await agent.saveForm(target, {values, photos: await capturePhotos(agent, 1)});
+    const recordId = await agent.saveForm(target, {values, photos: await captureJpegs(agent, 1)});
     await agent.waitUntilIdle();
     assert.equal(selectRecord(agent.state, recordId)?.photos[0]?.hasClockError, true);
   });
@@ -266,7 +265,7 @@ describe('the app against the server', {timeout: 300_000}, () => {
   test("a supervisor sees an agent's pending count", async () => {
     const {team, agent, target} = await setUp();
     agent.intercept = onRoute(/photos$/, dropRequest);
-    await agent.saveForm(target, {values, photos: await capturePhotos(agent, 2)});
+    await agent.saveForm(target, {values, photos: await captureJpegs(agent, 2)});
     await syncApps(agent);
     const {memberships} = await getData(
       team.supervisor.api.GET('/projects/{id}/members', {params: {path: {id: target.projectId}}}),
@@ -278,11 +277,11 @@ describe('the app against the server', {timeout: 300_000}, () => {
     test('a record and its template that the backup lacks are sent again', async () => {
       const {team, admin, agent} = await setUp();
       const restoreDatabase = await backUpDatabase(cluster);
-      const {target} = await designTemplate(admin, team.project.id);
+      const {target} = await queueTemplate(admin, team.project.id);
       await syncApps(admin, agent);
       const recordId = await agent.saveForm(target, {
         values,
-        photos: await capturePhotos(agent, 1),
+        photos: await captureJpegs(agent, 1),
       });
       await syncApps(agent, admin);
       await Promise.all([admin.setOnline(false), agent.setOnline(false)]);

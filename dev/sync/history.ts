@@ -8,7 +8,7 @@ export function getNote(content: {values: FieldValues} | undefined): string | un
 }
 
 /** What users were told and chose, and what the server answered. The invariants compare them. */
-export class Ledger {
+export class History {
   /** Every save that the app confirmed, by note. */
   readonly confirmedSaves = new Map<string, RecordForm>();
   /** Notes that a user saw and then replaced, deleted or decided against. */
@@ -21,14 +21,14 @@ export class Ledger {
   /** The note that the reviewer saw, and the one that the server reviewed, by operation id. */
   readonly seenNotes = new Map<string, string | undefined>();
   readonly reviewedNotes = new Map<string, string | undefined>();
-  private tokenCount = 0;
+  private textCount = 0;
 
-  createToken(): string {
-    return `token-${++this.tokenCount}`;
+  createUniqueText(): string {
+    return `text-${++this.textCount}`;
   }
 
-  /** Sits between the faults and the server. */
-  readonly observe: Interceptor = async (request, forward) => {
+  /** Runs after the fault interceptor, so it also sees responses that are then dropped. */
+  readonly recordOutcome: Interceptor = async (request, forward) => {
     const response = await forward();
     const operationId = getOperationId(request);
     if (operationId && response.status < 300) {

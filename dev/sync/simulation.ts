@@ -4,7 +4,7 @@ import type {Random} from '../seed/random';
 import type {Team} from '../seed/team';
 import type {TestApp} from '../testing/TestApp';
 import type {FaultInjector} from './faults';
-import type {Ledger} from './ledger';
+import type {History} from './history';
 
 /** A user at one device. */
 export interface Actor {
@@ -18,7 +18,7 @@ export interface Actor {
 }
 
 /** The state of one simulation run. */
-export interface World {
+export interface Simulation {
   team: Team;
   projectId: string;
   templateId: string;
@@ -26,8 +26,8 @@ export interface World {
   actors: Actor[];
   random: Random;
   faults: FaultInjector;
-  ledger: Ledger;
+  history: History;
 }
 
 /** Resolves to false when the actor has nothing to apply the action to. */
-export type Action = (world: World, actor: Actor) => Promise<boolean>;
+export type Action = (simulation: Simulation, actor: Actor) => Promise<boolean>;
