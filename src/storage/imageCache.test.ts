@@ -24,7 +24,7 @@ test('concurrent and repeated loads share one download', async () => {
   expect(download).toHaveBeenCalledTimes(1);
 });
 
-test('the cache never exceeds its size', async () => {
+test('the cache never exceeds maxBytes', async () => {
   const {cache, files} = setUp();
   for (let index = 0; index < 50; index++) {
     await cache.loadImage(`key-${index}`, 'thumbnail');

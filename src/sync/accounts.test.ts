@@ -38,7 +38,7 @@ test('a stored sign-in opens without a network', async () => {
   expect(selectProjects(app.state)).toMatchObject([{name: project.name, role: 'agent'}]);
 });
 
-describe('pending records that the server does not take', () => {
+describe('pending records that the server does not accept', () => {
   test('stay with the reason when the agent is removed', async () => {
     const {app, api, listSyncStates} = await startWithPendingRecords(3);
     api.roles.clear();
@@ -50,11 +50,15 @@ describe('pending records that the server does not take', () => {
   });
 
   test.each([
-    {errorCode: 'not_found', respond: async () => createProblem(404, 'not_found')},
-    {errorCode: 'unexpected_response', respond: showCaptivePortal},
-    {errorCode: 'unexpected_response', respond: async () => ({status: 200, data: '{"ok":true}'})},
-    {errorCode: 'unexpected_response', respond: async () => ({status: 401, data: 'Log in'})},
-  ])('stay with the reason $errorCode (case %#)', async ({errorCode, respond}) => {
+    ['a 404', 'not_found', async () => createProblem(404, 'not_found')],
+    ['a captive portal', 'unexpected_response', showCaptivePortal],
+    [
+      'JSON of another API',
+      'unexpected_response',
+      async () => ({status: 200, data: '{"ok":true}'}),
+    ],
+    ['the 401 of a proxy', 'unexpected_response', async () => ({status: 401, data: 'Log in'})],
+  ])('stay after %s, with the reason %s', async (_name, errorCode, respond) => {
     const {app, listSyncStates} = await startWithPendingRecords(3);
     app.intercept = respond;
     await app.setOnline(true);
@@ -175,7 +179,7 @@ describe('tokens', () => {
     expect(api.records.size).toBe(5);
   });
 
-  test('a refresh that times out signs nobody out', async () => {
+  test('a refresh that times out keeps the user signed in', async () => {
     const {app, api} = await startWithPendingRecords(1);
     api.accessTokenGeneration++;
     app.intercept = onRoute(/refresh/, timeOut);

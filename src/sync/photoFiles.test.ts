@@ -32,7 +32,7 @@ test('a file that no record refers to is removed at the next start', async () =>
   expect(app.device.files.entries.size).toBe(0);
 });
 
-test('a photo that is captured but not yet autosaved survives a clean-up', async () => {
+test('a photo that is captured but not yet autosaved survives clearing the cache', async () => {
   const {app} = await startApp();
   await app.capturePhoto();
   await app.dispatch(clearPhotoCache());
@@ -48,7 +48,7 @@ test('no file is removed while a stored row is corrupt', async () => {
   expect(app.device.files.entries.size).toBe(1);
 });
 
-test("a clean-up leaves another user's photos", async () => {
+test("clearing the cache keeps another user's photos", async () => {
   const {app} = await startApp({isOnline: false});
   await app.saveForm(newRecord, {photos: [await app.capturePhoto()]});
   await app.dispatch(signOut());

@@ -7,6 +7,7 @@ import {
   onRoute,
 } from '../../dev/testing/http';
 import {startApp} from '../../dev/testing/startApp';
+import type {TestApp} from '../../dev/testing/TestApp';
 import {
   deleteRecord,
   discardSyncItem,
@@ -21,7 +22,7 @@ import {
   syncOverCellular,
   updateSettings,
 } from '../redux';
-import type {TestApp} from '../../dev/testing/TestApp';
+import {MAX_CONSECUTIVE_FAILURES} from './retrySchedule';
 
 const RECORD_PUT = /^PUT \/records/;
 const PHOTO_POST = /photos$/;
@@ -126,7 +127,7 @@ describe('retries', () => {
     expect(api.records.size).toBe(1);
   });
 
-  test('operations that always fail do not hold back the others', async () => {
+  test('operations that always fail do not block the others', async () => {
     const {app, api} = await startApp({isOnline: false});
     for (const note of ['Bad', 'Bad', 'Bad', 'Bad', 'Good']) {
       await app.saveForm(newRecord, withNote(note));
@@ -145,7 +146,7 @@ describe('retries', () => {
     }
     app.intercept = dropRequest;
     await app.setOnline(true);
-    expect(app.countRequests(RECORD_PUT)).toBeLessThanOrEqual(6);
+    expect(app.countRequests(RECORD_PUT)).toBe(MAX_CONSECUTIVE_FAILURES);
   });
 });
 
@@ -160,7 +161,7 @@ describe('rejections', () => {
   const errors = [{field: 'values.depth', code: 'required' as const}];
   const validationProblem = createProblem(422, 'validation_failed', {errors});
 
-  test('a 403 stops the item', async () => {
+  test('a 403 is not retried', async () => {
     const {app} = await startWithRejectedRecord();
     await app.advance(3_600_000);
     expect(app.countRequests(RECORD_PUT)).toBe(1);
@@ -246,9 +247,13 @@ describe('Wi-Fi only', () => {
     return {app, api, recordId};
   }
 
-  test('holds the queue and says so', async () => {
-    const {app, api} = await startOnCellular();
+  test('sends nothing over cellular', async () => {
+    const {api} = await startOnCellular();
     expect(api.records.size).toBe(0);
+  });
+
+  test('is reported in the sync summary', async () => {
+    const {app} = await startOnCellular();
     expect(selectSyncSummary(app.state).isWaitingForWifi).toBe(true);
   });
 

@@ -51,7 +51,7 @@ test('the last administrator cannot leave', async () => {
   });
 });
 
-test('stepping down offline changes the role in the project', async () => {
+test("an offline change of the user's own role applies to the project", async () => {
   const {app, own} = await startOfflineAdministrator('admin');
   await app.dispatch(changeRole(own.id, 'agent'));
   expect(selectProject(app.state, project.id)?.role).toBe('agent');

@@ -1,23 +1,14 @@
 import {act, renderHook, waitFor} from '@testing-library/react-native';
-import type {ReactNode} from 'react';
-import {Provider} from 'react-redux';
-import {createFakeServices, fakeConfig} from '../../../dev/fakes/memory/services';
+import {createWrapper} from '../../../dev/testing/createWrapper';
 import {startApp} from '../../../dev/testing/startApp';
 import type {TestApp} from '../../../dev/testing/TestApp';
-import {PlatformProvider} from '../../platform';
 import type {ImageSource} from './thunks';
 import {useImageUri} from './useImageUri';
 
 function renderImageUri(app: TestApp, initialProps: ImageSource) {
   app.device.files.fetch = async () => new Response('bytes');
-  const services = {...createFakeServices(), ...app.device};
-  const wrapper = ({children}: {children: ReactNode}) => (
-    <PlatformProvider services={services} config={fakeConfig}>
-      <Provider store={app.store}>{children}</Provider>
-    </PlatformProvider>
-  );
   return renderHook((source: ImageSource) => useImageUri(source, 'thumbnail'), {
-    wrapper,
+    wrapper: createWrapper(app),
     initialProps,
   });
 }
@@ -30,9 +21,9 @@ test('a local file shows in the first render', async () => {
   unmount();
 });
 
-test('a local file that is gone falls back to a download', async () => {
+test('a local file that is missing falls back to a download', async () => {
   const {app} = await startApp();
-  const {result} = renderImageUri(app, {localUri: 'documents/gone.jpg', remoteKey: 'key'});
+  const {result} = renderImageUri(app, {localUri: 'documents/missing.jpg', remoteKey: 'key'});
   await waitFor(() => expect(result.current.uri).toContain('key-thumbnail'));
 });
 
