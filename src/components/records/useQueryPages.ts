@@ -7,6 +7,7 @@ import {
   toAppError,
   useAppDispatch,
   useAppSelector,
+  useRecordHold,
   type AppError,
 } from '../../redux';
 import type {QueryRequest, QueryResult} from '../../types/api';
@@ -27,6 +28,8 @@ export interface QueryPages {
 interface PagingState {
   request?: QueryRequest;
   pages: QueryResult[];
+  /** The ids of the records of `pages`. `runQuery` adds to it. */
+  heldIds: Set<string>;
   isLoading: boolean;
   error?: AppError;
 }
@@ -35,7 +38,7 @@ interface PagingState {
 const FIRST_PAGE_DELAY_MS = 200;
 
 function createState(request: QueryRequest | undefined): PagingState {
-  return {request, pages: [], isLoading: request !== undefined};
+  return {request, pages: [], heldIds: new Set(), isLoading: request !== undefined};
 }
 
 /** Pages through a query on the server. It restarts when the identity of `request` changes. */
@@ -47,7 +50,8 @@ export function useQueryPages(request: QueryRequest | undefined): QueryPages {
   if (paging !== storedState) {
     setState(paging);
   }
-  const {pages, isLoading, error} = paging;
+  const {pages, heldIds, isLoading, error} = paging;
+  useRecordHold(heldIds);
   const cursor = pages.at(-1)?.nextCursor;
   const hasMore = request !== undefined && (pages.length === 0 || cursor !== undefined);
 
@@ -62,12 +66,12 @@ export function useQueryPages(request: QueryRequest | undefined): QueryPages {
     const isFirstPage = pages.length === 0;
     const pageRequest = isFirstPage ? request : {...request, cursor, includeAggregates: false};
     const fetchPage = () =>
-      dispatch(runQuery(pageRequest)).then(
+      dispatch(runQuery(pageRequest, heldIds)).then(
         page => settle({pages: [...pages, page]}),
         cause => settle({error: toAppError(cause)}),
       );
     return clock.setTimer(fetchPage, isFirstPage ? FIRST_PAGE_DELAY_MS : 0);
-  }, [clock, cursor, dispatch, isLoading, pages, request]);
+  }, [clock, cursor, dispatch, heldIds, isLoading, pages, request]);
 
   const records = useAppSelector(
     state => pages.flatMap(page => page.records.flatMap(({id}) => selectRecord(state, id) ?? [])),

@@ -14,20 +14,13 @@ import {
   TopBar,
 } from '../../components/ui';
 import {translateError} from '../../i18n';
-import {
-  fetchRecord,
-  selectRecord,
-  toAppError,
-  useAppDispatch,
-  useAppSelector,
-  type AppError,
-} from '../../redux';
+import {fetchRecord, toAppError, useAppDispatch, useHeldRecord, type AppError} from '../../redux';
 import type {ScreenProps} from '../../types/navigation';
 import {RecordDetail} from './RecordDetail';
 
 export function RecordDetailScreen({navigation, route}: ScreenProps<'RecordDetail'>): ReactElement {
   const {recordId} = route.params;
-  const record = useAppSelector(state => selectRecord(state, recordId));
+  const record = useHeldRecord(recordId);
   const isFocused = useIsFocused();
   const [wasShown, setWasShown] = useState(false);
   if (record && !wasShown) {
