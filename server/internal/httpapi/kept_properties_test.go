@@ -53,6 +53,15 @@ func TestCatalogEditKeepsTheName(t *testing.T) {
 	assert.Equal(t, []string{f.catalog.Name, "New"}, []string{result.Catalog.Name, result.Items[0].Label})
 }
 
+func TestCatalogEditWritesItsItemsWhateverItKeeps(t *testing.T) {
+	f := newRecordFixture(t)
+	input := model.CatalogInput{ProjectID: f.projectID, Name: f.catalog.Name, Items: newCatalogItems(1)}
+
+	result := apitest.Decode[model.CatalogResult](f.admin.Put("/catalogs/"+f.catalog.ID+"?keep=items", input))
+
+	assert.Len(t, result.Items, 1)
+}
+
 func TestReportSettingsEditKeepsTheNamedProperties(t *testing.T) {
 	f := newRecordFixture(t)
 	path := "/projects/" + f.projectID + "/report-settings"

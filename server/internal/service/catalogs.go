@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"slices"
 
 	"tramo/server/internal/model"
 	"tramo/server/internal/store"
@@ -24,10 +23,13 @@ func (s *Service) SaveCatalog(
 		if err := requireProjectOrMissing(err, stored.ProjectID, input.ProjectID); err != nil {
 			return result, err
 		}
-		result.Catalog = model.Catalog{ID: catalogID, ProjectID: input.ProjectID}
-		if isStored := err == nil; isStored && slices.Contains(keptKeys, "name") {
-			result.Catalog.Name = stored.Name
-		} else if result.Catalog.Name, err = requireName("name", input.Name); err != nil {
+		result.Catalog = model.Catalog{ID: catalogID, ProjectID: input.ProjectID, Name: input.Name}
+		if isStored := err == nil; isStored {
+			if result.Catalog, err = keepStoredProperties(result.Catalog, stored, keptKeys); err != nil {
+				return result, err
+			}
+		}
+		if result.Catalog.Name, err = requireName("name", result.Catalog.Name); err != nil {
 			return result, err
 		}
 		if result.Items, err = buildCatalogItems(ctx, tx, catalogID, input.Items); err != nil {
