@@ -150,6 +150,18 @@ func (s *Server) WaitUntil(condition func() bool) {
 	}
 }
 
+// WaitForStatements waits until at least count running statements match the regular expression pattern.
+func (s *Server) WaitForStatements(count int, pattern string) {
+	s.t.Helper()
+	s.WaitUntil(func() bool {
+		var runningCount int
+		require.NoError(s.t, s.DB.Get(&runningCount, `
+			SELECT COUNT(*) FROM information_schema.processlist
+			WHERE db = DATABASE() AND id <> CONNECTION_ID() AND info REGEXP ?`, pattern))
+		return runningCount >= count
+	})
+}
+
 // Logs returns everything that the server has logged.
 func (s *Server) Logs() string {
 	return s.logs.String()

@@ -26,13 +26,7 @@ func (f *recordFixture) saveConcurrently(t *testing.T, save func(index int) erro
 	for index := range errs {
 		saves.Go(func() { errs[index] = save(index) })
 	}
-	f.server.WaitUntil(func() bool {
-		var waitingCount int
-		require.NoError(t, lock.Get(&waitingCount, `
-			SELECT COUNT(*) FROM information_schema.processlist
-			WHERE db = DATABASE() AND (info LIKE 'UPDATE %' OR info LIKE 'INSERT %')`))
-		return waitingCount >= 2
-	})
+	f.server.WaitForStatements(2, `^(UPDATE|INSERT) `)
 	beforeUnlock()
 	require.NoError(t, lock.Commit())
 	saves.Wait()

@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"sync"
 	"testing"
 	"time"
 
@@ -118,6 +119,28 @@ func TestPasswordChangeRequiresTheCurrentPassword(t *testing.T) {
 	response := user.Put("/me/password", model.PasswordInput{CurrentPassword: "wrong password", NewPassword: "a new password"})
 
 	response.RequireFieldError("currentPassword", model.FieldErrorCodeInvalid)
+}
+
+func TestPasswordChangeDoesNotUndoAConcurrentReset(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t, apitest.WithoutWorker())
+	device := server.Register("Ana Ruiz")
+	reset := model.LinkRequest{Token: new(server.RequestCode(device.User.Email).Token), NewPassword: new("reset password")}
+	change := model.PasswordInput{CurrentPassword: apitest.Password, NewPassword: "changed password"}
+	// Both requests wait for this lock, the change after it has verified the old password.
+	lock := server.DB.MustBegin()
+	defer lock.Rollback()
+	lock.MustExec(`UPDATE users SET language = language WHERE id = ?`, device.User.ID)
+	var requests sync.WaitGroup
+	requests.Go(func() { server.Anonymous().Post("/auth/link", reset) })
+	server.WaitForStatements(1, `FROM users.*FOR UPDATE`)
+	requests.Go(func() { device.Put("/me/password", change) })
+	server.WaitForStatements(2, `FROM users.*FOR UPDATE`)
+
+	require.NoError(t, lock.Commit())
+	requests.Wait()
+
+	sendLogin(server, device.User.Email, "reset password").RequireSuccess()
 }
 
 func TestProfileKeepsUnicodeAndDropsExtraWhiteSpace(t *testing.T) {

@@ -7,6 +7,9 @@ import (
 	"tramo/server/internal/store"
 )
 
+// errInvalidCurrentPassword is not a 401, which the app would answer by refreshing its tokens.
+var errInvalidCurrentPassword = model.NewFieldError("currentPassword", model.FieldErrorCodeInvalid)
+
 // GetProfile returns the actor's account.
 func (s *Service) GetProfile(ctx context.Context, actor model.Actor) (model.User, error) {
 	user, err := s.store.GetUser(ctx, actor.UserID)
@@ -40,10 +43,9 @@ func (s *Service) UpdateProfile(ctx context.Context, actor model.Actor, input mo
 
 // ChangePassword replaces the actor's password and revokes their other sessions.
 func (s *Service) ChangePassword(ctx context.Context, actor model.Actor, input model.PasswordInput) error {
-	_, err := s.verifyPassword(ctx, actor.Email, input.CurrentPassword)
+	verified, err := s.verifyPassword(ctx, actor.Email, input.CurrentPassword)
 	if model.HasCode(err, model.ProblemCodeInvalidCredentials) {
-		// Not a 401, which the app would answer by refreshing its tokens.
-		return model.NewFieldError("currentPassword", model.FieldErrorCodeInvalid)
+		return errInvalidCurrentPassword
 	}
 	if err != nil {
 		return err
@@ -56,6 +58,10 @@ func (s *Service) ChangePassword(ctx context.Context, actor model.Actor, input m
 		user, err := lockActiveUser(ctx, tx, actor)
 		if err != nil {
 			return err
+		}
+		// A reset that committed after the comparison must not be undone with the old password.
+		if user.PasswordHash != verified.PasswordHash {
+			return errInvalidCurrentPassword
 		}
 		if err := tx.ResetAttempts(ctx, s.hashRateLimitKey(passwordLimit, user.Email)); err != nil {
 			return err
