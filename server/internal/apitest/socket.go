@@ -2,16 +2,30 @@ package apitest
 
 import (
 	"strings"
+	"time"
 
 	"github.com/gorilla/websocket"
+	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
 )
 
-// OpenSocket connects to /events for the duration of the test.
+// WaitForEventSubscriptions waits until instanceCount servers receive the events published in Redis.
+func (s *Server) WaitForEventSubscriptions(instanceCount int64) {
+	s.t.Helper()
+	options, err := redis.ParseURL(s.Config.RedisURL)
+	require.NoError(s.t, err)
+	client := redis.NewClient(options)
+	defer client.Close()
+	channel := s.Config.RedisNamespace + ":events"
+	s.WaitUntil(func() bool { return client.PubSubNumSub(s.t.Context(), channel).Val()[channel] == instanceCount })
+}
+
+// OpenSocket connects to /events for the duration of the test. Its reads fail after waitTimeout.
 func (c *Client) OpenSocket() *websocket.Conn {
 	c.server.t.Helper()
 	socket, statusCode := c.DialSocket()
 	require.NotNil(c.server.t, socket, "the handshake returned status %d", statusCode)
+	require.NoError(c.server.t, socket.SetReadDeadline(time.Now().Add(waitTimeout)))
 	return socket
 }
 

@@ -55,6 +55,7 @@ func TestDeletionPreviewIncludesAFormerProjectThatHoldsRecords(t *testing.T) {
 	preview := apitest.Decode[model.DeletionPreview](f.agent.Get("/me/deletion-preview"))
 
 	require.Len(t, preview.Projects, 1)
+	require.Equal(t, 1, preview.Projects[0].RecordCount)
 }
 
 func TestSoleAdministratorMustTransferTheRoleBeforeDeletion(t *testing.T) {

@@ -98,13 +98,19 @@ func TestCleanupDeletesExpiredRows(t *testing.T) {
 	server, admin, projectID := startProject(t, apitest.WithoutWorker())
 	server.RequestCode(admin.User.Email)
 	admin.Invite(projectID, model.RoleAgent, apitest.NewEmail())
+	tables := []string{"sessions", "sign_in_codes", "rate_limits", "mails", "operations"}
+	countRows := func(table string) (rowCount int) {
+		require.NoError(t, server.DB.Get(&rowCount, "SELECT COUNT(*) FROM "+table))
+		return rowCount
+	}
+	for _, table := range tables {
+		require.NotZero(t, countRows(table), table)
+	}
 
 	cleanUpAfter(t, server, 91*oneDay)
 
-	for _, table := range []string{"sessions", "sign_in_codes", "rate_limits", "mails", "operations"} {
-		var rowCount int
-		require.NoError(t, server.DB.Get(&rowCount, "SELECT COUNT(*) FROM "+table))
-		require.Zero(t, rowCount, table)
+	for _, table := range tables {
+		require.Zero(t, countRows(table), table)
 	}
 }
 

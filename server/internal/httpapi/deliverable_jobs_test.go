@@ -22,12 +22,15 @@ func (f *recordFixture) waitForStatus(deliverableID model.ID, status model.Deliv
 	f.server.WaitUntil(func() bool { return f.getDeliverable(deliverableID).Status == status })
 }
 
+// simulatedLease is long enough not to end while a test runs.
+const simulatedLease = time.Hour
+
 // simulateKilledWorker leaves what a worker leaves when it dies: a lease and a volume.
 func (f *recordFixture) simulateKilledWorker(t *testing.T, deliverableID model.ID, attemptCount int) {
 	t.Helper()
 	attemptID := model.NewID()
 	f.server.DB.MustExec(`UPDATE deliverables SET status = 'running', attempt_id = ?, attempt_count = ?, due_at = ? WHERE id = ?`,
-		attemptID, attemptCount, f.server.Clock.Now().Add(20*time.Second), deliverableID)
+		attemptID, attemptCount, f.server.Clock.Now().Add(simulatedLease), deliverableID)
 	path := f.getProjectFilePath("deliverables/" + deliverableID + "-" + attemptID + "-1.pdf")
 	require.NoError(t, os.MkdirAll(filepath.Dir(path), 0o750))
 	require.NoError(t, os.WriteFile(path, []byte("%PDF"), 0o600))
@@ -98,7 +101,7 @@ func TestJobOfAKilledWorkerEndsInOneCorrectFileAfterItsLease(t *testing.T) {
 
 	f.server.RunDueJobs()
 	require.Equal(t, model.DeliverableStatusRunning, f.getDeliverable(job.ID).Status)
-	f.server.Clock.Advance(time.Minute)
+	f.server.Clock.Advance(simulatedLease)
 	f.server.RunDueJobs()
 
 	assert.Equal(t, []int{0, 2}, reporttest.ParsePDF(t, f.download(f.getDeliverable(job.ID))).CountImagesByPage())
@@ -111,7 +114,7 @@ func TestJobFailsAfterItsWorkerCrashedRepeatedly(t *testing.T) {
 	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
 	f.simulateKilledWorker(t, job.ID, 5)
 
-	f.server.Clock.Advance(time.Minute)
+	f.server.Clock.Advance(simulatedLease)
 	f.server.RunDueJobs()
 
 	assert.Equal(t, model.DeliverableStatusFailed, f.getDeliverable(job.ID).Status)

@@ -44,6 +44,7 @@ func TestFailedMailIsRetriedAfterADelay(t *testing.T) {
 	server, admin, projectID := startProject(t, apitest.WithoutWorker())
 	admin.Invite(projectID, model.RoleAgent, "luis@example.com")
 	server.Inbox.SetFailure(errMailServerDown)
+	// The fourth failure sets a delay of 80 seconds.
 	for range 4 {
 		server.Clock.Advance(time.Hour)
 		server.SendDueMail()

@@ -18,6 +18,7 @@ import (
 	"tramo/server/internal/imaging"
 	"tramo/server/internal/imaging/imagingtest"
 	"tramo/server/internal/model"
+	"tramo/server/internal/store"
 )
 
 // createRecordWithPhoto submits a record that lists file, and returns the response to its upload.
@@ -103,7 +104,9 @@ func TestConcurrentUploadsAllReachTheRecord(t *testing.T) {
 		return f.agent.UploadPhoto(record.ID, input.Photos[index].ID, f.jpeg)
 	})
 
-	for _, photo := range f.agent.GetRecord(record.ID).Photos {
+	photos := f.agent.GetRecord(record.ID).Photos
+	require.Len(t, photos, len(input.Photos))
+	for _, photo := range photos {
 		assert.NotNil(t, photo.RemoteKey)
 	}
 }
@@ -245,7 +248,7 @@ func TestUploadToDraftDeletedMeanwhileStoresNothing(t *testing.T) {
 
 	err := f.uploadWithPause(t, draft, func() { f.agent.Delete("/records/" + draft.ID).RequireSuccess() })
 
-	assert.Error(t, err)
+	assert.ErrorIs(t, err, store.ErrNotFound)
 	assert.Empty(t, f.listStoredFiles(t))
 }
 
@@ -262,14 +265,14 @@ func TestUploadToDeletedDraftKeepsThePhotoThatReusedItsID(t *testing.T) {
 		filePath = getFilePath(f.agent.UploadPhoto(f.agent.CreateRecord(input).ID, input.Photos[0].ID, expected))
 	})
 
-	assert.Error(t, err)
+	assert.ErrorIs(t, err, store.ErrNotFound)
 	assert.Equal(t, expected, f.supervisor.Get(filePath).RequireSuccess().Body)
 }
 
 func TestUploadOfMemberRemovedMeanwhileIsRejected(t *testing.T) {
 	f := newRecordFixture(t)
 
-	err := f.uploadWithPause(t, f.createDraftWithPhoto(), func() { f.admin.Delete("/memberships/" + f.agent.MembershipID).RequireSuccess() })
+	err := f.uploadWithPause(t, f.createDraftWithPhoto(), func() { sendRemoval(f.admin, f.agent).RequireSuccess() })
 
 	assert.True(t, model.HasCode(err, model.ProblemCodeForbidden), "the error is %v", err)
 }

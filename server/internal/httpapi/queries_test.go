@@ -99,9 +99,11 @@ func TestPagesOfOneCatalogItemFollowTheUnfilteredOrder(t *testing.T) {
 	f := newRecordFixture(t)
 	for range 2 {
 		// Records with the same creation time, one of which the default statuses leave out.
-		f.agent.CreateRecord(f.newInput())
-		f.agent.CreateRecord(f.newInput())
-		f.agent.CreateRecord(f.newDraftInput())
+		input := f.newInput()
+		f.agent.CreateRecord(input)
+		f.agent.CreateRecord(input)
+		input.Status = model.RecordInputStatusDraft
+		f.agent.CreateRecord(input)
 		f.server.Clock.Advance(time.Second)
 	}
 	filters := model.QueryFilters{CatalogValues: &[]model.CatalogFilter{{FieldKey: "severity", Codes: []string{"high"}}}}

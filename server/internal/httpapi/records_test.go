@@ -163,7 +163,7 @@ func TestOneOfConcurrentEditsWins(t *testing.T) {
 func TestUpdatedAtIncreasesWhenServerClockGoesBack(t *testing.T) {
 	f := newRecordFixture(t)
 	draft := f.agent.CreateRecord(f.newDraftInput())
-	f.server.Clock.Advance(-time.Second)
+	f.server.Clock.Advance(-time.Hour)
 
 	assert.True(t, decodeRecord(f.edit(draft, f.newDraftInput())).UpdatedAt.After(draft.UpdatedAt))
 }

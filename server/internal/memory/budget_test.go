@@ -3,6 +3,7 @@ package memory_test
 import (
 	"context"
 	"testing"
+	"testing/synctest"
 	"time"
 
 	"github.com/stretchr/testify/assert"
@@ -13,14 +14,16 @@ import (
 func doNothing(context.Context) error { return nil }
 
 func TestReservationWaitsWhileTheBudgetIsInUse(t *testing.T) {
-	otherCtx, cancel := context.WithTimeout(t.Context(), 10*time.Millisecond)
-	defer cancel()
+	synctest.Test(t, func(t *testing.T) {
+		otherCtx, cancel := context.WithTimeout(t.Context(), time.Hour)
+		defer cancel()
 
-	err := memory.WithReservation(t.Context(), memory.BudgetBytes, func(context.Context) error {
-		return memory.WithReservation(otherCtx, 1, doNothing)
+		err := memory.WithReservation(t.Context(), memory.BudgetBytes, func(context.Context) error {
+			return memory.WithReservation(otherCtx, 1, doNothing)
+		})
+
+		assert.ErrorIs(t, err, context.DeadlineExceeded)
 	})
-
-	assert.ErrorIs(t, err, context.DeadlineExceeded)
 }
 
 func TestNestedReservationDoesNotWaitForItsCaller(t *testing.T) {
