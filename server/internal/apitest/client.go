@@ -6,7 +6,6 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -47,7 +46,7 @@ func (s *Server) NewClient(session model.Session) *Client {
 	return &Client{User: session.User, Session: session, server: s}
 }
 
-// Get sends a GET request. Like the other methods, it takes a path or a URL of the server.
+// Get sends a GET request.
 func (c *Client) Get(path string, options ...RequestOption) Response {
 	c.server.t.Helper()
 	return c.Send(http.MethodGet, path, nil, options...)
@@ -98,7 +97,7 @@ func (c *Client) Send(method, path string, body any, options ...RequestOption) R
 		require.NoError(t, err)
 		reader = bytes.NewReader(encoded)
 	}
-	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+strings.TrimPrefix(path, c.server.URL), reader)
+	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, reader)
 	require.NoError(t, err)
 	request.Header.Set("Content-Type", "application/json")
 	request.Header.Set("Idempotency-Key", model.NewID())

@@ -49,11 +49,6 @@ func WithoutWorker() Option {
 	return func(s *Server) { s.hasWorker = false }
 }
 
-// WithWorker gives a further instance a worker, when the first has none.
-func WithWorker() Option {
-	return func(s *Server) { s.hasWorker = true }
-}
-
 // WithConfig changes the settings.
 func WithConfig(change func(*config.Config)) Option {
 	return func(s *Server) { change(&s.Config) }
@@ -101,7 +96,8 @@ func NewServer(t testing.TB, options ...Option) *Server {
 	return server
 }
 
-// StartInstance starts another server on the same database, Redis namespace, files, clock and inbox.
+// StartInstance starts another server, with a worker, on the same database, Redis namespace, files,
+// clock and inbox.
 func (s *Server) StartInstance(options ...Option) *Server {
 	s.t.Helper()
 	instance := *s

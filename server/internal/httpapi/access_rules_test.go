@@ -32,8 +32,10 @@ var accessRules = []accessRule{
 	{"logout", everyone, func(f *populatedFixture) call {
 		return newPost("/auth/logout", model.RefreshRequest{RefreshToken: f.admin.SignInAgain().Session.RefreshToken})
 	}},
-	{"getSharedFile", everyone, func(f *populatedFixture) call { return newGet(f.shareURL) }},
-	{"getSharedPhoto", everyone, func(f *populatedFixture) call { return newGet(f.getSharePrefix() + "/photos/" + f.record.Photos[0].ID) }},
+	{"getSharedFile", everyone, func(f *populatedFixture) call { return newGet(f.sharePath) }},
+	{"getSharedPhoto", everyone, func(f *populatedFixture) call {
+		return newGet(getTokenPath(f.sharePath) + "/photos/" + f.record.Photos[0].ID)
+	}},
 
 	{"getProfile", users, func(*populatedFixture) call { return newGet("/me") }},
 	{"updateProfile", users, func(*populatedFixture) call {
@@ -195,21 +197,18 @@ var crossProjectCalls = map[string]func(own, other *populatedFixture) call{
 		return newGet("/files/" + strings.Replace(other.logoKey, other.projectID, own.projectID, 1))
 	},
 	"file under a share token": func(own, other *populatedFixture) call {
-		return newGet(own.getSharePrefix() + "/files/" + *other.job.FileKey)
+		return newGet(getTokenPath(own.sharePath) + "/files/" + *other.job.FileKey)
 	},
 	"photo under a share token": func(own, other *populatedFixture) call {
-		return newGet(own.getSharePrefix() + "/photos/" + other.record.Photos[0].ID)
+		return newGet(getTokenPath(own.sharePath) + "/photos/" + other.record.Photos[0].ID)
 	},
 }
 
 // addAlignment returns the path of the alignment.
 func (f *populatedFixture) addAlignment() string {
-	input := apitest.NewProjectInput()
-	input.KmStart, input.KmEnd = new(10.0), new(12.0)
-	f.admin.Put(f.getProjectPath(), input).RequireSuccess()
-	path := f.getProjectPath() + "/alignment"
-	f.admin.Upload(http.MethodPut, path, []byte(singleRoadFile), nil).RequireSuccess()
-	return path
+	fixture := createAlignmentFixture(f.admin, f.projectID)
+	fixture.save(singleRoadFile, nil).RequireSuccess()
+	return fixture.path
 }
 
 // addInvitation returns the path of the membership.

@@ -156,7 +156,7 @@ func TestOnlyTheAllowedCallersCanCallAnOperation(t *testing.T) {
 				t.Log("caller:", caller)
 				request := rule.arrange(f)
 				require.Contains(t, routePatterns, rule.operationID)
-				require.Regexp(t, routePatterns[rule.operationID], request.method+" "+strings.TrimPrefix(request.path, f.server.URL))
+				require.Regexp(t, routePatterns[rule.operationID], request.method+" "+request.path)
 				switch {
 				case slices.Contains(rule.allowed, caller):
 					requireAllowed(t, request, caller, request.send(clients[caller]))

@@ -166,7 +166,7 @@ func TestDeletionWithdrawsTheDeliverablesThatHoldTheRecords(t *testing.T) {
 
 	require.NotNil(t, f.getDeliverable(f.job.ID).WithdrawnAt)
 	require.Empty(t, f.server.FindInFiles(f.job.ID))
-	require.Equal(t, http.StatusGone, f.server.Anonymous().Get(f.shareURL).StatusCode)
+	require.Equal(t, http.StatusGone, f.server.Anonymous().Get(f.sharePath).StatusCode)
 }
 
 func TestOtherDevicesDropTheDeletedRecordsAndMembership(t *testing.T) {

@@ -28,12 +28,16 @@ type alignmentFixture struct {
 
 func newAlignmentFixture(t *testing.T) alignmentFixture {
 	t.Helper()
-	admin := apitest.NewServer(t).Register("Ana Ruiz")
-	project := admin.CreateProject()
-	admin.Put("/projects/"+project.ID, model.ProjectInput{
-		Name: project.Name, ContractNumber: project.ContractNumber, TimeZone: project.TimeZone, KmStart: new(10.0), KmEnd: new(12.0),
-	}).RequireSuccess()
-	return alignmentFixture{admin: admin, projectID: project.ID, path: "/projects/" + project.ID + "/alignment"}
+	_, admin, projectID := startProject(t)
+	return createAlignmentFixture(admin, projectID)
+}
+
+// createAlignmentFixture sets the km range of an existing project.
+func createAlignmentFixture(admin *apitest.Client, projectID model.ID) alignmentFixture {
+	input := apitest.NewProjectInput()
+	input.KmStart, input.KmEnd = new(10.0), new(12.0)
+	admin.Put("/projects/"+projectID, input).RequireSuccess()
+	return alignmentFixture{admin: admin, projectID: projectID, path: "/projects/" + projectID + "/alignment"}
 }
 
 func (f alignmentFixture) preview(file string, fields map[string]string) apitest.Response {

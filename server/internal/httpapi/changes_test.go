@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"fmt"
-	"slices"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -107,8 +106,7 @@ func TestLargeCatalogArrivesWholeInSeveralPages(t *testing.T) {
 func TestRoleChangeExpiresCursor(t *testing.T) {
 	f := newRecordFixture(t)
 	cursor := f.agent.Pull(f.projectID, "").Cursor
-	change := model.RoleInput{Role: model.RoleSupervisor, PreviousRole: model.RoleAgent}
-	f.admin.Put("/memberships/"+f.agent.MembershipID+"/role", change).RequireSuccess()
+	sendRoleChange(f.admin, f.agent, model.RoleAgent, model.RoleSupervisor).RequireSuccess()
 
 	f.agent.GetChanges(f.projectID, cursor).RequireProblem(model.ProblemCodeCursorExpired)
 }
@@ -133,8 +131,7 @@ func TestFeedRequestReportsLastSyncAndPendingCount(t *testing.T) {
 	for _, pendingCount := range []int{7, 0} {
 		f.agent.Get(fmt.Sprintf("/projects/%s/changes?pendingCount=%d", f.projectID, pendingCount)).RequireSuccess()
 
-		members := apitest.Decode[model.MembershipList](f.admin.Get("/projects/" + f.projectID + "/members")).Memberships
-		agent := members[slices.IndexFunc(members, func(member model.Membership) bool { return member.ID == f.agent.MembershipID })]
+		agent := listMembersByID(f.admin, f.projectID)[f.agent.MembershipID]
 		assert.Equal(t, &pendingCount, agent.PendingCount)
 		assert.NotNil(t, agent.LastSyncAt)
 	}

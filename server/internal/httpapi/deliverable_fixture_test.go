@@ -58,6 +58,12 @@ func (f *recordFixture) getSharePath(job model.DeliverableJob) string {
 	return strings.TrimPrefix(link.URL, f.server.URL)
 }
 
+// getTokenPath returns sharePath up to and including its token.
+func getTokenPath(sharePath string) string {
+	tokenPath, _, _ := strings.Cut(sharePath, "/files/")
+	return tokenPath
+}
+
 func (f *recordFixture) getProjectFilePath(name string) string {
 	return filepath.Join(f.server.Config.FilesDirectory, f.projectID, name)
 }

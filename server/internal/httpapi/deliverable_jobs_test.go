@@ -126,7 +126,7 @@ func TestJobFinishesOnAWorkerWhoseRedisHasNoTaskForIt(t *testing.T) {
 	f.submitWithPhotos(1, 1)
 	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
 
-	f.server.StartInstance(apitest.WithWorker(), apitest.WithConfig(func(cfg *config.Config) { cfg.RedisNamespace += "_empty" }))
+	f.server.StartInstance(apitest.WithConfig(func(cfg *config.Config) { cfg.RedisNamespace += "_empty" }))
 
 	f.waitForStatus(job.ID, model.DeliverableStatusDone)
 	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
@@ -150,7 +150,7 @@ func TestSmallJobFinishesWhileLargePDFsAreBlocked(t *testing.T) {
 	record := f.submitWithPhotos(200, 1)
 	f.server.RunDueJobs()
 	defer f.blockPrintRendition(t, record.Photos[0].ID)()
-	f.server.StartInstance(apitest.WithWorker())
+	f.server.StartInstance()
 	largeJob := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
 	f.waitForStatus(largeJob.ID, model.DeliverableStatusRunning)
 	for range 3 {
@@ -170,8 +170,7 @@ func TestFailedJobSucceedsOnRetry(t *testing.T) {
 	blockingFilePath := f.getProjectFilePath("deliverables")
 	require.NoError(t, os.WriteFile(blockingFilePath, nil, 0o600))
 	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatPdf))
-	require.Error(t, f.server.App.Worker.RunDueJobs(t.Context()))
-	require.Equal(t, new(model.ProblemCodeInternal), f.getDeliverable(job.ID).Error)
+	f.requireJobFailure(t, job.ID, model.ProblemCodeInternal)
 	require.NoError(t, os.Remove(blockingFilePath))
 
 	f.supervisor.Post("/deliverables/"+job.ID+"/retry", nil).RequireSuccess()

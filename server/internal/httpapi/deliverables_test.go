@@ -141,9 +141,7 @@ func TestDeliverableWithoutMatchesIsRejected(t *testing.T) {
 
 func TestDeliverableOverTheRecordLimitIsRejectedWithTheCount(t *testing.T) {
 	f := newRecordFixture(t)
-	for range 2002 / 7 {
-		callConcurrently(7, func(int) apitest.Response { return f.agent.Put("/records/"+model.NewID(), f.newInput()) })
-	}
+	f.storeRecords(t, f.newStoredRecords(2002))
 
 	problem := f.supervisor.Post("/deliverables", f.newDeliverableInput(model.DeliverableFormatXlsx)).RequireProblem(model.ProblemCodeTooManyRecords)
 
@@ -152,9 +150,7 @@ func TestDeliverableOverTheRecordLimitIsRejectedWithTheCount(t *testing.T) {
 
 func TestDeliverableHoldsTheRecordsOfEveryBatch(t *testing.T) {
 	f := newRecordFixture(t)
-	for range 30 {
-		callConcurrently(7, func(int) apitest.Response { return f.agent.Put("/records/"+model.NewID(), f.newInput()) })
-	}
+	f.storeRecords(t, f.newStoredRecords(210))
 
 	assert.Equal(t, 210, f.generate(model.DeliverableFormatXlsx).RecordCount)
 }
@@ -170,7 +166,18 @@ func TestRepeatedDeliverableRequestsCreateOneJob(t *testing.T) {
 	assert.Len(t, f.supervisor.Pull(f.projectID, "").DeliverableJobs, 1)
 }
 
-func TestDeliverableKeepsTheRecordsAndPeriodOfItsCreation(t *testing.T) {
+func TestDeliverableKeepsTheRecordsOfItsCreation(t *testing.T) {
+	f := newRecordFixture(t)
+	f.submitWithPhotos(0, 0)
+	job := f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatKml))
+
+	f.submitWithPhotos(0, 0)
+	f.server.RunDueJobs()
+
+	assert.Len(t, reporttest.ParseKML(t, f.download(f.getDeliverable(job.ID)))[0].Placemarks, 1)
+}
+
+func TestDeliverableKeepsThePeriodOfItsCreation(t *testing.T) {
 	f := newRecordFixture(t)
 	f.server.Clock.Set(time.Date(2026, time.March, 10, 18, 0, 0, 0, time.UTC))
 	f.submitWithPhotos(0, 0)
@@ -178,7 +185,6 @@ func TestDeliverableKeepsTheRecordsAndPeriodOfItsCreation(t *testing.T) {
 	input.QueryFilters.Date = &model.DateFilter{Basis: model.DateFilterBasisCreated, Preset: new(model.DatePresetLast7Days)}
 	f.queueDeliverable(input)
 
-	f.submitWithPhotos(0, 0)
 	f.server.Clock.Advance(30 * oneDay)
 	f.server.RunDueJobs()
 
@@ -187,7 +193,7 @@ func TestDeliverableKeepsTheRecordsAndPeriodOfItsCreation(t *testing.T) {
 	assert.Contains(t, job.Files[0].Name, "_Pothole_2026-03-04_2026-03-10.kml")
 }
 
-func TestChangeFeedCarriesAJobToSupervisorsOnly(t *testing.T) {
+func TestChangeFeedCarriesEachStatusOfAJob(t *testing.T) {
 	f := newRecordFixture(t)
 	f.submitWithPhotos(0, 0)
 	f.queueDeliverable(f.newDeliverableInput(model.DeliverableFormatKml))
@@ -198,6 +204,11 @@ func TestChangeFeedCarriesAJobToSupervisorsOnly(t *testing.T) {
 	finished := f.supervisor.Pull(f.projectID, queued.Cursor)
 	assert.Equal(t, model.DeliverableStatusQueued, queued.DeliverableJobs[0].Status)
 	assert.Equal(t, []model.DeliverableJob{f.getDeliverable(queued.DeliverableJobs[0].ID)}, finished.DeliverableJobs)
+}
+
+func TestAgentFeedOmitsJobs(t *testing.T) {
+	f := newPopulatedFixture(t)
+
 	assert.Empty(t, f.agent.Pull(f.projectID, "").DeliverableJobs)
 }
 
@@ -214,13 +225,21 @@ func TestDeletingADeliverableRemovesItsFilesAndLinks(t *testing.T) {
 	f := newRecordFixture(t)
 	f.submitWithPhotos(0, 0)
 	job := f.generate(model.DeliverableFormatKml)
-	sharePath, cursor := f.getSharePath(job), f.supervisor.Pull(f.projectID, "").Cursor
+	sharePath := f.getSharePath(job)
 
 	f.supervisor.Delete("/deliverables/" + job.ID).RequireSuccess()
 
 	assert.Empty(t, f.listProjectFiles(t, "deliverables"))
 	assert.Equal(t, http.StatusNotFound, f.server.Anonymous().Get(sharePath).StatusCode)
-	assert.Equal(t, []model.Tombstone{{Entity: model.TombstoneEntityDeliverableJob, ID: job.ID}}, f.supervisor.Pull(f.projectID, cursor).Tombstones)
+}
+
+func TestDeletedDeliverableLeavesTombstone(t *testing.T) {
+	f := newPopulatedFixture(t)
+	cursor := f.supervisor.Pull(f.projectID, "").Cursor
+
+	f.supervisor.Delete("/deliverables/" + f.job.ID).RequireSuccess()
+
+	assert.Equal(t, []model.Tombstone{{Entity: model.TombstoneEntityDeliverableJob, ID: f.job.ID}}, f.supervisor.Pull(f.projectID, cursor).Tombstones)
 }
 
 func TestIDOfADeletedDeliverableCannotBeReused(t *testing.T) {

@@ -34,9 +34,17 @@ func TestLogoIsServedToMembersOnly(t *testing.T) {
 	f.server.Register("Eva Sol").Get(path).RequireProblem(model.ProblemCodeForbidden)
 }
 
-func TestReplacedAndDeletedLogosLeaveNoFile(t *testing.T) {
+func TestReplacedLogoLeavesNoFile(t *testing.T) {
 	f := newRecordFixture(t)
 	f.uploadLogo("client", f.jpeg).RequireSuccess()
+
+	f.uploadLogo("client", f.jpeg).RequireSuccess()
+
+	assert.Len(t, f.listProjectFiles(t, "logos"), 1)
+}
+
+func TestDeletedLogoLeavesNoFile(t *testing.T) {
+	f := newRecordFixture(t)
 	f.uploadLogo("client", f.jpeg).RequireSuccess()
 
 	project := apitest.Decode[model.Project](f.admin.Delete("/projects/" + f.projectID + "/logos/client"))

@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"strings"
 	"testing"
 
 	"tramo/server/internal/apitest"
@@ -18,9 +17,9 @@ type populatedFixture struct {
 	record       model.Record
 	savedQueryID model.ID
 	// job is a finished KML deliverable of record.
-	job      model.DeliverableJob
-	shareURL string
-	logoKey  string
+	job       model.DeliverableJob
+	sharePath string
+	logoKey   string
 }
 
 func newPopulatedFixture(t *testing.T) *populatedFixture {
@@ -33,19 +32,13 @@ func populateProject(base *recordFixture) *populatedFixture {
 	f.record = f.submitWithStoredPhoto(f.agent, confidentialNote)
 	f.savedQueryID = f.addSavedQuery()
 	f.job = f.addFinishedJob(model.QueryFilters{})
-	f.shareURL = apitest.Decode[model.ShareLink](f.supervisor.Post("/files/"+*f.job.FileKey+"/link", nil)).URL
+	f.sharePath = f.getSharePath(f.job)
 	f.logoKey = *apitest.Decode[model.Project](f.uploadLogo("client", f.jpeg)).ClientLogoKey
 	return f
 }
 
 func (f *populatedFixture) getProjectPath() string {
 	return "/projects/" + f.projectID
-}
-
-// getSharePrefix returns the share URL of job up to and including its token.
-func (f *populatedFixture) getSharePrefix() string {
-	prefix, _, _ := strings.Cut(f.shareURL, "/files/")
-	return prefix
 }
 
 func (f *populatedFixture) submitWithStoredPhoto(author *apitest.Client, note string) model.Record {
@@ -66,7 +59,9 @@ func (f *populatedFixture) addSavedQuery() model.ID {
 }
 
 func (f *populatedFixture) newJobInput(filters model.QueryFilters) model.DeliverableInput {
-	return model.DeliverableInput{ID: model.NewID(), ProjectID: f.projectID, Format: model.DeliverableFormatKml, QueryFilters: filters}
+	input := f.newDeliverableInput(model.DeliverableFormatKml)
+	input.QueryFilters = filters
+	return input
 }
 
 func (f *populatedFixture) addFinishedJob(filters model.QueryFilters) model.DeliverableJob {

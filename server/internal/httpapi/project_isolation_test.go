@@ -87,7 +87,7 @@ func TestCursorOfAnotherProjectRequiresSnapshot(t *testing.T) {
 func TestRemovedAgentCanResendAfterNewInvitation(t *testing.T) {
 	f := newRecordFixture(t)
 	path, operation, input := "/records/"+model.NewID(), apitest.WithOperationID(model.NewID()), f.newInput()
-	f.admin.Delete("/memberships/" + f.agent.MembershipID).RequireSuccess()
+	sendRemoval(f.admin, f.agent).RequireSuccess()
 	f.agent.Put(path, input, operation).RequireProblem(model.ProblemCodeForbidden)
 
 	f.admin.Invite(f.projectID, model.RoleAgent, f.agent.User.Email)

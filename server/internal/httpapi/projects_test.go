@@ -37,8 +37,8 @@ func TestProjectListIsAnEmptyArrayForANewUser(t *testing.T) {
 
 func TestEditingAProjectKeepsItsReportSettings(t *testing.T) {
 	t.Parallel()
-	admin := apitest.NewServer(t).Register("Ana Ruiz")
-	path := "/projects/" + admin.CreateProject().ID
+	_, admin, projectID := startProject(t)
+	path := "/projects/" + projectID
 	settings := model.ReportSettings{
 		Language:       model.LanguageEs,
 		PaperSize:      model.ReportSettingsPaperSizeA4,
@@ -112,10 +112,9 @@ func TestOperationIDOfAnotherUserReturnsNothingOfTheirs(t *testing.T) {
 
 func TestRejectedOperationCanSucceedLater(t *testing.T) {
 	t.Parallel()
-	admin := apitest.NewServer(t).Register("Ana Ruiz")
-	project := admin.CreateProject()
-	member := admin.AddMember(project.ID, model.RoleAgent, "Luis Mora")
-	path, operationID := "/projects/"+project.ID, apitest.WithOperationID(model.NewID())
+	_, admin, projectID := startProject(t)
+	member := admin.AddMember(projectID, model.RoleAgent, "Luis Mora")
+	path, operationID := "/projects/"+projectID, apitest.WithOperationID(model.NewID())
 	member.Put(path, apitest.NewProjectInput(), operationID).RequireProblem(model.ProblemCodeForbidden)
 
 	sendRoleChange(admin, member, model.RoleAgent, model.RoleAdmin).RequireSuccess()

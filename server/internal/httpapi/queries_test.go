@@ -17,6 +17,17 @@ func (f *recordFixture) runQuery(client *apitest.Client, request model.QueryRequ
 	return apitest.Decode[model.QueryResult](client.Post("/queries/run", request))
 }
 
+// listQueryPages follows the cursor to the last page. Pages of one record put a cursor between every two matches.
+func (f *recordFixture) listQueryPages(filters model.QueryFilters, sort model.QuerySort) []model.QueryResult {
+	request := model.QueryRequest{Filters: filters, Sort: &sort, Limit: new(1)}
+	var pages []model.QueryResult
+	for len(pages) == 0 || request.Cursor != nil {
+		page := f.runQuery(f.supervisor, request)
+		pages, request.Cursor = append(pages, page), page.NextCursor
+	}
+	return pages
+}
+
 func TestAgentQueryMatchesOnlyOwnRecords(t *testing.T) {
 	f := newRecordFixture(t)
 	own := f.agent.CreateRecord(f.newInput())
@@ -109,11 +120,9 @@ func TestPagesOfOneCatalogItemFollowTheUnfilteredOrder(t *testing.T) {
 	filters := model.QueryFilters{CatalogValues: &[]model.CatalogFilter{{FieldKey: "severity", Codes: []string{"high"}}}}
 
 	for _, sort := range []model.QuerySort{model.QuerySortNewest, model.QuerySortOldest} {
-		request := model.QueryRequest{Filters: filters, Sort: &sort, Limit: new(1)}
 		var records []model.Record
-		for isFirstPage := true; isFirstPage || request.Cursor != nil; isFirstPage = false {
-			page := f.runQuery(f.supervisor, request)
-			records, request.Cursor = append(records, page.Records...), page.NextCursor
+		for _, page := range f.listQueryPages(filters, sort) {
+			records = append(records, page.Records...)
 		}
 		assert.Equal(t, f.runQuery(f.supervisor, model.QueryRequest{Sort: &sort}).Records, records, sort)
 	}
@@ -150,7 +159,7 @@ func TestQueryAcceptsExtremeDates(t *testing.T) {
 	}
 }
 
-func TestSavedQueryKeepsRelativeDateAndCreator(t *testing.T) {
+func TestEditOfSavedQueryChangesOnlyItsContent(t *testing.T) {
 	f := newRecordFixture(t)
 	queryID := model.NewID()
 	filters := model.QueryFilters{Date: &model.DateFilter{Basis: model.DateFilterBasisCreated, Preset: new(model.DatePresetLast7Days)}}

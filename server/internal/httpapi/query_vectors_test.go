@@ -69,13 +69,10 @@ func TestQueryPassesSharedVectors(t *testing.T) {
 	f.server.Clock.Set(vectors.Now)
 
 	for _, testCase := range vectors.Cases {
-		// Pages of one record put a cursor between every two matches.
-		request := model.QueryRequest{Filters: testCase.Filters, Sort: &testCase.Sort, Limit: new(1)}
 		recordIDs := []model.ID{}
-		for isFirstPage := true; isFirstPage || request.Cursor != nil; isFirstPage = false {
-			page := f.runQuery(f.supervisor, request)
+		for _, page := range f.listQueryPages(testCase.Filters, testCase.Sort) {
 			assert.Equal(t, len(testCase.ExpectedIDs), page.Count, testCase.Name)
-			recordIDs, request.Cursor = append(recordIDs, getRecordIDs(page.Records)...), page.NextCursor
+			recordIDs = append(recordIDs, getRecordIDs(page.Records)...)
 		}
 		assert.Equal(t, testCase.ExpectedIDs, recordIDs, testCase.Name)
 	}

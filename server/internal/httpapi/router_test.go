@@ -37,7 +37,7 @@ func TestHeadIsAuthorizedAndAnsweredLikeGet(t *testing.T) {
 	f := newPopulatedFixture(t)
 	viewer := f.server.Anonymous()
 
-	require.Equal(t, http.StatusOK, viewer.Send(http.MethodHead, f.shareURL, nil).StatusCode)
+	require.Equal(t, http.StatusOK, viewer.Send(http.MethodHead, f.sharePath, nil).StatusCode)
 	require.Equal(t, http.StatusUnauthorized, viewer.Send(http.MethodHead, "/files/"+*f.job.FileKey, nil).StatusCode)
 }
 

@@ -46,22 +46,22 @@ func TestShareTokensNeverReachTheLogs(t *testing.T) {
 	f := newPopulatedFixture(t)
 	viewer := f.server.Anonymous()
 
-	viewer.Get(f.shareURL).RequireSuccess()
-	viewer.Get(f.getSharePrefix() + "/photos/" + f.record.Photos[0].ID).RequireSuccess()
-	viewer.Get(f.getSharePrefix() + "/photos/malformed")
-	viewer.Get(f.getSharePrefix() + "/unknown-route")
-	viewer.Send(http.MethodDelete, f.shareURL, nil)
+	viewer.Get(f.sharePath).RequireSuccess()
+	viewer.Get(getTokenPath(f.sharePath) + "/photos/" + f.record.Photos[0].ID).RequireSuccess()
+	viewer.Get(getTokenPath(f.sharePath) + "/photos/malformed")
+	viewer.Get(getTokenPath(f.sharePath) + "/unknown-route")
+	viewer.Send(http.MethodDelete, f.sharePath, nil)
 
 	logs := readLogs(f.server)
 	require.Contains(t, logs, "GET /shared/{token}/files/{key}")
-	require.NotContains(t, logs, path.Base(f.getSharePrefix()))
+	require.NotContains(t, logs, path.Base(getTokenPath(f.sharePath)))
 }
 
 func TestDatabaseHoldsNoUsableSecret(t *testing.T) {
 	f := newPopulatedFixture(t)
 	token := f.server.RequestCode(f.admin.User.Email).Token
 
-	for _, secret := range []string{token, apitest.Password, f.admin.Session.RefreshToken, path.Base(f.getSharePrefix())} {
+	for _, secret := range []string{token, apitest.Password, f.admin.Session.RefreshToken, path.Base(getTokenPath(f.sharePath))} {
 		require.Empty(t, f.server.FindInDatabase(secret))
 	}
 }

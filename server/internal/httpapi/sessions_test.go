@@ -125,14 +125,14 @@ func TestPasswordChangeDoesNotUndoAConcurrentReset(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t, apitest.WithoutWorker())
 	device := server.Register("Ana Ruiz")
-	reset := model.LinkRequest{Token: new(server.RequestCode(device.User.Email).Token), NewPassword: new("reset password")}
+	token := server.RequestCode(device.User.Email).Token
 	change := model.PasswordInput{CurrentPassword: apitest.Password, NewPassword: "changed password"}
 	// Both requests wait for this lock, the change after it has verified the old password.
 	lock := server.DB.MustBegin()
 	defer lock.Rollback()
 	lock.MustExec(`UPDATE users SET language = language WHERE id = ?`, device.User.ID)
 	var requests sync.WaitGroup
-	requests.Go(func() { server.Anonymous().Post("/auth/link", reset) })
+	requests.Go(func() { sendPasswordReset(server, token, "reset password") })
 	server.WaitForStatements(1, `FROM users.*FOR UPDATE`)
 	requests.Go(func() { device.Put("/me/password", change) })
 	server.WaitForStatements(2, `FROM users.*FOR UPDATE`)

@@ -76,7 +76,7 @@ func TestShareTokenOpensNothingOfAnotherDeliverable(t *testing.T) {
 	_, filePath, _ := newSharedKML(t, f)
 	otherRecord := f.submitWithPhotos(1, 1)
 	otherJob := f.generate(model.DeliverableFormatKml)
-	tokenPath, _, _ := strings.Cut(filePath, "/files/")
+	tokenPath := getTokenPath(filePath)
 
 	for _, path := range []string{
 		"/photos/" + otherRecord.Photos[0].ID,
@@ -90,7 +90,7 @@ func TestShareTokenOpensNothingOfAnotherDeliverable(t *testing.T) {
 func TestPhotoAddedToARecordLaterIsNotShared(t *testing.T) {
 	f := newRecordFixture(t)
 	record := f.supervisor.Return(f.submitWithPhotos(1, 1), "Retake the photo")
-	tokenPath, _, _ := strings.Cut(f.getSharePath(f.generate(model.DeliverableFormatXlsx)), "/files/")
+	tokenPath := getTokenPath(f.getSharePath(f.generate(model.DeliverableFormatXlsx)))
 	input := f.newInputWithPhoto(f.jpeg)
 	f.edit(record, input).RequireSuccess()
 	f.agent.UploadPhoto(record.ID, input.Photos[0].ID, f.jpeg).RequireSuccess()
@@ -150,7 +150,7 @@ func TestRevocationEndsTheFileAndPhotoLinks(t *testing.T) {
 	assert.Equal(t, http.StatusGone, f.server.Anonymous().Get(photoPath).StatusCode)
 }
 
-func TestRevocationIsFinalButMembersKeepTheFile(t *testing.T) {
+func TestRevocationIsFinal(t *testing.T) {
 	f := newRecordFixture(t)
 	job, _, _ := newSharedKML(t, f)
 
@@ -158,7 +158,15 @@ func TestRevocationIsFinalButMembersKeepTheFile(t *testing.T) {
 
 	f.supervisor.Post("/deliverables/"+job.ID+"/link/extension", nil).RequireProblem(model.ProblemCodeLinkRevoked)
 	f.supervisor.Post("/files/"+*job.FileKey+"/link", nil).RequireProblem(model.ProblemCodeLinkRevoked)
-	assert.NotEmpty(t, f.download(job))
+}
+
+func TestMembersKeepTheFileAfterARevocation(t *testing.T) {
+	f := newRecordFixture(t)
+	job, _, _ := newSharedKML(t, f)
+
+	f.supervisor.Delete("/deliverables/" + job.ID + "/link").RequireSuccess()
+
+	assert.Len(t, f.download(job), int(job.Files[0].SizeBytes))
 }
 
 func TestMalformedFileKeyHasNoLink(t *testing.T) {

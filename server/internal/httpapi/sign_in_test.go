@@ -23,6 +23,10 @@ func sendLinkToken(server *apitest.Server, token string) apitest.Response {
 	return server.Anonymous().Post("/auth/link", model.LinkRequest{Token: &token})
 }
 
+func sendPasswordReset(server *apitest.Server, token, newPassword string) apitest.Response {
+	return server.Anonymous().Post("/auth/link", model.LinkRequest{Token: &token, NewPassword: &newPassword})
+}
+
 func newRegisterRequest(email, code string) model.RegisterRequest {
 	return model.RegisterRequest{Email: &email, Code: &code, DisplayName: "Ana Ruiz", Password: apitest.Password, Language: model.LanguageEs}
 }
@@ -174,16 +178,24 @@ func TestFiveWrongGuessesDisableTheCodeButNotTheLink(t *testing.T) {
 	sendLinkToken(server, secrets.Token).RequireSuccess()
 }
 
-func TestLinkResetsThePasswordAndRevokesOtherSessions(t *testing.T) {
+func TestLinkResetsThePassword(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	email := server.Register("Ana Ruiz").User.Email
+
+	sendPasswordReset(server, server.RequestCode(email).Token, "a new password").RequireSuccess()
+
+	sendLogin(server, email, "a new password").RequireSuccess()
+}
+
+func TestPasswordResetRevokesOtherSessions(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	oldDevice := server.Register("Ana Ruiz")
-	request := model.LinkRequest{Token: new(server.RequestCode(oldDevice.User.Email).Token), NewPassword: new("a new password")}
 
-	server.Anonymous().Post("/auth/link", request).RequireSuccess()
+	sendPasswordReset(server, server.RequestCode(oldDevice.User.Email).Token, "a new password").RequireSuccess()
 
 	oldDevice.Get("/me").RequireProblem(model.ProblemCodeUnauthorized)
-	sendLogin(server, oldDevice.User.Email, "a new password").RequireSuccess()
 }
 
 func TestOpeningTheLinkPageConsumesNothing(t *testing.T) {
