@@ -45,7 +45,7 @@ func fetchWhenListening(t *testing.T, url string) (int, string) {
 // startServe runs the serve command, and requires that it stops without an error at the end of the test.
 func startServe(t *testing.T) (apiURL, metricsURL string) {
 	t.Helper()
-	environment := apitest.NewEnvironment(t, apitest.BorrowDatabase(t))
+	environment := apitest.NewEnvironment(t, apitest.AcquireDatabase(t))
 	environment["LISTEN_ADDRESS"], environment["METRICS_ADDRESS"] = findFreeAddress(t), findFreeAddress(t)
 	result := make(chan error, 1)
 	go func() { result <- runCommand(t.Context(), []string{"serve"}, environment) }()
@@ -70,7 +70,7 @@ func TestServeRejectsAnUnmigratedDatabase(t *testing.T) {
 }
 
 func TestMigrateSucceedsOnAMigratedDatabase(t *testing.T) {
-	environment := map[string]string{"DATABASE_URL": apitest.BorrowDatabase(t)}
+	environment := map[string]string{"DATABASE_URL": apitest.AcquireDatabase(t)}
 
 	require.NoError(t, runCommand(t.Context(), []string{"migrate"}, environment))
 }

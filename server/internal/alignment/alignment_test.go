@@ -110,7 +110,7 @@ func TestJoinsLinesInAnyOrderAndDirection(t *testing.T) {
 	})
 }
 
-func TestRoutes(t *testing.T) {
+func TestFindsRoutes(t *testing.T) {
 	tests := map[string]struct {
 		lines           [][]float64
 		expectedLengths []float64
@@ -234,7 +234,7 @@ func TestTakesDirectionFromPosts(t *testing.T) {
 	require.Equal(t, toPoint(5000, 0).toPosition(), result.Summary.Outline[0])
 }
 
-func TestPostThatDisagrees(t *testing.T) {
+func TestClassifiesInconsistentPosts(t *testing.T) {
 	tests := map[string]struct {
 		post          [3]float64
 		expectedIssue *model.ReferencePostIssue

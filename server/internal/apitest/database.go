@@ -17,7 +17,7 @@ import (
 	"tramo/server/internal/store"
 )
 
-// Migrating is slow, so a test borrows a migrated database and returns it empty.
+// Migrating is slow, so a test acquires a migrated database and releases it empty.
 var databases struct {
 	sync.Mutex
 	allNames  []string
@@ -42,8 +42,8 @@ func CreateDatabase(t testing.TB) string {
 	return buildDatabaseURL(createDatabase(t))
 }
 
-// BorrowDatabase returns the URL of a migrated database without data, for the duration of the test.
-func BorrowDatabase(t testing.TB) string {
+// AcquireDatabase returns the URL of a migrated database without data, for the duration of the test.
+func AcquireDatabase(t testing.TB) string {
 	t.Helper()
 	name, isMigrated := takeIdleDatabase()
 	if !isMigrated {

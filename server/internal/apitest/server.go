@@ -84,7 +84,7 @@ func NewEnvironment(t testing.TB, databaseURL string) map[string]string {
 // NewServer starts a server that stops at the end of the test.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	cfg, err := config.Load(NewEnvironment(t, BorrowDatabase(t)))
+	cfg, err := config.Load(NewEnvironment(t, AcquireDatabase(t)))
 	require.NoError(t, err)
 	db, err := store.OpenPool(t.Context(), cfg.DatabaseURL, 4)
 	require.NoError(t, err)

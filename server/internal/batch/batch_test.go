@@ -44,7 +44,7 @@ func TestBusyKeyDoesNotDelayAnother(t *testing.T) {
 	})
 }
 
-func TestIdleKeyIsForgotten(t *testing.T) {
+func TestIdleKeyIsRemoved(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		group := NewGroup(3, 2, func([]int) {})
 

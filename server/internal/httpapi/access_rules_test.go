@@ -207,7 +207,7 @@ var crossProjectCalls = map[string]func(own, other *populatedFixture) call{
 // addAlignment returns the path of the alignment.
 func (f *populatedFixture) addAlignment() string {
 	fixture := createAlignmentFixture(f.admin, f.projectID)
-	fixture.save(singleRoadFile, nil).RequireSuccess()
+	fixture.saveAlignment(singleRoadFile, nil).RequireSuccess()
 	return fixture.path
 }
 

@@ -104,7 +104,7 @@ func TestDeletionRequestEndsTheMembershipsAtOnce(t *testing.T) {
 	require.Equal(t, model.MembershipStatusRemoved, listMembersByID(f.admin, f.projectID)[f.agent.MembershipID].Status)
 }
 
-func TestAdministratorsAreToldWhatWillBeDeletedAndWhen(t *testing.T) {
+func TestDeletionNoticeHasTheCountsAndTheDate(t *testing.T) {
 	f := newPopulatedFixture(t)
 	// In Mexico City it is still 28 February.
 	f.server.Clock.Set(time.Date(2030, time.March, 1, 2, 0, 0, 0, time.UTC))
@@ -137,7 +137,7 @@ func TestDeletionOfAnAgentLeavesNothingInTheDatabaseOrTheFiles(t *testing.T) {
 
 func TestDeletionOfAReviewerRemovesTheirNameFromTheRecordsOfOthers(t *testing.T) {
 	f := newPopulatedFixture(t)
-	f.edit(f.supervisor.Return(f.record, "Measure it again"), f.newDraftInput()).RequireSuccess()
+	f.editRecord(f.supervisor.Return(f.record, "Measure it again"), f.newDraftInput()).RequireSuccess()
 	f.admin.Exclude(f.supervisor.Approve(f.agent.CreateRecord(f.newInput())).ID, "Duplicate")
 	reviewer := f.supervisor.User
 	f.supervisor.Put("/me", model.ProfileInput{DisplayName: "Sofía Ibarra", Language: model.LanguageEs}).RequireSuccess()

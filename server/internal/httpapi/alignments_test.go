@@ -40,15 +40,15 @@ func createAlignmentFixture(admin *apitest.Client, projectID model.ID) alignment
 	return alignmentFixture{admin: admin, projectID: projectID, path: "/projects/" + projectID + "/alignment"}
 }
 
-func (f alignmentFixture) preview(file string, fields map[string]string) apitest.Response {
+func (f alignmentFixture) previewAlignment(file string, fields map[string]string) apitest.Response {
 	return f.admin.Upload(http.MethodPost, f.path+"/preview", []byte(file), fields)
 }
 
-func (f alignmentFixture) save(file string, fields map[string]string) apitest.Response {
+func (f alignmentFixture) saveAlignment(file string, fields map[string]string) apitest.Response {
 	return f.admin.Upload(http.MethodPut, f.path, []byte(file), fields)
 }
 
-func (f alignmentFixture) get() model.Alignment {
+func (f alignmentFixture) getAlignment() model.Alignment {
 	return apitest.Decode[model.Alignment](f.admin.Get(f.path))
 }
 
@@ -56,7 +56,7 @@ func TestAlignmentPreviewStoresNothing(t *testing.T) {
 	t.Parallel()
 	fixture := newAlignmentFixture(t)
 
-	preview := apitest.Decode[model.AlignmentPreview](fixture.preview(singleRoadFile, nil))
+	preview := apitest.Decode[model.AlignmentPreview](fixture.previewAlignment(singleRoadFile, nil))
 
 	require.InDelta(t, 1993, preview.Summary.LengthMeters, 1)
 	fixture.admin.Get(fixture.path).RequireProblem(model.ProblemCodeNotFound)
@@ -67,7 +67,7 @@ func TestAgentReadsAlignmentCalibratedOnProjectRange(t *testing.T) {
 	fixture := newAlignmentFixture(t)
 	agent := fixture.admin.AddMember(fixture.projectID, model.RoleAgent, "Luis Mora")
 
-	project := apitest.Decode[model.Project](fixture.save(singleRoadFile, nil))
+	project := apitest.Decode[model.Project](fixture.saveAlignment(singleRoadFile, nil))
 
 	stored := apitest.Decode[model.Alignment](agent.Get(fixture.path))
 	require.Equal(t, &stored.ID, project.AlignmentID)
@@ -78,9 +78,9 @@ func TestAlignmentIsCalibratedOnPastedPosts(t *testing.T) {
 	t.Parallel()
 	fixture := newAlignmentFixture(t)
 
-	fixture.save(singleRoadFile, map[string]string{"postsCsv": "40+000;19,43;-99,13\n42+000;19,448;-99,13"}).RequireSuccess()
+	fixture.saveAlignment(singleRoadFile, map[string]string{"postsCsv": "40+000;19,43;-99,13\n42+000;19,448;-99,13"}).RequireSuccess()
 
-	summary := fixture.get().Summary
+	summary := fixture.getAlignment().Summary
 	require.Equal(t, model.AlignmentSummaryCalibrationPosts, summary.Calibration)
 	require.Equal(t, []float64{40, 42}, []float64{summary.KmStart, summary.KmEnd})
 }
@@ -88,7 +88,7 @@ func TestAlignmentIsCalibratedOnPastedPosts(t *testing.T) {
 func TestSavingSeveralRoutesRequiresChoice(t *testing.T) {
 	t.Parallel()
 
-	problem := newAlignmentFixture(t).save(twoRoadsFile, nil).RequireProblem(model.ProblemCodeInvalidAlignment)
+	problem := newAlignmentFixture(t).saveAlignment(twoRoadsFile, nil).RequireProblem(model.ProblemCodeInvalidAlignment)
 
 	require.Equal(t, model.AlignmentErrorCodeRouteRequired, problem.AlignmentError.Code)
 }
@@ -96,11 +96,11 @@ func TestSavingSeveralRoutesRequiresChoice(t *testing.T) {
 func TestAlignmentIsReplacedByChosenRouteAndDirection(t *testing.T) {
 	t.Parallel()
 	fixture := newAlignmentFixture(t)
-	previous := apitest.Decode[model.Project](fixture.save(singleRoadFile, nil))
+	previous := apitest.Decode[model.Project](fixture.saveAlignment(singleRoadFile, nil))
 
-	fixture.save(twoRoadsFile, map[string]string{"routeIndex": "1", "isReversed": "true"}).RequireSuccess()
+	fixture.saveAlignment(twoRoadsFile, map[string]string{"routeIndex": "1", "isReversed": "true"}).RequireSuccess()
 
-	stored := fixture.get()
+	stored := fixture.getAlignment()
 	require.NotEqual(t, *previous.AlignmentID, stored.ID)
 	require.Equal(t, []float64{19.447, -99.1302, 10, 19.43, -99.1302, 12}, stored.Vertices)
 }
@@ -108,19 +108,19 @@ func TestAlignmentIsReplacedByChosenRouteAndDirection(t *testing.T) {
 func TestRejectedUploadNamesCauseAndKeepsAlignment(t *testing.T) {
 	t.Parallel()
 	fixture := newAlignmentFixture(t)
-	previous := apitest.Decode[model.Project](fixture.save(singleRoadFile, nil))
+	previous := apitest.Decode[model.Project](fixture.saveAlignment(singleRoadFile, nil))
 
-	response := fixture.save(singleRoadFile, map[string]string{"postsCsv": "40,19.43,-99.13\n42,19.448"})
+	response := fixture.saveAlignment(singleRoadFile, map[string]string{"postsCsv": "40,19.43,-99.13\n42,19.448"})
 
 	expected := &model.AlignmentError{Code: model.AlignmentErrorCodeInvalidPosts, LineNumber: new(2)}
 	require.Equal(t, expected, response.RequireProblem(model.ProblemCodeInvalidAlignment).AlignmentError)
-	require.Equal(t, *previous.AlignmentID, fixture.get().ID)
+	require.Equal(t, *previous.AlignmentID, fixture.getAlignment().ID)
 }
 
 func TestMalformedRouteIndexIsFieldError(t *testing.T) {
 	t.Parallel()
 
-	response := newAlignmentFixture(t).preview(twoRoadsFile, map[string]string{"routeIndex": "first"})
+	response := newAlignmentFixture(t).previewAlignment(twoRoadsFile, map[string]string{"routeIndex": "first"})
 
 	response.RequireFieldError("routeIndex", model.FieldErrorCodeInvalid)
 }
@@ -133,15 +133,15 @@ func TestAlignmentAtVertexLimitIsStored(t *testing.T) {
 		coordinates[index] = fmt.Sprintf("[-99.1312345,%.7f]", 19.43+float64(index)*1e-7)
 	}
 
-	fixture.save(`{"type": "LineString", "coordinates": [`+strings.Join(coordinates, ",")+`]}`, nil).RequireSuccess()
+	fixture.saveAlignment(`{"type": "LineString", "coordinates": [`+strings.Join(coordinates, ",")+`]}`, nil).RequireSuccess()
 
-	require.InDelta(t, 3*alignment.MaxVertexCount, len(fixture.get().Vertices), 1000)
+	require.InDelta(t, 3*alignment.MaxVertexCount, len(fixture.getAlignment().Vertices), 1000)
 }
 
 func TestDeletedAlignmentIsNotFound(t *testing.T) {
 	t.Parallel()
 	fixture := newAlignmentFixture(t)
-	fixture.save(singleRoadFile, nil).RequireSuccess()
+	fixture.saveAlignment(singleRoadFile, nil).RequireSuccess()
 
 	project := apitest.Decode[model.Project](fixture.admin.Delete(fixture.path))
 

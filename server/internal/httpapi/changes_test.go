@@ -137,7 +137,7 @@ func TestFeedRequestReportsLastSyncAndPendingCount(t *testing.T) {
 	}
 }
 
-func TestReaderBesideSixteenWritersMissesNothing(t *testing.T) {
+func TestFeedMissesNoChangeOfConcurrentWriters(t *testing.T) {
 	f := newRecordFixture(t)
 	const writerCount, roundCount = 16, 8
 	var writers sync.WaitGroup
@@ -152,7 +152,7 @@ func TestReaderBesideSixteenWritersMissesNothing(t *testing.T) {
 				case 1:
 					f.saveCatalogItems(model.CatalogItemInput{Code: fmt.Sprint(writerIndex, "-", round), Label: "Item"}).RequireSuccess()
 				default:
-					f.supervisor.Approve(decodeRecord(f.edit(draft, f.newInput())))
+					f.supervisor.Approve(decodeRecord(f.editRecord(draft, f.newInput())))
 				}
 			}
 		})

@@ -41,14 +41,14 @@ func (f *recordFixture) getDeliverable(deliverableID model.ID) model.Deliverable
 	return apitest.Decode[model.DeliverableJob](f.supervisor.Get("/deliverables/" + deliverableID))
 }
 
-// generate returns the finished deliverable of every record but the drafts.
-func (f *recordFixture) generate(format model.DeliverableFormat) model.DeliverableJob {
+// generateDeliverable returns the finished deliverable of every record but the drafts.
+func (f *recordFixture) generateDeliverable(format model.DeliverableFormat) model.DeliverableJob {
 	job := f.queueDeliverable(f.newDeliverableInput(format))
 	f.server.RunDueJobs()
 	return f.getDeliverable(job.ID)
 }
 
-func (f *recordFixture) download(job model.DeliverableJob) []byte {
+func (f *recordFixture) downloadFile(job model.DeliverableJob) []byte {
 	return f.supervisor.Get("/files/" + *job.FileKey).RequireSuccess().Body
 }
 

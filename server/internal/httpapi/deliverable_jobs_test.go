@@ -89,7 +89,7 @@ func TestRecordDeletedWhileRenderingIsNotPublished(t *testing.T) {
 	f.interruptRendering(t, func() { f.agent.Delete("/records/" + draft.ID).RequireSuccess() })
 	f.server.RunDueJobs()
 
-	assert.Contains(t, reporttest.ParsePDF(t, f.download(f.getDeliverable(input.ID))).Text(), "1 record · 0 photos")
+	assert.Contains(t, reporttest.ParsePDF(t, f.downloadFile(f.getDeliverable(input.ID))).Text(), "1 record · 0 photos")
 	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
 }
 
@@ -104,7 +104,7 @@ func TestJobOfAKilledWorkerEndsInOneCorrectFileAfterItsLease(t *testing.T) {
 	f.server.Clock.Advance(simulatedLease)
 	f.server.RunDueJobs()
 
-	assert.Equal(t, []int{0, 2}, reporttest.ParsePDF(t, f.download(f.getDeliverable(job.ID))).CountImagesByPage())
+	assert.Equal(t, []int{0, 2}, reporttest.ParsePDF(t, f.downloadFile(f.getDeliverable(job.ID))).CountImagesByPage())
 	assert.Len(t, f.listProjectFiles(t, "deliverables"), 1)
 }
 
@@ -222,7 +222,7 @@ func TestRecordEditedOutOfTheFiltersBeforeRenderingFailsTheJob(t *testing.T) {
 
 	correction := f.newInput()
 	correction.Values["severity"] = apitest.Choose("low")
-	f.edit(record, correction).RequireSuccess()
+	f.editRecord(record, correction).RequireSuccess()
 
 	f.requireJobFailure(t, job.ID, model.ProblemCodeRecordsChanged)
 }
@@ -237,5 +237,5 @@ func TestRecordReviewedBeforeRenderingIsPrintedWithItsNewStatus(t *testing.T) {
 	f.supervisor.Return(record, "Measure it again")
 	f.server.RunDueJobs()
 
-	assert.Contains(t, reporttest.ParsePDF(t, f.download(f.getDeliverable(job.ID))).Text(), "Measure it again")
+	assert.Contains(t, reporttest.ParsePDF(t, f.downloadFile(f.getDeliverable(job.ID))).Text(), "Measure it again")
 }

@@ -24,10 +24,10 @@ func TestAcceptance9PDFHasEachRecordsPhotosInACaptionedGrid(t *testing.T) {
 		f.submitWithPhotos(4, 4)
 	}
 
-	job := f.generate(model.DeliverableFormatPdf)
+	job := f.generateDeliverable(model.DeliverableFormatPdf)
 
 	require.Equal(t, model.DeliverableStatusDone, job.Status)
-	file := reporttest.ParsePDF(t, f.download(job))
+	file := reporttest.ParsePDF(t, f.downloadFile(job))
 	require.Equal(t, []int{0, 4, 4, 4}, file.CountImagesByPage())
 	for _, page := range file.Pages[1:] {
 		topLeft, topRight, bottomLeft := page.Images[0], page.Images[1], page.Images[2]
@@ -43,9 +43,9 @@ func TestAcceptance10KMLSkipsAndCountsTheRecordWithoutCoordinates(t *testing.T) 
 	f.submitWithPhotos(0, 0)
 	f.agent.CreateRecord(f.newInput())
 
-	job := f.generate(model.DeliverableFormatKml)
+	job := f.generateDeliverable(model.DeliverableFormatKml)
 
-	assert.Len(t, reporttest.ParseKML(t, f.download(job))[0].Placemarks, 2)
+	assert.Len(t, reporttest.ParseKML(t, f.downloadFile(job))[0].Placemarks, 2)
 	assert.Equal(t, []model.DeliverableNote{{Code: model.DeliverableNoteCodeRecordsWithoutCoordinates, Count: 1}}, job.Notes)
 }
 
@@ -53,7 +53,7 @@ func TestPhotosThatHaveNotArrivedAreCountedInTheJobNote(t *testing.T) {
 	f := newRecordFixture(t)
 	f.supervisor.Approve(f.submitWithPhotos(7, 3))
 
-	job := f.generate(model.DeliverableFormatPdf)
+	job := f.generateDeliverable(model.DeliverableFormatPdf)
 
 	assert.Equal(t, []model.DeliverableNote{{Code: model.DeliverableNoteCodeMissingPhotos, Count: 4}}, job.Notes)
 }
@@ -63,7 +63,7 @@ func TestPhotoWithAnEXIFRotationIsUprightInThePDF(t *testing.T) {
 	f.jpeg = imagingtest.AddOrientation(f.jpeg, 6)
 	f.submitWithPhotos(1, 1)
 
-	image := reporttest.ParsePDF(t, f.download(f.generate(model.DeliverableFormatPdf))).Pages[1].Images[0]
+	image := reporttest.ParsePDF(t, f.downloadFile(f.generateDeliverable(model.DeliverableFormatPdf))).Pages[1].Images[0]
 
 	assert.Equal(t, []int{480, 640}, []int{image.PixelWidth, image.PixelHeight})
 }
@@ -76,7 +76,7 @@ func TestFullPagePhotoUsesALargerRendition(t *testing.T) {
 	f.jpeg = imagingtest.EncodeJPEG(t, imagingtest.NewImage(1920, 1080, imagingtest.Decode(t, f.jpeg).At(0, 0)))
 	f.submitWithPhotos(1, 1)
 
-	image := reporttest.ParsePDF(t, f.download(f.generate(model.DeliverableFormatPdf))).Pages[1].Images[0]
+	image := reporttest.ParsePDF(t, f.downloadFile(f.generateDeliverable(model.DeliverableFormatPdf))).Pages[1].Images[0]
 
 	assert.Equal(t, 1440, image.PixelWidth)
 }
@@ -90,8 +90,8 @@ func TestQueryPDFAndXLSXAgreeOnAQuantityTotal(t *testing.T) {
 	}
 
 	query := apitest.Decode[model.QueryResult](f.supervisor.Post("/queries/run", model.QueryRequest{ProjectID: f.projectID, IncludeAggregates: new(true)}))
-	summary := reporttest.ParsePDF(t, f.download(f.generate(model.DeliverableFormatPdf))).Pages[0].Text
-	workbook, err := excelize.OpenReader(bytes.NewReader(f.download(f.generate(model.DeliverableFormatXlsx))))
+	summary := reporttest.ParsePDF(t, f.downloadFile(f.generateDeliverable(model.DeliverableFormatPdf))).Pages[0].Text
+	workbook, err := excelize.OpenReader(bytes.NewReader(f.downloadFile(f.generateDeliverable(model.DeliverableFormatXlsx))))
 	require.NoError(t, err)
 	rows, err := workbook.GetRows("Quantities")
 	require.NoError(t, err)
@@ -113,7 +113,7 @@ func TestSummaryNamesTheAgentAndCatalogValuesOfTheFilters(t *testing.T) {
 	f.queueDeliverable(input)
 	f.server.RunDueJobs()
 
-	assert.Contains(t, reporttest.ParsePDF(t, f.download(f.getDeliverable(input.ID))).Pages[0].Text, "Agent: Luis Mora Severity: Low, High")
+	assert.Contains(t, reporttest.ParsePDF(t, f.downloadFile(f.getDeliverable(input.ID))).Pages[0].Text, "Agent: Luis Mora Severity: Low, High")
 }
 
 func TestDeliverablePreviewCountsWhatIsIncludedAndLeftOut(t *testing.T) {
@@ -152,7 +152,7 @@ func TestDeliverableHoldsTheRecordsOfEveryBatch(t *testing.T) {
 	f := newRecordFixture(t)
 	f.storeRecords(t, f.newStoredRecords(210))
 
-	assert.Equal(t, 210, f.generate(model.DeliverableFormatXlsx).RecordCount)
+	assert.Equal(t, 210, f.generateDeliverable(model.DeliverableFormatXlsx).RecordCount)
 }
 
 func TestRepeatedDeliverableRequestsCreateOneJob(t *testing.T) {
@@ -174,7 +174,7 @@ func TestDeliverableKeepsTheRecordsOfItsCreation(t *testing.T) {
 	f.submitWithPhotos(0, 0)
 	f.server.RunDueJobs()
 
-	assert.Len(t, reporttest.ParseKML(t, f.download(f.getDeliverable(job.ID)))[0].Placemarks, 1)
+	assert.Len(t, reporttest.ParseKML(t, f.downloadFile(f.getDeliverable(job.ID)))[0].Placemarks, 1)
 }
 
 func TestDeliverableKeepsThePeriodOfItsCreation(t *testing.T) {
@@ -189,7 +189,7 @@ func TestDeliverableKeepsThePeriodOfItsCreation(t *testing.T) {
 	f.server.RunDueJobs()
 
 	job := f.getDeliverable(input.ID)
-	assert.Len(t, reporttest.ParseKML(t, f.download(job))[0].Placemarks, 1)
+	assert.Len(t, reporttest.ParseKML(t, f.downloadFile(job))[0].Placemarks, 1)
 	assert.Contains(t, job.Files[0].Name, "_Pothole_2026-03-04_2026-03-10.kml")
 }
 
@@ -224,7 +224,7 @@ func TestAgentCannotReadAJobByRepeatingItsRequest(t *testing.T) {
 func TestDeletingADeliverableRemovesItsFilesAndLinks(t *testing.T) {
 	f := newRecordFixture(t)
 	f.submitWithPhotos(0, 0)
-	job := f.generate(model.DeliverableFormatKml)
+	job := f.generateDeliverable(model.DeliverableFormatKml)
 	sharePath := f.getSharePath(job)
 
 	f.supervisor.Delete("/deliverables/" + job.ID).RequireSuccess()

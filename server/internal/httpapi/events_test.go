@@ -65,7 +65,7 @@ func TestSocketReportsAChangeMadeOnAnotherInstance(t *testing.T) {
 	require.Empty(t, readEventsUntil(t, socket, user.CreateProject().ID))
 }
 
-func TestSocketTellsAUserOfTheirInvitation(t *testing.T) {
+func TestSocketReportsAnInvitationToItsRecipient(t *testing.T) {
 	t.Parallel()
 	server, admin, projectID := startProject(t)
 	user := server.Register("Luis Mora")

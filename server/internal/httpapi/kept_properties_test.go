@@ -53,7 +53,7 @@ func TestCatalogEditKeepsTheName(t *testing.T) {
 	assert.Equal(t, []string{f.catalog.Name, "New"}, []string{result.Catalog.Name, result.Items[0].Label})
 }
 
-func TestCatalogEditWritesItsItemsWhateverItKeeps(t *testing.T) {
+func TestCatalogItemsAreWrittenEvenWhenNamedInKeep(t *testing.T) {
 	f := newRecordFixture(t)
 	input := model.CatalogInput{ProjectID: f.projectID, Name: f.catalog.Name, Items: newCatalogItems(1)}
 

@@ -41,7 +41,7 @@ func TestResubmissionOfLongestTextsFitsTheDatabasePacket(t *testing.T) {
 	returned := f.supervisor.Return(f.agent.CreateRecord(input), "Again")
 	*text = strings.Repeat(">", rules.MaxTextLength)
 
-	f.edit(returned, input).RequireSuccess()
+	f.editRecord(returned, input).RequireSuccess()
 }
 
 func TestRecordWithMostChoicesFitsTheDatabasePacket(t *testing.T) {

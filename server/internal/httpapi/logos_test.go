@@ -22,7 +22,7 @@ func TestUploadedLogosAreInThePDFHeader(t *testing.T) {
 	f.uploadLogo("contractor", f.jpeg).RequireSuccess()
 	f.uploadLogo("client", f.jpeg).RequireSuccess()
 
-	assert.Equal(t, []int{2, 2}, reporttest.ParsePDF(t, f.download(f.generate(model.DeliverableFormatPdf))).CountImagesByPage())
+	assert.Equal(t, []int{2, 2}, reporttest.ParsePDF(t, f.downloadFile(f.generateDeliverable(model.DeliverableFormatPdf))).CountImagesByPage())
 }
 
 func TestLogoIsServedToMembersOnly(t *testing.T) {

@@ -74,7 +74,7 @@ func TestSaveReportsOnlyPhotosThatAreMissing(t *testing.T) {
 	draft := f.agent.CreateRecord(input)
 	f.agent.UploadPhoto(draft.ID, input.Photos[0].ID, f.jpeg).RequireSuccess()
 
-	result := apitest.Decode[model.RecordResult](f.edit(draft, input))
+	result := apitest.Decode[model.RecordResult](f.editRecord(draft, input))
 
 	assert.Equal(t, []model.ID{input.Photos[1].ID}, result.MissingPhotoIds)
 }
@@ -195,14 +195,14 @@ func TestPhotoIDCannotBeReusedForAnotherFile(t *testing.T) {
 	returned := f.supervisor.Return(f.agent.CreateRecord(input), "Again")
 	input.Photos[0].Sha256 = strings.Repeat("0", 64)
 
-	f.edit(returned, input).RequireFieldError("values.photos", model.FieldErrorCodeDuplicate)
+	f.editRecord(returned, input).RequireFieldError("values.photos", model.FieldErrorCodeDuplicate)
 }
 
 func TestPhotoRemovedFromRecordIsKept(t *testing.T) {
 	f := newRecordFixture(t)
 	record, upload := f.createRecordWithPhoto(f.jpeg)
 
-	f.edit(f.supervisor.Return(record, "Wrong photo"), f.newInput()).RequireSuccess()
+	f.editRecord(f.supervisor.Return(record, "Wrong photo"), f.newInput()).RequireSuccess()
 
 	assert.Equal(t, f.jpeg, f.supervisor.Get(getFilePath(upload)).Body)
 }
@@ -280,7 +280,7 @@ func TestUploadOfMemberRemovedMeanwhileIsRejected(t *testing.T) {
 func TestPhotoRemovedFromRecordBeforeItsUploadIsKept(t *testing.T) {
 	f := newRecordFixture(t)
 	draft := f.createDraftWithPhoto()
-	f.edit(draft, f.newDraftInput()).RequireSuccess()
+	f.editRecord(draft, f.newDraftInput()).RequireSuccess()
 
 	upload := f.agent.UploadPhoto(draft.ID, draft.Photos[0].ID, f.jpeg)
 

@@ -49,7 +49,7 @@ func TestVersionCannotUseCatalogOfAnotherProject(t *testing.T) {
 	field := f.version.Fields[0]
 	field.CatalogID = new(f.admin.CreateCatalog(otherProjectID, "Other").ID)
 
-	f.publish(model.NewID(), nil, field).RequireFieldError("fields.severity.catalogId", model.FieldErrorCodeInvalid)
+	f.publishVersion(model.NewID(), nil, field).RequireFieldError("fields.severity.catalogId", model.FieldErrorCodeInvalid)
 }
 
 func TestRecordCannotListPhotoOfAnotherRecord(t *testing.T) {

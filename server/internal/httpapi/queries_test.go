@@ -68,7 +68,7 @@ func TestQueryFollowsEditOfRecord(t *testing.T) {
 	f := newRecordFixture(t)
 	input := f.newInput()
 	input.Values["severity"] = apitest.Choose("low")
-	f.edit(f.agent.CreateRecord(f.newDraftInput()), input).RequireSuccess()
+	f.editRecord(f.agent.CreateRecord(f.newDraftInput()), input).RequireSuccess()
 
 	for code, expectedCount := range map[string]int{"high": 0, "low": 1} {
 		filters := model.QueryFilters{CatalogValues: &[]model.CatalogFilter{{FieldKey: "severity", Codes: []string{code}}}}

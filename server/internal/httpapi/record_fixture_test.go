@@ -78,8 +78,8 @@ func (f *recordFixture) getAgentActor() model.Actor {
 	return model.Actor{UserID: f.agent.User.ID, DisplayName: f.agent.User.DisplayName}
 }
 
-// edit sends input as the agent's edit of the copy record.
-func (f *recordFixture) edit(record model.Record, input model.RecordInput) apitest.Response {
+// editRecord sends input as the agent's edit of the copy record.
+func (f *recordFixture) editRecord(record model.Record, input model.RecordInput) apitest.Response {
 	input.UpdatedAt = &record.UpdatedAt
 	return f.agent.Put("/records/"+record.ID, input)
 }

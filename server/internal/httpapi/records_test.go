@@ -31,8 +31,8 @@ func TestRecordNumberIsAssignedAtFirstSubmission(t *testing.T) {
 	f := newRecordFixture(t)
 	draft := f.agent.CreateRecord(f.newDraftInput())
 	first := f.agent.CreateRecord(f.newInput())
-	second := decodeRecord(f.edit(draft, f.newInput()))
-	resubmitted := decodeRecord(f.edit(f.supervisor.Return(first, "Again"), f.newInput()))
+	second := decodeRecord(f.editRecord(draft, f.newInput()))
+	resubmitted := decodeRecord(f.editRecord(f.supervisor.Return(first, "Again"), f.newInput()))
 
 	assert.Nil(t, draft.RecordNumber)
 	assert.Equal(t, []int{1, 2, 1}, []int{*first.RecordNumber, *second.RecordNumber, *resubmitted.RecordNumber})
@@ -116,7 +116,7 @@ func TestRecordCannotMoveToAnotherVersion(t *testing.T) {
 	input := f.newInput()
 	input.TemplateVersionID = f.admin.PublishVersion(f.version.TemplateID, f.version.Fields...).ID
 
-	f.edit(draft, input).RequireFieldError("templateVersionId", model.FieldErrorCodeInvalid)
+	f.editRecord(draft, input).RequireFieldError("templateVersionId", model.FieldErrorCodeInvalid)
 }
 
 func TestConcurrentReplaysCreateOneRecord(t *testing.T) {
@@ -144,9 +144,9 @@ func TestReplayReturnsOriginalOutcomeAfterReview(t *testing.T) {
 func TestStaleEditIsConflictWithServerCopy(t *testing.T) {
 	f := newRecordFixture(t)
 	draft := f.agent.CreateRecord(f.newDraftInput())
-	current := decodeRecord(f.edit(draft, f.newDraftInput()))
+	current := decodeRecord(f.editRecord(draft, f.newDraftInput()))
 
-	problem := f.edit(draft, f.newDraftInput()).RequireProblem(model.ProblemCodeConflict)
+	problem := f.editRecord(draft, f.newDraftInput()).RequireProblem(model.ProblemCodeConflict)
 
 	assert.Equal(t, &current, problem.Record)
 }
@@ -155,7 +155,7 @@ func TestOneOfConcurrentEditsWins(t *testing.T) {
 	f := newRecordFixture(t)
 	draft := f.agent.CreateRecord(f.newDraftInput())
 
-	statusCodes := callConcurrently(4, func(int) int { return f.edit(draft, f.newDraftInput()).StatusCode })
+	statusCodes := callConcurrently(4, func(int) int { return f.editRecord(draft, f.newDraftInput()).StatusCode })
 
 	assert.ElementsMatch(t, []int{http.StatusOK, http.StatusConflict, http.StatusConflict, http.StatusConflict}, statusCodes)
 }
@@ -165,15 +165,15 @@ func TestUpdatedAtIncreasesWhenServerClockGoesBack(t *testing.T) {
 	draft := f.agent.CreateRecord(f.newDraftInput())
 	f.server.Clock.Advance(-time.Hour)
 
-	assert.True(t, decodeRecord(f.edit(draft, f.newDraftInput())).UpdatedAt.After(draft.UpdatedAt))
+	assert.True(t, decodeRecord(f.editRecord(draft, f.newDraftInput())).UpdatedAt.After(draft.UpdatedAt))
 }
 
 func TestSubmittedAndApprovedRecordsAreLocked(t *testing.T) {
 	f := newRecordFixture(t)
 	submitted := f.agent.CreateRecord(f.newInput())
-	f.edit(submitted, f.newInput()).RequireProblem(model.ProblemCodeRecordLocked)
+	f.editRecord(submitted, f.newInput()).RequireProblem(model.ProblemCodeRecordLocked)
 
-	f.edit(f.supervisor.Approve(submitted), f.newDraftInput()).RequireProblem(model.ProblemCodeRecordLocked)
+	f.editRecord(f.supervisor.Approve(submitted), f.newDraftInput()).RequireProblem(model.ProblemCodeRecordLocked)
 }
 
 func TestOfflineRecordKeepsDeviceTime(t *testing.T) {
@@ -207,7 +207,7 @@ func TestWrongDeviceClocksCauseNoConflict(t *testing.T) {
 		input := f.newDraftInput()
 		input.CreatedAt = time.Date(year, time.March, 1, 0, 0, 0, 0, time.UTC)
 		input.Km = new(float64(year))
-		record = decodeRecord(f.edit(record, input))
+		record = decodeRecord(f.editRecord(record, input))
 	}
 
 	assert.Equal(t, new(2001.0), record.Km)
@@ -217,7 +217,7 @@ func TestRecordThatServerLacksIsCreated(t *testing.T) {
 	f := newRecordFixture(t)
 	lost := model.Record{ID: model.NewID(), UpdatedAt: f.server.Clock.Now()}
 
-	assert.Equal(t, lost.ID, decodeRecord(f.edit(lost, f.newInput())).ID)
+	assert.Equal(t, lost.ID, decodeRecord(f.editRecord(lost, f.newInput())).ID)
 }
 
 func TestDeletedDraftIsNotCreatedAgain(t *testing.T) {
@@ -225,13 +225,13 @@ func TestDeletedDraftIsNotCreatedAgain(t *testing.T) {
 	draft := f.agent.CreateRecord(f.newDraftInput())
 	f.agent.Delete("/records/" + draft.ID).RequireSuccess()
 
-	f.edit(draft, f.newInput()).RequireProblem(model.ProblemCodeNotFound)
+	f.editRecord(draft, f.newInput()).RequireProblem(model.ProblemCodeNotFound)
 }
 
 func TestDraftEditedOnAnotherDeviceIsNotDeleted(t *testing.T) {
 	f := newRecordFixture(t)
 	draft := f.agent.CreateRecord(f.newDraftInput())
-	f.edit(draft, f.newDraftInput()).RequireSuccess()
+	f.editRecord(draft, f.newDraftInput()).RequireSuccess()
 
 	f.agent.Delete("/records/" + draft.ID + "?updatedAt=" + draft.UpdatedAt.Format(time.RFC3339Nano)).RequireProblem(model.ProblemCodeConflict)
 }

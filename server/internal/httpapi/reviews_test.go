@@ -25,7 +25,7 @@ func TestSavingReturnedRecordKeepsItReturned(t *testing.T) {
 	f := newRecordFixture(t)
 	returned := f.supervisor.Return(f.agent.CreateRecord(f.newInput()), "Add a photo")
 
-	saved := decodeRecord(f.edit(returned, f.newDraftInput()))
+	saved := decodeRecord(f.editRecord(returned, f.newDraftInput()))
 
 	assert.Equal(t, model.RecordStatusReturned, saved.Status)
 	assert.Equal(t, new("Add a photo"), saved.ReturnComment)
@@ -36,7 +36,7 @@ func TestResubmissionClearsReview(t *testing.T) {
 	f := newRecordFixture(t)
 	returned := f.supervisor.Return(f.agent.CreateRecord(f.newInput()), "Add a photo")
 
-	resubmitted := decodeRecord(f.edit(returned, f.newInput()))
+	resubmitted := decodeRecord(f.editRecord(returned, f.newInput()))
 
 	assert.Nil(t, resubmitted.ReturnComment)
 	assert.Nil(t, resubmitted.ReviewerName)
@@ -46,7 +46,7 @@ func TestResubmissionClearsReview(t *testing.T) {
 func TestReviewOfChangedRecordIsRejected(t *testing.T) {
 	f := newRecordFixture(t)
 	seen := f.agent.CreateRecord(f.newInput())
-	current := decodeRecord(f.edit(f.admin.Return(seen, "Again"), f.newInput()))
+	current := decodeRecord(f.editRecord(f.admin.Return(seen, "Again"), f.newInput()))
 	input := model.ReviewInput{Decision: model.ReviewInputDecisionApprove, UpdatedAt: seen.UpdatedAt}
 
 	problem := f.supervisor.Post("/records/"+seen.ID+"/review", input).RequireProblem(model.ProblemCodeConflict)
@@ -87,13 +87,13 @@ func TestAuthorCannotUndoExclusionByEditing(t *testing.T) {
 	returned := f.supervisor.Return(f.agent.CreateRecord(f.newInput()), "Again")
 	f.supervisor.Exclude(returned.ID, "Duplicate")
 
-	assert.Equal(t, new("Duplicate"), decodeRecord(f.edit(returned, f.newInput())).ExclusionReason)
+	assert.Equal(t, new("Duplicate"), decodeRecord(f.editRecord(returned, f.newInput())).ExclusionReason)
 }
 
 func TestHistoryListsEveryEventWithActorAndComment(t *testing.T) {
 	f := newRecordFixture(t)
 	returned := f.supervisor.Return(f.agent.CreateRecord(f.newInput()), "Add a photo")
-	record := f.admin.Approve(decodeRecord(f.edit(returned, f.newInput())))
+	record := f.admin.Approve(decodeRecord(f.editRecord(returned, f.newInput())))
 	f.supervisor.Exclude(record.ID, "Duplicate")
 	f.supervisor.Put("/records/"+record.ID+"/exclusion", model.ExclusionInput{}).RequireSuccess()
 
@@ -119,12 +119,12 @@ func TestHistoryComparesResubmissionWithPreviousSubmission(t *testing.T) {
 	returned := f.supervisor.Return(f.agent.CreateRecord(input), "Wrong km")
 	input = f.newDraftInput()
 	input.Km = new(13.0)
-	saved := decodeRecord(f.edit(returned, input))
+	saved := decodeRecord(f.editRecord(returned, input))
 	input = f.newInputWithPhoto(f.jpeg)
 	input.Km = new(13.0)
 	input.Values["note"] = model.FieldValue{Text: new("Deep")}
 
-	f.edit(saved, input).RequireSuccess()
+	f.editRecord(saved, input).RequireSuccess()
 
 	assert.Equal(t, &[]model.ValueChange{
 		{Field: "km", Before: &model.FieldValue{Number: new(12.345)}, After: &model.FieldValue{Number: new(13.0)}},
@@ -138,7 +138,7 @@ func TestRenamedCatalogItemIsNoChangeInHistory(t *testing.T) {
 	returned := f.supervisor.Return(f.agent.CreateRecord(f.newInput()), "Again")
 	f.saveCatalogItems(model.CatalogItemInput{Code: "high", Label: "Critical", Active: true}).RequireSuccess()
 
-	f.edit(returned, f.newInput()).RequireSuccess()
+	f.editRecord(returned, f.newInput()).RequireSuccess()
 
 	assert.Empty(t, *f.getHistory(returned.ID)[3].Changes)
 }

@@ -147,8 +147,8 @@ func TestRequestsAndLocalEventsWorkWhileRedisIsUnresponsive(t *testing.T) {
 func TestJobQueuedWithoutRedisRunsOnceAWorkerCanReachIt(t *testing.T) {
 	t.Parallel()
 	var redisURL string
-	rememberRedisURL := apitest.WithConfig(func(cfg *config.Config) { redisURL = cfg.RedisURL })
-	server := apitest.NewServer(t, apitest.WithoutWorker(), rememberRedisURL, withUnresponsiveRedis(t))
+	captureRedisURL := apitest.WithConfig(func(cfg *config.Config) { redisURL = cfg.RedisURL })
+	server := apitest.NewServer(t, apitest.WithoutWorker(), captureRedisURL, withUnresponsiveRedis(t))
 	sendCodeRequest(server, "ana@example.com").RequireSuccess()
 
 	server.StartInstance(apitest.WithConfig(func(cfg *config.Config) { cfg.RedisURL = redisURL }))

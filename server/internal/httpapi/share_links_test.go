@@ -22,8 +22,8 @@ const overAYear = 367 * oneDay
 func newSharedKML(t *testing.T, f *recordFixture) (job model.DeliverableJob, filePath, photoPath string) {
 	t.Helper()
 	f.submitWithPhotos(1, 1)
-	job = f.generate(model.DeliverableFormatKml)
-	description := reporttest.ParseKML(t, f.download(job))[0].Placemarks[0].Description
+	job = f.generateDeliverable(model.DeliverableFormatKml)
+	description := reporttest.ParseKML(t, f.downloadFile(job))[0].Placemarks[0].Description
 	return job, f.getSharePath(job), regexp.MustCompile(`/shared/[^"]+`).FindString(description)
 }
 
@@ -36,7 +36,7 @@ func TestShareLinkOpensEachFormatWithItsTypeAndName(t *testing.T) {
 		model.DeliverableFormatKml:  "application/vnd.google-earth.kml+xml",
 	}
 	for format, contentType := range contentTypes {
-		job := f.generate(format)
+		job := f.generateDeliverable(format)
 
 		response := f.server.Anonymous().Get(f.getSharePath(job)).RequireSuccess()
 
@@ -75,7 +75,7 @@ func TestShareTokenOpensNothingOfAnotherDeliverable(t *testing.T) {
 	f := newRecordFixture(t)
 	_, filePath, _ := newSharedKML(t, f)
 	otherRecord := f.submitWithPhotos(1, 1)
-	otherJob := f.generate(model.DeliverableFormatKml)
+	otherJob := f.generateDeliverable(model.DeliverableFormatKml)
 	tokenPath := getTokenPath(filePath)
 
 	for _, path := range []string{
@@ -90,9 +90,9 @@ func TestShareTokenOpensNothingOfAnotherDeliverable(t *testing.T) {
 func TestPhotoAddedToARecordLaterIsNotShared(t *testing.T) {
 	f := newRecordFixture(t)
 	record := f.supervisor.Return(f.submitWithPhotos(1, 1), "Retake the photo")
-	tokenPath := getTokenPath(f.getSharePath(f.generate(model.DeliverableFormatXlsx)))
+	tokenPath := getTokenPath(f.getSharePath(f.generateDeliverable(model.DeliverableFormatXlsx)))
 	input := f.newInputWithPhoto(f.jpeg)
-	f.edit(record, input).RequireSuccess()
+	f.editRecord(record, input).RequireSuccess()
 	f.agent.UploadPhoto(record.ID, input.Photos[0].ID, f.jpeg).RequireSuccess()
 
 	assert.Equal(t, http.StatusOK, f.server.Anonymous().Get(tokenPath+"/photos/"+record.Photos[0].ID).StatusCode)
@@ -166,7 +166,7 @@ func TestMembersKeepTheFileAfterARevocation(t *testing.T) {
 
 	f.supervisor.Delete("/deliverables/" + job.ID + "/link").RequireSuccess()
 
-	assert.Len(t, f.download(job), int(job.Files[0].SizeBytes))
+	assert.Len(t, f.downloadFile(job), int(job.Files[0].SizeBytes))
 }
 
 func TestMalformedFileKeyHasNoLink(t *testing.T) {

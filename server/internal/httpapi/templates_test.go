@@ -9,7 +9,7 @@ import (
 	"tramo/server/internal/model"
 )
 
-func (f *recordFixture) publish(versionID model.ID, baseVersionID *model.ID, fields ...model.Field) apitest.Response {
+func (f *recordFixture) publishVersion(versionID model.ID, baseVersionID *model.ID, fields ...model.Field) apitest.Response {
 	input := model.TemplateVersionInput{TemplateID: f.version.TemplateID, BaseVersionID: baseVersionID, Fields: append([]model.Field{}, fields...)}
 	return f.admin.Put("/template-versions/"+versionID, input)
 }
@@ -28,7 +28,7 @@ func TestPublishingAddsVersionAndClearsDraft(t *testing.T) {
 	input.DraftFields = new(f.version.Fields[:1])
 	f.admin.Put("/templates/"+f.version.TemplateID, input).RequireSuccess()
 
-	result := apitest.Decode[model.PublishResult](f.publish(model.NewID(), &f.version.ID, *input.DraftFields...))
+	result := apitest.Decode[model.PublishResult](f.publishVersion(model.NewID(), &f.version.ID, *input.DraftFields...))
 
 	assert.Equal(t, 2, result.TemplateVersion.Version)
 	assert.Equal(t, &result.TemplateVersion.ID, result.Template.CurrentVersionID)
@@ -38,9 +38,9 @@ func TestPublishingAddsVersionAndClearsDraft(t *testing.T) {
 
 func TestPublishingReportsVersionPublishedInBetween(t *testing.T) {
 	f := newRecordFixture(t)
-	f.publish(model.NewID(), &f.version.ID, f.version.Fields[:1]...).RequireSuccess()
+	f.publishVersion(model.NewID(), &f.version.ID, f.version.Fields[:1]...).RequireSuccess()
 
-	result := apitest.Decode[model.PublishResult](f.publish(model.NewID(), &f.version.ID, f.version.Fields[:2]...))
+	result := apitest.Decode[model.PublishResult](f.publishVersion(model.NewID(), &f.version.ID, f.version.Fields[:2]...))
 
 	assert.Equal(t, new(2), result.SupersededVersion)
 }
@@ -56,13 +56,13 @@ func TestConcurrentPublishesGetDistinctNumbers(t *testing.T) {
 func TestPublishedVersionCannotChange(t *testing.T) {
 	f := newRecordFixture(t)
 
-	f.publish(f.version.ID, nil, f.version.Fields[:1]...).RequireProblem(model.ProblemCodeConflict)
+	f.publishVersion(f.version.ID, nil, f.version.Fields[:1]...).RequireProblem(model.ProblemCodeConflict)
 }
 
 func TestResentVersionIsNotPublishedTwice(t *testing.T) {
 	f := newRecordFixture(t)
 
-	result := apitest.Decode[model.PublishResult](f.publish(f.version.ID, nil, f.version.Fields...))
+	result := apitest.Decode[model.PublishResult](f.publishVersion(f.version.ID, nil, f.version.Fields...))
 
 	assert.Equal(t, 1, result.Template.CurrentVersion)
 }
@@ -70,7 +70,7 @@ func TestResentVersionIsNotPublishedTwice(t *testing.T) {
 func TestPublishingValidatesFields(t *testing.T) {
 	f := newRecordFixture(t)
 
-	f.publish(model.NewID(), nil, model.Field{Key: "kind", Label: "Kind", Type: model.FieldTypeList}).
+	f.publishVersion(model.NewID(), nil, model.Field{Key: "kind", Label: "Kind", Type: model.FieldTypeList}).
 		RequireFieldError("fields.kind.catalogId", model.FieldErrorCodeCatalogRequired)
 }
 

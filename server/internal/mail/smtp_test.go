@@ -81,7 +81,7 @@ func TestSendReportsGreylistingAsTemporary(t *testing.T) {
 	require.NotErrorIs(t, err, mail.ErrRecipientRejected)
 }
 
-func TestSendReturnsWhenTheContextEndsOnASilentServer(t *testing.T) {
+func TestSendReturnsWhenTheContextEndsOnAnUnresponsiveServer(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	sender := startSMTPServer(t, func(*textproto.Conn) {
 		cancel()

@@ -9,7 +9,7 @@ import (
 	"tramo/server/internal/model"
 )
 
-func TestAggregatedValuesSurviveEncoding(t *testing.T) {
+func TestAggregatedValuesRoundTrip(t *testing.T) {
 	choice := rapid.Make[model.CatalogChoice]()
 	value := rapid.OneOf(
 		rapid.Map(rapid.Float64(), func(number float64) model.FieldValue { return model.FieldValue{Number: &number} }),

@@ -15,7 +15,7 @@ import (
 type valueRow struct{ Value string }
 
 func TestPipelineScansEachQueryIntoItsDestination(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 	var p store.Pipeline
 	var first, empty, last []valueRow
 	p.Exec(`DO 1`)
@@ -30,7 +30,7 @@ func TestPipelineScansEachQueryIntoItsDestination(t *testing.T) {
 }
 
 func TestPipelineKeepsItsOrderAcrossPackets(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 	var p store.Pipeline
 	var first, last []valueRow
 	p.List(&first, `SELECT ? AS value`, "first")
@@ -43,7 +43,7 @@ func TestPipelineKeepsItsOrderAcrossPackets(t *testing.T) {
 }
 
 func TestPipelineReportsAnErrorAtAnyIndex(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 	const queryCount = 2
 	for failingIndex := range queryCount + 1 {
 		t.Run(fmt.Sprint(failingIndex), func(t *testing.T) {
@@ -62,7 +62,7 @@ func TestPipelineReportsAnErrorAtAnyIndex(t *testing.T) {
 }
 
 func TestPipelineArgumentsStayText(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 	rapid.Check(t, func(rt *rapid.T) {
 		text := rapid.StringOf(rapid.RuneFrom([]rune("';\"\\?-#/* \n\x00añ"))).Draw(rt, "text")
 		var p store.Pipeline

@@ -36,7 +36,7 @@ func insertProject(t *testing.T, database *store.Store) model.ID {
 }
 
 func TestDeadlockedTransactionIsRetried(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 	firstID, secondID := insertProject(t, database), insertProject(t, database)
 	var attemptCount atomic.Int32
 	var firstLocks sync.WaitGroup
@@ -64,7 +64,7 @@ func TestDeadlockedTransactionIsRetried(t *testing.T) {
 }
 
 func TestCommitHookDoesNotRunAfterARollback(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 	errRejected := errors.New("rejected")
 	hasRun := false
 
@@ -78,7 +78,7 @@ func TestCommitHookDoesNotRunAfterARollback(t *testing.T) {
 }
 
 func TestTransactionReadsWhatOthersHaveCommitted(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 
 	err := database.Transact(t.Context(), func(tx *store.Tx) error {
 		_, err := tx.GetEpoch(t.Context())
@@ -91,7 +91,7 @@ func TestTransactionReadsWhatOthersHaveCommitted(t *testing.T) {
 }
 
 func TestReservedSequencesAreConsecutive(t *testing.T) {
-	database := openStore(t, apitest.BorrowDatabase(t))
+	database := openStore(t, apitest.AcquireDatabase(t))
 	projectID := insertProject(t, database)
 
 	require.NoError(t, database.Transact(t.Context(), func(tx *store.Tx) error {
