@@ -2,6 +2,7 @@ package report
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"tramo/server/internal/model"
@@ -57,8 +58,12 @@ func (r Record) GroupPhotos(fieldType model.FieldType) []PhotoGroup {
 // CountPhotos leaves signatures out.
 func (r Record) CountPhotos() int {
 	count := 0
-	for _, group := range r.GroupPhotos(model.FieldTypePhoto) {
-		count += len(group.Photos)
+	for _, photo := range r.Photos {
+		if slices.ContainsFunc(r.Fields, func(field model.Field) bool {
+			return field.Key == photo.FieldKey && field.Type == model.FieldTypePhoto
+		}) {
+			count++
+		}
 	}
 	return count
 }

@@ -3,6 +3,7 @@ package pdf
 import (
 	"fmt"
 	"unicode"
+	"unicode/utf8"
 
 	"golang.org/x/image/font"
 	"golang.org/x/image/font/sfnt"
@@ -43,7 +44,9 @@ type glyph struct {
 type typesetter struct {
 	fonts  [fontCount]*sfnt.Font
 	glyphs [fontCount]map[rune]glyph
-	buffer sfnt.Buffer
+	// asciiGlyphs saves the map lookup for most characters.
+	asciiGlyphs [fontCount][utf8.RuneSelf]glyph
+	buffer      sfnt.Buffer
 }
 
 func newTypesetter() (*typesetter, error) {
@@ -56,25 +59,38 @@ func newTypesetter() (*typesetter, error) {
 		result.fonts[id] = parsed
 		result.glyphs[id] = map[rune]glyph{}
 	}
+	for id := range fontCount {
+		for character := range rune(utf8.RuneSelf) {
+			result.asciiGlyphs[id][character] = result.selectGlyph(id, character)
+		}
+	}
 	return result, nil
 }
 
-// getGlyph tries preferred, then the fallback font, then the replacement character.
+// getGlyph caches the results of selectGlyph.
 func (t *typesetter) getGlyph(preferred fontID, character rune) glyph {
-	result, ok := t.glyphs[preferred][character]
-	if ok {
-		return result
+	if character < utf8.RuneSelf {
+		return t.asciiGlyphs[preferred][character]
 	}
+	result, ok := t.glyphs[preferred][character]
+	if !ok {
+		result = t.selectGlyph(preferred, character)
+		t.glyphs[preferred][character] = result
+	}
+	return result
+}
+
+// selectGlyph tries preferred, then the fallback font, then the replacement character.
+func (t *typesetter) selectGlyph(preferred fontID, character rune) glyph {
 	// Without shaping, right-to-left text would print reversed and say something else.
 	if !unicode.In(character, unicode.Arabic, unicode.Hebrew) {
-		if result, ok = t.findGlyph(preferred, character); !ok {
-			result, ok = t.findGlyph(fontFallback, character)
+		for _, id := range []fontID{preferred, fontFallback} {
+			if result, ok := t.findGlyph(id, character); ok {
+				return result
+			}
 		}
 	}
-	if !ok {
-		result, _ = t.findGlyph(fontFallback, unicode.ReplacementChar)
-	}
-	t.glyphs[preferred][character] = result
+	result, _ := t.findGlyph(fontFallback, unicode.ReplacementChar)
 	return result
 }
 

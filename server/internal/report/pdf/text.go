@@ -25,6 +25,9 @@ const (
 	baselineRatio   = 1.02
 )
 
+// initialRunCapacity holds a label, a time or a position without growing.
+const initialRunCapacity = 24
+
 // textRun is text in one font and style.
 type textRun struct {
 	text  []byte
@@ -80,20 +83,20 @@ func (p *paragraph) add(text string, style textStyle) *paragraph {
 	if text == "" {
 		return p
 	}
-	for lineIndex, line := range strings.Split(cleanText(text), "\n") {
-		if lineIndex > 0 || len(p.lines) == 0 {
+	needsNewLine := len(p.lines) == 0
+	for line := range strings.SplitSeq(cleanText(text), "\n") {
+		if needsNewLine {
 			p.lines = append(p.lines, textLine{fontSize: style.size})
 		}
-		for wordIndex, word := range strings.Split(line, " ") {
-			separator := ""
-			if wordIndex > 0 {
-				separator = " "
-			}
+		separator := ""
+		for word := range strings.SplitSeq(line, " ") {
 			if p.reserve(p.typesetter.measure(separator, style) + p.typesetter.measure(word, style)) {
 				p.appendCharacters(separator, style)
 			}
 			p.appendCharacters(word, style)
+			separator = " "
 		}
+		needsNewLine = true
 	}
 	return p
 }
@@ -136,7 +139,7 @@ func (p *paragraph) appendCharacters(text string, style textStyle) {
 		line := p.lastLine()
 		runStyle := textStyle{shape.font, style.size, style.color}
 		if last := len(line.runs) - 1; last < 0 || line.runs[last].style != runStyle || line.runs[last].endX != line.width {
-			line.runs = append(line.runs, textRun{style: runStyle, x: line.width})
+			line.runs = append(line.runs, textRun{text: make([]byte, 0, initialRunCapacity), style: runStyle, x: line.width})
 		}
 		line.width += advance
 		line.fontSize = max(line.fontSize, style.size)
