@@ -55,6 +55,35 @@ func (f *fixture) addRecordsWithPhotos(recordCount, photoCount int) {
 	}
 }
 
+var repairLabels = []string{"Before", "During", "After"}
+
+func newRepairFields() []model.Field {
+	var fields []model.Field
+	for _, label := range repairLabels {
+		fields = append(fields, reporttest.NewField(label, model.FieldTypePhoto))
+	}
+	return fields
+}
+
+// addRepairRecords adds a template with the fields of repairLabels, and records of it.
+func (f *fixture) addRepairRecords(recordCount, beforeCount, duringCount, afterCount int) {
+	version := f.AddTemplate("Pothole", newRepairFields()...)
+	for range recordCount {
+		record := f.AddRecord(version, nil)
+		for index, photoCount := range []int{beforeCount, duringCount, afterCount} {
+			f.AddPhotos(record, repairLabels[index], photoCount)
+		}
+	}
+}
+
+func (f *fixture) setAllPhotos(image []byte) {
+	for _, record := range f.Records {
+		for _, photo := range record.Photos {
+			f.photos[photo.ID] = image
+		}
+	}
+}
+
 func (f *fixture) addRecordWithValue(field model.Field, value model.FieldValue) *model.Record {
 	return f.AddRecord(f.AddTemplate("Pothole", field), model.FieldValues{field.Key: value})
 }

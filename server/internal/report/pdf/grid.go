@@ -9,9 +9,11 @@ import (
 )
 
 const (
-	gridGap = 10.0
-	// maxFieldColumnCount keeps photos wide enough to read when each field has a column.
-	maxFieldColumnCount = 4
+	gridGap        = 10.0
+	maxColumnCount = 3
+	// minFieldRowCount rows must be allowed on a page for each field to get a column. A single row
+	// leaves more than half of the page empty.
+	minFieldRowCount = 2
 	// To avoid a page break, frames shrink to a height of these ratios of their width. They shrink
 	// further to keep one record on its page than to share a page.
 	minOwnPageRatio    = 0.4
@@ -21,7 +23,7 @@ const (
 )
 
 // columnCountsByPhotosPerPage lists the grids that are tried. Landscape photos suit fewer columns.
-var columnCountsByPhotosPerPage = map[int][]int{1: {1}, 2: {1, 2}, 3: {1, 2}, 4: {2}, 5: {2, 3}, 6: {2, 3}}
+var columnCountsByPhotosPerPage = map[int][]int{1: {1}, 2: {1, 2}, 3: {1, 2, 3}, 4: {2}, 5: {2, 3}, 6: {2, 3}}
 
 // photoGrid holds the photos that remain to be drawn.
 type photoGrid struct {
@@ -33,13 +35,23 @@ type photoGrid struct {
 	trailerHeight float64
 }
 
-// newPhotoGrid gives each photo field a column, in field order, where photosPerPage allows.
+// newPhotoGrid gives each photo field a column where that fills the page. Otherwise the photos
+// follow each other in field order.
 func newPhotoGrid(record report.Record, photosPerPage int) photoGrid {
 	photosByField := listPhotosByField(record)
-	if count := len(photosByField); count > 1 && count <= min(photosPerPage, maxFieldColumnCount) {
+	if count := len(photosByField); count > 1 && count*minFieldRowCount <= photosPerPage && areColumnsBalanced(photosByField) {
 		return photoGrid{photosPerPage: photosPerPage, columns: photosByField}
 	}
 	return photoGrid{photosPerPage: photosPerPage, photos: slices.Concat(photosByField...)}
+}
+
+// areColumnsBalanced reports whether only the last row has empty cells.
+func areColumnsBalanced(columns [][]gridPhoto) bool {
+	minLength, maxLength := len(columns[0]), len(columns[0])
+	for _, column := range columns {
+		minLength, maxLength = min(minLength, len(column)), max(maxLength, len(column))
+	}
+	return maxLength-minLength <= 1
 }
 
 func listPhotosByField(record report.Record) [][]gridPhoto {
@@ -67,7 +79,12 @@ func (g *photoGrid) listColumnCounts() []int {
 	if g.columns != nil {
 		return []int{len(g.columns)}
 	}
-	return columnCountsByPhotosPerPage[g.photosPerPage]
+	columnCounts := columnCountsByPhotosPerPage[g.photosPerPage]
+	if last := len(columnCounts) - 1; columnCounts[last] == maxColumnCount && len(g.photos) < maxColumnCount {
+		// The narrowest frames would reduce these photos to thumbnails beside an empty column.
+		return columnCounts[:last]
+	}
+	return columnCounts
 }
 
 // peekRows returns the leading rows that hold at most maxPhotoCount photos. A nil cell is empty.
@@ -100,11 +117,30 @@ func (g *photoGrid) remove(drawn arrangement) {
 	}
 }
 
+// fitRemainingPhotos switches to a grid of larger photos when fewer than photosPerPage remain.
+func (g *photoGrid) fitRemainingPhotos() {
+	if count := g.count(); count < g.photosPerPage {
+		g.photosPerPage = count
+		g.photos, g.columns = append(g.photos, slices.Concat(g.columns...)...), nil
+	}
+}
+
 // arrangement is one way to fill the rest of a page.
 type arrangement struct {
 	rows       []gridRow
 	photoCount int
 	photoArea  float64
+}
+
+func (a arrangement) hasPhotoNarrowerThan(width float64) bool {
+	for _, row := range a.rows {
+		for _, cell := range row.cells {
+			if row.getPhotoSize(cell).width < width {
+				return true
+			}
+		}
+	}
+	return false
 }
 
 // drawPhotoGrid fills page after page, never with more than photosPerPage photos.
@@ -113,6 +149,7 @@ func (l *layout) drawPhotoGrid(grid photoGrid) {
 		best := l.selectArrangement(&grid)
 		if best.photoCount == 0 {
 			l.startPage()
+			grid.fitRemainingPhotos()
 			continue
 		}
 		for _, row := range best.rows {
@@ -127,6 +164,10 @@ func (l *layout) drawPhotoGrid(grid photoGrid) {
 func (l *layout) selectArrangement(grid *photoGrid) arrangement {
 	var best arrangement
 	for _, columnCount := range grid.listColumnCounts() {
+		// Frames that are narrower than every photo of best cannot improve on it.
+		if best.photoCount == grid.count() && !best.hasPhotoNarrowerThan(l.getColumnWidth(columnCount)) {
+			break
+		}
 		candidate := l.arrange(grid, columnCount)
 		if candidate.photoCount > best.photoCount || (candidate.photoCount == best.photoCount && candidate.photoArea > best.photoArea) {
 			best = candidate
@@ -141,7 +182,11 @@ func (l *layout) arrange(grid *photoGrid, columnCount int) arrangement {
 	hasSideCaption := columnCount == 1 && grid.photosPerPage > 1
 	var rows []gridRow
 	for _, photos := range grid.peekRows(columnCount, grid.photosPerPage-l.photoCount) {
-		rows = append(rows, l.newGridRow(photos, hasSideCaption, l.pageHeight()/rowsPerPage))
+		row := l.newGridRow(photos, hasSideCaption, l.pageHeight()/rowsPerPage)
+		if grid.columns == nil {
+			row.centerCells(columnCount)
+		}
+		rows = append(rows, row)
 	}
 
 	for ; len(rows) > 0; rows = rows[:len(rows)-1] {

@@ -48,9 +48,12 @@ type gridRow struct {
 	captionHeight        float64
 }
 
+func (l *layout) getColumnWidth(columnCount int) float64 {
+	return (l.width - gridGap*float64(columnCount-1)) / float64(columnCount)
+}
+
 func (l *layout) newGridRow(photos []*gridPhoto, hasSideCaption bool, maxHeight float64) gridRow {
-	columnCount := float64(len(photos))
-	row := gridRow{hasSideCaption: hasSideCaption, frameWidth: (l.width - gridGap*(columnCount-1)) / columnCount}
+	row := gridRow{hasSideCaption: hasSideCaption, frameWidth: l.getColumnWidth(len(photos))}
 	captionWidth := row.frameWidth
 	if hasSideCaption {
 		captionWidth = sideCaptionWidth
@@ -114,6 +117,14 @@ func (l *layout) buildCaption(item gridPhoto, maxWidth float64) *paragraph {
 	coordinates := l.locale.FormatCapturePosition(photo)
 	caption.addLine(l.locale.FormatCaptureTime(photo), styleCaption)
 	return caption.addSeparator(gapMedium, l.measure(coordinates, styleCaption)).add(coordinates, styleCaption)
+}
+
+// centerCells moves the cells of a row that has fewer than columnCount to the middle of the page.
+func (r gridRow) centerCells(columnCount int) {
+	offset := float64(columnCount-len(r.cells)) * (r.frameWidth + gridGap) / 2
+	for index := range r.cells {
+		r.cells[index].x += offset
+	}
 }
 
 func (r gridRow) height() float64 {

@@ -16,6 +16,19 @@ import (
 	"tramo/server/internal/report/reporttest"
 )
 
+var halfPageHeight = paperSizes[model.ReportSettingsPaperSizeLetter].height / 2
+
+// countPhotosByPage skips the pages without photos.
+func countPhotosByPage(file reporttest.PDF) []int {
+	return slices.DeleteFunc(file.CountImagesByPage(), func(count int) bool { return count == 0 })
+}
+
+// measureGridHeight returns the distance from the top of the first image to the bottom of the last.
+func measureGridHeight(page reporttest.Page) float64 {
+	first, last := page.Images[0], page.Images[len(page.Images)-1]
+	return first.Top - (last.Top - last.Height)
+}
+
 func TestPagesHoldPhotosPerPagePhotos(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
 		for photosPerPage := 1; photosPerPage <= 6; photosPerPage++ {
@@ -23,9 +36,7 @@ func TestPagesHoldPhotosPerPagePhotos(t *testing.T) {
 			f.addRecordsWithPhotos(1, 2*photosPerPage+1)
 			f.SetLayout(layout, photosPerPage)
 
-			counts := slices.DeleteFunc(f.render(t).CountImagesByPage(), func(count int) bool { return count == 0 })
-
-			assert.Equal(t, []int{photosPerPage, photosPerPage, 1}, counts)
+			assert.Equal(t, []int{photosPerPage, photosPerPage, 1}, countPhotosByPage(f.render(t)))
 		}
 	})
 }
@@ -36,9 +47,7 @@ func TestRecordsShareAPageWhileTheirPhotosFit(t *testing.T) {
 		f.addRecordsWithPhotos(3, 3)
 		f.SetLayout(layout, 6)
 
-		counts := slices.DeleteFunc(f.render(t).CountImagesByPage(), func(count int) bool { return count == 0 })
-
-		assert.Equal(t, []int{6, 3}, counts)
+		assert.Equal(t, []int{6, 3}, countPhotosByPage(f.render(t)))
 	})
 }
 
@@ -73,16 +82,6 @@ func TestPhotoLinksToItsFullSize(t *testing.T) {
 	assert.Equal(t, []string{reporttest.PhotoURLPrefix + f.Records[0].Photos[0].ID}, f.render(t).Pages[1].Links)
 }
 
-var repairLabels = []string{"Before", "During", "After"}
-
-func newRepairFields() []model.Field {
-	var fields []model.Field
-	for _, label := range repairLabels {
-		fields = append(fields, reporttest.NewField(label, model.FieldTypePhoto))
-	}
-	return fields
-}
-
 func TestEachPhotoFieldGetsAColumnInFieldOrder(t *testing.T) {
 	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
 		f := newFixture(t)
@@ -96,33 +95,100 @@ func TestEachPhotoFieldGetsAColumnInFieldOrder(t *testing.T) {
 			f.photos[photo.ID] = createJPEG(t, 64, 40+slices.Index(repairLabels, photo.FieldKey))
 		}
 
-		pages := f.render(t).Pages
+		file := f.render(t)
 
-		images := pages[len(pages)-1].Images
+		images := file.LastPage().Images
 		require.Len(t, images, 6)
 		for _, image := range images {
-			columnIndex := int((image.X + image.Width/2) / (612.0 / 3))
+			columnIndex := int((image.X + image.Width/2) / (file.Width / 3))
 			assert.Equal(t, 40+columnIndex, image.PixelHeight)
 		}
 	})
 }
 
-// addRepairRecords adds records in the table layout with one photo in each of three fields.
-func (f *fixture) addRepairRecords(recordCount int, image []byte) {
-	version := f.AddTemplate("Pothole", newRepairFields()...)
-	f.SetLayout(model.PdfLayoutTable, 6)
-	for range recordCount {
-		record := f.AddRecord(version, nil)
-		for index, label := range repairLabels {
-			f.AddPhotos(record, label, 1)
-			f.photos[record.Photos[index].ID] = image
+func TestRecordWithThreePhotoFieldsFillsItsPage(t *testing.T) {
+	images := map[string][]byte{"landscape": createJPEG(t, 64, 48), "portrait": createJPEG(t, 48, 64)}
+	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
+		for orientation, image := range images {
+			for photosPerPage := 3; photosPerPage <= 5; photosPerPage++ {
+				f := newFixture(t)
+				f.addRepairRecords(2, 1, 1, 1)
+				f.setAllPhotos(image)
+				f.SetLayout(layout, photosPerPage)
+
+				file := f.render(t)
+
+				assert.Greater(t, measureGridHeight(file.LastPage()), halfPageHeight, "%s at photosPerPage %d", orientation, photosPerPage)
+			}
 		}
+	})
+}
+
+func TestRecordWithSeveralPhotoFieldsHasPhotosPerPagePhotosOnAPage(t *testing.T) {
+	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
+		for photosPerPage, expectedCounts := range map[int][]int{3: {3, 3}, 4: {4, 2}, 5: {5, 1}} {
+			f := newFixture(t)
+			f.addRepairRecords(1, 2, 2, 2)
+			f.SetLayout(layout, photosPerPage)
+
+			assert.Equal(t, expectedCounts, countPhotosByPage(f.render(t)), "photosPerPage %d", photosPerPage)
+		}
+	})
+}
+
+func TestFieldsWithUnequalPhotoCountsFollowEachOtherInFieldOrder(t *testing.T) {
+	f := newFixture(t)
+	f.addRepairRecords(1, 4, 1, 1)
+	f.SetLayout(model.PdfLayoutCard, 6)
+
+	assert.Regexp(t, "Before 1/4 .* Before 4/4 .* During .* After", f.render(t).Pages[1].Text)
+}
+
+func TestThreePhotosStayOnThePageOfALongText(t *testing.T) {
+	f := newFixture(t)
+	record := f.AddRecord(
+		f.AddTemplate("Pothole", reporttest.NewField("Notes", model.FieldTypeText), reporttest.NewField("Damage", model.FieldTypePhoto)),
+		model.FieldValues{"Notes": {Text: new(strings.Repeat("crack\n", 32))}})
+	f.AddPhotos(record, "Damage", 3)
+
+	assert.Equal(t, []int{0, 3}, f.render(t).CountImagesByPage())
+}
+
+func TestRemainingPhotosOnTheLastPageArePrintedLarger(t *testing.T) {
+	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
+		f := newFixture(t)
+		f.addRecordsWithPhotos(1, 6)
+		f.SetLayout(layout, 4)
+
+		assert.Greater(t, measureGridHeight(f.render(t).LastPage()), halfPageHeight)
+	})
+}
+
+func TestOnlyPhotoOfARecordIsNotReducedToAThumbnail(t *testing.T) {
+	const minPhotoHeight = 1.75 * pointsPerInch
+	for photosPerPage := 1; photosPerPage <= 6; photosPerPage++ {
+		f := newFixture(t)
+		f.addRecordsWithPhotos(6, 1)
+		f.SetLayout(model.PdfLayoutPhotoSheet, photosPerPage)
+
+		assert.Greater(t, f.render(t).Pages[1].Images[0].Height, minPhotoHeight, "photosPerPage %d", photosPerPage)
 	}
+}
+
+func TestIncompleteRowIsCentered(t *testing.T) {
+	f := newFixture(t)
+	f.addRecordsWithPhotos(1, 3)
+
+	file := f.render(t)
+
+	lastImage := file.Pages[1].Images[2]
+	assert.InDelta(t, file.Width/2, lastImage.X+lastImage.Width/2, 0.1)
 }
 
 func TestAnnexStacksThreeLandscapePhotosInAColumnPerRecord(t *testing.T) {
 	f := newFixture(t)
-	f.addRepairRecords(3, createJPEG(t, 64, 48))
+	f.addRepairRecords(3, 1, 1, 1)
+	f.SetLayout(model.PdfLayoutTable, 6)
 
 	file := f.render(t)
 
@@ -130,22 +196,30 @@ func TestAnnexStacksThreeLandscapePhotosInAColumnPerRecord(t *testing.T) {
 	assert.Regexp(t, "No. 1 .* Before .* No. 2 .* Before .* No. 1 .* During .* No. 2 .* During", file.Pages[2].Text)
 }
 
+func TestAnnexPageWithOneRecordHasNoEmptyColumn(t *testing.T) {
+	renderLastPage := func(photosPerPage int) reporttest.Page {
+		f := newFixture(t)
+		f.addRepairRecords(3, 1, 1, 1)
+		f.SetLayout(model.PdfLayoutTable, photosPerPage)
+		return f.render(t).LastPage()
+	}
+
+	assert.Equal(t, renderLastPage(3).Images, renderLastPage(6).Images)
+}
+
 func TestAnnexFitsThreePairsOfPhotosOnAPage(t *testing.T) {
 	f := newFixture(t)
-	version := f.AddTemplate("Pothole", newRepairFields()...)
+	f.addRepairRecords(3, 1, 0, 1)
 	f.SetLayout(model.PdfLayoutTable, 6)
-	for range 3 {
-		record := f.AddRecord(version, nil)
-		f.AddPhotos(record, "Before", 1)
-		f.AddPhotos(record, "After", 1)
-	}
 
 	assert.Equal(t, []int{0, 0, 6}, f.render(t).CountImagesByPage())
 }
 
 func TestAnnexKeepsThreePortraitPhotosInARowPerRecord(t *testing.T) {
 	f := newFixture(t)
-	f.addRepairRecords(2, createJPEG(t, 48, 64))
+	f.addRepairRecords(2, 1, 1, 1)
+	f.setAllPhotos(createJPEG(t, 48, 64))
+	f.SetLayout(model.PdfLayoutTable, 6)
 
 	assert.Regexp(t, "No. 1 .* Before .* During .* After .* No. 2", f.render(t).Pages[2].Text)
 }

@@ -174,11 +174,7 @@ func TestTextLongerThanAPageContinuesUnderTheNameOfItsRecord(t *testing.T) {
 func TestLargeReportIsSplitBetweenRecordsIntoVolumesUnderTheLimit(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(5, 2)
-	for _, record := range f.Records {
-		for _, photo := range record.Photos {
-			f.photos[photo.ID] = append(createJPEG(t, 64, 48), make([]byte, 300_000)...)
-		}
-	}
+	f.setAllPhotos(append(createJPEG(t, 64, 48), make([]byte, 300_000)...))
 	f.options.MaxVolumeBytes = 2_000_000
 
 	volumes, _ := f.renderVolumes(t)

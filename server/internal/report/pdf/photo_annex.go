@@ -3,6 +3,7 @@ package pdf
 import (
 	"slices"
 
+	"tramo/server/internal/model"
 	"tramo/server/internal/report"
 )
 
@@ -23,14 +24,14 @@ func (l *layout) drawPhotoAnnex(section report.Section) {
 	l.add(bookmarkElement{title: l.locale.Photos, y: l.top, isNested: true})
 
 	photosPerPage := section.Template.PhotosPerPage
-	fieldColumnCount := 0
+	fieldCount := 0
 	for _, record := range records {
-		fieldColumnCount = max(fieldColumnCount, len(newPhotoGrid(record, photosPerPage).columns))
+		fieldCount = max(fieldCount, len(record.GroupPhotos(model.FieldTypePhoto)))
 	}
 	switch {
-	case fieldColumnCount == 0:
+	case fieldCount == 1 || fieldCount > photosPerPage:
 		l.drawPhotoGrid(photoGrid{photosPerPage: photosPerPage, photos: listNamedPhotos(records...)})
-	case fieldColumnCount == stackedPhotoCount && l.canStackPhotos(records):
+	case fieldCount == stackedPhotoCount && l.canStackPhotos(records):
 		l.drawRecordColumns(records, photosPerPage/stackedPhotoCount)
 	default:
 		l.composePages(records, photosPerPage, drawPageHeading, l.drawAnnexRecord)
@@ -57,9 +58,9 @@ func (l *layout) drawRecordColumns(records []report.Record, columnCount int) {
 		if !l.isPageEmpty {
 			l.startPage()
 		}
-		grid := photoGrid{photosPerPage: columnCount * stackedPhotoCount, columns: make([][]gridPhoto, columnCount)}
-		for index, record := range pageRecords {
-			grid.columns[index] = listNamedPhotos(record)
+		grid := photoGrid{photosPerPage: len(pageRecords) * stackedPhotoCount}
+		for _, record := range pageRecords {
+			grid.columns = append(grid.columns, listNamedPhotos(record))
 		}
 		l.drawPhotoGrid(grid)
 	}

@@ -60,6 +60,9 @@ func (p PDF) Text() string {
 	return strings.Join(texts, "\n")
 }
 
+// LastPage returns the last page.
+func (p PDF) LastPage() Page { return p.Pages[len(p.Pages)-1] }
+
 // CountImagesByPage returns the number of images on each page.
 func (p PDF) CountImagesByPage() []int {
 	counts := make([]int, len(p.Pages))
