@@ -25,13 +25,8 @@ func createRenditions(t *testing.T, data []byte) imaging.Renditions {
 	return renditions
 }
 
-func createWhiteJPEG(t *testing.T, width, height int) []byte {
-	t.Helper()
-	return imagingtest.EncodeJPEG(t, imagingtest.NewImage(width, height, color.White))
-}
-
 func TestReadHeaderReportsUprightDimensions(t *testing.T) {
-	data := imagingtest.AddOrientation(createWhiteJPEG(t, 80, 40), 6)
+	data := imagingtest.AddOrientation(imagingtest.CreateJPEG(t, 80, 40), 6)
 
 	header, err := imaging.ReadHeader(bytes.NewReader(data))
 
@@ -47,7 +42,7 @@ func TestReadHeaderRejectsOtherFormats(t *testing.T) {
 }
 
 func TestTruncatedJPEGIsInvalid(t *testing.T) {
-	data := createWhiteJPEG(t, 800, 600)
+	data := imagingtest.CreateJPEG(t, 800, 600)
 
 	_, err := imaging.CreateRenditions(t.Context(), bytes.NewReader(data[:len(data)/2]))
 
@@ -55,14 +50,14 @@ func TestTruncatedJPEGIsInvalid(t *testing.T) {
 }
 
 func TestRenditionsKeepTheAspectRatio(t *testing.T) {
-	renditions := createRenditions(t, createWhiteJPEG(t, 1440, 1920))
+	renditions := createRenditions(t, imagingtest.CreateJPEG(t, 1440, 1920))
 
 	assert.Equal(t, image.Pt(720, 960), imagingtest.Decode(t, renditions.Print).Bounds().Size())
 	assert.Equal(t, image.Pt(240, 320), imagingtest.Decode(t, renditions.Thumbnail).Bounds().Size())
 }
 
 func TestSmallPhotoIsNotEnlarged(t *testing.T) {
-	renditions := createRenditions(t, createWhiteJPEG(t, 200, 100))
+	renditions := createRenditions(t, imagingtest.CreateJPEG(t, 200, 100))
 
 	assert.Equal(t, image.Pt(200, 100), imagingtest.Decode(t, renditions.Print).Bounds().Size())
 }
@@ -137,7 +132,7 @@ func TestOrientedSampleFilesMatchTheUprightOne(t *testing.T) {
 }
 
 func TestWatermarkDarkensOnlyTheBottomEdge(t *testing.T) {
-	source := bytes.NewReader(createWhiteJPEG(t, 1000, 750))
+	source := bytes.NewReader(imagingtest.CreateJPEG(t, 1000, 750))
 
 	data, err := imaging.DrawWatermark(t.Context(), source, []string{"km 12+345", "1 Mar 2026 09:30"})
 
@@ -148,7 +143,7 @@ func TestWatermarkDarkensOnlyTheBottomEdge(t *testing.T) {
 }
 
 func TestWatermarkedPhotoHasNoEXIF(t *testing.T) {
-	source := bytes.NewReader(imagingtest.AddOrientation(createWhiteJPEG(t, 80, 40), 6))
+	source := bytes.NewReader(imagingtest.AddOrientation(imagingtest.CreateJPEG(t, 80, 40), 6))
 
 	data, err := imaging.DrawWatermark(t.Context(), source, []string{"km 12+345"})
 

@@ -19,7 +19,7 @@ const headerWidth = 10_000
 // createJPEGHeader returns a JPEG whose frame header, which follows EXIF data, claims the given height.
 func createJPEGHeader(t *testing.T, frameMarker byte, height uint16) []byte {
 	t.Helper()
-	data := imagingtest.AddOrientation(createWhiteJPEG(t, 8, 8), 1)
+	data := imagingtest.AddOrientation(imagingtest.CreateJPEG(t, 8, 8), 1)
 	frameOffset := bytes.Index(data, []byte{0xFF, 0xC0})
 	data[frameOffset+1] = frameMarker
 	binary.BigEndian.PutUint16(data[frameOffset+5:], height)

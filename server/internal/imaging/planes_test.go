@@ -9,7 +9,7 @@ import (
 	"pgregory.net/rapid"
 )
 
-func drawSize(t *rapid.T, label string, limit image.Point) image.Point {
+func generateSize(t *rapid.T, label string, limit image.Point) image.Point {
 	return image.Pt(rapid.IntRange(1, limit.X).Draw(t, label+" width"), rapid.IntRange(1, limit.Y).Draw(t, label+" height"))
 }
 
@@ -19,7 +19,7 @@ func newPlane(size image.Point) plane {
 
 func TestScalingKeepsAUniformColorAtAnySizeAndSubsampling(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
-		size := drawSize(t, "source", image.Pt(40, 40))
+		size := generateSize(t, "source", image.Pt(40, 40))
 		ratio := image.YCbCrSubsampleRatio(rapid.IntRange(0, int(image.YCbCrSubsampleRatio410)).Draw(t, "ratio"))
 		// The decoder pads an image to whole blocks, which stay black here.
 		source := image.NewYCbCr(image.Rect(0, 0, 48, 48), ratio).SubImage(image.Rectangle{Max: size}).(*image.YCbCr)
@@ -28,7 +28,7 @@ func TestScalingKeepsAUniformColorAtAnySizeAndSubsampling(t *testing.T) {
 			source.Y[source.YOffset(x, y)], source.Cb[source.COffset(x, y)], source.Cr[source.COffset(x, y)] = 255, 90, 200
 		}
 
-		scaled := scalePlanes(source, drawSize(t, "target", size))
+		scaled := scalePlanes(source, generateSize(t, "target", size))
 
 		for index := range scaled.Rect.Dx() * scaled.Rect.Dy() {
 			require.Equal(t, color.YCbCr{Y: 255, Cb: 90, Cr: 200}, scaled.YCbCrAt(index%scaled.Rect.Dx(), index/scaled.Rect.Dx()))
@@ -38,7 +38,7 @@ func TestScalingKeepsAUniformColorAtAnySizeAndSubsampling(t *testing.T) {
 
 func TestAverageQuadsEqualsAverageAreas(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
-		size := drawSize(t, "target", image.Pt(6, 6))
+		size := generateSize(t, "target", image.Pt(6, 6))
 		source, expected, actual := newPlane(size.Mul(2)), newPlane(size), newPlane(size)
 		source.samples = rapid.SliceOfN(rapid.Byte(), len(source.samples), len(source.samples)).Draw(t, "samples")
 

@@ -28,6 +28,12 @@ func EncodeJPEG(t testing.TB, source image.Image) []byte {
 	return output.Bytes()
 }
 
+// CreateJPEG returns a white JPEG file.
+func CreateJPEG(t testing.TB, width, height int) []byte {
+	t.Helper()
+	return EncodeJPEG(t, NewImage(width, height, color.White))
+}
+
 // Decode returns the pixels of a JPEG or PNG file.
 func Decode(t testing.TB, data []byte) image.Image {
 	t.Helper()

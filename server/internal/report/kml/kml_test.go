@@ -16,7 +16,7 @@ import (
 	"tramo/server/internal/report/reporttest"
 )
 
-func render(t *testing.T, builder *reporttest.Builder) []byte {
+func renderKML(t *testing.T, builder *reporttest.Builder) []byte {
 	t.Helper()
 	var output bytes.Buffer
 	require.NoError(t, kml.Render(&output, builder.Build(t)))
@@ -25,23 +25,15 @@ func render(t *testing.T, builder *reporttest.Builder) []byte {
 
 func renderPlacemark(t *testing.T, builder *reporttest.Builder) reporttest.Placemark {
 	t.Helper()
-	return reporttest.ParseKML(t, render(t, builder))[0].Placemarks[0]
+	return reporttest.ParseKML(t, renderKML(t, builder))[0].Placemarks[0]
 }
 
-func newBuilderWithValue(fieldType model.FieldType, value model.FieldValue) *reporttest.Builder {
+func TestPlacemarksAreGroupedByTemplate(t *testing.T) {
 	builder := reporttest.NewBuilder()
-	builder.AddRecord(builder.AddTemplate("Pothole", reporttest.NewField("Value", fieldType)), model.FieldValues{"Value": value})
-	return builder
-}
-
-func TestPlacemarksAreGroupedByTemplateAndSkipRecordsWithoutCoordinates(t *testing.T) {
-	builder := reporttest.NewBuilder()
-	pothole := builder.AddTemplate("Pothole")
-	builder.AddRecord(pothole, nil)
-	builder.AddRecord(pothole, nil).Lat = nil
+	builder.AddRecord(builder.AddTemplate("Pothole"), nil)
 	builder.AddRecord(builder.AddTemplate("Sign"), nil)
 
-	folders := reporttest.ParseKML(t, render(t, builder))
+	folders := reporttest.ParseKML(t, renderKML(t, builder))
 
 	require.Len(t, folders, 2)
 	assert.Equal(t, "Pothole", folders[0].Name)
@@ -49,38 +41,51 @@ func TestPlacemarksAreGroupedByTemplateAndSkipRecordsWithoutCoordinates(t *testi
 	assert.Equal(t, "Sign", folders[1].Name)
 }
 
-func TestPlacemarkIsNamedByTitleAndStyledByStatus(t *testing.T) {
+func TestRecordWithoutCoordinatesHasNoPlacemark(t *testing.T) {
+	builder := reporttest.NewBuilder()
+	version := builder.AddTemplate("Pothole")
+	builder.AddRecord(version, nil)
+	builder.AddRecord(version, nil).Lat = nil
+
+	assert.Len(t, reporttest.ParseKML(t, renderKML(t, builder))[0].Placemarks, 1)
+}
+
+func TestPlacemarkIsNamedByTitle(t *testing.T) {
+	builder := reporttest.NewBuilder()
+	builder.AddRecord(builder.AddTemplate("Pothole"), nil)
+
+	assert.Equal(t, "Pothole · No. 1 · km 12+345", renderPlacemark(t, builder).Name)
+}
+
+func TestPlacemarkIsStyledByStatus(t *testing.T) {
 	builder := reporttest.NewBuilder()
 	builder.AddRecord(builder.AddTemplate("Pothole"), nil).Status = model.RecordStatusReturned
 
-	placemark := renderPlacemark(t, builder)
-
-	assert.Equal(t, "Pothole · No. 1 · km 12+345", placemark.Name)
-	assert.Equal(t, "#returned", placemark.StyleURL)
+	assert.Equal(t, "#returned", renderPlacemark(t, builder).StyleURL)
 }
 
 func TestCoordinatesAreLongitudeFirstWithPointsInSpanish(t *testing.T) {
-	builder := newBuilderWithValue(model.FieldTypeText, model.FieldValue{})
+	builder := reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{})
 	builder.Project.ReportSettings.Language = model.LanguageEs
 
 	assert.Equal(t, "-99.13,19.43", renderPlacemark(t, builder).Coordinates)
 }
 
 func TestMarkupInTextStaysText(t *testing.T) {
-	placemark := renderPlacemark(t, newBuilderWithValue(model.FieldTypeText, model.FieldValue{Text: new("A & B <5 cm ]]>")}))
+	placemark := renderPlacemark(t, reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{Text: new("A & B <5 cm ]]>")}))
 
 	assert.Equal(t, "A & B <5 cm ]]>", placemark.GetValue("Value"))
 	assert.Contains(t, placemark.Description, "A &amp; B &lt;5 cm ]]&gt;")
 }
 
 func TestTextInAnyScriptIsIdentical(t *testing.T) {
-	placemark := renderPlacemark(t, newBuilderWithValue(model.FieldTypeText, model.FieldValue{Text: new("Señal dañada ሰላም 🚧")}))
+	placemark := renderPlacemark(t, reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{Text: new("Señal dañada ሰላም 🚧")}))
 
 	assert.Equal(t, "Señal dañada ሰላም 🚧", placemark.GetValue("Value"))
 }
 
 func TestDateFieldIsNotShiftedByTheTimeZone(t *testing.T) {
-	placemark := renderPlacemark(t, newBuilderWithValue(model.FieldTypeDate, model.FieldValue{Date: new("2026-03-01")}))
+	placemark := renderPlacemark(t, reporttest.NewBuilderWithValues(model.FieldTypeDate, model.FieldValue{Date: new("2026-03-01")}))
 
 	assert.Equal(t, "2026-03-01", placemark.GetValue("Value"))
 	assert.Contains(t, placemark.Description, "1 Mar 2026")
@@ -117,11 +122,11 @@ func TestOutputIsValidAgainstTheKMLSchema(t *testing.T) {
 	if directory == "" {
 		t.Skip("TEST_DATA_DIR is not set")
 	}
-	builder := newBuilderWithValue(model.FieldTypeText, model.FieldValue{Text: new("A & B <5 cm ]]> \x01")})
+	builder := reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{Text: new("A & B <5 cm ]]> \x01")})
 	builder.Project.ReportSettings.Language = model.LanguageEs
 
 	command := exec.CommandContext(t.Context(), "xmllint", "--noout", "--nonet", "--schema", filepath.Join(directory, "kml-xsd/ogckml22.xsd"), "-")
-	command.Stdin = bytes.NewReader(render(t, builder))
+	command.Stdin = bytes.NewReader(renderKML(t, builder))
 	output, err := command.CombinedOutput()
 
 	assert.NoError(t, err, "%s", output)

@@ -3,7 +3,6 @@ package pdf
 import (
 	"bytes"
 	"context"
-	imagecolor "image/color"
 	"io"
 	"testing"
 
@@ -20,10 +19,6 @@ type memoryFile struct{ *bytes.Reader }
 
 func (memoryFile) Close() error { return nil }
 
-func createJPEG(t testing.TB, width, height int) []byte {
-	return imagingtest.EncodeJPEG(t, imagingtest.NewImage(width, height, imagecolor.Gray{Y: 90}))
-}
-
 // fixture renders a document whose photos are all landscape, unless photos holds another file.
 type fixture struct {
 	*reporttest.Builder
@@ -33,7 +28,7 @@ type fixture struct {
 
 func newFixture(t testing.TB) *fixture {
 	result := &fixture{Builder: reporttest.NewBuilder(), photos: map[model.ID][]byte{}}
-	landscape := createJPEG(t, 64, 48)
+	landscape := imagingtest.CreateJPEG(t, 64, 48)
 	result.options = Options{
 		MaxVolumeBytes: MaxVolumeBytes,
 		OnProgress:     func(float64) {},
@@ -102,7 +97,7 @@ func (f *fixture) renderVolumes(t testing.TB) ([][]byte, Result) {
 	return volumes, result
 }
 
-func (f *fixture) render(t testing.TB) reporttest.PDF {
+func (f *fixture) renderPDF(t testing.TB) reporttest.PDF {
 	t.Helper()
 	volumes, _ := f.renderVolumes(t)
 	require.Len(t, volumes, 1)

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tramo/server/internal/imaging"
+	"tramo/server/internal/imaging/imagingtest"
 	"tramo/server/internal/model"
 	"tramo/server/internal/report/reporttest"
 )
@@ -36,7 +37,7 @@ func TestPagesHoldPhotosPerPagePhotos(t *testing.T) {
 			f.addRecordsWithPhotos(1, 2*photosPerPage+1)
 			f.SetLayout(layout, photosPerPage)
 
-			assert.Equal(t, []int{photosPerPage, photosPerPage, 1}, countPhotosByPage(f.render(t)))
+			assert.Equal(t, []int{photosPerPage, photosPerPage, 1}, countPhotosByPage(f.renderPDF(t)))
 		}
 	})
 }
@@ -47,7 +48,7 @@ func TestRecordsShareAPageWhileTheirPhotosFit(t *testing.T) {
 		f.addRecordsWithPhotos(3, 3)
 		f.SetLayout(layout, 6)
 
-		assert.Equal(t, []int{6, 3}, countPhotosByPage(f.render(t)))
+		assert.Equal(t, []int{6, 3}, countPhotosByPage(f.renderPDF(t)))
 	})
 }
 
@@ -55,7 +56,7 @@ func TestCaptionHoldsFieldLabelTimeAndCoordinates(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 2)
 
-	assert.Contains(t, f.render(t).Pages[1].Text, "Damage 2/2 2 Mar 2026, 09:30 19.430000, -99.130000")
+	assert.Contains(t, f.renderPDF(t).Pages[1].Text, "Damage 2/2 2 Mar 2026, 09:30 19.430000, -99.130000")
 }
 
 func TestGalleryPhotoWithoutMetadataSaysSo(t *testing.T) {
@@ -64,7 +65,7 @@ func TestGalleryPhotoWithoutMetadataSaysSo(t *testing.T) {
 	photo := &f.Records[0].Photos[0]
 	photo.TakenAt, photo.Lat, photo.Lng = nil, nil, nil
 
-	assert.Contains(t, f.render(t).Pages[1].Text, "Damage Time unknown No position")
+	assert.Contains(t, f.renderPDF(t).Pages[1].Text, "Damage Time unknown No position")
 }
 
 func TestCaptureTimeAfterTheUploadIsFlagged(t *testing.T) {
@@ -72,14 +73,14 @@ func TestCaptureTimeAfterTheUploadIsFlagged(t *testing.T) {
 	f.addRecordsWithPhotos(1, 1)
 	f.Records[0].Photos[0].HasClockError = new(true)
 
-	assert.Contains(t, f.render(t).Pages[1].Text, "09:30 (phone clock was wrong)")
+	assert.Contains(t, f.renderPDF(t).Pages[1].Text, "09:30 (phone clock was wrong)")
 }
 
 func TestPhotoLinksToItsFullSize(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 1)
 
-	assert.Equal(t, []string{reporttest.PhotoURLPrefix + f.Records[0].Photos[0].ID}, f.render(t).Pages[1].Links)
+	assert.Equal(t, []string{reporttest.PhotoURLPrefix + f.Records[0].Photos[0].ID}, f.renderPDF(t).Pages[1].Links)
 }
 
 func TestEachPhotoFieldGetsAColumnInFieldOrder(t *testing.T) {
@@ -92,10 +93,10 @@ func TestEachPhotoFieldGetsAColumnInFieldOrder(t *testing.T) {
 		}
 		// The pixel height of a photo identifies its field.
 		for _, photo := range record.Photos {
-			f.photos[photo.ID] = createJPEG(t, 64, 40+slices.Index(repairLabels, photo.FieldKey))
+			f.photos[photo.ID] = imagingtest.CreateJPEG(t, 64, 40+slices.Index(repairLabels, photo.FieldKey))
 		}
 
-		file := f.render(t)
+		file := f.renderPDF(t)
 
 		images := file.LastPage().Images
 		require.Len(t, images, 6)
@@ -107,7 +108,7 @@ func TestEachPhotoFieldGetsAColumnInFieldOrder(t *testing.T) {
 }
 
 func TestRecordWithThreePhotoFieldsFillsItsPage(t *testing.T) {
-	images := map[string][]byte{"landscape": createJPEG(t, 64, 48), "portrait": createJPEG(t, 48, 64)}
+	images := map[string][]byte{"landscape": imagingtest.CreateJPEG(t, 64, 48), "portrait": imagingtest.CreateJPEG(t, 48, 64)}
 	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
 		for orientation, image := range images {
 			for photosPerPage := 3; photosPerPage <= 5; photosPerPage++ {
@@ -116,7 +117,7 @@ func TestRecordWithThreePhotoFieldsFillsItsPage(t *testing.T) {
 				f.setAllPhotos(image)
 				f.SetLayout(layout, photosPerPage)
 
-				file := f.render(t)
+				file := f.renderPDF(t)
 
 				assert.Greater(t, measureGridHeight(file.LastPage()), halfPageHeight, "%s at photosPerPage %d", orientation, photosPerPage)
 			}
@@ -131,7 +132,7 @@ func TestRecordWithSeveralPhotoFieldsHasPhotosPerPagePhotosOnAPage(t *testing.T)
 			f.addRepairRecords(1, 2, 2, 2)
 			f.SetLayout(layout, photosPerPage)
 
-			assert.Equal(t, expectedCounts, countPhotosByPage(f.render(t)), "photosPerPage %d", photosPerPage)
+			assert.Equal(t, expectedCounts, countPhotosByPage(f.renderPDF(t)), "photosPerPage %d", photosPerPage)
 		}
 	})
 }
@@ -141,7 +142,7 @@ func TestFieldsWithUnequalPhotoCountsFollowEachOtherInFieldOrder(t *testing.T) {
 	f.addRepairRecords(1, 4, 1, 1)
 	f.SetLayout(model.PdfLayoutCard, 6)
 
-	assert.Regexp(t, "Before 1/4 .* Before 4/4 .* During .* After", f.render(t).Pages[1].Text)
+	assert.Regexp(t, "Before 1/4 .* Before 4/4 .* During .* After", f.renderPDF(t).Pages[1].Text)
 }
 
 func TestThreePhotosStayOnThePageOfALongText(t *testing.T) {
@@ -151,7 +152,7 @@ func TestThreePhotosStayOnThePageOfALongText(t *testing.T) {
 		model.FieldValues{"Notes": {Text: new(strings.Repeat("crack\n", 32))}})
 	f.AddPhotos(record, "Damage", 3)
 
-	assert.Equal(t, []int{0, 3}, f.render(t).CountImagesByPage())
+	assert.Equal(t, []int{0, 3}, f.renderPDF(t).CountImagesByPage())
 }
 
 func TestRemainingPhotosOnTheLastPageArePrintedLarger(t *testing.T) {
@@ -160,7 +161,7 @@ func TestRemainingPhotosOnTheLastPageArePrintedLarger(t *testing.T) {
 		f.addRecordsWithPhotos(1, 6)
 		f.SetLayout(layout, 4)
 
-		assert.Greater(t, measureGridHeight(f.render(t).LastPage()), halfPageHeight)
+		assert.Greater(t, measureGridHeight(f.renderPDF(t).LastPage()), halfPageHeight)
 	})
 }
 
@@ -171,7 +172,7 @@ func TestOnlyPhotoOfARecordIsNotReducedToAThumbnail(t *testing.T) {
 		f.addRecordsWithPhotos(6, 1)
 		f.SetLayout(model.PdfLayoutPhotoSheet, photosPerPage)
 
-		assert.Greater(t, f.render(t).Pages[1].Images[0].Height, minPhotoHeight, "photosPerPage %d", photosPerPage)
+		assert.Greater(t, f.renderPDF(t).Pages[1].Images[0].Height, minPhotoHeight, "photosPerPage %d", photosPerPage)
 	}
 }
 
@@ -179,7 +180,7 @@ func TestIncompleteRowIsCentered(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 3)
 
-	file := f.render(t)
+	file := f.renderPDF(t)
 
 	lastImage := file.Pages[1].Images[2]
 	assert.InDelta(t, file.Width/2, lastImage.X+lastImage.Width/2, 0.1)
@@ -190,7 +191,7 @@ func TestAnnexStacksThreeLandscapePhotosInAColumnPerRecord(t *testing.T) {
 	f.addRepairRecords(3, 1, 1, 1)
 	f.SetLayout(model.PdfLayoutTable, 6)
 
-	file := f.render(t)
+	file := f.renderPDF(t)
 
 	assert.Equal(t, []int{0, 0, 6, 3}, file.CountImagesByPage())
 	assert.Regexp(t, "No. 1 .* Before .* No. 2 .* Before .* No. 1 .* During .* No. 2 .* During", file.Pages[2].Text)
@@ -201,7 +202,7 @@ func TestAnnexPageWithOneRecordHasNoEmptyColumn(t *testing.T) {
 		f := newFixture(t)
 		f.addRepairRecords(3, 1, 1, 1)
 		f.SetLayout(model.PdfLayoutTable, photosPerPage)
-		return f.render(t).LastPage()
+		return f.renderPDF(t).LastPage()
 	}
 
 	assert.Equal(t, renderLastPage(3).Images, renderLastPage(6).Images)
@@ -212,50 +213,71 @@ func TestAnnexFitsThreePairsOfPhotosOnAPage(t *testing.T) {
 	f.addRepairRecords(3, 1, 0, 1)
 	f.SetLayout(model.PdfLayoutTable, 6)
 
-	assert.Equal(t, []int{0, 0, 6}, f.render(t).CountImagesByPage())
+	assert.Equal(t, []int{0, 0, 6}, f.renderPDF(t).CountImagesByPage())
 }
 
 func TestAnnexKeepsThreePortraitPhotosInARowPerRecord(t *testing.T) {
 	f := newFixture(t)
 	f.addRepairRecords(2, 1, 1, 1)
-	f.setAllPhotos(createJPEG(t, 48, 64))
+	f.setAllPhotos(imagingtest.CreateJPEG(t, 48, 64))
 	f.SetLayout(model.PdfLayoutTable, 6)
 
-	assert.Regexp(t, "No. 1 .* Before .* During .* After .* No. 2", f.render(t).Pages[2].Text)
+	assert.Regexp(t, "No. 1 .* Before .* During .* After .* No. 2", f.renderPDF(t).Pages[2].Text)
 }
 
-func TestPrintRenditionsAreUncroppedAt150DotsPerInchOrMore(t *testing.T) {
-	renditions := [][]byte{createJPEG(t, imaging.PrintSide, 720), createJPEG(t, 720, imaging.PrintSide)}
-	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
-		for photosPerPage := 1; photosPerPage <= 6; photosPerPage++ {
-			f := newFixture(t)
-			f.addRecordsWithPhotos(2, 1)
-			f.SetLayout(layout, photosPerPage)
-			for index, record := range f.Records {
-				f.photos[record.Photos[0].ID] = renditions[index]
-			}
+// renderPrintRenditions returns a landscape and a portrait photo as printed at each photosPerPage.
+func renderPrintRenditions(t *testing.T, layout model.PdfLayout) []reporttest.Image {
+	t.Helper()
+	renditions := [][]byte{imagingtest.CreateJPEG(t, imaging.PrintSide, 720), imagingtest.CreateJPEG(t, 720, imaging.PrintSide)}
+	var images []reporttest.Image
+	for photosPerPage := 1; photosPerPage <= 6; photosPerPage++ {
+		f := newFixture(t)
+		f.addRecordsWithPhotos(len(renditions), 1)
+		f.SetLayout(layout, photosPerPage)
+		for index, record := range f.Records {
+			f.photos[record.Photos[0].ID] = renditions[index]
+		}
+		for _, page := range f.renderPDF(t).Pages {
+			images = append(images, page.Images...)
+		}
+	}
+	require.Len(t, images, 6*len(renditions))
+	return images
+}
 
-			for _, page := range f.render(t).Pages {
-				for _, image := range page.Images {
-					assert.InEpsilon(t, float64(image.PixelWidth)/float64(image.PixelHeight), image.Width/image.Height, 0.001)
-					assert.GreaterOrEqual(t, float64(image.PixelWidth)/image.Width*pointsPerInch, 149.99)
-				}
-			}
+func TestPhotosKeepTheirAspectRatio(t *testing.T) {
+	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
+		for _, image := range renderPrintRenditions(t, layout) {
+			assert.InEpsilon(t, float64(image.PixelWidth)/float64(image.PixelHeight), image.Width/image.Height, 0.001)
 		}
 	})
 }
 
-func TestPhotoThatWasNotReceivedGetsAPlaceholderAndIsCounted(t *testing.T) {
+func TestPrintRenditionsHave150DotsPerInchOrMore(t *testing.T) {
+	runForEachLayout(t, func(t *testing.T, layout model.PdfLayout) {
+		for _, image := range renderPrintRenditions(t, layout) {
+			assert.GreaterOrEqual(t, float64(image.PixelWidth)/image.Width*pointsPerInch, 149.99)
+		}
+	})
+}
+
+func TestPhotoThatWasNotReceivedGetsAPlaceholder(t *testing.T) {
+	f := newFixture(t)
+	f.addRecordsWithPhotos(1, 4)
+	f.Records[0].Photos[1].RemoteKey = nil
+
+	assert.Contains(t, f.renderPDF(t).Pages[1].Text, "Not received yet Damage 2/4")
+}
+
+func TestPhotoThatWasNotReceivedIsCountedAsMissing(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 4)
 	f.Records[0].Photos[1].RemoteKey = nil
 
 	volumes, result := f.renderVolumes(t)
 
-	file := reporttest.ParsePDF(t, volumes[0])
 	assert.Equal(t, 1, result.MissingPhotoCount)
-	assert.Contains(t, file.Pages[0].Text, "1 photo was not available")
-	assert.Contains(t, file.Pages[1].Text, "Not received yet Damage 2/4")
+	assert.Contains(t, reporttest.ParsePDF(t, volumes[0]).Pages[0].Text, "1 photo was not available")
 }
 
 func TestDamagedPhotoGetsAPlaceholderInsteadOfFailingTheReport(t *testing.T) {
@@ -265,7 +287,7 @@ func TestDamagedPhotoGetsAPlaceholderInsteadOfFailingTheReport(t *testing.T) {
 		return nil, fmt.Errorf("create rendition: %w", imaging.ErrInvalidImage)
 	}
 
-	assert.Contains(t, f.render(t).Pages[1].Text, "Unreadable image")
+	assert.Contains(t, f.renderPDF(t).Pages[1].Text, "Unreadable image")
 }
 
 func TestSignatureIsPrintedOutsideTheGridAndThePhotoCount(t *testing.T) {
@@ -275,7 +297,7 @@ func TestSignatureIsPrintedOutsideTheGridAndThePhotoCount(t *testing.T) {
 		f.AddPhotos(record, "Foreman", 1)
 		f.SetLayout(layout, 1)
 
-		page := f.render(t).Pages[1]
+		page := f.renderPDF(t).Pages[1]
 
 		require.Len(t, page.Images, 1)
 		assert.Less(t, page.Images[0].Height, signatureHeight)

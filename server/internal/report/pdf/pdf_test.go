@@ -12,19 +12,31 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tramo/server/internal/imaging"
+	"tramo/server/internal/imaging/imagingtest"
 	"tramo/server/internal/model"
 	"tramo/server/internal/report/reporttest"
 )
 
-func TestEveryPageHasTheHeaderAndItsNumber(t *testing.T) {
+func TestEveryPageNamesTheProjectAndContract(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(2, 4)
 
-	pages := f.render(t).Pages
+	pages := f.renderPDF(t).Pages
+
+	require.Len(t, pages, 3)
+	for _, page := range pages {
+		assert.Contains(t, page.Text, "Route 15 upkeep Contract SCT-2026/015")
+	}
+}
+
+func TestEveryPageHasItsNumber(t *testing.T) {
+	f := newFixture(t)
+	f.addRecordsWithPhotos(2, 4)
+
+	pages := f.renderPDF(t).Pages
 
 	require.Len(t, pages, 3)
 	for index, page := range pages {
-		assert.Contains(t, page.Text, "Route 15 upkeep Contract SCT-2026/015")
 		assert.Contains(t, page.Text, fmt.Sprintf("Page %d of 3", index+1))
 	}
 }
@@ -32,29 +44,40 @@ func TestEveryPageHasTheHeaderAndItsNumber(t *testing.T) {
 func TestBothLogosAreOnEveryPage(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 0)
-	logo, err := imaging.NormalizeLogo(t.Context(), bytes.NewReader(createJPEG(t, 300, 100)))
+	logo, err := imaging.NormalizeLogo(t.Context(), bytes.NewReader(imagingtest.CreateJPEG(t, 300, 100)))
 	require.NoError(t, err)
 	f.options.ContractorLogo, f.options.ClientLogo = logo, logo
 
-	assert.Equal(t, []int{2, 2}, f.render(t).CountImagesByPage())
+	assert.Equal(t, []int{2, 2}, f.renderPDF(t).CountImagesByPage())
 }
 
-func TestSettingsSelectLanguagePaperAndSignOffLines(t *testing.T) {
+func TestSettingsSelectThePaperSize(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 0)
-	f.Project.ReportSettings = model.ReportSettings{
-		Language:       model.LanguageEs,
-		PaperSize:      model.ReportSettingsPaperSizeA4,
-		ContractorName: "Caminos del Valle",
-		SignOffs:       []model.SignOff{{Role: model.SignOffRolePrepared, Name: "Eva Sol", Title: "Residente"}},
-	}
+	f.Project.ReportSettings.PaperSize = model.ReportSettingsPaperSizeA4
 
-	file := f.render(t)
+	assert.InDelta(t, 595.28, f.renderPDF(t).Width, 0.01)
+}
 
-	assert.InDelta(t, 595.28, file.Width, 0.01)
-	assert.Contains(t, file.Pages[0].Text, "Contratista Caminos del Valle")
-	assert.Contains(t, file.Pages[0].Text, "Elaboró Eva Sol Residente")
-	assert.Contains(t, file.Pages[1].Text, "Página 2 de 2")
+func TestSettingsSelectTheLanguage(t *testing.T) {
+	f := newFixture(t)
+	f.addRecordsWithPhotos(1, 0)
+	f.Project.ReportSettings.Language = model.LanguageEs
+	f.Project.ReportSettings.ContractorName = "Caminos del Valle"
+
+	pages := f.renderPDF(t).Pages
+
+	assert.Contains(t, pages[0].Text, "Contratista Caminos del Valle")
+	assert.Contains(t, pages[1].Text, "Página 2 de 2")
+}
+
+func TestSignOffLineHasItsRoleNameAndTitle(t *testing.T) {
+	f := newFixture(t)
+	f.addRecordsWithPhotos(1, 0)
+	f.Project.ReportSettings.Language = model.LanguageEs
+	f.Project.ReportSettings.SignOffs = []model.SignOff{{Role: model.SignOffRolePrepared, Name: "Eva Sol", Title: "Residente"}}
+
+	assert.Contains(t, f.renderPDF(t).Pages[0].Text, "Elaboró Eva Sol Residente")
 }
 
 func TestContentsCiteTheFirstPageOfEachTemplate(t *testing.T) {
@@ -62,7 +85,7 @@ func TestContentsCiteTheFirstPageOfEachTemplate(t *testing.T) {
 	f.addRecordsWithPhotos(2, 4)
 	f.AddRecord(f.AddTemplate("Sign"), nil).Status = model.RecordStatusSubmitted
 
-	assert.Contains(t, f.render(t).Pages[0].Text, "Pothole 2 2 0 8 2 Sign 1 0 1 0 4")
+	assert.Contains(t, f.renderPDF(t).Pages[0].Text, "Pothole 2 2 0 8 2 Sign 1 0 1 0 4")
 }
 
 func TestRecordBookmarksAreNestedUnderTheirTemplate(t *testing.T) {
@@ -74,7 +97,7 @@ func TestRecordBookmarksAreNestedUnderTheirTemplate(t *testing.T) {
 		"Summary",
 		"Pothole", "\tkm 12+345 · No. 1 · Pothole", "\tkm 12+345 · No. 2 · Pothole",
 		"Señal", "\tkm 12+345 · No. 3 · Señal",
-	}, f.render(t).Bookmarks)
+	}, f.renderPDF(t).Bookmarks)
 }
 
 func TestSummaryTotalsQuantitiesExactlyWithUnapprovedRecordsApart(t *testing.T) {
@@ -87,7 +110,7 @@ func TestSummaryTotalsQuantitiesExactlyWithUnapprovedRecordsApart(t *testing.T) 
 	}
 	f.Records[2].Status = model.RecordStatusSubmitted
 
-	assert.Contains(t, f.render(t).Pages[0].Text,
+	assert.Contains(t, f.renderPDF(t).Pages[0].Text,
 		"Volume (m³) Total approved 0.3 Severity High 0.3 Total not approved 4.0 Severity High 4.0")
 }
 
@@ -100,7 +123,7 @@ func TestBreakdownThatExceedsTheFirstPageEndsTheReport(t *testing.T) {
 		f.AddRecord(version, model.FieldValues{"Cause": reporttest.NewChoice(fmt.Sprint(index), "Rain"), "Length": {Number: new(1.0)}})
 	}
 
-	pages := f.render(t).Pages
+	pages := f.renderPDF(t).Pages
 
 	assert.Contains(t, pages[0].Text, fmt.Sprintf("Breakdown on page %d", len(pages)))
 	assert.Contains(t, pages[1].Text, "Pothole 20 records")
@@ -114,7 +137,7 @@ func TestFirstPageListsACalculatedQuantityButNotItsDimensions(t *testing.T) {
 	area.Formula = &model.Formula{FieldKeys: []string{"Length"}, Decimals: 2}
 	f.AddRecord(f.AddTemplate("Pothole", length, area), model.FieldValues{"Length": {Number: new(2.0)}, "Area": {Number: new(7.0)}})
 
-	assert.Contains(t, f.render(t).Pages[0].Text, "Unit Approved Not approved Pothole Area m² 7.00 0.00 Records along the road")
+	assert.Contains(t, f.renderPDF(t).Pages[0].Text, "Unit Approved Not approved Pothole Area m² 7.00 0.00 Records along the road")
 }
 
 func TestStripChartCountsRecordsAndNotesThoseWithoutAKm(t *testing.T) {
@@ -122,7 +145,7 @@ func TestStripChartCountsRecordsAndNotesThoseWithoutAKm(t *testing.T) {
 	f.addRecordsWithPhotos(4, 0)
 	f.Records[3].Km = nil
 
-	assert.Contains(t, f.render(t).Pages[0].Text, "Records along the road 1 record has no km 3 12+")
+	assert.Contains(t, f.renderPDF(t).Pages[0].Text, "Records along the road 1 record has no km 3 12+")
 }
 
 func TestRecordShowsItsLocationStatusAndPeople(t *testing.T) {
@@ -133,7 +156,7 @@ func TestRecordShowsItsLocationStatusAndPeople(t *testing.T) {
 		record.LinearReference = &model.LinearReference{Side: new(model.SideLeft), OffsetMeters: 4.5}
 		f.SetLayout(layout, 4)
 
-		text := f.render(t).Pages[1].Text
+		text := f.renderPDF(t).Pages[1].Text
 
 		for _, expected := range []string{"km 12+345 – 12+900", "Left, 4.5 m", "Approved", "Ana Ruiz", "Luis Mora", "1 Mar 2026"} {
 			assert.Contains(t, text, expected)
@@ -147,7 +170,7 @@ func TestFieldWithoutAValueIsLeftOut(t *testing.T) {
 		f.AddRecord(f.AddTemplate("Pothole", reporttest.NewField("Hidden depth", model.FieldTypeNumber)), nil)
 		f.SetLayout(layout, 4)
 
-		assert.NotContains(t, f.render(t).Text(), "Hidden depth")
+		assert.NotContains(t, f.renderPDF(t).Text(), "Hidden depth")
 	})
 }
 
@@ -155,7 +178,14 @@ func TestMissingGlyphsAreMarkedAndTheRestIsPrinted(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordWithValue(reporttest.NewField("Notes", model.FieldTypeText), model.FieldValue{Text: new("Señal dañada ሰላም 🚧 ☂")})
 
-	assert.Contains(t, f.render(t).Text(), "Señal dañada ��� � ☂")
+	assert.Contains(t, f.renderPDF(t).Text(), "Señal dañada ��� � ☂")
+}
+
+func TestArabicAndHebrewLettersPrintAsReplacementCharacters(t *testing.T) {
+	f := newFixture(t)
+	f.addRecordWithValue(reporttest.NewField("Notes", model.FieldTypeText), model.FieldValue{Text: new("Lane 2 طريق כביש")})
+
+	assert.Contains(t, f.renderPDF(t).Text(), "Lane 2 ���� ����")
 }
 
 func TestTextLongerThanAPageContinuesUnderTheNameOfItsRecord(t *testing.T) {
@@ -164,7 +194,7 @@ func TestTextLongerThanAPageContinuesUnderTheNameOfItsRecord(t *testing.T) {
 		f.addRecordWithValue(reporttest.NewField("Notes", model.FieldTypeText), model.FieldValue{Text: new(strings.Repeat("crack\n", 80))})
 		f.SetLayout(layout, 4)
 
-		file := f.render(t)
+		file := f.renderPDF(t)
 
 		assert.Equal(t, 80, strings.Count(file.Text(), "crack"))
 		assert.Contains(t, file.Pages[2].Text, "No. 1 · Pothole (continued)")
@@ -174,7 +204,7 @@ func TestTextLongerThanAPageContinuesUnderTheNameOfItsRecord(t *testing.T) {
 func TestLargeReportIsSplitBetweenRecordsIntoVolumesUnderTheLimit(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(5, 2)
-	f.setAllPhotos(append(createJPEG(t, 64, 48), make([]byte, 300_000)...))
+	f.setAllPhotos(append(imagingtest.CreateJPEG(t, 64, 48), make([]byte, 300_000)...))
 	f.options.MaxVolumeBytes = 2_000_000
 
 	volumes, _ := f.renderVolumes(t)
@@ -202,7 +232,7 @@ func TestLongTextIsSplitIntoVolumesThatFitTheMemoryBudget(t *testing.T) {
 	assert.Len(t, r.volumes, 2)
 }
 
-func TestProgressRisesToOne(t *testing.T) {
+func TestProgressIncreasesToOne(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(2, 2)
 	var values []float64
@@ -214,14 +244,14 @@ func TestProgressRisesToOne(t *testing.T) {
 	assert.InDelta(t, 1, values[len(values)-1], 0)
 }
 
-type fullDisk struct{}
+type failingWriter struct{}
 
-func (fullDisk) Write([]byte) (int, error) { return 0, syscall.ENOSPC }
+func (failingWriter) Write([]byte) (int, error) { return 0, syscall.ENOSPC }
 
 func TestWriteErrorFailsTheReport(t *testing.T) {
 	f := newFixture(t)
 	f.addRecordsWithPhotos(1, 1)
-	f.options.SaveVolume = func(_, _ int, write func(io.Writer) error) error { return write(fullDisk{}) }
+	f.options.SaveVolume = func(_, _ int, write func(io.Writer) error) error { return write(failingWriter{}) }
 
 	_, err := Render(t.Context(), f.Build(t), f.options)
 

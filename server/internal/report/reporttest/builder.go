@@ -38,6 +38,16 @@ func NewBuilder() *Builder {
 	}}
 }
 
+// NewBuilderWithValues returns a builder with one record per value, in a field labeled "Value".
+func NewBuilderWithValues(fieldType model.FieldType, values ...model.FieldValue) *Builder {
+	builder := NewBuilder()
+	version := builder.AddTemplate("Pothole", NewField("Value", fieldType))
+	for _, value := range values {
+		builder.AddRecord(version, model.FieldValues{"Value": value})
+	}
+	return builder
+}
+
 func (b *Builder) newID() model.ID {
 	b.idCount++
 	return fmt.Sprintf("00000000-0000-4000-8000-%012d", b.idCount)

@@ -19,7 +19,7 @@ import (
 	"tramo/server/internal/report/xlsx"
 )
 
-func render(t *testing.T, document *report.Document) []byte {
+func renderXLSX(t *testing.T, document *report.Document) []byte {
 	t.Helper()
 	var output bytes.Buffer
 	require.NoError(t, xlsx.Render(t.Context(), &output, document))
@@ -28,7 +28,7 @@ func render(t *testing.T, document *report.Document) []byte {
 
 func openWorkbook(t *testing.T, builder *reporttest.Builder) *excelize.File {
 	t.Helper()
-	file, err := excelize.OpenReader(bytes.NewReader(render(t, builder.Build(t))))
+	file, err := excelize.OpenReader(bytes.NewReader(renderXLSX(t, builder.Build(t))))
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, file.Close()) })
 	return file
@@ -36,7 +36,7 @@ func openWorkbook(t *testing.T, builder *reporttest.Builder) *excelize.File {
 
 func readSheetXML(t *testing.T, document *report.Document) string {
 	t.Helper()
-	data := render(t, document)
+	data := renderXLSX(t, document)
 	archive, err := zip.NewReader(bytes.NewReader(data), int64(len(data)))
 	require.NoError(t, err)
 	content, err := fs.ReadFile(archive, "xl/worksheets/sheet1.xml")
@@ -71,26 +71,22 @@ func getCell(t *testing.T, file *excelize.File, heading string, recordIndex int)
 	return cell
 }
 
-func newBuilderWithValues(fieldType model.FieldType, values ...model.FieldValue) *reporttest.Builder {
-	builder := reporttest.NewBuilder()
-	version := builder.AddTemplate("Pothole", reporttest.NewField("Value", fieldType))
-	for _, value := range values {
-		builder.AddRecord(version, model.FieldValues{"Value": value})
-	}
-	return builder
-}
-
 func TestLeadingColumnsIdentifyTheRecordInProjectTime(t *testing.T) {
-	rows := getRows(t, openWorkbook(t, newBuilderWithValues(model.FieldTypeText, model.FieldValue{})), 0)
+	rows := getRows(t, openWorkbook(t, reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{})), 0)
 
 	assert.Equal(t, []string{"No.", "Date", "km", "Latitude", "Longitude", "Status", "Agent", "Approver"}, rows[0][:8])
 	assert.Equal(t, []string{"1", "2026-03-02 09:30", "12.345", "19.430000", "-99.130000", "Approved", "Ana Ruiz", "Luis Mora"}, rows[1][:8])
 }
 
-func TestHeaderIsFrozenAndFiltered(t *testing.T) {
-	sheetXML := readSheetXML(t, newBuilderWithValues(model.FieldTypeText, model.FieldValue{}).Build(t))
+func TestHeaderIsFrozen(t *testing.T) {
+	sheetXML := readSheetXML(t, reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{}).Build(t))
 
 	assert.Regexp(t, `<pane [^>]*state="frozen"`, sheetXML)
+}
+
+func TestHeaderHasAFilter(t *testing.T) {
+	sheetXML := readSheetXML(t, reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{}).Build(t))
+
 	assert.Contains(t, sheetXML, `<autoFilter ref="$A$1:$J$2"`)
 }
 
@@ -120,14 +116,14 @@ func TestFieldThatRepeatsAHeadingIsNumbered(t *testing.T) {
 
 func TestTextStaysText(t *testing.T) {
 	for _, text := range []string{"007", "=1+1", "Señal dañada ሰላም 🚧", "A & B <5 cm ]]>\nnext line", "_x0041_"} {
-		file := openWorkbook(t, newBuilderWithValues(model.FieldTypeText, model.FieldValue{Text: &text}))
+		file := openWorkbook(t, reporttest.NewBuilderWithValues(model.FieldTypeText, model.FieldValue{Text: &text}))
 
 		assert.Equal(t, parsedCell{text: text, rawValue: text}, getCell(t, file, "Value", 0))
 	}
 }
 
 func TestListHasItsLabelAndADistinctCode(t *testing.T) {
-	file := openWorkbook(t, newBuilderWithValues(model.FieldTypeList, reporttest.NewChoice("01", "Low"), reporttest.NewChoice("1", "Low")))
+	file := openWorkbook(t, reporttest.NewBuilderWithValues(model.FieldTypeList, reporttest.NewChoice("01", "Low"), reporttest.NewChoice("1", "Low")))
 
 	assert.Equal(t, "Low", getCell(t, file, "Value", 0).text)
 	assert.Equal(t, "01", getCell(t, file, "Value (code)", 0).text)
@@ -135,19 +131,19 @@ func TestListHasItsLabelAndADistinctCode(t *testing.T) {
 }
 
 func TestNumberIsATypedCell(t *testing.T) {
-	sheetXML := readSheetXML(t, newBuilderWithValues(model.FieldTypeNumber, model.FieldValue{Number: new(12.5)}).Build(t))
+	sheetXML := readSheetXML(t, reporttest.NewBuilderWithValues(model.FieldTypeNumber, model.FieldValue{Number: new(12.5)}).Build(t))
 
 	assert.Regexp(t, `<c r="J2" s="\d+"><v>12.5</v>`, sheetXML)
 }
 
 func TestDateIsATypedCellThatTheTimeZoneDoesNotShift(t *testing.T) {
-	file := openWorkbook(t, newBuilderWithValues(model.FieldTypeDate, model.FieldValue{Date: new("2026-03-01")}))
+	file := openWorkbook(t, reporttest.NewBuilderWithValues(model.FieldTypeDate, model.FieldValue{Date: new("2026-03-01")}))
 
 	assert.Equal(t, parsedCell{text: "2026-03-01", rawValue: "46082"}, getCell(t, file, "Value", 0))
 }
 
 func TestTimeIsATypedCell(t *testing.T) {
-	file := openWorkbook(t, newBuilderWithValues(model.FieldTypeTime, model.FieldValue{Time: new("06:00")}))
+	file := openWorkbook(t, reporttest.NewBuilderWithValues(model.FieldTypeTime, model.FieldValue{Time: new("06:00")}))
 
 	assert.Equal(t, parsedCell{text: "06:00", rawValue: "0.25"}, getCell(t, file, "Value", 0))
 }
@@ -181,7 +177,7 @@ func TestSheetPrintsInLandscapeOnThePaperOfTheProject(t *testing.T) {
 }
 
 func TestEachReceivedPhotoHasALink(t *testing.T) {
-	builder := newBuilderWithValues(model.FieldTypePhoto, model.FieldValue{})
+	builder := reporttest.NewBuilderWithValues(model.FieldTypePhoto, model.FieldValue{})
 	record := &builder.Records[0]
 	builder.AddPhotos(record, "Value", 2)
 	record.Photos[1].RemoteKey = nil
@@ -218,13 +214,6 @@ func TestQuantitiesAreTotalledExactlyWithUnapprovedRecordsApart(t *testing.T) {
 	}, rows)
 }
 
-func BenchmarkRender2000Records(b *testing.B) {
-	document := reporttest.NewLargeDocument(b, 2000, 4)
-	for b.Loop() {
-		require.NoError(b, xlsx.Render(b.Context(), io.Discard, document))
-	}
-}
-
 func TestKeyReusedWithAnotherUnitGetsItsOwnColumn(t *testing.T) {
 	builder := reporttest.NewBuilder()
 	meters := reporttest.NewField("Depth", model.FieldTypeNumber)
@@ -245,4 +234,11 @@ func TestExcludedRecordShowsItsReason(t *testing.T) {
 	builder.AddRecord(builder.AddTemplate("Pothole"), nil).ExclusionReason = new("Duplicate")
 
 	assert.Equal(t, "Duplicate", getCell(t, openWorkbook(t, builder), "Reason for exclusion", 0).text)
+}
+
+func BenchmarkRender2000Records(b *testing.B) {
+	document := reporttest.NewLargeDocument(b, 2000, 4)
+	for b.Loop() {
+		require.NoError(b, xlsx.Render(b.Context(), io.Discard, document))
+	}
 }
