@@ -120,7 +120,9 @@ func TestReadsPastedPosts(t *testing.T) {
 		"with hemispheres":          "12;19.43° N;99.13° O\n13;N 19.43;W 99.12",
 		"with reordered columns":    "Postes km lat lon\nid,\"Longitud (°)\",LAT,Kilómetro\n7,-99.13,19.43,12\n8,-99.12,19.43,13",
 		"with a distance column":    "distancia,latitud,longitud,postereferencia\n0,19.43,-99.13,12\n978.1,19.43,-99.12,13",
+		"with dotted prefixes":      "P.K. 12+000;19.43;-99.13\nP.K. 13+000;19.43;-99.12",
 		"as the text of a GPX file": sampleGPX,
+		"as waypoints named P.K.":   strings.Replace(sampleGPX, "PK 12", "P.K. 12", 1),
 	} {
 		t.Run(name, func(t *testing.T) {
 			posts, err := parsePosts(text)

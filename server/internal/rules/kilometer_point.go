@@ -9,7 +9,7 @@ import (
 )
 
 var (
-	kmAffixPattern = regexp.MustCompile(`(?i)^(?:km|kp|pk|pr|k)[.:]? *| *km$`)
+	kmAffixPattern = regexp.MustCompile(`(?i)^(?:kil[oó]met(?:ro|er|re)|km|kp|p\.? ?k|pr|k)[.:]? *| *km\.?$`)
 	// Colombian posts pad the meters to four digits: "12+0345".
 	kmPlusMetersPattern = regexp.MustCompile(`^(\d+) *\+ *0?(\d{1,3})(?:[.,](\d+))?$`)
 	decimalKmPattern    = regexp.MustCompile(`^(\d+[.,]?\d*|[.,]\d+)$`)
