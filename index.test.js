@@ -11,14 +11,6 @@ require('./index');
 
 const TIMEOUT = {timeout: 20_000};
 
-/** Replaces the network with `api` and a WebSocket that never connects. */
-function mockNetwork(api) {
-  axios.defaults.adapter = toAxiosAdapter(api.handleRequest);
-  global.WebSocket = class {
-    close() {}
-  };
-}
-
 function renderRegisteredApp() {
   const [, getRootComponent] = registerComponent.mock.calls[0];
   const Root = getRootComponent();
@@ -40,7 +32,7 @@ it('files a record with a photo through the native adapters', async () => {
   const api = new FakeApi();
   const agent = createUser('ana');
   api.roles.set(agent.id, 'agent');
-  mockNetwork(api);
+  axios.defaults.adapter = toAxiosAdapter(api.handleRequest);
   renderRegisteredApp();
 
   await typeText('E-mail', agent.email);

@@ -2,9 +2,8 @@ import {execFile} from 'node:child_process';
 import {copyFile, mkdir} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
+import {rootDirectory} from './backend/settings';
 import {staticFiles} from './web/middleware';
-
-const PROJECT_ROOT = path.resolve(__dirname, '..');
 
 /** Builds the preview in production mode. Serve `outputDirectory` at the root of any host. */
 export async function buildPreview(outputDirectory: string): Promise<void> {
@@ -22,7 +21,7 @@ export async function buildPreview(outputDirectory: string): Promise<void> {
       `--bundle-output=${path.join(directory, 'preview.js')}`,
       `--assets-dest=${directory}`,
     ],
-    {cwd: PROJECT_ROOT},
+    {cwd: rootDirectory},
   );
   for (const filePath of Object.values(staticFiles)) {
     await copyFile(filePath, path.join(directory, path.basename(filePath)));

@@ -122,22 +122,26 @@ describe('deliverables at their limits', () => {
     await load.assertNothingLost();
   });
 
-  for (const victim of ['worker', 'mysql', 'redis'] as const) {
-    test(`a PDF is complete after ${victim} is killed during it`, testOptions, async context => {
-      const id = await queueDeliverable(large, 'pdf');
-      await waitForDeliverable(large, id, 'running');
-      await deployment[victim].kill();
-      await deployment[victim].start();
+  for (const processName of ['worker', 'mysql', 'redis'] as const) {
+    test(
+      `a PDF is complete after ${processName} is killed during it`,
+      testOptions,
+      async context => {
+        const id = await queueDeliverable(large, 'pdf');
+        await waitForDeliverable(large, id, 'running');
+        await deployment[processName].kill();
+        await deployment[processName].start();
 
-      const durationMs = await measureDuration(() => waitForDeliverable(large, id));
+        const durationMs = await measureDuration(() => waitForDeliverable(large, id));
 
-      const job = await getDeliverable(large, id);
-      const fileNames = await deployment.fileStore.listFiles(`${large.project.id}/deliverables`);
-      assert.deepEqual(job.notes, []);
-      assert.equal(await countPages(large, job), expectedPageCount);
-      assert.equal(fileNames.filter(name => name.startsWith(id)).length, job.files.length);
-      context.diagnostic(`Done ${durationMs} ms after the restart`);
-    });
+        const job = await getDeliverable(large, id);
+        const fileNames = await deployment.fileStore.listFiles(`${large.project.id}/deliverables`);
+        assert.deepEqual(job.notes, []);
+        assert.equal(await countPages(large, job), expectedPageCount);
+        assert.equal(fileNames.filter(name => name.startsWith(id)).length, job.files.length);
+        context.diagnostic(`Done ${durationMs} ms after the restart`);
+      },
+    );
   }
 
   for (const format of ['pdf', 'xlsx', 'kml'] as const) {
@@ -163,9 +167,10 @@ describe('deliverables at their limits', () => {
       }),
     );
     await runWithinMemory(context, deployment, async () => {
-      const startedAt = Date.now();
-      const job = await waitForDeliverable(fixture, await queueDeliverable(fixture, 'pdf'));
-      context.diagnostic(`Done in ${Date.now() - startedAt} ms`);
+      const id = await queueDeliverable(fixture, 'pdf');
+      const durationMs = await measureDuration(() => waitForDeliverable(fixture, id));
+      context.diagnostic(`Done ${durationMs} ms after it was queued`);
+      const job = await getDeliverable(fixture, id);
       assert.equal(await countMatches(fixture, job, /\/Subtype \/Image\n/g), 40_000);
 
       await submitWithPendingPhotos(fixture, 1);

@@ -17,7 +17,7 @@ import {createUniqueTeam} from '../sync/cluster';
 import type {Deployment} from './deployment';
 
 /** Covers the recovery of a job whose worker died: its lease, its task's lock and one requeue. */
-export const jobTimeoutMs = 300_000;
+const jobTimeoutMs = 300_000;
 
 /** A team whose project has one template, with a text field and a photo field. */
 export interface Fixture extends Team {

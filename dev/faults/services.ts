@@ -19,7 +19,7 @@ export const mysqlSearchPath = [process.env.MYSQL_BIN_DIRECTORY, process.env.PAT
   .filter(Boolean)
   .join(path.delimiter);
 
-export interface Directories {
+interface Directories {
   dataDirectory: string;
   logDirectory: string;
 }

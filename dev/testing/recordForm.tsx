@@ -17,8 +17,7 @@ import {publishTemplate, selectRecords} from '../../src/redux';
 import {ErrorBoundary} from '../../src/screens/startup/ErrorBoundary';
 import type {ProjectRecord} from '../../src/types/entities';
 import type {RootStackParamList} from '../../src/types/navigation';
-import {FakeDateTimePicker, FakeMapView, FakeSignaturePad} from '../fakes/memory/components';
-import {fakeConfig} from '../fakes/memory/services';
+import {fakeComponents, fakeConfig} from '../fakes/memory/services';
 import type {FieldDefinition} from '../seed/projects';
 import {project, template} from './fixtures';
 import type {TestApp} from './TestApp';
@@ -44,12 +43,7 @@ export function renderNavigator(
 ): NavigationContainerRef<RootStackParamList> {
   const Boundary = hasErrorBoundary ? ErrorBoundary : Fragment;
   const navigation = createNavigationContainerRef<RootStackParamList>();
-  const services = {
-    ...app.device,
-    DateTimePicker: FakeDateTimePicker,
-    MapView: FakeMapView,
-    SignaturePad: FakeSignaturePad,
-  };
+  const services = {...app.device, ...fakeComponents};
   render(
     <PlatformProvider services={services} config={{...fakeConfig, hasMapsKey}}>
       <Provider store={app.store}>

@@ -3,6 +3,7 @@ import {generatePhoto} from '../../dev/seed/photos';
 import {createCatalog, publishTemplate} from '../../dev/seed/projects';
 import type {Team} from '../../dev/seed/team';
 import type {PublishResult} from '../../src/types/api';
+import {pressButton} from './controls';
 
 const pagesWithAcceptedNotice = new WeakSet<Page>();
 
@@ -82,6 +83,6 @@ export async function drawSignature(page: Page): Promise<void> {
 }
 
 export async function submitRecord(page: Page): Promise<void> {
-  await page.getByRole('button', {name: 'Submit', exact: true}).click();
+  await pressButton(page, 'Submit');
   await expect(page.getByRole('button', {name: 'Submit', exact: true})).toBeHidden();
 }

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type {FieldError, ReportSettings, SignOff} from '../types/api';
 import {checkLength, toFieldErrors} from './fieldErrors';
 import {MAX_LABEL_LENGTH} from './limits';
@@ -52,11 +53,7 @@ export function toReportOptions(settings: ReportSettings): ReportOptions {
 }
 
 export function isSameReportOptions(first: ReportOptions, second: ReportOptions): boolean {
-  return (
-    first.language === second.language &&
-    first.paperSize === second.paperSize &&
-    SIGN_OFF_ROLES.every(role => first.hasSignOff[role] === second.hasSignOff[role])
-  );
+  return isDeepEqual(first, second);
 }
 
 export function toReportSettings(texts: ReportTexts, options: ReportOptions): ReportSettings {

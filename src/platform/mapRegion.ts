@@ -5,12 +5,12 @@ import type {Position} from './services';
 const MIN_SPAN_DEGREES = 0.005;
 /** Leaves room for the markers at the edges. */
 const SPAN_PADDING_FACTOR = 1.4;
-const WORLD_REGION: MapRegion = {lat: 15, lng: -70, latDelta: 100, lngDelta: 100};
+const DEFAULT_REGION: MapRegion = {lat: 15, lng: -70, latDelta: 100, lngDelta: 100};
 
 /** Returns the region that shows all `positions`, or a continental view when there are none. */
 export function computeRegion(positions: readonly Position[]): MapRegion {
   if (positions.length === 0) {
-    return WORLD_REGION;
+    return DEFAULT_REGION;
   }
   // A loop, because spreading a long alignment into Math.min overflows the call stack.
   let [south, north, west, east] = [90, -90, 180, -180];

@@ -11,12 +11,13 @@ export const fakeConfig: AppConfig = {
   appVersion: '0.0.0',
 };
 
-/** A fake device with the components that React Native Testing Library can render. */
+/** The components that React Native Testing Library can render. */
+export const fakeComponents: PlatformComponents = {
+  DateTimePicker: FakeDateTimePicker,
+  MapView: FakeMapView,
+  SignaturePad: FakeSignaturePad,
+};
+
 export function createFakeServices(options?: FakeDeviceOptions): FakeServices {
-  return {
-    ...createFakeDevice(options),
-    DateTimePicker: FakeDateTimePicker,
-    MapView: FakeMapView,
-    SignaturePad: FakeSignaturePad,
-  };
+  return {...createFakeDevice(options), ...fakeComponents};
 }

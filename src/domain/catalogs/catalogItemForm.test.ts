@@ -24,14 +24,13 @@ test.each([
   expect(validateCatalogItem(form, items)).toEqual(expected);
 });
 
-test('reads one label per line, with its commas, and skips blank and repeated lines', () => {
-  const labels = parseLabelLines('Low\r\n\n Crack, wide \nLow\n').map(item => item.label);
-
-  expect(labels).toEqual(['Low', 'Crack, wide']);
-});
-
-test('reads the lines of a bulleted list without their bullets', () => {
-  expect(parseLabelLines('•\tLow\n• High').map(item => item.label)).toEqual(['Low', 'High']);
+test.each([
+  ['keeps the commas of a label', 'Low\r\n Crack, wide ', ['Low', 'Crack, wide']],
+  ['skips blank lines', 'Low\r\n\nHigh\n', ['Low', 'High']],
+  ['skips a repeated line', 'Low\nHigh\nLow', ['Low', 'High']],
+  ['removes bullets', '•\tLow\n• High', ['Low', 'High']],
+])('parseLabelLines %s', (_name, text, expectedLabels) => {
+  expect(parseLabelLines(text).map(item => item.label)).toEqual(expectedLabels);
 });
 
 test.each([

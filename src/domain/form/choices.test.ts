@@ -9,7 +9,11 @@ describe('choices', () => {
     active: code !== 'OLD',
   }));
 
-  it('list recent items first and no deactivated one', () => {
+  it('omit a deactivated item', () => {
+    expect(listChoiceOptions(items, [], []).map(option => option.code)).toEqual(['A', 'B', 'C']);
+  });
+
+  it('list recent items first, most recent first', () => {
     const recentCodes = ['OLD', 'C', 'B'];
     const options = sortRecentFirst(listChoiceOptions(items, [], recentCodes), recentCodes);
     expect(options.map(option => option.code)).toEqual(['C', 'B', 'A']);

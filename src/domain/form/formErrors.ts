@@ -17,7 +17,7 @@ export function getAxisInputName(fieldKey: string, axis: Axis): string {
 }
 
 function hasText(form: RecordForm, inputName: string): boolean {
-  return !isBlank(form.rawText[inputName] ?? '');
+  return !isBlank(form.rawText[inputName]);
 }
 
 function checkTypedText(form: RecordForm, {key, type}: Field): FieldErrorCode | undefined {

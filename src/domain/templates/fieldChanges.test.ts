@@ -24,10 +24,18 @@ test('swapping two fields is a reorder', () => {
   expect(listFieldChanges([length, width], [width, length])).toEqual([{kind: 'reordered'}]);
 });
 
+test('lists nothing for a copy of the fields', () => {
+  fc.assert(
+    fc.property(fieldsArbitrary, fields => {
+      expect(listFieldChanges(fields, JSON.parse(JSON.stringify(fields)))).toEqual([]);
+    }),
+    {seed: 1},
+  );
+});
+
 test('lists nothing exactly when the lists are equal', () => {
   fc.assert(
     fc.property(fieldsArbitrary, fieldsArbitrary, (first, second) => {
-      expect(listFieldChanges(first, JSON.parse(JSON.stringify(first)))).toEqual([]);
       expect(listFieldChanges(first, second).length === 0).toBe(
         JSON.stringify(first) === JSON.stringify(second),
       );

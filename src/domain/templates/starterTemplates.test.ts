@@ -51,6 +51,7 @@ test.each(STARTER_IDS)('the conditions of %s name items of their catalogs', id =
 });
 
 test('every area and volume converts to its own unit', () => {
+  expect.hasAssertions();
   for (const {fields} of STARTER_IDS.map(id => buildStarter(id))) {
     for (const field of fields.filter(({unit}) => unit === 'm²' || unit === 'm³')) {
       expect(field.formula?.constant ?? 1).toBe(getConversionFactor(field, fields));
