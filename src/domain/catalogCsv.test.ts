@@ -105,9 +105,22 @@ describe('parseCatalogCsv', () => {
     ['codeTooLong', `${'C'.repeat(65)},Rut`],
     ['labelTooLong', `C,${'r'.repeat(201)}`],
     ['invalidQuotes', 'C,"Rut'],
+    ['extraCells', 'C,Tubo de 1,05 m'],
   ])('reports %s with its line, counting blank and wrapped lines', (reason, line) => {
     const {errors} = parseCatalogCsv(`Code,Label\n\nA,"Pot\nhole"\nB,Crack\n${line}`);
     expect(errors).toMatchObject([{lineNumber: 6, reason}]);
+  });
+
+  it('reports a row with more commas than most when there is no header', () => {
+    expect(parseCatalogCsv('A,Crack, deep\nB,Rut\nC,Pothole').errors).toMatchObject([
+      {lineNumber: 1, reason: 'extraCells'},
+    ]);
+  });
+
+  it('ignores a spreadsheet cell beyond the header', () => {
+    expect(parseCatalogCsv('Code\tLabel\nA\tCrack\tUrgent').items).toEqual([
+      {code: 'A', label: 'Crack'},
+    ]);
   });
 
   it('reports an incomplete first row instead of skipping it as a title', () => {

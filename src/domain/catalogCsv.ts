@@ -22,6 +22,7 @@ type CatalogCsvErrorReason =
   | 'textTooLong'
   | 'tooManyItems'
   | 'invalidQuotes'
+  | 'extraCells'
   | 'emptyCode'
   | 'emptyLabel'
   | 'codeTooLong'
@@ -196,9 +197,22 @@ function detectColumns(columns: CatalogCsvColumn[], rows: CsvRow[]): CatalogCsvC
   return {codeIndex: code?.index ?? 0, labelIndex: label?.index ?? 0};
 }
 
-function findProblem(row: CsvRow, {code, label}: CatalogCsvItem): CatalogCsvErrorReason | null {
+/** Returns the cell count of the header, or else the median cell count of `rows`. */
+function countColumns(header: CsvRow | undefined, rows: CsvRow[]): number {
+  const cellCounts = rows.map(row => row.cells.length).sort((a, b) => a - b);
+  return header?.cells.length ?? cellCounts[Math.floor((rows.length - 1) / 2)] ?? 0;
+}
+
+function findProblem(
+  row: CsvRow,
+  {code, label}: CatalogCsvItem,
+  maxCellCount: number,
+): CatalogCsvErrorReason | null {
   if (row.hasInvalidQuotes) {
     return 'invalidQuotes';
+  }
+  if (row.cells.slice(maxCellCount).some(Boolean)) {
+    return 'extraCells';
   }
   if (code === '') {
     return 'emptyCode';
@@ -224,6 +238,7 @@ function readItem(row: CsvRow, {codeIndex, labelIndex}: CatalogCsvColumns): Cata
 function readItems(
   rows: CsvRow[],
   columns: CatalogCsvColumns,
+  maxCellCount: number,
 ): Pick<CatalogCsvResult, 'items' | 'errors'> {
   const items: CatalogCsvItem[] = [];
   const errors: CatalogCsvError[] = [];
@@ -232,7 +247,7 @@ function readItems(
     const item = readItem(row, columns);
     const firstLineNumber = lineNumbersByCode.get(item.code);
     const reason =
-      findProblem(row, item) ??
+      findProblem(row, item, maxCellCount) ??
       (firstLineNumber ? 'duplicateCode' : null) ??
       (items.length === MAX_CATALOG_ITEM_COUNT ? 'tooManyItems' : null);
     if (!reason) {
@@ -267,15 +282,18 @@ export function parseCatalogCsv(
   if (new TextEncoder().encode(text).length > MAX_CATALOG_TEXT_BYTES) {
     return {...parseCatalogCsv(''), errors: [{lineNumber: 1, reason: 'textTooLong', text: ''}]};
   }
-  const rows = expandInlineList(readCsvRows(text));
+  const csv = readCsvRows(text);
+  const rows = expandInlineList(csv.rows);
   const tableStart = findTableStart(rows);
   const [firstRow, ...nextRows] = rows.slice(tableStart);
   const header = firstRow && (hasHeader ?? isHeaderRow(firstRow, nextRows)) ? firstRow : undefined;
   const itemRows = header ? nextRows : rows.slice(tableStart);
   const availableColumns = listColumns(header, itemRows);
   const chosenColumns = columns ?? detectColumns(availableColumns, itemRows);
+  // A comma beyond the last column usually belongs to an unquoted label, which it would truncate.
+  const maxCellCount = csv.delimiter === ',' ? countColumns(header, itemRows) : Infinity;
   return {
-    ...readItems(itemRows, chosenColumns),
+    ...readItems(itemRows, chosenColumns, maxCellCount),
     columns: chosenColumns,
     availableColumns,
     hasHeader: header !== undefined,

@@ -85,9 +85,9 @@ function detectDelimiter(text: string): string {
 }
 
 /** Splits pasted text into rows of trimmed cells, without the blank rows. */
-export function readCsvRows(text: string): CsvRow[] {
+export function readCsvRows(text: string): {rows: CsvRow[]; delimiter: string} {
   // Markup becomes blank lines, which keeps the line numbers.
   const source = normalizePastedLines(text).replace(MARKUP_LINE, '').normalize('NFC');
   const delimiter = detectDelimiter(source.replace(DECIMAL_COMMA, '$1.'));
-  return splitRows(source, delimiter);
+  return {rows: splitRows(source, delimiter), delimiter};
 }
