@@ -14,7 +14,6 @@ export interface BrowserSettings extends FakeSettings {
 interface BrowserControls {
   /** Applies `changes` at once and keeps them across reloads. */
   configure(changes: Partial<BrowserSettings>): void;
-  setForeground(isForeground: boolean): void;
   readonly settings: FakeSettings;
   readonly activity: FakeActivity;
 }

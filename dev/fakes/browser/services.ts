@@ -100,7 +100,6 @@ function installControls(device: FakeDevice): void {
   );
   window.fakeDevice = {
     configure,
-    setForeground: device.lifecycle.setForeground,
     settings: device.settings,
     activity: device.activity,
   };

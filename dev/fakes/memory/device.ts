@@ -10,12 +10,7 @@ import {createEmitter} from './emitter';
 import {createFakeFileStore, type FakeFile, type FakeFileStore} from './files';
 import {createFakeGeolocation} from './geolocation';
 import {createFakePermissions} from './permissions';
-import {
-  createFakeDocumentPicker,
-  createFakeImages,
-  type FakeDocumentPicker,
-  type FakeImageService,
-} from './pickers';
+import {createFakeImages, type FakeImageService} from './pickers';
 import {
   createDefaultSettings,
   createEmptyActivity,
@@ -41,7 +36,6 @@ export interface FakeDevice extends DeviceServices {
   network: FakeNetwork;
   lifecycle: FakeLifecycle;
   images: FakeImageService;
-  documents: FakeDocumentPicker;
 }
 
 export interface FakeDeviceOptions {
@@ -71,7 +65,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}): FakeDevice {
     network: createFakeNetwork(),
     lifecycle: createFakeLifecycle(),
     images: createFakeImages(files, settings),
-    documents: createFakeDocumentPicker(files),
+    documents: {pickDocument: async () => null},
     geolocation: createFakeGeolocation(settings, clock),
     permissions: createFakePermissions(settings, activity),
     locale: {getLanguageTag: () => settings.languageTag, getTimeZone: () => settings.timeZone},

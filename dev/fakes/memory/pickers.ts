@@ -1,11 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {PlatformError} from '../../../src/platform/errors';
-import type {
-  CaptureMetadata,
-  DocumentPicker,
-  ImageService,
-  PickedImage,
-} from '../../../src/platform/services';
+import type {CaptureMetadata, ImageService, PickedImage} from '../../../src/platform/services';
 import type {FakeFileStore} from './files';
 import type {FakeSettings} from './state';
 
@@ -57,30 +52,4 @@ export function createFakeImages(files: FakeFileStore, settings: FakeSettings): 
       images.resizeToJpeg(image, target, maxSidePixels),
   };
   return images;
-}
-
-interface FakeDocument {
-  fileName: string;
-  bytes: Uint8Array;
-}
-
-export interface FakeDocumentPicker extends DocumentPicker {
-  /** Results of the next launches. When empty, the user cancels. */
-  queue: FakeDocument[];
-}
-
-export function createFakeDocumentPicker(files: FakeFileStore): FakeDocumentPicker {
-  const picker: FakeDocumentPicker = {
-    queue: [],
-    async pickDocument() {
-      const document = picker.queue.shift();
-      if (!document) {
-        return null;
-      }
-      const path = `cache/imports/${createUuid()}` as const;
-      await files.writeBytes(path, document.bytes);
-      return {path, fileName: document.fileName, sizeBytes: document.bytes.length};
-    },
-  };
-  return picker;
 }
