@@ -1,5 +1,5 @@
-const PREFIX = /^(?:km|kp|pk|pr|k)[.:]?\s*/i;
-const SUFFIX = /\s*km$/i;
+const PREFIX = /^(?:kil[oó]met(?:ro|er|re)|km|kp|p\.?\s?k|pr|k)[.:]?\s*/i;
+const SUFFIX = /\s*km\.?$/i;
 // Colombian posts pad the meters to four digits: "12+0345".
 const KM_PLUS_METERS = /^(\d+)\s*\+\s*0?(\d{1,3})(?:[.,](\d+))?$/;
 const DECIMAL_KM = /^(\d+[.,]?\d*|[.,]\d+)$/;
