@@ -6,6 +6,7 @@ import {pressButton} from './support/controls';
 import {expect, test} from './support/fixtures';
 import {publishPotholeTemplate, submitRecord, takePhoto} from './support/recordForm';
 import {createPothole, getRecordCard, openRecord, updateRecord} from './support/records';
+import {waitForServerRecord} from './support/server';
 import {getSyncBanner} from './support/syncQueue';
 
 /** The device submits "High" with a second photo offline, while the server copy becomes "Medium". */
@@ -54,6 +55,7 @@ test('"Keep mine" submits the copy of the device', async ({team, openProjectAs})
 
   await pressButton(page, 'Back');
   await expect(getRecordCard(page, /^Pothole/)).toHaveAccessibleName(/High.*Submitted.*Synced/);
+  expect((await waitForServerRecord(team)).photos).toHaveLength(2);
 });
 
 test('"Keep server" drops the copy of the device', async ({team, openProjectAs}) => {
@@ -64,6 +66,7 @@ test('"Keep server" drops the copy of the device', async ({team, openProjectAs})
 
   await pressButton(page, 'Back');
   await expect(getRecordCard(page, /^Pothole/)).toHaveAccessibleName(/Medium.*Draft.*Synced/);
+  expect((await waitForServerRecord(team)).photos).toHaveLength(1);
 });
 
 test('"Keep mine" opens a new draft when the server copy is locked', async ({

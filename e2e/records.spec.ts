@@ -67,16 +67,23 @@ test('the template filter keeps the records of one template', async ({team, open
   await expect(getRecordCard(page, /, No\. \d/)).toHaveAccessibleName(/^Visit · Bridge/);
 });
 
-test('search finds records by their values, and "Clear filters" shows all again', async ({
+test('search finds records by their values', async ({team, openProjectAs}) => {
+  await createThreeRecords(team);
+  const page = await openProjectAs(team.supervisor);
+
+  await page.getByRole('searchbox').pressSequentially('MEDIUM');
+
+  await expect.poll(() => listSeverities(page)).toEqual(['Medium']);
+});
+
+test('"Clear filters" shows all records after a search without a match', async ({
   team,
   openProjectAs,
 }) => {
   await createThreeRecords(team);
   const page = await openProjectAs(team.supervisor);
+  await page.getByRole('searchbox').fill('guardrail');
 
-  await page.getByRole('searchbox').pressSequentially('MEDIUM');
-  await expect.poll(() => listSeverities(page)).toEqual(['Medium']);
-  await page.getByRole('searchbox').pressSequentially(' guardrail');
   await pressButton(page, 'Clear filters');
 
   await expect.poll(() => listSeverities(page)).toEqual(['Low', 'Medium', 'High']);
@@ -106,13 +113,21 @@ test('the list sorts by km', async ({team, openProjectAs}) => {
   await expect.poll(() => listSeverities(page)).toEqual(['High', 'Medium', 'Low']);
 });
 
-test('the date filter takes a preset or a range', async ({team, openProjectAs}) => {
+test('the date filter takes a preset', async ({team, openProjectAs}) => {
   await createThreeRecords(team);
   const page = await openProjectAs(team.supervisor);
 
   await pressButton(page, 'Date');
   await page.getByRole('radio', {name: 'Last 7 days'}).click();
+
   await expect.poll(() => listSeverities(page)).toEqual(['Low']);
+});
+
+test('a start date turns a date preset into a range', async ({team, openProjectAs}) => {
+  await createThreeRecords(team);
+  const page = await openProjectAs(team.supervisor);
+  await pressButton(page, 'Date');
+  await page.getByRole('radio', {name: 'Last 7 days'}).click();
 
   await pressButton(page, 'Date: Last 7 days');
   await page.getByRole('button', {name: /^From: /}).click();

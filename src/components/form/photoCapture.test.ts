@@ -86,6 +86,16 @@ describe('captureFromCamera', () => {
     expect(getPhotos()).toMatchObject([ROAD]);
   });
 
+  it('holds a Submit while it waits for a fix', async () => {
+    const {clock, device, store, target} = setUp();
+    const onTasksFinished = jest.fn();
+    device.settings.position = 'pending';
+    await captureFromCamera(target);
+    void store.waitForTasks().then(onTasksFinished);
+    await clock.advance(2999);
+    expect(onTasksFinished).not.toHaveBeenCalled();
+  });
+
   it('holds a Submit for at most 3 seconds when no fix arrives', async () => {
     const {clock, device, store, target} = setUp();
     device.settings.position = 'pending';

@@ -1,4 +1,5 @@
 import {createI18n} from '../../i18n';
+import type {Tone} from '../../theme';
 import type {SyncSummary} from '../../types/entities';
 import {describeSync} from './describeSync';
 
@@ -25,13 +26,13 @@ test('reports success when nothing is pending', () => {
   expect(describeSync(t, synced, false).tone).toBe('success');
 });
 
-test.each<Partial<SyncSummary>>([
-  {lastSyncAt: undefined},
-  {errorCode: 'unexpected_response'},
-  {isOnline: false},
-  {isWaitingForWifi: true},
-])('does not report success with %j', state => {
-  expect(describeSync(t, {...synced, ...state}, false).tone).not.toBe('success');
+test.each<[Partial<SyncSummary>, Tone]>([
+  [{lastSyncAt: undefined}, 'info'],
+  [{errorCode: 'unexpected_response'}, 'warning'],
+  [{isOnline: false}, 'neutral'],
+  [{isWaitingForWifi: true}, 'neutral'],
+])('reports %j in the %s tone', (state, tone) => {
+  expect(describeSync(t, {...synced, ...state}, false).tone).toBe(tone);
 });
 
 test('a rejection stays visible while offline', () => {

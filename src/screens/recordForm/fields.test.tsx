@@ -72,6 +72,7 @@ describe('values', () => {
   it('does not offer a deactivated catalog item', async () => {
     await openForm([SEVERITY]);
     expect(screen.getAllByRole('radio')).toHaveLength(2);
+    expect(screen.queryByRole('radio', {name: /Old/})).toBeNull();
   });
 
   it('does not submit the value of a field that became hidden', async () => {
@@ -253,8 +254,8 @@ describe('photos', () => {
     app.device.images.galleryQueue.push([{}, {}]);
     await pressControl(app, 'Choose from gallery');
     await pressControl(app, 'Photo 2 of 2');
-    await pressControl(app, 'Move earlier');
     typeText('Caption', 'Looking west');
+    await pressControl(app, 'Move earlier');
     await pressControl(app, 'Close');
     const photos = (await submitForm(app))?.photos;
     expect(photos?.map(photo => photo.caption)).toEqual(['Looking west', undefined]);
