@@ -181,7 +181,8 @@ test('record detail and review', async ({team, openProjectAs}) => {
   await pressButton(page, 'Approve');
   await captureScreen(page, 'record-approve-missing-photos');
   await pressButton(page, 'Cancel');
-  await scrollBy(page, 2000);
+  await page.getByText('Could not load the history').waitFor();
+  await page.getByRole('button', {name: 'Retry'}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'record-history-error');
   await page.context().setOffline(true);
   await captureScreen(page, 'record-history-offline');
@@ -191,7 +192,7 @@ test('record detail and review', async ({team, openProjectAs}) => {
   await fillInput(page, 'Reason', 'Duplicate of No. 1');
   await captureScreen(page, 'record-exclude');
   await pressButton(page, 'Exclude');
-  await scrollBy(page, -2000);
+  await page.getByRole('heading', {name: 'Pothole repair · Low'}).first().scrollIntoViewIfNeeded();
   await captureScreen(page, 'record-excluded');
 });
 
