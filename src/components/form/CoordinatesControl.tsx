@@ -4,6 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import X from 'lucide-react-native/icons/x';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {MAX_ACCURACY_METERS} from '../../domain/automaticKilometerPoint';
 import {parseCoordinatePair, type Axis} from '../../domain/coordinates';
 import {getInputName} from '../../domain/form/formErrors';
@@ -32,10 +33,14 @@ interface CoordinatesControlProps {
   children?: ReactNode;
 }
 
+/** Fits "-99.123456" and the sign button at the default text size. */
+const MIN_AXIS_WIDTH = 148;
+
 export function CoordinatesControl({field, children}: CoordinatesControlProps): ReactElement {
   const styles = useStyles();
   const buttonStyle = useCardButtonStyle();
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {clipboard} = usePlatform();
   const showToast = useToast();
   const {store} = useFormEnvironment();
@@ -135,7 +140,7 @@ export function CoordinatesControl({field, children}: CoordinatesControlProps): 
       )}
       <Row wrap align="flex-start">
         {(['lat', 'lng'] as const).map(axis => (
-          <Stack key={axis} style={styles.axis}>
+          <Stack key={axis} style={[styles.axis, {flexBasis: MIN_AXIS_WIDTH * fontScale}]}>
             <AxisInput
               fieldKey={field.key}
               axis={axis}
@@ -194,5 +199,5 @@ function AxisInput({fieldKey, axis, error, isInvalid, onEdit}: AxisInputProps): 
 const useStyles = createStylesHook(({spacing}) => ({
   accessory: {margin: -spacing.md, marginLeft: 0},
   pasteButton: {marginRight: spacing.xs},
-  axis: {flexGrow: 1, flexBasis: 148},
+  axis: {flexGrow: 1, flexShrink: 1},
 }));

@@ -136,7 +136,7 @@ function PickerContent({
   return (
     <Screen footer={hasMapsKey && footer}>
       <TopBar title={t('form.location.pickOnMap')} subtitle={title} onClose={onClose} />
-      <View style={styles.map}>
+      <View style={[styles.frame, hasMapsKey && styles.map]}>
         <MapView
           ref={mapRef}
           accessibilityLabel={t('form.map.label')}
@@ -148,6 +148,7 @@ function PickerContent({
           unavailableContent={
             <EmptyState
               icon={MapPinOff}
+              tone="neutral"
               title={t('form.map.unavailableTitle')}
               message={t('form.map.unavailableMessage')}
               action={{label: t('common.back'), onPress: onClose}}
@@ -180,8 +181,8 @@ function PickerContent({
 }
 
 const useStyles = createStylesHook(({colors, radii, shadows, spacing}) => ({
+  frame: {flex: 1},
   map: {
-    flex: 1,
     marginHorizontal: spacing.gutter,
     marginBottom: spacing.md,
     overflow: 'hidden',

@@ -75,7 +75,7 @@ export const RecordCard = memo(function RecordCardContent({
             <AppText
               variant="caption"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.byline}
             >
               {byline}

@@ -112,9 +112,9 @@ export const form = {
     endBeforeStart: 'Enter km {{km}} or later.',
     outsideRange: 'Outside the project (km {{range}}). You can still save it.',
     too_far:
-      'No automatic km: the position is more than {{meters}} m from the road line. Type the km.',
+      'No automatic km: the position is more than {{meters}}\u00a0m from the road line. Type the km.',
     inaccurate:
-      'No automatic km: the GPS is off by more than {{meters}} m. Try your location again, or type the km.',
+      'No automatic km: the GPS is off by more than {{meters}}\u00a0m. Try your location again, or type the km.',
     offset: {
       left: 'Left side, {{meters}} m from the road line',
       right: 'Right side, {{meters}} m from the road line',

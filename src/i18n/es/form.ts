@@ -115,9 +115,10 @@ export const form: typeof english = {
     insertPlus: 'Escribir el signo más',
     endBeforeStart: 'Escribe el km {{km}} o uno posterior.',
     outsideRange: 'Fuera del tramo (km {{range}}). Aun así puedes guardarlo.',
-    too_far: 'Sin km automático: la ubicación está a más de {{meters}} m del trazo. Escribe el km.',
+    too_far:
+      'Sin km automático: la ubicación está a más de {{meters}}\u00a0m del trazo. Escribe el km.',
     inaccurate:
-      'Sin km automático: el GPS tiene un error de más de {{meters}} m. Vuelve a ubicarte o escribe el km.',
+      'Sin km automático: el GPS tiene un error de más de {{meters}}\u00a0m. Vuelve a ubicarte o escribe el km.',
     offset: {
       left: 'Lado izquierdo, a {{meters}} m del trazo',
       right: 'Lado derecho, a {{meters}} m del trazo',

@@ -3,13 +3,14 @@ import type {records as english} from '../en/records';
 export const records: typeof english = {
   new: 'Nuevo registro',
   chooseTemplate: 'Elige una plantilla',
-  templateVersion: 'Versión {{version}}',
+  templateVersion: 'Versión\u00a0{{version}}',
   number: 'Folio {{number, identifier}}',
   search: 'Buscar registros',
   showMap: 'Ver mapa',
   showList: 'Ver lista',
   count_one: '{{value}} registro',
   count_other: '{{value}} registros',
+  partialCount: '{{value}}+ registros',
   countUnit_one: 'registro',
   countUnit_other: 'registros',
   statusGroup: {
@@ -77,7 +78,7 @@ export const records: typeof english = {
     olderHidden: 'Aún faltan registros antiguos en el mapa.',
     loadOlder: 'Cargar más',
     offline: 'Sin señal el mapa puede verse vacío. Los marcadores sí funcionan.',
-    noTiles: 'Parte del mapa no cargó. Los marcadores y las coordenadas escritas sí funcionan.',
+    noTiles: 'El mapa no cargó. Los marcadores sí funcionan.',
     unavailableTitle: 'El mapa no está disponible',
     unavailableMessage:
       'Esta versión de Tramo no incluye mapas. Los registros conservan sus coordenadas.',

@@ -178,6 +178,6 @@ describe('records older than those on the device', () => {
     await renderRecordsTab(app);
 
     expect(screen.getByText(/Older records are on the server/)).toBeOnTheScreen();
-    expect(screen.getByText('1+ record')).toBeOnTheScreen();
+    expect(screen.getByText('1+ records')).toBeOnTheScreen();
   });
 });

@@ -17,10 +17,10 @@ export function RecordCountLine({list, onStartBatch}: RecordCountLineProps): Rea
   const {t} = useTranslation();
   const {formatNumber} = useFormatters();
   const count = list.matches.length;
-  const label = t('records.count', {
-    count,
-    value: formatNumber(count) + (list.isPartial ? '+' : ''),
-  });
+  const value = formatNumber(count);
+  const label = list.isPartial
+    ? t('records.partialCount', {value})
+    : t('records.count', {count, value});
   useChangeAnnouncement(label);
   if (count === 0) {
     return null;
