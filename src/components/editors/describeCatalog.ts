@@ -10,8 +10,11 @@ export function describeItemCount(t: TFunction, {items}: CatalogWithItems): stri
 
 /** Returns the first active labels, such as "Low, Medium, High". */
 export function describeItemSample(t: TFunction, {items}: CatalogWithItems): string {
+  if (items.length === 0) {
+    return t('catalogs.items.emptyTitle');
+  }
   const activeItems = items.filter(item => item.active);
   const labels = activeItems.slice(0, SAMPLE_SIZE).map(item => item.label);
   const ellipsis = activeItems.length > SAMPLE_SIZE ? '…' : '';
-  return labels.length > 0 ? labels.join(', ') + ellipsis : t('catalogs.items.emptyTitle');
+  return labels.length > 0 ? labels.join(', ') + ellipsis : t('catalogs.items.noneActive');
 }

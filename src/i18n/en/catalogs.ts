@@ -35,6 +35,7 @@ export const catalogs = {
     search: 'Search by code or label',
     emptyTitle: 'No items yet',
     emptyMessage: 'Add them one by one, or import a whole list from a spreadsheet.',
+    noneActive: 'No active items',
     inactive: 'Inactive',
     inactiveFilter: 'Inactive ({{value}})',
   },

@@ -38,6 +38,7 @@ export const catalogs: typeof english = {
     search: 'Buscar por clave o descripción',
     emptyTitle: 'Aún no hay elementos',
     emptyMessage: 'Agrégalos uno por uno o importa la lista completa de una hoja de cálculo.',
+    noneActive: 'Sin elementos activos',
     inactive: 'Inactivo',
     inactiveFilter: 'Inactivos ({{value}})',
   },
