@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {listMail} from '../dev/backend/mailInbox';
 import {createAccount} from './support/account';
-import {fillInput, pressButton} from './support/controls';
+import {fillInput, getSheet, pressButton} from './support/controls';
 import {createUniqueLogins, expect, test} from './support/fixtures';
 import {openTab} from './support/navigation';
 import {chooseMemberAction, chooseProjectAction} from './support/projects';
@@ -80,6 +80,13 @@ test('the invitation sheet reports that the device is offline', async ({team, op
   await page.context().setOffline(true);
   await pressButton(page, 'Invite member');
   await expect(page.getByText('Invitations need a connection.')).toBeVisible();
+});
+
+test('the role sheet names the member', async ({team, openProjectAs}) => {
+  const page = await openProjectAs(team.admin);
+  await openTab(page, 'Members');
+  await chooseMemberAction(page, team.agent.displayName, 'Change role');
+  await expect(getSheet(page, 'Change role')).toContainText(team.agent.displayName);
 });
 
 test('a promoted agent gains the supervisor tabs', async ({team, openProjectAs}) => {

@@ -17,6 +17,7 @@ import {Sheet} from './Sheet';
 interface BaseProps<Value extends string> {
   visible: boolean;
   title: string;
+  subtitle?: string;
   options: readonly Option<Value>[];
   onClose: () => void;
 }

@@ -79,6 +79,7 @@ export function MemberRow({membership}: {membership: Membership}): ReactElement 
       <OptionSheet
         visible={openSheet === 'role'}
         title={t('members.changeRole')}
+        subtitle={name}
         options={getRoleOptions(t)}
         value={role}
         onSelect={actions.changeMemberRole}
