@@ -23,25 +23,25 @@ interface SegmentsProps<Value extends string> {
   /** Called with the pressed option, also when it is already selected. */
   onSelect: (value: Value) => void;
   invalid?: boolean;
-  /** Segments in a row. Defaults to all of them. */
-  columnCount?: number;
 }
 
 const ICON_SIZE = 16;
+/** More segments take two columns, since a row of four would wrap as three and one. */
+const MAX_SINGLE_ROW_COUNT = 3;
 /** The part of the row's width that the segments share equally, whatever their labels. */
 const EQUAL_WIDTH_RATIO = 0.85;
 
-/** Up to four choices side by side. Only a long label widens its segment, or wraps the row. */
+/** A few choices in equal columns. Only a long label widens its segment, or wraps the row. */
 export function Segments<Value extends string>({
   label,
   options,
   value,
   onSelect,
   invalid,
-  columnCount = options.length,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
   const [groupWidth, setGroupWidth] = useState(0);
+  const columnCount = options.length > MAX_SINGLE_ROW_COUNT ? 2 : options.length;
   // Set on the content: a segment's own minWidth would not count when the free width is shared.
   const minWidth = (groupWidth * EQUAL_WIDTH_RATIO) / columnCount;
   const isMultiple = Array.isArray(value);

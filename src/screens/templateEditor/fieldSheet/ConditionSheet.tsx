@@ -101,7 +101,6 @@ export function ConditionSheet({
                 value,
                 label: t(`templates.condition.operators.${value}`),
               }))}
-              columnCount={2}
               value={form.operator}
               onSelect={operator => setForm({...form, operator})}
             />
