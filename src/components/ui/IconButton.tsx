@@ -3,14 +3,17 @@ import {createStylesHook, type ColorName, type Tone} from '../../theme';
 import {Icon, type IconComponent} from './Icon';
 import {Touchable} from './Touchable';
 
-type IconButtonVariant = 'raised' | 'plain' | 'onMedia';
+type IconButtonVariant = 'raised' | 'plain' | 'tinted' | 'onMedia';
 
 interface IconButtonProps {
   icon: IconComponent;
   /** The accessible name. */
   label: string;
   onPress: () => void;
-  /** `raised` sits on the page, `plain` inside a card or input, `onMedia` over a photo or map. */
+  /**
+   * `raised` sits on the page, `plain` inside a card or input, `tinted` beside a filled button,
+   * `onMedia` over a photo or map.
+   */
   variant?: IconButtonVariant;
   tone?: Tone;
   disabled?: boolean;
@@ -19,6 +22,7 @@ interface IconButtonProps {
 const ICON_COLORS: Record<IconButtonVariant, ColorName> = {
   raised: 'heading',
   plain: 'textSecondary',
+  tinted: 'accent',
   onMedia: 'onMedia',
 };
 
@@ -58,5 +62,6 @@ const useStyles = createStylesHook(({colors, radii, shadows, sizes}) => ({
     boxShadow: shadows.card,
   },
   plain: {},
+  tinted: {backgroundColor: colors.accentTint, borderWidth: 1, borderColor: colors.accentBorder},
   onMedia: {backgroundColor: colors.mediaScrim},
 }));

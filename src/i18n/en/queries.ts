@@ -6,7 +6,7 @@ export const queries = {
   empty: {
     title: 'Nothing to query yet',
     message: 'Counts, charts and totals appear here once the first record is submitted.',
-    noMatchMessage: 'Widen the dates or the km range, or remove a filter.',
+    noMatchMessage: 'Widen a range or remove a filter.',
   },
   local: {
     title: 'Only the records on this phone',
@@ -23,7 +23,7 @@ export const queries = {
   km: {
     title: 'Along the road',
     caption: 'Records per {{length}} of road',
-    hotspots: 'Busiest sections',
+    hotspots: 'Sections with most records',
     none: 'None of these records has a kilometre point.',
     withoutKm_one: '{{count}} record has no kilometre point.',
     withoutKm_other: '{{count}} records have no kilometre point.',
@@ -44,7 +44,7 @@ export const queries = {
     max: 'Maximum',
     subtotal: '{{label}}: {{approved}} {{unit}} approved, {{unapproved}} {{unit}} not approved',
     emptyTitle: 'No numbers to total',
-    emptyMessage: 'None of these records has a value in a number field.',
+    emptyMessage: 'These records have no number values.',
   },
   saved: {
     title: 'Saved queries',

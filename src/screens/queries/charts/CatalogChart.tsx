@@ -100,8 +100,9 @@ export function CatalogChart({
 
 interface BarRowProps {
   bar: CatalogBar;
+  /** The count that fills the track when `recordCount` is absent. */
   maxCount: number;
-  /** Shows the bar as a percentage of this count. */
+  /** Draws and labels the bar as a percentage of this count. */
   recordCount?: number;
   isSelected: boolean;
   onPress: () => void;
@@ -146,7 +147,7 @@ function BarRow({
           {value}
         </AppText>
       </Row>
-      <StackedBar parts={[{tone: 'info', value: count}]} maxValue={maxCount} />
+      <StackedBar parts={[{tone: 'info', value: count}]} maxValue={recordCount ?? maxCount} />
     </Touchable>
   );
 }

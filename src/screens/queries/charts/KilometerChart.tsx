@@ -83,7 +83,12 @@ export function KilometerChart({
         <View>
           <Row style={styles.hotspotHeading}>
             <Swatch tone="warning" />
-            <AppText role="heading" variant="overline" color="textSecondary">
+            <AppText
+              role="heading"
+              variant="overline"
+              color="textSecondary"
+              style={styles.hotspotTitle}
+            >
               {t('queries.km.hotspots')}
             </AppText>
           </Row>
@@ -136,6 +141,7 @@ const useStyles = createStylesHook(({colors, sizes, spacing}) => ({
   },
   dash: {width: '3%', height: 2, borderRadius: 1, backgroundColor: colors.brandHighlight},
   hotspotHeading: {paddingVertical: spacing.sm},
+  hotspotTitle: {flexShrink: 1},
   hotspot: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

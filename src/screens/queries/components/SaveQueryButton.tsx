@@ -27,8 +27,8 @@ export function SaveQueryButton({projectId, draft, onChange}: DraftProps): React
   return (
     <>
       <IconButton
+        variant="tinted"
         icon={BookmarkPlus}
-        tone="info"
         label={t('queries.saved.save')}
         onPress={() => setOpenSheet(savedQuery ? 'choice' : 'name')}
       />

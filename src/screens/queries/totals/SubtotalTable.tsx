@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {TruncatedList} from '../../../components/TruncatedList';
 import {AppText, Row, Stack} from '../../../components/ui';
 import {formatTotal, type SubtotalGroup} from '../../../domain/queries/fieldTotals';
@@ -13,6 +14,9 @@ interface SubtotalTableProps {
   group: SubtotalGroup;
 }
 
+/** Above this scale, the headings and figures are wider than the cells beside a label. */
+const MAX_INLINE_FONT_SCALE = 1.15;
+
 /** Only for ordering and for the length of a bar. The figures stay exact decimals. */
 function getMagnitude({approved, unapproved}: QuantityTotal): number {
   return Number(approved) + Number(unapproved);
@@ -21,6 +25,9 @@ function getMagnitude({approved, unapproved}: QuantityTotal): number {
 export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement {
   const styles = useStyles();
   const {t} = useTranslation();
+  const isStacked = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+  const cellsStyle = [styles.cells, isStacked && styles.stackedCells];
+  const cellStyle = [styles.cell, isStacked && styles.stackedCell];
   const subtotals = [...group.subtotals].sort((a, b) => getMagnitude(b) - getMagnitude(a));
   const maxMagnitude = subtotals[0] && getMagnitude(subtotals[0]);
 
@@ -40,11 +47,11 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
           <AppText variant="bodyStrong" style={styles.label}>
             {label}
           </AppText>
-          <Row gap="md" style={styles.cells}>
-            <AppText variant="label" tone="success" align="right" style={styles.cell}>
+          <Row gap="md" style={cellsStyle}>
+            <AppText variant="label" tone="success" align="right" style={cellStyle}>
               {approved}
             </AppText>
-            <AppText variant="bodyStrong" tone="warning" align="right" style={styles.cell}>
+            <AppText variant="bodyStrong" tone="warning" align="right" style={cellStyle}>
               {unapproved}
             </AppText>
           </Row>
@@ -67,14 +74,14 @@ export function SubtotalTable({field, group}: SubtotalTableProps): ReactElement 
       <AppText role="heading" variant="label" color="heading" style={styles.label}>
         {group.field.label}
       </AppText>
-      <Row gap="md" style={styles.cells}>
+      <Row gap="md" style={cellsStyle}>
         {(['approved', 'unapproved'] as const).map(column => (
           <AppText
             key={column}
             variant="captionStrong"
             tone={column === 'approved' ? 'success' : 'warning'}
             align="right"
-            style={styles.cell}
+            style={cellStyle}
           >
             {t(`queries.totals.${column}`)}
           </AppText>
@@ -108,4 +115,6 @@ const useStyles = createStylesHook(({colors, spacing}) => ({
   // Below a long label, the figures wrap together and stay in their columns.
   cells: {marginLeft: 'auto'},
   cell: {minWidth: 76, fontVariant: ['tabular-nums']},
+  stackedCells: {width: '100%'},
+  stackedCell: {flex: 1},
 }));
