@@ -14,7 +14,7 @@ export function ConnectionStatus({detail}: {detail?: string}): ReactElement {
   return (
     <Row>
       <View style={[styles.dot, isReachable && styles.onlineDot]} />
-      <AppText variant="bodyStrong" color="textSecondary" numberOfLines={1} style={styles.text}>
+      <AppText variant="bodyStrong" color="textSecondary" numberOfLines={2} style={styles.text}>
         {detail ? `${status} · ${detail}` : status}
       </AppText>
     </Row>

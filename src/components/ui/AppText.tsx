@@ -11,6 +11,9 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+export const MAX_BODY_FONT_SCALE = 2;
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 const TITLE_VARIANTS: TextVariant[] = [
   'display',
   'pageTitle',
@@ -33,7 +36,7 @@ export function AppText({
   return (
     <Text
       // As in the system's own scaling, text that is already large grows less.
-      maxFontSizeMultiplier={isTitle ? 1.6 : 2}
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_BODY_FONT_SCALE}
       style={[typography[variant], {color: textColor, textAlign: align}, style]}
       {...textProps}
     />

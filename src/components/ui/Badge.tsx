@@ -13,9 +13,9 @@ interface BadgeProps {
 /** A short read-only label on a tinted pill. Place it in a `Row`, so that it does not stretch. */
 export function Badge({label, tone = 'neutral', icon}: BadgeProps): ReactElement {
   const styles = useStyles();
-  const backgroundColor = useTheme().tones[tone].background;
+  const {background, border} = useTheme().tones[tone];
   return (
-    <View style={[styles.badge, {backgroundColor}]}>
+    <View style={[styles.badge, {backgroundColor: background, borderColor: border}]}>
       {icon && <Icon icon={icon} size={13} tone={tone} />}
       <AppText variant="captionStrong" tone={tone} numberOfLines={1} style={styles.label}>
         {label}
@@ -30,8 +30,9 @@ const useStyles = createStylesHook(({radii, spacing}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderWidth: 1,
     borderRadius: radii.pill,
   },
   label: {flexShrink: 1},

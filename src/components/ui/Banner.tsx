@@ -6,7 +6,8 @@ import {useEffect, type ReactElement} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {createStylesHook, useTheme, type Tone} from '../../theme';
 import {AppText} from './AppText';
-import {Icon, type IconComponent} from './Icon';
+import {FirstLineIcon} from './FirstLineIcon';
+import type {IconComponent} from './Icon';
 import {Row, Stack} from './Stack';
 import {Touchable} from './Touchable';
 
@@ -50,7 +51,7 @@ export function Banner({message, title, tone = 'info', icon, action}: BannerProp
       align="flex-start"
       style={[styles.banner, {backgroundColor: background, borderColor: border}]}
     >
-      <Icon icon={icon ?? TONE_ICONS[tone]} tone={tone} strokeWidth={2} />
+      <FirstLineIcon icon={icon ?? TONE_ICONS[tone]} tone={tone} strokeWidth={2} />
       <Stack fill gap="xxs">
         {title !== undefined && (
           <AppText variant="label" tone={tone}>

@@ -3,7 +3,7 @@ import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {AccessibilityInfo, StyleSheet} from 'react-native';
 import {createStylesHook} from '../../theme';
 import {AppText} from './AppText';
-import {Icon} from './Icon';
+import {FirstLineIcon} from './FirstLineIcon';
 import {Row, Stack} from './Stack';
 
 export interface FieldProps {
@@ -54,9 +54,7 @@ export function FieldMessage({message, tone = 'danger'}: FieldMessageProps): Rea
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <Row role="alert" gap="xs" align="flex-start">
-      <Stack style={styles.messageIcon}>
-        <Icon icon={CircleAlert} size={16} tone={tone} />
-      </Stack>
+      <FirstLineIcon icon={CircleAlert} size={16} tone={tone} />
       <AppText variant="bodyStrong" tone={tone} style={styles.message}>
         {message}
       </AppText>
@@ -65,7 +63,6 @@ export function FieldMessage({message, tone = 'danger'}: FieldMessageProps): Rea
 }
 
 const styles = StyleSheet.create({
-  messageIcon: {marginTop: 2},
   message: {flex: 1},
 });
 
