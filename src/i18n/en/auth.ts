@@ -29,11 +29,11 @@ export const auth = {
     },
     signIn: {
       title: 'Sign in without a password',
-      message: 'We will e-mail you a link and a code that work once.',
+      message: 'We will e-mail you a one-time link and code.',
     },
     resetPassword: {
       title: 'Reset your password',
-      message: 'We will e-mail you a code to choose a new one.',
+      message: 'We will e-mail you a code. Enter it on the next screen to choose a new password.',
     },
   },
   sendCode: 'Send code',

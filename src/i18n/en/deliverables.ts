@@ -1,7 +1,7 @@
 export const deliverables = {
   caption: 'Files to hand to the client',
   new: 'New deliverable',
-  offline: 'Generating, opening and sharing files needs a connection.',
+  offline: 'Connect to generate, open or share files.',
   volume: 'Volume {{number}} of {{total}}',
   withdrawn: 'These files were removed because an author had their data deleted.',
   defaultFilters: 'All approved records',

@@ -2,7 +2,7 @@ export const starters = {
   templates: {
     pothole: {
       name: 'Pothole repair',
-      description: 'Area, volume and before, during and after photos',
+      description: 'Area, volume and progress photos',
     },
     pavement: {name: 'Pavement inspection', description: 'Distress, severity and affected area'},
     signs: {name: 'Road signs', description: 'Defects, work done and panel area'},

@@ -17,6 +17,7 @@ import {
   ScrollContent,
   SectionHeader,
   SkeletonList,
+  Stack,
   TopBar,
   useConfirm,
   useErrorToast,
@@ -30,11 +31,13 @@ import {
   useAppDispatch,
   useAppSelector,
 } from '../../redux';
+import {createStylesHook} from '../../theme';
 import type {DeletionPreview} from '../../types/api';
 import type {ScreenProps} from '../../types/navigation';
 import {DeletionImpactCard} from './components/DeletionImpactCard';
 
 export function DataDeletionScreen({navigation}: ScreenProps<'DataDeletion'>): ReactElement {
+  const styles = useStyles();
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const dispatch = useAppDispatch();
@@ -147,22 +150,28 @@ export function DataDeletionScreen({navigation}: ScreenProps<'DataDeletion'>): R
                 message={t('settings.deletion.pending', {items: pendingWork})}
               />
             )}
-            <SectionHeader
-              title={t('settings.deletion.impact')}
-              caption={
-                preview.projects.length === 0 ? t('settings.deletion.noProjects') : undefined
-              }
-            />
-            {preview.projects.map(impact => (
-              <DeletionImpactCard
-                key={impact.projectId}
-                impact={impact}
-                onOpenMembers={() => openMembers(impact.projectId)}
+            <Stack gap="md" style={styles.impacts}>
+              <SectionHeader
+                title={t('settings.deletion.impact')}
+                caption={
+                  preview.projects.length === 0 ? t('settings.deletion.noProjects') : undefined
+                }
               />
-            ))}
+              {preview.projects.map(impact => (
+                <DeletionImpactCard
+                  key={impact.projectId}
+                  impact={impact}
+                  onOpenMembers={() => openMembers(impact.projectId)}
+                />
+              ))}
+            </Stack>
           </>
         )}
       </ScrollContent>
     </Screen>
   );
 }
+
+const useStyles = createStylesHook(({spacing}) => ({
+  impacts: {marginTop: spacing.sm},
+}));
