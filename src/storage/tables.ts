@@ -76,7 +76,7 @@ export interface Rows {
   localPhotos: LocalPhotos;
   /** By template id. */
   publishNotices: PublishNotice;
-  /** Records that were read online and are outside the stored window. */
+  /** Records outside the stored window, which `evictFetchedRecords` frees. */
   fetchedRecords: ServerRecord;
   /** Forms as they were opened or last saved, by record id. */
   openForms: StoredForm;

@@ -1,5 +1,6 @@
 import {toAppError} from '../api/errors';
 import {selectSyncSummary} from '../redux/queue/selectors';
+import {evictFetchedRecords} from '../redux/records/evictFetchedRecords';
 import {removeServerCopy, storeRecord} from '../redux/records/serverCopies';
 import type {UserSession} from '../redux/thunk';
 import type {Operation} from '../storage/operations';
@@ -90,6 +91,7 @@ export async function pullChanges(
     });
     if (page.records.length > 0) {
       await session.commit(transaction => trimRecordWindow(transaction, projectId, session.userId));
+      await evictFetchedRecords(session);
     }
     hasMore = page.hasMore && session.getState().entities.projects.has(projectId);
   }

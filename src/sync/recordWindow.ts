@@ -25,7 +25,7 @@ export function trimRecordWindow(
     const awaitsUser = canEditRecord(userId, record) || canReviewRecord(role, record);
     if (!awaitsUser && !hasPendingWork(tables, record.id)) {
       removeServerCopy(transaction, record.id);
-      // A screen may be showing the record.
+      // A screen may open the record during the write, so `evictFetchedRecords` decides after it.
       transaction.put('fetchedRecords', record.id, record);
       transaction.put('feeds', projectId, {...feed, hasOlderRecords: true});
     }

@@ -22,8 +22,8 @@ export function deleteSavedQuery(id: string): AsyncThunk {
 }
 
 /**
- * Runs on the server. The records of the result become readable through `selectRecord`. Their ids
- * are added to `heldIds`, the set that the caller passes to `useRecordHold`.
+ * Runs on the server. The records of the result become readable through `selectRecord`. A caller
+ * that shows them passes the set of its `useRecordHold` as `heldIds`, which receives their ids.
  */
 export function runQuery(request: QueryRequest, heldIds?: Set<string>): AsyncThunk<QueryResult> {
   return createOnlineThunk(request.projectId, async ({api, commit}) => {
