@@ -16,20 +16,23 @@ import {
   syncNow,
   useHeldRecord,
 } from '../redux';
-import type {ServerRecord} from '../types/api';
+import type {Role, ServerRecord} from '../types/api';
 import {RECORD_WINDOW_SIZE} from './recordWindow';
 
 const OLD_ID = 'old';
 
 /** The window is full, and its oldest record leaves it when `pullNewRecord` is called. */
-async function startWithFullWindow(oldProperties: Partial<ServerRecord> = {}) {
+async function startWithFullWindow(
+  oldProperties: Partial<ServerRecord> = {},
+  role: Role = 'supervisor',
+) {
   const api = new FakeApi();
   const createdAt = '2020-01-01T00:00:00Z';
   const oldRecord = api.putRecord({id: OLD_ID, status: 'approved', createdAt, ...oldProperties});
   for (let index = 1; index < RECORD_WINDOW_SIZE; index++) {
     api.putRecord({id: `new-${index}`, status: 'approved'});
   }
-  const {app} = await startApp({api, role: 'supervisor'});
+  const {app} = await startApp({api, role});
   const pullNewRecord = () =>
     act(async () => {
       api.putRecord({id: 'newest', status: 'approved'});
@@ -101,6 +104,18 @@ describe('a record beyond the window stays stored', () => {
       status: 'approved',
       photos: [{localUri: photo.localUri, uploadState: 'pending'}],
     });
+  });
+
+  test('while it is unapproved and has the file of a removed photo', async () => {
+    const {app, pullNewRecord} = await startWithFullWindow({status: 'returned'}, 'agent');
+    app.intercept = onRoute(/photos$/, dropRequest);
+    const photo = await app.capturePhoto();
+    await app.saveForm({recordId: OLD_ID}, {photos: [photo]}, 'draft');
+    await app.saveForm({recordId: OLD_ID}, {photos: []});
+    await app.waitUntilIdle();
+    await pullNewRecord();
+    await app.restart();
+    expect([...app.device.files.entries.keys()]).toEqual([photo.localUri]);
   });
 });
 

@@ -1,13 +1,13 @@
 import {canEditRecord, canReviewRecord} from '../domain/permissions';
 import {listProjectRows} from '../redux/entities/projectRows';
-import {hasPendingWork} from '../redux/photos/pendingPhotos';
+import {hasPendingWork, listRemovedPhotoPaths} from '../redux/photos/pendingPhotos';
 import {sortNewestFirst} from '../redux/lists';
 import {removeServerCopy} from '../redux/records/serverCopies';
 import type {Transaction} from '../storage/transaction';
 
 export const RECORD_WINDOW_SIZE = 5000;
 
-/** Removes the records beyond the newest 5,000, except those that await the user or the queue. */
+/** Removes the records beyond the newest 5,000, except those that await the user or have local content. */
 export function trimRecordWindow(
   transaction: Transaction,
   projectId: string,
@@ -23,7 +23,9 @@ export function trimRecordWindow(
   }
   for (const record of sortNewestFirst(records).slice(RECORD_WINDOW_SIZE)) {
     const awaitsUser = canEditRecord(userId, record) || canReviewRecord(role, record);
-    if (!awaitsUser && !hasPendingWork(tables, record.id)) {
+    const hasLocalContent =
+      hasPendingWork(tables, record.id) || listRemovedPhotoPaths(tables, record.id).length > 0;
+    if (!awaitsUser && !hasLocalContent) {
       removeServerCopy(transaction, record.id);
       // A screen may open the record during the write, so `evictFetchedRecords` decides after it.
       transaction.put('fetchedRecords', record.id, record);

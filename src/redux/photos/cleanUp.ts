@@ -4,7 +4,7 @@ import {getPhotoDirectory} from '../../storage/filePaths';
 import {listExcessFiles} from '../../storage/fileSizes';
 import type {Tables} from '../../storage/tables';
 import type {UserSession} from '../thunk';
-import {hasPendingWork} from './pendingPhotos';
+import {hasPendingWork, listRemovedPhotoPaths} from './pendingPhotos';
 
 export const LOW_STORAGE_BYTES = 200 * 1024 * 1024;
 /** Uploaded photos stay for offline viewing, and to be sent again after a database restore. */
@@ -26,18 +26,10 @@ function collectPaths(
 
 /** The files that may be the only copy of a photo that a record needs. */
 export function collectPendingPaths(tables: Tables): Set<FilePath | undefined> {
-  const paths = collectPaths(tables, recordId => hasPendingWork(tables, recordId));
-  for (const [recordId, row] of tables.localPhotos.entries()) {
-    // A removed photo may never have been uploaded. Until the approval, "Keep mine" on another
-    // device can list it again.
-    const record = tables.records.get(recordId);
-    for (const [photoId, path] of Object.entries(row.paths)) {
-      if (record && record.status !== 'approved' && !record.photos.some(({id}) => id === photoId)) {
-        paths.add(path);
-      }
-    }
-  }
-  return paths;
+  return new Set([
+    ...collectPaths(tables, recordId => hasPendingWork(tables, recordId)),
+    ...tables.localPhotos.keys().flatMap(recordId => listRemovedPhotoPaths(tables, recordId)),
+  ]);
 }
 
 /** Valid only while no form is open: a new photo is unreferenced until its form is autosaved. */
