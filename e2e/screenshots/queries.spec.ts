@@ -48,6 +48,8 @@ test('query results', async ({contract, openProjectAs}) => {
   await filterByKm(page, '30', '2');
   await captureScreen(page, 'queries-km-error');
   await pressButton(page, 'Close');
+  await captureScreen(page, 'queries-km-discard');
+  await pressButton(page, 'Discard');
   await filterByKm(page, '90', '95');
   await page.getByText('No records match').waitFor();
   await captureScreen(page, 'queries-no-match');
